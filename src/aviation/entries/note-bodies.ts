@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { idSchema } from '@/aviation/figures/common-schemas';
+
+export const MAX_NOTE_CHARACTERS = 20_000;
+
+// Leaves room for the rest of the entry in Firestore's 1 MiB document.
+export const MAX_STROKES_CHARACTERS = 900_000;
+
+const noteContentSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('text'),
+    text: z.string().max(MAX_NOTE_CHARACTERS, 'Keep a note to 20,000 characters'),
+  }),
+  z.object({
+    kind: z.literal('drawing'),
+    strokesJson: z.string().max(MAX_STROKES_CHARACTERS, 'This drawing is full. Start another one.'),
+  }),
+]);
+export type NoteContent = z.infer<typeof noteContentSchema>;
+
+// A null value deletes the note.
+export const noteBodySchemas = [
+  z.object({ kind: z.literal('note'), noteId: idSchema, value: noteContentSchema.nullable() }),
+] as const;

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const MAX_KG = 999_999;
+
+export const kgSchema = z.int().min(0).max(MAX_KG);
+
+// An airfield or a FIR. Some small airfields have digits in their code.
+export const icaoSchema = z.string().regex(/^[A-Z0-9]{4}$/);
+
+// Safe as a Firestore document id, a storage key and a file name.
+export const idSchema = z.string().regex(/^[\w-]{1,128}$/);

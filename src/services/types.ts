@@ -1,0 +1,106 @@
+import type { ComponentType } from 'react';
+
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import type { Entry, EntryOf } from '@/aviation/entries/entry-schema';
+import type { Flight } from '@/aviation/flight/flight-record';
+import type { User } from '@/aviation/flight/user-schema';
+import type { PlanRevision } from '@/aviation/plan/plan-schema';
+import type {
+  CrewUpdates,
+  CrewUpdatesRequest,
+  TripData,
+  TripDataRequest,
+} from '@/aviation/protocol/crew-calls';
+import type { Diagnostics, Position } from '@/aviation/protocol/diagnostics';
+import type { Instant } from '@/aviation/time/instant';
+
+export type Unsubscribe = () => void;
+
+// One key-value file. A write that did not happen throws.
+export type Shelf = {
+  get: (key: string) => string | undefined;
+  set: (key: string, value: string) => void;
+  remove: (key: string) => void;
+  keys: () => string[];
+  clear: () => void;
+};
+
+export type ShelfName =
+  'device' | 'outbox' | 'imports' | 'drafts' | 'flights' | 'entries' | 'status' | 'briefings';
+
+// Throws when the storage can't be opened.
+export type OpenShelf = (name: ShelfName) => Shelf;
+
+// Calls to the server reject with a CallFailure.
+export type Accounts = {
+  // Rejects for an account that is not crew.
+  signIn: (email: string, password: string) => Promise<User>;
+  // Asks the server whether it still accepts this user's session.
+  confirm: (userId: string) => Promise<User>;
+  signOut: () => Promise<void>;
+};
+
+export type EntryCursor = { sequence: number; id: string };
+
+// The server, as one pilot may use it. Nothing is sent while anyone else, or nobody, is signed in.
+export type Ground = {
+  // Flights scheduled from `sinceUtc` on, or all of them
+  listFlights: (sinceUtc: Instant | null) => Promise<Flight[]>;
+  getFlight: (flightId: string) => Promise<Flight>;
+  getPlan: (flightId: string, revisionId: string) => Promise<PlanRevision>;
+  // A page of the pilot's own entries in sequence order. The last page has no cursor.
+  listOwnEntries: (after: EntryCursor | null) => Promise<{ entries: unknown[]; next: EntryCursor | null }>;
+  fetchTripData: (request: TripDataRequest) => Promise<TripData>;
+  fetchCrewUpdates: (request: CrewUpdatesRequest) => Promise<CrewUpdates>;
+  downloadChart: (chart: ChartDoc) => Promise<Uint8Array>;
+  sendEntry: (entry: Entry) => Promise<void>;
+  sendImport: (entry: EntryOf<'import'>, xml: string) => Promise<Flight>;
+  // Resolves to when the ground received the flight
+  sendClose: (job: EntryOf<'close'>, entries: Entry[]) => Promise<Instant>;
+};
+
+export type Network = {
+  isOnline: () => boolean;
+  onChange: (listener: () => void) => Unsubscribe;
+};
+
+export type ChartFiles = {
+  has: (chart: ChartDoc) => boolean;
+  // Stores the file whole or not at all.
+  save: (chart: ChartDoc, bytes: Uint8Array) => Promise<void>;
+  read: (chart: ChartDoc) => Promise<Uint8Array>;
+  // Good for this run of the app only, so it is never stored.
+  uriOf: (chart: ChartDoc) => string;
+  // Deletes the flight's other files.
+  keepOnly: (flightId: string, charts: ChartDoc[]) => void;
+  clear: () => void;
+};
+
+// The size comes first, so an oversized file is refused before it is read.
+export type PickedFile = { name: string; sizeBytes: number; read: () => Promise<Uint8Array> };
+
+export type PdfViewProps = { uri: string; onError: () => void };
+
+// All that the app needs from outside itself. Only an entry file chooses them.
+export type Services = {
+  now: () => Instant;
+  newId: () => string;
+  openShelf: OpenShelf;
+  accounts: Accounts;
+  groundFor: (userId: string) => Ground;
+  sendDiagnostics: (diagnostics: Diagnostics) => Promise<void>;
+  network: Network;
+  onForeground: (listener: () => void) => Unsubscribe;
+  chartFiles: ChartFiles;
+  // Null when the pilot cancels
+  pickPlanFile: () => Promise<PickedFile | null>;
+  // Lays the HTML out on A4 pages.
+  printToPdf: (html: string) => Promise<Uint8Array>;
+  sharePdf: (fileName: string, pdf: Uint8Array) => Promise<void>;
+  PdfView: ComponentType<PdfViewProps>;
+  location: {
+    askPermission: () => Promise<void>;
+    // Null without permission or without a fix
+    roughPosition: () => Promise<Position | null>;
+  };
+};
