@@ -1,0 +1,19 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { PickedFile } from '@/services/types';
+
+export async function pickPlanFile(): Promise<PickedFile | null> {
+  // Neither system has a type for .eff, so any narrower choice would grey out flight folders.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const picked = assets?.[0];
+  if (!picked) return null;
+
+  const copy = new File(picked.uri);
+  return {
+    name: picked.name,
+    // Some of Android's file providers give the picker no size.
+    sizeBytes: copy.size,
+    read: () => copy.bytes().finally(() => copy.delete()),
+  };
+}

@@ -1,0 +1,34 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { removeFolder, sharedFolder } from '@/services/folders';
+
+// In points. Left alone, both systems print on US Letter with no margins.
+const A4 = { width: 595, height: 842 };
+const MARGIN = 40;
+
+// iOS takes its margins from an option and Android from the page's own style.
+function withMargins(html: string): FilePrintOptions {
+  if (Platform.OS === 'ios') {
+    return { html, margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN } };
+  }
+  return { html: html.replace('</head>', `<style>@page { margin: ${MARGIN}pt; }</style></head>`) };
+}
+
+export async function printToPdf(html: string): Promise<Uint8Array> {
+  // Without a text zoom, Android prints in the text size that the pilot chose for the phone.
+  const { uri } = await printToFileAsync({ ...A4, ...withMargins(html), textZoom: 100 });
+  const printed = new File(uri);
+  return printed.bytes().finally(() => printed.delete());
+}
+
+export async function sharePdf(fileName: string, pdf: Uint8Array): Promise<void> {
+  const folder = sharedFolder();
+  removeFolder(folder);
+  folder.create();
+  const file = new File(folder, fileName);
+  file.write(pdf);
+  await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName });
+}
