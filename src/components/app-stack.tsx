@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FailsAlone } from '@/components/fails-alone';
+import { PageFrame } from '@/components/page-frame';
+import { useColours } from '@/theme/scheme';
+
+function isForm(routeName: string): boolean {
+  return routeName.startsWith('forms/');
+}
+
+// A stack whose screens fail alone, and whose routes under forms/ are modals.
+export function AppStack({ children }: { children?: ReactNode }): ReactNode {
+  const colours = useColours();
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        contentStyle: { backgroundColor: colours.page },
+        presentation: isForm(route.name) ? 'modal' : 'card',
+      })}
+      screenLayout={({ route, children: screen }) => (
+        <FailsAlone frame={(message) => <PageFrame title="Something went wrong">{message}</PageFrame>}>
+          {/* An iOS modal starts below the status bar, so it measures its own safe area. */}
+          {isForm(route.name) ? <SafeAreaProvider>{screen}</SafeAreaProvider> : screen}
+        </FailsAlone>
+      )}
+    >
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,49 @@
+import { Children, type ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+
+import { Tappable } from '@/components/tappable';
+import { LIFTS } from '@/theme/colours';
+import { useScheme } from '@/theme/scheme';
+
+type CardProps = AccessibilityProps & {
+  children: ReactNode;
+  // Replaces the padding and the gap
+  className?: string;
+  // Outlined in blue: the one that is due next
+  isHighlighted?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+};
+
+export function Card({
+  className = 'gap-3 p-4',
+  isHighlighted,
+  onPress,
+  onLongPress,
+  ...props
+}: CardProps): ReactNode {
+  const style = { boxShadow: LIFTS[useScheme()] };
+  const classes = `rounded-card border-[1.5px] bg-card ${isHighlighted ? 'border-action' : 'border-card'} ${className}`;
+
+  if (!onPress) return <View className={classes} style={style} {...props} />;
+  return (
+    <Tappable
+      className={classes}
+      style={style}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      {...props}
+    />
+  );
+}
+
+// A card of rows with a line between them.
+export function RowsCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card className="px-4">
+      {Children.map(Children.toArray(children), (row, index) => (
+        <View className={index > 0 ? 'border-t border-rule' : ''}>{row}</View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { Component, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FailedState } from '@/components/states';
+
+type FailsAloneProps = {
+  children: ReactNode;
+  title?: string;
+  // Puts the message in a frame of its own, where there is none around it
+  frame?: (message: ReactNode) => ReactNode;
+};
+
+// An error boundary: what is inside may fail, and the rest of the app carries on.
+export class FailsAlone extends Component<FailsAloneProps, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    const { children, title = 'This page could not be shown', frame } = this.props;
+    if (!this.state.hasFailed) return children;
+
+    const message = (
+      <FailedState
+        title={title}
+        detail="Everything you saved is safe, and the rest of the app still works."
+        onRetry={() => this.setState({ hasFailed: false })}
+      />
+    );
+    return frame ? frame(message) : <View className="grow p-gutter">{message}</View>;
+  }
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Backdrop } from '@/components/backdrop';
+import { FailsAlone } from '@/components/fails-alone';
+import { ScrollBody } from '@/components/scroll-body';
+import { TitleBar, type TitleBarProps } from '@/components/title-bar';
+
+type PageFrameProps = TitleBarProps & {
+  // For content that scrolls by itself or fills the screen
+  isBare?: boolean;
+  children: ReactNode;
+};
+
+export function PageFrame({ isBare, children, ...titleBar }: PageFrameProps): ReactNode {
+  return (
+    <Backdrop>
+      <TitleBar {...titleBar} />
+      <FailsAlone>
+        {isBare ? <View className="flex-1">{children}</View> : <ScrollBody>{children}</ScrollBody>}
+      </FailsAlone>
+    </Backdrop>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { ListRow } from '@/components/list-row';
+import { useColours } from '@/theme/scheme';
+
+type ToggleProps = {
+  label: string;
+  detail?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  spokenLabel?: string;
+};
+
+export function Toggle({ label, detail, isOn, onChange, spokenLabel }: ToggleProps): ReactNode {
+  const colours = useColours();
+
+  return (
+    <ListRow
+      title={label}
+      detail={detail}
+      trailing={
+        <Switch
+          aria-label={spokenLabel ?? label}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colours.outline, true: colours.action }}
+          ios_backgroundColor={colours.outline}
+          thumbColor={colours.card}
+        />
+      }
+    />
+  );
+}
