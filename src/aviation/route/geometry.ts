@@ -1,0 +1,33 @@
+// On the sketch, x runs right and y runs down.
+export type Point = { x: number; y: number };
+export type Size = { width: number; height: number };
+export type Box = Point & Size;
+export type Segment = [Point, Point];
+
+export function distanceBetween(a: Point, b: Point): number {
+  return Math.hypot(b.x - a.x, b.y - a.y);
+}
+
+// A share of 0 is the segment's start, and 1 its end.
+export function pointAlong([from, to]: Segment, share: number): Point {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
+export function segmentsOf(points: readonly Point[]): Segment[] {
+  return points.flatMap((from, index): Segment[] => {
+    const to = points[index + 1];
+    return to ? [[from, to]] : [];
+  });
+}
+
+export function holds(box: Box, { x, y }: Point): boolean {
+  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+}
+
+export function overlap(a: Box, b: Box): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+export function squareAround({ x, y }: Point, radius: number): Box {
+  return { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
+}
