@@ -33,6 +33,19 @@ export const FUEL_LABELS: Record<FuelFieldName, string> = {
   fuelUsedKg: 'Fuel used',
 };
 
+export const FUEL_FIELD_AT: Record<TimeFieldName, FuelFieldName> = {
+  offBlockUtc: 'fobOffBlockKg',
+  takeoffUtc: 'fobTakeoffKg',
+  landingUtc: 'fobLandingKg',
+  onBlockUtc: 'fobOnBlockKg',
+};
+
+export const JOURNEY_LABELS = {
+  arrivalIcao: 'Arrival airport',
+  extraFuelReason: 'Reason for extra fuel',
+  remarks: 'Remarks',
+};
+
 export const remarkSchema = z.string().max(500, 'Keep it to 500 characters');
 
 const DELAY_MINUTES_RULE = 'Enter whole minutes from 1 to 1440';

@@ -1,0 +1,109 @@
+import { differenceBy, uniqBy } from 'es-toolkit';
+
+import type { Entry } from '@/aviation/entries/entry-schema';
+import { compareEntries, entriesOfKind } from '@/aviation/entries/merge';
+import { checkFuel, fuelTargets, type FuelCheck } from '@/aviation/fuel/fuel-check';
+import type { PlanDocument } from '@/aviation/plan/plan-schema';
+import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { minutesLate } from '@/aviation/trip/differences';
+import { isDiverted, tripLogOf } from '@/aviation/trip/trip-log';
+import {
+  hasActual,
+  tripPoints,
+  waypointKey,
+  waypointPoints,
+  type TripPoint,
+} from '@/aviation/trip/trip-points';
+
+export type NavLogRow = TripPoint & {
+  // An unmatched row is an actual for a waypoint that the plan no longer has.
+  status: 'recorded' | 'skipped' | 'next' | 'ahead' | 'unmatched';
+  // Actual less estimated time
+  differenceMinutes: number | null;
+  // How late the flight was at the last time recorded before this row. Null until takeoff.
+  runningLateMinutes: number | null;
+  fuelCheck: FuelCheck | null;
+};
+
+export function revisedEstimate({ plannedUtc, runningLateMinutes }: NavLogRow): Instant | null {
+  return plannedUtc === null || runningLateMinutes === null
+    ? null
+    : minutesAfter(plannedUtc, runningLateMinutes);
+}
+
+function isLogPoint({ place }: TripPoint): boolean {
+  return typeof place === 'string';
+}
+
+// The gate and the two runways are waypoints too. What the log says of them is not asked for twice.
+function filledFromLog(waypoint: TripPoint, neighbours: (TripPoint | undefined)[]): TripPoint {
+  const twin = neighbours.find(
+    (point) => point?.plannedUtc && isLogPoint(point) && point.plannedUtc === waypoint.plannedUtc,
+  );
+  if (!twin) return waypoint;
+  return {
+    ...waypoint,
+    actualUtc: waypoint.actualUtc ?? twin.actualUtc,
+    actualKg: waypoint.actualKg ?? twin.actualKg,
+  };
+}
+
+function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
+  const points = tripPoints(document, entries);
+  const targets = fuelTargets(document);
+  const landedElsewhere = isDiverted(tripLogOf(entries), document.flight.destIcao);
+  const takeoffIndex = points.findIndex(({ place }) => place === 'takeoffUtc');
+  const reachedIndex = points.findLastIndex(hasActual);
+  const nextIndex = points.findIndex((point, index) => index > reachedIndex && !isLogPoint(point));
+
+  function statusOf(point: TripPoint, index: number): NavLogRow['status'] {
+    if (hasActual(point)) return 'recorded';
+    if (index < reachedIndex) return 'skipped';
+    return index === nextIndex ? 'next' : 'ahead';
+  }
+
+  const rows: NavLogRow[] = [];
+  let runningLateMinutes: number | null = null;
+  for (const [index, point] of points.entries()) {
+    if (!isLogPoint(point)) {
+      const shown = filledFromLog(point, [
+        points[index - 1],
+        landedElsewhere ? undefined : points[index + 1],
+      ]);
+      rows.push({
+        ...shown,
+        status: statusOf(shown, index),
+        differenceMinutes: minutesLate(shown.plannedUtc, shown.actualUtc),
+        runningLateMinutes,
+        fuelCheck: checkFuel(shown, targets),
+      });
+    }
+    // A time on the ground says little about the time over a waypoint.
+    if (index >= takeoffIndex) {
+      runningLateMinutes = minutesLate(point.plannedUtc, point.actualUtc) ?? runningLateMinutes;
+    }
+  }
+  return rows;
+}
+
+function unmatchedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
+  const records = [...entriesOfKind(entries, 'waypointTime'), ...entriesOfKind(entries, 'waypointFuel')];
+  const places = uniqBy(
+    differenceBy(records, document.waypoints, waypointKey).sort(compareEntries),
+    waypointKey,
+  );
+  return waypointPoints(places, entries)
+    .filter(hasActual)
+    .map((point) => ({
+      ...point,
+      status: 'unmatched',
+      differenceMinutes: null,
+      runningLateMinutes: null,
+      fuelCheck: null,
+    }));
+}
+
+// Unmatched actuals come first, since they were flown before this plan came.
+export function navLogOf(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
+  return [...unmatchedRows(document, entries), ...plannedRows(document, entries)];
+}

@@ -1,0 +1,32 @@
+import type { Entry } from '@/aviation/entries/entry-schema';
+import { TIME_FIELDS, TIME_LABELS, type TimeFieldName } from '@/aviation/entries/trip-bodies';
+import { formatDayAndTime } from '@/aviation/time/format';
+import type { Instant } from '@/aviation/time/instant';
+import { tripLogOf, type LogTimes } from '@/aviation/trip/trip-log';
+
+function faultAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): string | null {
+  for (const other of TIME_FIELDS) {
+    const otherUtc = times[other];
+    if (other === field || otherUtc === null || value === null) continue;
+    const comesFirst = TIME_FIELDS.indexOf(other) < TIME_FIELDS.indexOf(field);
+    if (comesFirst ? value < otherUtc : value > otherUtc) {
+      const limit = `${TIME_LABELS[other].toLowerCase()} (${formatDayAndTime(otherUtc)})`;
+      return `${TIME_LABELS[field]} can't be ${comesFirst ? 'before' : 'after'} ${limit}`;
+    }
+  }
+  return null;
+}
+
+// Why this time can't be recorded, or null when it runs in order with all the others.
+export function timeOrderFault(
+  entries: readonly Entry[],
+  field: TimeFieldName,
+  value: Instant | null,
+): string | null {
+  return faultAgainst(tripLogOf(entries), field, value);
+}
+
+// Two phones that were each in order can be out of order once their entries meet.
+export function mergedOrderFault(times: LogTimes): string | null {
+  return TIME_FIELDS.map((field) => faultAgainst(times, field, times[field])).find(Boolean) ?? null;
+}
