@@ -31,3 +31,9 @@ export function overlap(a: Box, b: Box): boolean {
 export function squareAround({ x, y }: Point, radius: number): Box {
   return { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
 }
+
+// The largest size of this shape that the frame holds
+export function fitInside(shape: Size, frame: Size): Size {
+  const scale = Math.min(frame.width / shape.width, frame.height / shape.height);
+  return { width: shape.width * scale, height: shape.height * scale };
+}
