@@ -1,0 +1,82 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const KIT = ['components', 'theme', 'utils'];
+const SUBJECTS = ['auth', 'briefing', 'charts', 'flights', 'pdf', 'scratch-pad', 'settings', 'trip'];
+const SERVICE_TYPES = 'services/types.ts';
+const FOR_SCREENS = ['aviation', SERVICE_TYPES, 'store', 'sync', ...KIT, ...SUBJECTS];
+
+// What each folder may import from src/
+const IMPORT_TABLE = [
+  { folders: ['src/aviation', 'functions', 'ops'], may: ['aviation'] },
+  { folders: ['src/services'], may: ['aviation', 'services'] },
+  { folders: ['src/store'], may: ['aviation', SERVICE_TYPES, 'store'] },
+  { folders: ['src/sync'], may: ['aviation', SERVICE_TYPES, 'store', 'sync'] },
+  { folders: KIT.map((name) => `src/${name}`), may: KIT },
+  { folders: [...SUBJECTS, 'app'].map((name) => `src/${name}`), may: FOR_SCREENS },
+];
+
+// Only src/services touches these.
+const OUTSIDE_WORLD = [
+  'firebase',
+  '@react-native-community/netinfo',
+  'expo-background-task',
+  'expo-document-picker',
+  'expo-file-system',
+  'expo-location',
+  'expo-print',
+  'expo-secure-store',
+  'expo-sharing',
+  'expo-task-manager',
+  'react-native-mmkv',
+  'react-native-pdf',
+];
+
+const NO_CLOCK = 'Take the time as an argument.';
+
+module.exports = defineConfig([
+  globalIgnores(['**/.expo', '**/expo-env.d.ts', 'android', 'ios', 'dist', 'functions/lib', 'screenshots']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            ...IMPORT_TABLE.map(({ folders, may }) => ({ target: folders, from: 'src', except: may })),
+            { target: ['index.ts', 'src', 'functions', 'ops'], from: ['dev', 'tests', 'bench'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**'],
+    rules: {
+      '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/services/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: OUTSIDE_WORLD.map((name) => `/${name}`) }] },
+  },
+  {
+    files: ['src/aviation/**/*.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|firebase|zustand|node:)' }] }],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: NO_CLOCK }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: NO_CLOCK },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

@@ -1,0 +1,22 @@
+// The native halves of the UI libraries, each replaced by the mock that its makers ship.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Without Nitro, MMKV keeps its data in memory.
+jest.mock('react-native-nitro-modules', () => ({}));
+
+// Nothing is laid out under Jest, so a list is told that it has room for about thirty rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
