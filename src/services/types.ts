@@ -26,7 +26,16 @@ export type Shelf = {
 };
 
 export type ShelfName =
-  'device' | 'outbox' | 'imports' | 'drafts' | 'flights' | 'entries' | 'status' | 'briefings';
+  | 'device'
+  | 'token'
+  | 'outbox'
+  | 'imports'
+  | 'drafts'
+  | 'flights'
+  | 'entries'
+  | 'status'
+  | 'plans'
+  | 'briefings';
 
 // Throws when the storage can't be opened.
 export type OpenShelf = (name: ShelfName) => Shelf;
@@ -37,18 +46,18 @@ export type Accounts = {
   signIn: (email: string, password: string) => Promise<User>;
   // Asks the server whether it still accepts this user's session.
   confirm: (userId: string) => Promise<User>;
-  signOut: () => Promise<void>;
+  signOut: () => void;
 };
 
 export type EntryCursor = { sequence: number; id: string };
 
 // The server, as one pilot may use it. Nothing is sent while anyone else, or nobody, is signed in.
 export type Ground = {
-  // Flights scheduled from `sinceUtc` on, or all of them
+  // Flights that have changed since `sinceUtc`, or all of them
   listFlights: (sinceUtc: Instant | null) => Promise<Flight[]>;
   getFlight: (flightId: string) => Promise<Flight>;
   getPlan: (flightId: string, revisionId: string) => Promise<PlanRevision>;
-  // A page of the pilot's own entries in sequence order. The last page has no cursor.
+  // A page of the pilot's own entries in sequence order. An empty page has no cursor.
   listOwnEntries: (after: EntryCursor | null) => Promise<{ entries: unknown[]; next: EntryCursor | null }>;
   fetchTripData: (request: TripDataRequest) => Promise<TripData>;
   fetchCrewUpdates: (request: CrewUpdatesRequest) => Promise<CrewUpdates>;
@@ -79,6 +88,8 @@ export type ChartFiles = {
 // The size comes first, so an oversized file is refused before it is read.
 export type PickedFile = { name: string; sizeBytes: number; read: () => Promise<Uint8Array> };
 
+export type PaperOrientation = 'portrait' | 'landscape';
+
 export type PdfViewProps = { uri: string; onError: () => void };
 
 // All that the app needs from outside itself. Only an entry file chooses them.
@@ -95,7 +106,7 @@ export type Services = {
   // Null when the pilot cancels
   pickPlanFile: () => Promise<PickedFile | null>;
   // Lays the HTML out on A4 pages.
-  printToPdf: (html: string) => Promise<Uint8Array>;
+  printToPdf: (html: string, orientation: PaperOrientation) => Promise<Uint8Array>;
   sharePdf: (fileName: string, pdf: Uint8Array) => Promise<void>;
   PdfView: ComponentType<PdfViewProps>;
   location: {

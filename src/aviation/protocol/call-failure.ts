@@ -1,3 +1,5 @@
+export const CALL_TIMEOUT_MS = 15_000;
+
 // unreachable: worth another try. refused: the server said no, and will again.
 // signedOut: the server no longer accepts the session, so nothing can be sent until the next sign-in.
 export type FailureKind = 'unreachable' | 'refused' | 'signedOut';

@@ -1,0 +1,32 @@
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { CallFailure } from '@/aviation/protocol/call-failure';
+import { signedInAs } from '@/services/accounts';
+import type { FirebaseClients } from '@/services/firebase';
+import { timedCall } from '@/services/timed-call';
+
+// A large file may take as long as it needs, so long as it keeps coming. Expo's fetch streams the body.
+export function downloadChart(
+  firebase: () => FirebaseClients,
+  userId: string,
+  chart: ChartDoc,
+): Promise<Uint8Array> {
+  return timedCall(async ({ signal, renew }) => {
+    const { auth, functionsUrl } = firebase();
+    const token = await (await signedInAs(auth, userId)).getIdToken();
+    const address = `${functionsUrl}/chartFile?flightId=${chart.flightId}&chartId=${chart.id}`;
+    const response = await fetch(address, { headers: { Authorization: `Bearer ${token}` }, signal });
+    if (!response.ok || !response.body)
+      throw new CallFailure('unreachable', 'The file could not be fetched.');
+
+    const bytes = new Uint8Array(chart.sizeBytes);
+    const reader = response.body.getReader();
+    let received = 0;
+    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+      bytes.set(piece.value, received);
+      received += piece.value.length;
+      renew();
+    }
+    if (received < chart.sizeBytes) throw new CallFailure('unreachable', 'The file was cut short.');
+    return bytes;
+  });
+}

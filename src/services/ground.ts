@@ -1,0 +1,95 @@
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  startAfter,
+  where,
+} from 'firebase/firestore/lite';
+import { httpsCallableFromURL } from 'firebase/functions';
+import type { z } from 'zod';
+
+import { flightRecordSchema } from '@/aviation/flight/flight-record';
+import {
+  crewUpdatesSchema,
+  importAnswerSchema,
+  planDocumentId,
+  tripDataSchema,
+  tripUploadAnswerSchema,
+} from '@/aviation/protocol/crew-calls';
+import { planRevisionSchema } from '@/aviation/plan/plan-schema';
+import { signedInAs } from '@/services/accounts';
+import { downloadChart } from '@/services/chart-download';
+import type { FirebaseClients } from '@/services/firebase';
+import { timedCall } from '@/services/timed-call';
+import type { Ground } from '@/services/types';
+
+// Drawings and sign-offs are large, and a page has to arrive within one call's time.
+const ENTRIES_PER_PAGE = 100;
+
+export async function callFunction(
+  clients: FirebaseClients,
+  name: string,
+  request: unknown,
+): Promise<unknown> {
+  const { data } = await httpsCallableFromURL(clients.functions, `${clients.functionsUrl}/${name}`)(request);
+  return data;
+}
+
+export function createGround(firebase: () => FirebaseClients, userId: string): Ground {
+  function asPilot<Answer>(work: (clients: FirebaseClients) => Promise<Answer>): Promise<Answer> {
+    return timedCall(async () => {
+      await signedInAs(firebase().auth, userId);
+      return work(firebase());
+    });
+  }
+
+  function call<Answer>(name: string, request: unknown, schema: z.ZodType<Answer>): Promise<Answer> {
+    return asPilot(async (clients) => schema.parse(await callFunction(clients, name, request)));
+  }
+
+  function read<Answer>(path: string, schema: z.ZodType<Answer>): Promise<Answer> {
+    return asPilot(async ({ firestore }) => schema.parse((await getDoc(doc(firestore, path))).data()));
+  }
+
+  return {
+    listFlights: (sinceUtc) =>
+      asPilot(async ({ firestore }) => {
+        const assigned = query(collection(firestore, 'flights'), where('crewIds', 'array-contains', userId));
+        const { docs } = await getDocs(
+          sinceUtc ? query(assigned, where('lastUpdatedUtc', '>=', sinceUtc)) : assigned,
+        );
+        return docs.map((flight) => flightRecordSchema.parse(flight.data()));
+      }),
+    getFlight: (flightId) => read(`flights/${flightId}`, flightRecordSchema),
+    getPlan: (flightId, revisionId) =>
+      read(`plans/${planDocumentId(flightId, revisionId)}`, planRevisionSchema),
+    listOwnEntries: (after) =>
+      asPilot(async ({ firestore }) => {
+        const own = query(
+          collection(firestore, 'uploads'),
+          where('ownerId', '==', userId),
+          orderBy('sequence'),
+          orderBy('id'),
+          limit(ENTRIES_PER_PAGE),
+        );
+        const { docs } = await getDocs(after ? query(own, startAfter(after.sequence, after.id)) : own);
+        const last = docs.at(-1);
+        return {
+          entries: docs.map((entry) => entry.data()),
+          next: last ? { sequence: Number(last.get('sequence')), id: last.id } : null,
+        };
+      }),
+    fetchTripData: (request) => call('fetchTripData', request, tripDataSchema),
+    fetchCrewUpdates: (request) => call('fetchCrewUpdates', request, crewUpdatesSchema),
+    downloadChart: (chart) => downloadChart(firebase, userId, chart),
+    sendEntry: (entry) => asPilot(({ firestore }) => setDoc(doc(firestore, 'uploads', entry.id), entry)),
+    sendImport: async (entry, xml) => (await call('importPlan', { entry, xml }, importAnswerSchema)).flight,
+    sendClose: async (job, entries) =>
+      (await call('ingestTripUpload', { job, entries }, tripUploadAnswerSchema)).receivedUtc,
+  };
+}

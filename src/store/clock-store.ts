@@ -1,0 +1,25 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Instant } from '@/aviation/time/instant';
+import type { Services, Unsubscribe } from '@/services/types';
+
+const MINUTE_MS = 60_000;
+
+// Moves the clock as each minute turns, and on return, since timers sleep in the background.
+export function keepTime(clock: StoreApi<Instant>, services: Services): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function tick(): void {
+    const now = services.now();
+    clock.setState(now);
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (Date.parse(now) % MINUTE_MS));
+  }
+
+  tick();
+  const stopListening = services.onForeground(tick);
+  return () => {
+    stopListening();
+    clearTimeout(timer);
+  };
+}

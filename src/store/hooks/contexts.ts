@@ -1,0 +1,27 @@
+import { createContext, use, useSyncExternalStore, type Context } from 'react';
+
+import type { PhoneStores } from '@/store/phone-stores';
+import type { PilotStores } from '@/store/pilot-stores';
+import type { Watchable } from '@/store/watchable';
+
+export const PhoneStoresContext = createContext<PhoneStores | null>(null);
+export const PilotStoresContext = createContext<PilotStores | null>(null);
+
+export function useProvided<Value>(context: Context<Value | null>, provider: string): Value {
+  const value = use(context);
+  if (value === null) throw new Error(`This hook needs ${provider} above it`);
+  return value;
+}
+
+export function usePhoneStores(): PhoneStores {
+  return useProvided(PhoneStoresContext, 'PhoneProvider');
+}
+
+export function usePilotStores(): PilotStores {
+  return useProvided(PilotStoresContext, 'PilotProvider');
+}
+
+// `read` must give the same value until the source changes.
+export function useWatched<Value>(source: Watchable, read: () => Value): Value {
+  return useSyncExternalStore(source.subscribe, read);
+}

@@ -1,0 +1,51 @@
+import { createContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Entry } from '@/aviation/entries/entry-schema';
+import { revisionsFor } from '@/aviation/flight/revisions';
+import type { PlanRevision } from '@/aviation/plan/plan-schema';
+import type { FlightStanding } from '@/store/flight-standing';
+import { usePilotStores, useProvided, useWatched } from '@/store/hooks/contexts';
+import { useFlightStanding } from '@/store/hooks/use-flight-list';
+
+export type OpenFlight = FlightStanding & {
+  // The plan that the pilot is flying, which is the last of `revisions`
+  revision: PlanRevision;
+  revisions: PlanRevision[];
+  // The whole crew's entries, and the pilot's own notes
+  entries: Entry[];
+};
+
+export const OpenFlightContext = createContext<OpenFlight | null>(null);
+
+// Null when the phone does not hold the flight or its plan.
+export function useFlightById(flightId: string): OpenFlight | null {
+  const { pilot, plans, entries: entriesStore } = usePilotStores();
+  const standing = useFlightStanding(flightId);
+  const entries = useWatched(entriesStore.changes, () => entriesStore.of(flightId));
+  const stamps = standing ? revisionsFor(standing.flight, pilot.id) : [];
+  const revisions = useStore(
+    plans.changes,
+    useShallow(() => stamps.flatMap(({ revisionId }) => plans.get(flightId, revisionId) ?? [])),
+  );
+  return useMemo(() => {
+    const revision = revisions.find(({ revisionId }) => revisionId === standing?.revisionId);
+    return standing && revision ? { ...standing, revision, revisions, entries } : null;
+  }, [standing, revisions, entries]);
+}
+
+export function useOpenFlight(): OpenFlight {
+  return useProvided(OpenFlightContext, 'OpenFlightContext');
+}
+
+// A replaced plan is announced until the pilot dismisses it.
+export function useNewPlanNotice(): { isNew: boolean; dismiss: () => void } {
+  const { seenRevisions } = usePilotStores();
+  const { flight, revisionId, revisions, state } = useOpenFlight();
+  const seenId = useWatched(seenRevisions.changes, () => seenRevisions.read(flight.id));
+  return {
+    isNew: revisions.length > 1 && seenId !== revisionId && state !== 'closed',
+    dismiss: () => seenRevisions.write(flight.id, revisionId),
+  };
+}

@@ -1,0 +1,33 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import type { Instant } from '@/aviation/time/instant';
+import type { Services } from '@/services/types';
+import { usePhoneStores, useWatched } from '@/store/hooks/contexts';
+import type { Preferences } from '@/store/preferences-store';
+
+export function useServices(): Services {
+  return usePhoneStores().services;
+}
+
+// Moves once a minute. To stamp a time, call `services.now()` at the tap.
+export function useNow(): Instant {
+  return useStore(usePhoneStores().clock);
+}
+
+export function useIsOnline(): boolean {
+  const { network } = useServices();
+  return useSyncExternalStore(network.onChange, network.isOnline);
+}
+
+export function usePreferences(): [Preferences, (change: Partial<Preferences>) => void] {
+  const { preferences } = usePhoneStores();
+  const current = useWatched(preferences.changes, preferences.get);
+  return [current, (change) => preferences.set({ ...preferences.get(), ...change })];
+}
+
+// Stored records that could not be read, and that the pilot has not been told of.
+export function useDamage(): { count: number; dismiss: () => void } {
+  const { damage } = usePhoneStores();
+  return { count: useStore(damage.state).unseenCount, dismiss: damage.markSeen };
+}

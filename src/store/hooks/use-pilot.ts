@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { OpsNotice } from '@/aviation/briefing/briefing-schema';
+import type { Entry } from '@/aviation/entries/entry-schema';
+import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/aviation/entries/personal';
+import { isSessionEnding, sessionEnd } from '@/aviation/flight/session-age';
+import type { User } from '@/aviation/flight/user-schema';
+import type { Instant } from '@/aviation/time/instant';
+import type { Minima } from '@/aviation/weather/minima-schema';
+import { createDerived } from '@/store/derived';
+import { usePhoneStores, usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { useNow } from '@/store/hooks/use-phone';
+import type { SyncJob } from '@/store/outbox-store';
+import type { Records } from '@/store/records';
+
+const deriveMinima = createDerived<Minima[]>();
+
+export function usePilot(): User {
+  return usePilotStores().pilot;
+}
+
+export type SessionWarning = { kind: 'rejected' } | { kind: 'ending'; endUtc: Instant };
+
+export function useSessionWarning(): SessionWarning | null {
+  const { session } = usePhoneStores();
+  const current = useWatched(session.changes, session.get);
+  const now = useNow();
+  if (current?.isRejected) return { kind: 'rejected' };
+  if (!current || !isSessionEnding(current.acceptedUtc, now)) return null;
+  return { kind: 'ending', endUtc: sessionEnd(current.acceptedUtc) };
+}
+
+function useOwnEntries(): Entry[] {
+  const { entries, pilot } = usePilotStores();
+  return useWatched(entries.changes, () => entries.of(pilot.id));
+}
+
+// Every screen gets the same array until a value changes, so a read mark does not judge a briefing again.
+export function useMinima(): Minima[] {
+  const { company } = usePilotStores();
+  const companyMinima = useWatched(company.changes, company.minima);
+  const ownEntries = useOwnEntries();
+  const overrides = ownEntries.filter(({ kind }) => kind === 'minima');
+  return deriveMinima('minima', [companyMinima, ...overrides], () => minimaInUse(companyMinima, overrides));
+}
+
+// As the ground last sent them, whatever the time and the read marks
+export function usePublishedOpsNotices(): OpsNotice[] {
+  const { company } = usePilotStores();
+  return useWatched(company.changes, company.opsNotices);
+}
+
+export function useOpsNotices(): MarkedOpsNotice[] {
+  const notices = usePublishedOpsNotices();
+  const ownEntries = useOwnEntries();
+  const now = useNow();
+  return useMemo(() => opsNoticesInForce(notices, ownEntries, now), [notices, ownEntries, now]);
+}
+
+// The pilot's unsent entries, oldest first
+export function useSyncJobs(): SyncJob[] {
+  return useStore(usePilotStores().outbox.state).jobs;
+}
+
+export function useDrafts(): Records<string> {
+  return usePilotStores().drafts;
+}

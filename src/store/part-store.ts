@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { coverageSchema, type Coverage } from '@/aviation/briefing/briefing-schema';
+import type { PartName } from '@/aviation/briefing/parts';
+import {
+  partVersionsSchema,
+  type KnownParts,
+  type PartAnswer,
+  type PartVersions,
+} from '@/aviation/protocol/crew-calls';
+import type { ShelfName } from '@/services/types';
+import { createRecords, type Records } from '@/store/records';
+import type { Storage } from '@/store/storage';
+
+// The versions are stored with what they describe, so a lost part is never claimed as known.
+export type StoredPart<Item> = { versions: PartVersions; items: Item[]; coverage: Coverage[] };
+
+export type PartStore<Item> = Records<StoredPart<Item>> & {
+  // False when the part failed, which leaves the earlier copy.
+  accept: (id: string, answer: PartAnswer<Item>) => boolean;
+};
+
+export function createPartStore<Item>(
+  storage: Storage,
+  shelfName: ShelfName,
+  name: PartName,
+  itemSchema: z.ZodType<Item>,
+): PartStore<Item> {
+  const schema = z.object({
+    versions: partVersionsSchema,
+    items: z.array(itemSchema),
+    coverage: z.array(coverageSchema),
+  });
+  const records = createRecords<StoredPart<Item>>(storage, shelfName, name, schema);
+
+  function accept(id: string, answer: PartAnswer<Item>): boolean {
+    if (!answer) return false;
+    const { versions } = answer;
+    const held = records.read(id);
+    // Another answer may have replaced the copy that this one calls unchanged.
+    const items = held?.versions.items === versions.items ? held.items : answer.items;
+    const coverage = held?.versions.coverage === versions.coverage ? held.coverage : answer.coverage;
+    if (!items || !coverage) return false;
+    if (items !== held?.items || coverage !== held.coverage) records.write(id, { versions, items, coverage });
+    return true;
+  }
+
+  return { ...records, accept };
+}
+
+export function knownVersions(parts: Partial<Record<PartName, StoredPart<unknown> | null>>): KnownParts {
+  return Object.fromEntries(
+    Object.entries(parts).flatMap(([name, part]) => (part ? [[name, part.versions]] : [])),
+  );
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { User } from '@/aviation/flight/user-schema';
+import { createBriefingsStore, type BriefingsStore } from '@/store/briefings-store';
+import { createCompanyStore, type CompanyStore } from '@/store/company-store';
+import { createEntriesStore, type EntriesStore } from '@/store/entries-store';
+import { createFlightsStore, type FlightsStore } from '@/store/flights-store';
+import { createOutboxStore, type OutboxStore } from '@/store/outbox-store';
+import { createPlansStore, type PlansStore } from '@/store/plans-store';
+import { createRecords, type Records } from '@/store/records';
+import type { Storage } from '@/store/storage';
+import { createSyncMarks, type SyncMarks } from '@/store/sync-marks';
+
+// Steps done out of those known so far: the answer, then each chart file.
+export type UpdateProgress = { done: number; total: number };
+
+export type Activity = {
+  isRefreshing: boolean;
+  // Why the last refresh of the list failed
+  refreshFailure: string | null;
+  updates: Record<string, UpdateProgress | null>;
+};
+
+// All that the phone holds for the pilot who is signed in.
+export type PilotStores = {
+  pilot: User;
+  outbox: OutboxStore;
+  entries: EntriesStore;
+  flights: FlightsStore;
+  plans: PlansStore;
+  briefings: BriefingsStore;
+  company: CompanyStore;
+  marks: SyncMarks;
+  // By flight, the newest revision that has been announced to the pilot
+  seenRevisions: Records<string>;
+  // Notes that are being written. They are unsent work, and outlast sign-out.
+  drafts: Records<string>;
+  activity: StoreApi<Activity>;
+};
+
+export function createPilotStores(storage: Storage, pilot: User): PilotStores {
+  const outbox = createOutboxStore(storage, pilot.id);
+  return {
+    pilot,
+    outbox,
+    entries: createEntriesStore(storage, outbox),
+    flights: createFlightsStore(storage, outbox),
+    plans: createPlansStore(storage, pilot.id),
+    briefings: createBriefingsStore(storage),
+    company: createCompanyStore(storage),
+    marks: createSyncMarks(storage),
+    seenRevisions: createRecords(storage, 'status', 'seen-revision', z.string()),
+    drafts: createRecords(storage, 'drafts', pilot.id, z.string()),
+    activity: createStore<Activity>(() => ({ isRefreshing: false, refreshFailure: null, updates: {} })),
+  };
+}

@@ -1,0 +1,33 @@
+import type { SyncJob } from '@/store/outbox-store';
+import type { PhoneStores } from '@/store/phone-stores';
+
+export type DiagnosticsReporter = {
+  countFailedAttempt: () => void;
+  // Sends what has been counted. It never rejects: the counts wait for the next time.
+  report: (jobs: SyncJob[]) => Promise<void>;
+};
+
+export function createDiagnosticsReporter({ services, preferences }: PhoneStores): DiagnosticsReporter {
+  const isOn = (): boolean => preferences.get().sendsDiagnostics;
+  let unreportedAttempts = 0;
+
+  return {
+    countFailedAttempt() {
+      if (isOn()) unreportedAttempts += 1;
+    },
+    async report(jobs) {
+      const failedAttempts = unreportedAttempts;
+      if (!isOn() || failedAttempts === 0) return;
+      unreportedAttempts = 0;
+      try {
+        await services.sendDiagnostics({
+          position: await services.location.roughPosition(),
+          failedAttempts,
+          failedJobs: jobs.filter(({ status }) => status === 'failed').length,
+        });
+      } catch {
+        unreportedAttempts += failedAttempts;
+      }
+    },
+  };
+}

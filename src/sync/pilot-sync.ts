@@ -1,0 +1,88 @@
+import type { Entry, EntryBody } from '@/aviation/entries/entry-schema';
+import type { FlightHeader } from '@/aviation/plan/plan-schema';
+import type { Unsubscribe } from '@/services/types';
+import type { UpdateProgress } from '@/store/pilot-stores';
+import type { DiagnosticsReporter } from '@/sync/diagnostics';
+import { findDuplicate, importPlan, type Duplicate, type PlanToImport } from '@/sync/import-plan';
+import { asCallFailure, type Link } from '@/sync/link';
+import { record } from '@/sync/record';
+import { refreshFlights } from '@/sync/refresh-flights';
+import { tidy } from '@/sync/tidy';
+import { updateData, type UpdateOutcome } from '@/sync/update-data';
+import { createUploadQueue, type UploadQueue } from '@/sync/upload-queue';
+
+// All that a signed-in pilot can ask for. Nothing that returns a promise rejects.
+export type PilotSync = Pick<UploadQueue, 'drain' | 'retry'> & {
+  // Saves and queues, or throws a Refusal. Read marks and minima have no flight.
+  record: (flightId: string | null, ...bodies: EntryBody[]) => Entry[];
+  findDuplicate: (header: FlightHeader) => Duplicate | null;
+  importPlan: (plan: PlanToImport, replacedFlightId: string | null) => string;
+  // Resolves to why it failed, or null.
+  refreshFlights: () => Promise<string | null>;
+  updateData: (flightId: string) => Promise<UpdateOutcome>;
+  // Sends and refreshes now, on return and on reconnect, until stopped.
+  keepInStep: () => Unsubscribe;
+};
+
+export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): PilotSync {
+  const { services, stores } = link;
+  const { activity, outbox } = stores;
+  const queue = createUploadQueue(link, diagnostics.countFailedAttempt);
+  const updatesUnderWay = new Map<string, Promise<UpdateOutcome>>();
+  let refreshUnderWay: Promise<string | null> | null = null;
+
+  async function refresh(): Promise<string | null> {
+    activity.setState({ isRefreshing: true });
+    try {
+      await refreshFlights(link);
+      tidy(link);
+      void diagnostics.report(outbox.jobs());
+      activity.setState({ isRefreshing: false, refreshFailure: null });
+    } catch (error) {
+      const failure = asCallFailure(error);
+      if (failure.kind === 'signedOut') link.rejectSession();
+      activity.setState({ isRefreshing: false, refreshFailure: failure.message });
+    }
+    return activity.getState().refreshFailure;
+  }
+
+  function refreshOnce(): Promise<string | null> {
+    refreshUnderWay ??= refresh().finally(() => (refreshUnderWay = null));
+    return refreshUnderWay;
+  }
+
+  function updateOnce(flightId: string): Promise<UpdateOutcome> {
+    const underWay = updatesUnderWay.get(flightId);
+    if (underWay) return underWay;
+    const show = (progress: UpdateProgress | null): void =>
+      activity.setState(({ updates }) => ({ updates: { ...updates, [flightId]: progress } }));
+    show({ done: 0, total: 1 });
+    const update = updateData(link, queue, flightId, show).finally(() => {
+      updatesUnderWay.delete(flightId);
+      show(null);
+    });
+    updatesUnderWay.set(flightId, update);
+    return update;
+  }
+
+  function keepInStep(): Unsubscribe {
+    function catchUp(): void {
+      if (link.isOpen()) void refreshOnce();
+    }
+    catchUp();
+    const stops = [queue.keepDraining(), services.network.onChange(catchUp), services.onForeground(catchUp)];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return {
+    drain: queue.drain,
+    retry: queue.retry,
+    record: (flightId, ...bodies) => record(link, flightId, bodies),
+    findDuplicate: (header) => findDuplicate(stores, header),
+    importPlan: (plan, replacedFlightId) => importPlan(link, plan, replacedFlightId),
+    // A refresh that began before the pilot asked may have read the list before the change they want.
+    refreshFlights: async () => (await refreshUnderWay) ?? refreshOnce(),
+    updateData: updateOnce,
+    keepInStep,
+  };
+}

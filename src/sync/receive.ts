@@ -1,0 +1,43 @@
+import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
+import type { Flight } from '@/aviation/flight/flight-record';
+import { revisionsFor } from '@/aviation/flight/revisions';
+import type { CrewEntries } from '@/aviation/protocol/crew-calls';
+import type { PilotStores } from '@/store/pilot-stores';
+import { asCallFailure, type Link } from '@/sync/link';
+
+// An import or a close is finished only by its own answer, which brings the flight up to date.
+function awaitsAnswer({ outbox }: PilotStores, { id, kind }: Entry): boolean {
+  return (kind === 'import' || kind === 'close') && outbox.jobs().some((job) => job.id === id);
+}
+
+// An invalid entry is skipped, as the ground's report skips it.
+export function receiveEntries(stores: PilotStores, received: unknown[]): void {
+  const entries = received.flatMap((value) => entrySchema.safeParse(value).data ?? []);
+  stores.entries.settle(entries.filter((entry) => !awaitsAnswer(stores, entry)));
+}
+
+export function receiveCrewEntries(stores: PilotStores, flightId: string, crew: CrewEntries): void {
+  if (!crew.entries) return;
+  receiveEntries(stores, crew.entries);
+  stores.marks.crewEntries.write(flightId, crew.version);
+}
+
+// The plans come first, so the list never shows a flight that can't be opened.
+export async function receiveFlight({ ground, stores }: Link, flight: Flight): Promise<void> {
+  const { pilot, plans, flights } = stores;
+  for (const { revisionId } of revisionsFor(flight, pilot.id)) {
+    if (!plans.has(flight.id, revisionId)) plans.save(await ground.getPlan(flight.id, revisionId));
+  }
+  flights.save(flight);
+}
+
+// The rules refuse the read once ops have taken the pilot off the flight, which is how the phone learns of it.
+export async function rereadFlight(link: Link, held: Flight): Promise<void> {
+  const { pilot, flights } = link.stores;
+  try {
+    await receiveFlight(link, await link.ground.getFlight(held.id));
+  } catch (error) {
+    if (asCallFailure(error).kind !== 'refused') throw error;
+    flights.save({ ...held, crewIds: held.crewIds.filter((id) => id !== pilot.id) });
+  }
+}

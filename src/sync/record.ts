@@ -1,0 +1,48 @@
+import { entryFault } from '@/aviation/entries/entry-fault';
+import { entrySchema, type Entry, type EntryBody } from '@/aviation/entries/entry-schema';
+import { opsNoticesInForce } from '@/aviation/entries/personal';
+import { Refusal } from '@/aviation/refusal';
+import { standingOf } from '@/store/flight-standing';
+import type { Link } from '@/sync/link';
+
+function checkRules({ services, stores }: Link, flightId: string | null, body: EntryBody): void {
+  const { pilot, flights, entries, company } = stores;
+  const flight = flightId ? flights.get(flightId) : null;
+  const fault = entryFault(body, {
+    pilotId: pilot.id,
+    entries: entries.of(flightId ?? pilot.id),
+    isClosed: flight !== null && standingOf(stores, flight).state === 'closed',
+    countUnreadNotices: () =>
+      opsNoticesInForce(company.opsNotices(), entries.of(pilot.id), services.now()).filter(
+        ({ isRead }) => !isRead,
+      ).length,
+  });
+  if (fault) throw new Refusal(fault);
+}
+
+// Checks and stamps what the pilot wants to record, and saves nothing.
+export function makeEntries(link: Link, flightId: string | null, bodies: EntryBody[]): Entry[] {
+  const { services, stores } = link;
+  const madeUtc = services.now();
+  // The clock alone is not enough: it can be set back, and the other pilot's can be ahead.
+  const firstSequence = Math.max(Date.parse(madeUtc), stores.entries.highestSequence() + 1);
+  return bodies.map((body, position) => {
+    checkRules(link, flightId, body);
+    return entrySchema.parse({
+      ...body,
+      id: services.newId(),
+      ownerId: stores.pilot.id,
+      ownerName: stores.pilot.name,
+      flightId,
+      madeUtc,
+      sequence: firstSequence + position,
+    });
+  });
+}
+
+// Once this returns, the entries are on the phone and queued. Otherwise it throws a Refusal.
+export function record(link: Link, flightId: string | null, bodies: EntryBody[]): Entry[] {
+  const entries = makeEntries(link, flightId, bodies);
+  entries.forEach(link.stores.entries.add);
+  return entries;
+}

@@ -1,0 +1,72 @@
+import { chunk, orderBy } from 'es-toolkit';
+
+import type { Flight } from '@/aviation/flight/flight-record';
+import { CallFailure } from '@/aviation/protocol/call-failure';
+import { minutesAfter } from '@/aviation/time/instant';
+import { requireOpen, type Link } from '@/sync/link';
+import { receiveCrewEntries, receiveEntries, receiveFlight, rereadFlight } from '@/sync/receive';
+
+// A closed flight is asked about for a week, because the other pilot's entries can come late.
+const RECENT_MINUTES = 7 * 24 * 60;
+
+// Small enough that a new phone's first refresh answers each call well inside the time limit.
+const FLIGHTS_PER_CALL = 10;
+
+async function fetchCrewUpdates({ ground, stores, services }: Link, flights: Flight[]): Promise<void> {
+  const updates = await ground.fetchCrewUpdates({
+    known: stores.company.known(),
+    flights: flights.map(({ id }) => ({ flightId: id, knownEntries: stores.marks.crewEntries.read(id) })),
+  });
+  stores.company.accept(updates, services.now());
+  for (const [flightId, crew] of Object.entries(updates.crewEntries))
+    receiveCrewEntries(stores, flightId, crew);
+  if (!updates.opsNotices) throw new CallFailure('unreachable', 'The ops notices did not arrive. Try again.');
+}
+
+// Notes, read marks and minima, which no other call brings.
+async function fetchOwnEntries({ ground, stores }: Link): Promise<void> {
+  const mark = stores.marks.ownEntriesThrough;
+  let page = await ground.listOwnEntries(mark.get());
+  while (page.next) {
+    receiveEntries(stores, page.entries);
+    mark.set(page.next);
+    page = await ground.listOwnEntries(page.next);
+  }
+}
+
+// Brings the flight list up to date. What arrives before a failure is kept.
+export async function refreshFlights(link: Link): Promise<void> {
+  const { pilot, flights, marks } = link.stores;
+  requireOpen(link);
+  await link.confirmSession();
+  marks.forgetIfDamaged();
+
+  const through = marks.flightsThrough.get();
+  const recent = await link.ground.listFlights(through && minutesAfter(through, -RECENT_MINUTES));
+  const recentIds = new Set(recent.map(({ id }) => id));
+  const stillOpen = flights
+    .all()
+    .flatMap(({ id }) => flights.groundCopy(id) ?? [])
+    .filter(
+      (held) =>
+        !recentIds.has(held.id) && !held.receivedUtc && !held.isCancelled && held.crewIds.includes(pilot.id),
+    );
+
+  const batches = chunk(orderBy([...recent, ...stillOpen], ['etdUtc'], ['desc']), FLIGHTS_PER_CALL);
+  // A pilot with no flights still gets the ops notices, since they can import one and sign for it.
+  for (const batch of batches.length > 0 ? batches : [[]]) {
+    // Ops notices come before a flight, so that nobody can sign for it without them.
+    await fetchCrewUpdates(link, batch);
+    await Promise.all(
+      batch.map((flight) =>
+        recentIds.has(flight.id) ? receiveFlight(link, flight) : rereadFlight(link, flight),
+      ),
+    );
+  }
+  const newestChange = recent
+    .map(({ lastUpdatedUtc }) => lastUpdatedUtc)
+    .sort()
+    .at(-1);
+  if (newestChange) marks.flightsThrough.set(newestChange);
+  await fetchOwnEntries(link);
+}

@@ -1,0 +1,143 @@
+import { attempt, mapValues } from 'es-toolkit';
+
+import { PART_NAMES, type PartName } from '@/aviation/briefing/parts';
+import { minimaInUse } from '@/aviation/entries/personal';
+import type { Flight } from '@/aviation/flight/flight-record';
+import { currentRevision } from '@/aviation/flight/revisions';
+import { CallFailure } from '@/aviation/protocol/call-failure';
+import type { TripData } from '@/aviation/protocol/crew-calls';
+import { snapshotOf } from '@/aviation/review/snapshot';
+import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
+import type { PilotStores, UpdateProgress } from '@/store/pilot-stores';
+import { downloadCharts } from '@/sync/download-charts';
+import { asCallFailure, requireOpen, type Link } from '@/sync/link';
+import { receiveCrewEntries, rereadFlight } from '@/sync/receive';
+import type { UploadQueue } from '@/sync/upload-queue';
+
+export type UpdateOutcome = {
+  failedParts: PartName[];
+  // Why the update as a whole failed
+  failure: string | null;
+};
+
+type FlightPartName = keyof UpdateStatus['parts'];
+
+// The ground gathers for the plan that it knows, so an import has to get there first.
+async function sendImports({ stores }: Link, queue: UploadQueue, flightId: string): Promise<Flight> {
+  const unsentIds = (): string[] =>
+    stores.outbox
+      .jobs()
+      .flatMap(({ id, entry }) => (entry.kind === 'import' && entry.flightId === flightId ? id : []));
+  if (unsentIds().length > 0) await queue.retry(unsentIds());
+  const flight = stores.flights.groundCopy(flightId);
+  if (flight && unsentIds().length === 0) return flight;
+  throw new CallFailure('unreachable', 'The imported plan has not reached the ground yet.');
+}
+
+async function fetchTripData(link: Link, flight: Flight): Promise<TripData> {
+  const { briefings, company, marks } = link.stores;
+  const data = await link.ground
+    .fetchTripData({
+      flightId: flight.id,
+      known: { ...briefings.known(flight.id), ...company.known() },
+      knownEntries: marks.crewEntries.read(flight.id),
+    })
+    .catch(async (error: unknown) => {
+      if (asCallFailure(error).kind === 'refused') await rereadFlight(link, flight);
+      throw error;
+    });
+  if (data.flightUpdatedUtc !== flight.lastUpdatedUtc) await rereadFlight(link, flight);
+  return data;
+}
+
+// Changes that the pilot has not looked at add up, so a second update hides none of them.
+function keepEarlierSnapshot(stores: PilotStores, flight: Flight, data: TripData): void {
+  const { pilot, plans, briefings, company, entries } = stores;
+  const revision = plans.get(flight.id, currentRevision(flight, pilot.id).revisionId);
+  const bringsNews = PART_NAMES.some((name) => data[name]?.items);
+  const isFirstUpdate = briefings.statusOf(flight.id).lastUpdatedUtc === null;
+  if (!revision || !bringsNews || isFirstUpdate || briefings.earlier.read(flight.id)?.isSeen === false)
+    return;
+  const itemsJson = snapshotOf({
+    briefing: briefings.briefingOf(revision),
+    opsNotices: company.opsNotices(),
+    minima: minimaInUse(company.minima(), entries.of(pilot.id)),
+  });
+  briefings.earlier.write(flight.id, { itemsJson, isSeen: false });
+}
+
+function markParts(
+  { stores, services }: Link,
+  flightId: string,
+  fetched: Partial<Record<FlightPartName, boolean>>,
+): void {
+  const parts = mapValues(stores.briefings.statusOf(flightId).parts, (status, name) =>
+    fetched[name] === undefined ? status : statusAfter(status, fetched[name], services.now()),
+  );
+  stores.briefings.changeStatus(flightId, { parts });
+}
+
+function storeReports(link: Link, flightId: string, data: TripData): void {
+  const { briefings, company } = link.stores;
+  const { weather, notices, area, sigmets } = briefings.parts;
+  company.accept(data, link.services.now());
+  markParts(link, flightId, {
+    weather: weather.accept(flightId, data.weather),
+    notices: notices.accept(flightId, data.notices),
+    area: area.accept(flightId, data.area),
+    sigmets: sigmets.accept(flightId, data.sigmets),
+  });
+  if (data.crewEntries) receiveCrewEntries(link.stores, flightId, data.crewEntries);
+}
+
+function storeStatus({ stores, services }: Link, flight: Flight, data: TripData): void {
+  const { pilot, briefings } = stores;
+  const { revisionId, header } = currentRevision(flight, pilot.id);
+  const keyIcaos = [header.depIcao, header.destIcao, ...header.altIcaos];
+  const reports = briefings.parts.weather.read(flight.id)?.items ?? [];
+  const before = briefings.statusOf(flight.id);
+  // The flight may have been revised since the ground gathered this answer.
+  const isBriefed = PART_NAMES.every((name) => data[name]) && flight.lastUpdatedUtc === data.flightUpdatedUtc;
+  briefings.changeStatus(flight.id, {
+    lastUpdatedUtc: PART_NAMES.some((name) => data[name]) ? services.now() : before.lastUpdatedUtc,
+    briefedRevisionId: isBriefed ? revisionId : before.briefedRevisionId,
+    keyMetars: reports.filter(({ type, icao }) => type === 'METAR' && keyIcaos.includes(icao)),
+  });
+}
+
+// Never rejects. Each part that fails keeps its copy and is marked stale.
+export async function updateData(
+  link: Link,
+  queue: UploadQueue,
+  flightId: string,
+  onProgress: (progress: UpdateProgress) => void,
+): Promise<UpdateOutcome> {
+  const { flights, briefings, company } = link.stores;
+  try {
+    requireOpen(link);
+    const flight = await sendImports(link, queue, flightId);
+    const data = await fetchTripData(link, flight);
+    keepEarlierSnapshot(link.stores, flight, data);
+    storeReports(link, flightId, data);
+    storeStatus(link, flights.get(flightId) ?? flight, data);
+    const charts = await downloadCharts(link, flightId, data.charts, (done, total) =>
+      onProgress({ done: done + 1, total: total + 1 }),
+    );
+    markParts(link, flightId, { charts });
+    const parts = { ...briefings.statusOf(flightId).parts, ...company.status() };
+    return { failedParts: PART_NAMES.filter((name) => parts[name].isStale), failure: null };
+  } catch (error) {
+    const failure = asCallFailure(error);
+    if (failure.kind === 'signedOut') link.rejectSession();
+    // Storage may be the very thing that failed.
+    attempt(() => {
+      markParts(
+        link,
+        flightId,
+        mapValues(briefings.parts, () => false),
+      );
+      company.accept({ opsNotices: null, minima: null }, link.services.now());
+    });
+    return { failedParts: [...PART_NAMES], failure: failure.message };
+  }
+}

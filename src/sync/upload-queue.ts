@@ -1,0 +1,80 @@
+import { attempt, Mutex } from 'es-toolkit';
+
+import type { CallFailure } from '@/aviation/protocol/call-failure';
+import type { Unsubscribe } from '@/services/types';
+import { NOT_YET_TRIED, type SyncJob } from '@/store/outbox-store';
+import { MAX_ATTEMPTS, msUntilDue } from '@/sync/backoff';
+import { deliver } from '@/sync/deliver';
+import { asCallFailure, type Link } from '@/sync/link';
+
+export type UploadQueue = {
+  // Tries each job that is due, oldest first. It never rejects.
+  drain: () => Promise<void>;
+  // Gives the jobs ten new attempts, starting now.
+  retry: (jobIds: string[]) => Promise<void>;
+  // Drains whenever a job is added or falls due.
+  keepDraining: () => Unsubscribe;
+};
+
+export function createUploadQueue(link: Link, onFailedAttempt: () => void): UploadQueue {
+  const { outbox } = link.stores;
+  const { now } = link.services;
+  const oneAtATime = new Mutex();
+  const pendingJobs = (): SyncJob[] =>
+    link.isOpen() ? outbox.jobs().filter(({ status }) => status === 'pending') : [];
+
+  function countFailure(job: SyncJob, failure: CallFailure): void {
+    if (failure.kind === 'signedOut') return link.rejectSession();
+    const attempts = job.attempts + 1;
+    const status = failure.kind === 'refused' || attempts >= MAX_ATTEMPTS ? 'failed' : 'pending';
+    onFailedAttempt();
+    // Full storage loses only the count: the entry was saved before.
+    attempt(() =>
+      outbox.change(job.id, { status, attempts, lastAttemptUtc: now(), failure: failure.message }),
+    );
+  }
+
+  async function drain(): Promise<void> {
+    await oneAtATime.acquire();
+    try {
+      for (const { id } of pendingJobs()) {
+        // The link and the job may both have changed while the last one was being sent.
+        const job = pendingJobs().find((pending) => pending.id === id);
+        if (!job || msUntilDue(job, now()) > 0) continue;
+        await deliver(link, job.entry).catch((error: unknown) => countFailure(job, asCallFailure(error)));
+      }
+    } finally {
+      oneAtATime.release();
+    }
+  }
+
+  function keepDraining(): Unsubscribe {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isStopped = false;
+
+    function schedule(): void {
+      clearTimeout(timer);
+      const waits = pendingJobs().map((job) => msUntilDue(job, now()));
+      if (isStopped || waits.length === 0) return;
+      timer = setTimeout(() => void drain().then(schedule), Math.min(...waits));
+    }
+
+    schedule();
+    const { network, onForeground } = link.services;
+    const stops = [outbox.state.subscribe(schedule), network.onChange(schedule), onForeground(schedule)];
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+      stops.forEach((stop) => stop());
+    };
+  }
+
+  return {
+    drain,
+    keepDraining,
+    retry(jobIds) {
+      for (const id of jobIds) attempt(() => outbox.change(id, NOT_YET_TRIED));
+      return drain();
+    },
+  };
+}
