@@ -21,3 +21,8 @@ export function binaryFormatOf(bytes: Uint8Array): BinaryFormat | null {
 export function decodeText(bytes: Uint8Array): string {
   return new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
 }
+
+// No text holds a zero character, and nearly every binary file does.
+export function isText(decoded: string): boolean {
+  return !decoded.includes('\0');
+}

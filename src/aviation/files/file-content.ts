@@ -1,8 +1,12 @@
+import { pick, uniq } from 'es-toolkit';
+
 import type { ChartFormat, ChartKind } from '@/aviation/briefing/briefing-schema';
 import type { Notice, Sigmet, Withdrawal } from '@/aviation/notices/notice-schema';
+import { mergeAirfields } from '@/aviation/plan/airfields';
 import type { FlightKey } from '@/aviation/plan/flight-key';
 import type { Airfield } from '@/aviation/plan/plan-schema';
 import type { PlanFile } from '@/aviation/plan/read-plan-file';
+import { Refusal } from '@/aviation/refusal';
 import type { WeatherReport } from '@/aviation/weather/weather-schema';
 
 export type ChartFile = {
@@ -31,3 +35,36 @@ export type FileContent = {
   // What was left out on purpose, each with its reason
   skipped: string[];
 };
+
+export type ContentPart = Partial<FileContent>;
+
+// A refusal becomes a problem that says where it is, so the rest of the file is still read.
+export function readAlone(where: string | null, read: () => ContentPart): ContentPart {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { problems: [where ? `${where}: ${error.message}` : error.message] };
+  }
+}
+
+export function contentOfPlan(plan: PlanFile): ContentPart {
+  const { flight, firs, airfields } = plan.document;
+  return { plan, flight: pick(flight, ['flightNumber', 'date', 'depIcao', 'destIcao']), firs, airfields };
+}
+
+export function mergeContent(parts: ContentPart[]): FileContent {
+  return {
+    plan: parts.find(({ plan }) => plan)?.plan ?? null,
+    flight: parts.find(({ flight }) => flight)?.flight ?? null,
+    firs: uniq(parts.flatMap(({ firs = [] }) => firs)),
+    airfields: mergeAirfields(parts.flatMap(({ airfields = [] }) => airfields)),
+    weather: parts.flatMap(({ weather = [] }) => weather),
+    notices: parts.flatMap(({ notices = [] }) => notices),
+    sigmets: parts.flatMap(({ sigmets = [] }) => sigmets),
+    withdrawals: parts.flatMap(({ withdrawals = [] }) => withdrawals),
+    charts: parts.flatMap(({ charts = [] }) => charts),
+    problems: parts.flatMap(({ problems = [] }) => problems),
+    skipped: parts.flatMap(({ skipped = [] }) => skipped),
+  };
+}

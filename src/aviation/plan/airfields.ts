@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { differenceBy, groupBy, sortBy } from 'es-toolkit';
 
 import { icaoSchema } from '@/aviation/figures/common-schemas';
 import { all, attribute, first, textAt, type MaybeElement } from '@/aviation/files/xml-paths';
@@ -72,6 +72,17 @@ export function mergeAirfields(mentions: Airfield[]): Airfield[] {
     })),
   );
   return sortBy(airfields, [({ role }) => airfieldSchema.shape.role.options.indexOf(role)]);
+}
+
+// The plan alone gives roles, so an airfield that only other documents name is en route.
+export function withFurtherAirfields(planned: Airfield[], named: Airfield[]): Airfield[] {
+  const further = differenceBy(named, planned, ({ icao }) => icao).map((airfield): Airfield => ({
+    ...airfield,
+    role: 'enroute',
+    isTakeoffAlternate: false,
+    diversionMinutes: null,
+  }));
+  return mergeAirfields([...planned, ...further]);
 }
 
 // In the order in which they are filed.

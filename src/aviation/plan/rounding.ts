@@ -1,7 +1,8 @@
 import { mapValues, maxBy, omit, sumBy } from 'es-toolkit';
 
+import { minus } from '@/aviation/figures/minus';
 import { wholeOrNull } from '@/aviation/files/xml-values';
-import { minus, plus, type Mass, type Masses } from '@/aviation/plan/sums';
+import { plus, type Mass, type Masses } from '@/aviation/plan/sums';
 
 type RoundedMasses = Omit<Masses, 'takeoffFuelKg'>;
 
@@ -12,7 +13,7 @@ const FORMULAS: [keyof RoundedMasses, (masses: RoundedMasses) => Mass][] = [
   [
     'reserveFuelKg',
     ({ blockFuelKg, taxiFuelKg, tripFuelKg, extraFuelKg }) =>
-      minus(blockFuelKg, taxiFuelKg, tripFuelKg, extraFuelKg ?? 0),
+      minus(blockFuelKg, plus(taxiFuelKg, tripFuelKg, extraFuelKg ?? 0)),
   ],
 ];
 

@@ -1,6 +1,7 @@
 import { isNotNil, sum } from 'es-toolkit';
 
 import { formatKg } from '@/aviation/figures/format';
+import { minus } from '@/aviation/figures/minus';
 
 export type Mass = number | null;
 
@@ -22,11 +23,6 @@ const TOLERANCE_KG = 4;
 // With one figure missing there is no result.
 export function plus(...masses: Mass[]): Mass {
   return masses.every(isNotNil) ? sum(masses) : null;
-}
-
-export function minus(from: Mass, ...masses: Mass[]): Mass {
-  const taken = plus(...masses);
-  return from === null || taken === null ? null : from - taken;
 }
 
 function takeoffFuelOf({ takeoffFuelKg, blockFuelKg, taxiFuelKg }: Masses): Mass {

@@ -1,0 +1,48 @@
+import { sortBy } from 'es-toolkit';
+
+import { mergeContent, type ContentPart } from '@/aviation/files/file-content';
+import { all, attribute, first } from '@/aviation/files/xml-paths';
+import type { XmlElement } from '@/aviation/files/xml-tree';
+import { secondsOf } from '@/aviation/files/xml-values';
+import { readAirportWeather } from '@/aviation/folder/airport-weather';
+import { readNotamBriefing } from '@/aviation/folder/notam-briefing';
+import { readRegionWeather } from '@/aviation/folder/region-weather';
+import { airfieldOf } from '@/aviation/plan/airfields';
+import { readFlightKey } from '@/aviation/plan/flight-key';
+import { firCodesOf } from '@/aviation/plan/waypoints';
+
+function readAirspaceData(document: XmlElement): ContentPart {
+  const entrySeconds = (airspace: XmlElement): number =>
+    secondsOf(attribute(first(airspace, 'Entry'), 'cumulatedFlightTime')) ?? 0;
+  return { firs: firCodesOf(sortBy(all(document, 'Airspace'), [entrySeconds])) };
+}
+
+function readAirportData(document: XmlElement): ContentPart {
+  return {
+    airfields: all(document, 'Airport/AirportIdentification').flatMap((airport) => airfieldOf(airport)),
+  };
+}
+
+// By the name of the document's root
+const READERS = new Map([
+  ['AirportData', readAirportData],
+  ['AirportWeather', readAirportWeather],
+  ['AirspaceData', readAirspaceData],
+  ['NOTAMBriefing', readNotamBriefing],
+  ['RegionWeatherBriefing', readRegionWeather],
+]);
+
+export function isBriefingDocument({ name }: XmlElement): boolean {
+  return READERS.has(name);
+}
+
+export function flightOfDocument(document: XmlElement): ContentPart {
+  const { flightNumber, date, depIcao, destIcao } = readFlightKey(document);
+  return flightNumber && date && depIcao && destIcao
+    ? { flight: { flightNumber, date, depIcao, destIcao } }
+    : {};
+}
+
+export function readBriefingDocument(document: XmlElement): ContentPart {
+  return mergeContent([flightOfDocument(document), READERS.get(document.name)?.(document) ?? {}]);
+}
