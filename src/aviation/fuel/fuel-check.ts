@@ -1,6 +1,6 @@
+import { minus } from '@/aviation/figures/minus';
 import { reserveLimits, type ReserveLimit } from '@/aviation/fuel/landing-reserve';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
-import { minus } from '@/aviation/trip/differences';
 import { plannedLog } from '@/aviation/trip/planned-log';
 
 export type FuelCheck = {

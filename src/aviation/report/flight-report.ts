@@ -10,7 +10,7 @@ import { reportedWaypoints, type ReportedWaypoint } from '@/aviation/report/repo
 import { signOffReport, type ReportedSignOff, type SignOffReport } from '@/aviation/report/sign-offs';
 import type { Instant } from '@/aviation/time/instant';
 import { delayAccount, delaysOf, type Delay } from '@/aviation/trip/delays';
-import { minutesLate } from '@/aviation/trip/differences';
+import { minutesLate } from '@/aviation/trip/minutes-late';
 import { offBlockRecords, offBlockRevision, type FlightHistory } from '@/aviation/trip/off-block-revision';
 import { mergedOrderFault } from '@/aviation/trip/time-order';
 import { compareTrip, type TripComparison } from '@/aviation/trip/trip-comparison';

@@ -5,7 +5,7 @@ import type { Entry } from '@/aviation/entries/entry-schema';
 import { latestEntries } from '@/aviation/entries/merge';
 import type { delaySchema } from '@/aviation/entries/trip-bodies';
 import type { Instant } from '@/aviation/time/instant';
-import { minutesLate } from '@/aviation/trip/differences';
+import { minutesLate } from '@/aviation/trip/minutes-late';
 
 // The owner is whoever wrote the version that shows.
 export type Delay = z.infer<typeof delaySchema> & { id: string; ownerId: string; ownerName: string };

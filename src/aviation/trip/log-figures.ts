@@ -1,5 +1,5 @@
+import { minus } from '@/aviation/figures/minus';
 import { minutesBetween, type Instant } from '@/aviation/time/instant';
-import { minus } from '@/aviation/trip/differences';
 import type { LogFuel, LogTimes } from '@/aviation/trip/trip-log';
 
 export type LogFigures = {

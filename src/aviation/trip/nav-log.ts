@@ -5,10 +5,11 @@ import { compareEntries, entriesOfKind } from '@/aviation/entries/merge';
 import { checkFuel, fuelTargets, type FuelCheck } from '@/aviation/fuel/fuel-check';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
 import { minutesAfter, type Instant } from '@/aviation/time/instant';
-import { minutesLate } from '@/aviation/trip/differences';
+import { minutesLate } from '@/aviation/trip/minutes-late';
 import { isDiverted, tripLogOf } from '@/aviation/trip/trip-log';
 import {
   hasActual,
+  isLogPoint,
   tripPoints,
   waypointKey,
   waypointPoints,
@@ -29,10 +30,6 @@ export function revisedEstimate({ plannedUtc, runningLateMinutes }: NavLogRow): 
   return plannedUtc === null || runningLateMinutes === null
     ? null
     : minutesAfter(plannedUtc, runningLateMinutes);
-}
-
-function isLogPoint({ place }: TripPoint): boolean {
-  return typeof place === 'string';
 }
 
 // The gate and the two runways are waypoints too. What the log says of them is not asked for twice.

@@ -1,3 +1,5 @@
+import { takeRightWhile } from 'es-toolkit';
+
 import type { Entry, EntryOf } from '@/aviation/entries/entry-schema';
 import { entriesOfKind } from '@/aviation/entries/merge';
 import type { Flight } from '@/aviation/flight/flight-record';
@@ -7,9 +9,10 @@ import { cutToMinute } from '@/aviation/time/instant';
 
 export type FlightHistory = { flight: Flight; revisions: readonly PlanRevision[]; entries: readonly Entry[] };
 
-// The off-block time and each correction of it, oldest first
+// The off-block time and each correction of it, oldest first. Clearing the time starts afresh.
 export function offBlockRecords(entries: readonly Entry[]): EntryOf<'time'>[] {
-  return entriesOfKind(entries, 'time').filter(({ field, value }) => field === 'offBlockUtc' && value);
+  const records = entriesOfKind(entries, 'time').filter(({ field }) => field === 'offBlockUtc');
+  return takeRightWhile(records, ({ value }) => value !== null);
 }
 
 // The plan that the whole flight is compared with. Until off-block it is the pilot's newest.
@@ -19,13 +22,13 @@ export function offBlockRevision(history: FlightHistory, pilotId: string | null)
   const offBlockUtc = records.at(-1)?.value;
   const issueOrder = flight.revisions.map(({ revisionId }) => revisionId);
 
-  const candidates = revisionsFor(flight, pilotId).flatMap(({ revisionId, issuedUtc, onlyForId }) => {
+  const candidates = revisionsFor(flight, pilotId).flatMap(({ revisionId, issuedUtc }) => {
     const revision = revisions.find((candidate) => candidate.revisionId === revisionId);
     if (!revision) return [];
     // Off-block can be typed hours later, when the phone holds a plan that was issued in flight.
     const cameLater = Boolean(offBlockUtc && cutToMinute(issuedUtc) > offBlockUtc);
     // And a plan that ops issued in time may not have reached the phone.
-    const nextRecord = onlyForId === null && records.find(({ madeUtc }) => madeUtc >= issuedUtc);
+    const nextRecord = records.find(({ madeUtc }) => madeUtc >= issuedUtc);
     const wasMissed =
       nextRecord && issueOrder.indexOf(nextRecord.revisionId) < issueOrder.indexOf(revisionId);
     return { revision, wasCurrent: !cameLater && !wasMissed && !revision.plan.isReroute };

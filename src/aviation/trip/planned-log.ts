@@ -1,6 +1,6 @@
+import { minus } from '@/aviation/figures/minus';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
 import { cutToMinute, type Instant } from '@/aviation/time/instant';
-import { minus } from '@/aviation/trip/differences';
 import type { LogFuel, LogTimes } from '@/aviation/trip/trip-log';
 
 // A reroute gives the point where it starts as its off-block and takeoff, which they are not.

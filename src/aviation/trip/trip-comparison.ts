@@ -1,8 +1,9 @@
 import type { TimeFieldName } from '@/aviation/entries/trip-bodies';
+import { minus } from '@/aviation/figures/minus';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
 import type { Instant } from '@/aviation/time/instant';
-import { minus, minutesLate } from '@/aviation/trip/differences';
 import { logFigures } from '@/aviation/trip/log-figures';
+import { minutesLate } from '@/aviation/trip/minutes-late';
 import { plannedLog } from '@/aviation/trip/planned-log';
 import type { TripLog } from '@/aviation/trip/trip-log';
 

@@ -32,6 +32,10 @@ export function waypointLabel({ ident, occurrence }: WaypointPlace): string {
   return occurrence === 1 ? ident : `${ident} (${occurrence})`;
 }
 
+export function isLogPoint({ place }: TripPoint): boolean {
+  return typeof place === 'string';
+}
+
 export function hasActual({ actualUtc, actualKg }: TripPoint): boolean {
   return actualUtc !== null || actualKg !== null;
 }

@@ -1,0 +1,1 @@
+export { TripFrame as default } from '@/trip/trip-frame';

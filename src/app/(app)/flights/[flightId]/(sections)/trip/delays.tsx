@@ -1,0 +1,1 @@
+export { DelaysPage as default } from '@/trip/delays/delays-page';

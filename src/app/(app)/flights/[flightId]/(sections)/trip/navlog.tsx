@@ -1,0 +1,1 @@
+export { NavLogPage as default } from '@/trip/nav-log/nav-log-page';

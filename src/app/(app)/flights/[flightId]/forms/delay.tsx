@@ -1,0 +1,1 @@
+export { DelayForm as default } from '@/trip/delays/delay-form';

@@ -1,0 +1,1 @@
+export { FuelTotalsForm as default } from '@/trip/forms/fuel-totals-form';

@@ -1,0 +1,1 @@
+export { JourneyForm as default } from '@/trip/forms/journey-form';

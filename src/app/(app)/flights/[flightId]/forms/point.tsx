@@ -1,0 +1,1 @@
+export { PointForm as default } from '@/trip/forms/point-form';

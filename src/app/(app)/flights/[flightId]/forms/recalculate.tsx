@@ -1,0 +1,1 @@
+export { RecalculateForm as default } from '@/trip/summary/recalculate-form';

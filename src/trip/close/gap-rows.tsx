@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import type { LogGap } from '@/aviation/trip/close-review';
+import { Banner } from '@/components/banner';
+import { RowsCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { SectionLabel } from '@/components/section-label';
+import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripRoutes } from '@/trip/use-trip-routes';
+
+// Each blank leads to where it is filled in.
+export function GapRows({ gaps }: { gaps: LogGap[] }): ReactNode {
+  const { log } = useOpenTrip();
+  const { show, openForm, editPoint } = useTripRoutes();
+  if (gaps.length === 0) return <Banner tone="good" message="Nothing in the log is blank." />;
+
+  function fill({ subject }: LogGap): void {
+    if (subject === 'uplift') openForm('fuel');
+    else if (subject === 'extraFuel') openForm('journey');
+    else if (subject === 'delays') show('delays');
+    else if (subject === 'navLog') show('navlog');
+    else editPoint(subject, log[subject] ? 'fuel' : 'time');
+  }
+
+  return (
+    <>
+      <SectionLabel>Still blank</SectionLabel>
+      <RowsCard>
+        {gaps.map((gap) => (
+          <ListRow key={gap.subject} title={gap.title} detail={gap.detail} onPress={() => fill(gap)} />
+        ))}
+      </RowsCard>
+    </>
+  );
+}

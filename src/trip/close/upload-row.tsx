@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { formatDayAndTime } from '@/aviation/time/format';
+import { Button } from '@/components/button';
+import { ListRow } from '@/components/list-row';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useIsOnline } from '@/store/hooks/use-phone';
+import { useSyncJobs } from '@/store/hooks/use-pilot';
+import { useSync } from '@/sync/use-sync';
+
+export function UploadRow(): ReactNode {
+  const { flight, upload } = useOpenFlight();
+  const { retry } = useSync();
+  const isOnline = useIsOnline();
+  const failedJobs = useSyncJobs().filter(
+    ({ entityId, status }) => entityId === flight.id && status === 'failed',
+  );
+
+  if (upload === 'failed') {
+    const cause = failedJobs.at(-1)?.failure;
+    return (
+      <ListRow
+        icon="alert-octagon"
+        iconTone="warning"
+        title="Upload failed"
+        detail={[cause, 'The log is safe on this phone.'].filter(Boolean).join('\n')}
+        trailing={
+          <Button
+            isCompact
+            variant="soft"
+            label="Retry"
+            onPress={() => retry(failedJobs.map(({ id }) => id))}
+          />
+        }
+      />
+    );
+  }
+  if (upload === 'pending') {
+    const detail = isOnline
+      ? 'Saved on this phone, and being sent.'
+      : 'Saved on this phone. It goes when you are back online.';
+    return <ListRow icon="upload-cloud" title="Upload pending" detail={detail} />;
+  }
+  return (
+    <ListRow
+      icon="check"
+      iconTone="good"
+      title="Received by the ground"
+      detail={flight.receivedUtc ? formatDayAndTime(flight.receivedUtc) : undefined}
+    />
+  );
+}

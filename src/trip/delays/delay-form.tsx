@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pick } from 'es-toolkit';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import type { BodyOf } from '@/aviation/entries/entry-schema';
+import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
+import { delayAccount, delaysOf } from '@/aviation/trip/delays';
+import { delayFormSchema } from '@/aviation/trip/log-forms';
+import { Button } from '@/components/button';
+import { FormFrame } from '@/components/form-frame';
+import { FormInput } from '@/components/form-input';
+import { useServices } from '@/store/hooks/use-phone';
+import { DelayCodeSheet } from '@/trip/delays/delay-code-sheet';
+import { useOpenTrip } from '@/trip/use-open-trip';
+import { haptic } from '@/utils/haptics';
+
+// Adds a delay, or edits the one that the address names.
+export function DelayForm(): ReactNode {
+  const { delayId } = useLocalSearchParams<{ delayId?: string }>();
+  const { header, offBlockPlan, entries, log, record } = useOpenTrip();
+  const services = useServices();
+  const delays = delaysOf(entries);
+  const [opened] = useState(delays.find(({ id }) => id === delayId));
+  const [isSearching, setIsSearching] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(delayFormSchema),
+    defaultValues: {
+      code: opened?.code ?? '',
+      minutes: String(opened?.minutes ?? ''),
+      remark: opened?.remark ?? '',
+    },
+  });
+  const { control } = form;
+  const typedCode = useWatch({ control, name: 'code' });
+  const { unexplainedMinutes } = delayAccount(delays, offBlockPlan.flight.etdUtc, log.offBlockUtc);
+
+  function save(value: BodyOf<'delay'>['value']): void {
+    if (opened && isEqual(value, pick(opened, ['code', 'minutes', 'remark']))) return;
+    record({ kind: 'delay', delayId: opened?.id ?? services.newId(), value });
+  }
+
+  function chooseCode(code: string): void {
+    haptic('choice');
+    form.setValue('code', code, { shouldDirty: true, shouldValidate: true });
+    setIsSearching(false);
+  }
+
+  return (
+    <FormFrame
+      title={opened ? 'Edit delay' : 'New delay'}
+      subtitle={header.flightNumber}
+      form={form}
+      saveLabel="Save delay"
+      onSave={save}
+      deletion={
+        opened && { label: 'Delete delay', question: 'Delete this delay?', onDelete: () => save(null) }
+      }
+    >
+      <FormInput
+        control={control}
+        name="code"
+        label="Code"
+        hint={delayCodeMeaning(typedCode) ?? 'Any two letters or digits.'}
+        isFigure
+        keyboardType="default"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        trailing={
+          <Button
+            isCompact
+            variant="text"
+            icon="search"
+            label="Find a code"
+            onPress={() => setIsSearching(true)}
+          />
+        }
+      />
+      <FormInput
+        control={control}
+        name="minutes"
+        label="Minutes"
+        hint={unexplainedMinutes > 0 ? `${unexplainedMinutes} min still to explain.` : undefined}
+        unit="min"
+        isFigure
+      />
+      <FormInput control={control} name="remark" label="Remark" multiline />
+      {isSearching && <DelayCodeSheet onChoose={chooseCode} onClose={() => setIsSearching(false)} />}
+    </FormFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { delaysOf } from '@/aviation/trip/delays';
+import { Button } from '@/components/button';
+import { FootBar } from '@/components/foot-bar';
+import { RowEntrance } from '@/components/row-entrance';
+import { ScrollBody } from '@/components/scroll-body';
+import { BlankState } from '@/components/states';
+import { SwipeRow } from '@/components/swipe-row';
+import { DelayCard } from '@/trip/delays/delay-card';
+import { DepartureCard } from '@/trip/delays/departure-card';
+import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripRoutes } from '@/trip/use-trip-routes';
+
+export function DelaysPage(): ReactNode {
+  const { offBlockPlan, entries, log, isClosed, record } = useOpenTrip();
+  const { openForm, editDelay } = useTripRoutes();
+  const delays = delaysOf(entries);
+
+  return (
+    <>
+      <ScrollBody>
+        <DepartureCard
+          delays={delays}
+          scheduledUtc={offBlockPlan.flight.etdUtc}
+          offBlockUtc={log.offBlockUtc}
+        />
+        {delays.length === 0 && (
+          <BlankState
+            icon="clock"
+            title="No delays recorded"
+            detail={isClosed ? undefined : 'Add one for each cause, with its code and minutes.'}
+          />
+        )}
+        {delays.map((delay, index) => (
+          <RowEntrance key={delay.id} index={index}>
+            {isClosed ? (
+              <DelayCard delay={delay} />
+            ) : (
+              <SwipeRow
+                deleteLabel={`Delete delay ${delay.code}`}
+                onDelete={() => record({ kind: 'delay', delayId: delay.id, value: null })}
+              >
+                {(deleteAction) => (
+                  <DelayCard delay={delay} onPress={() => editDelay(delay.id)} {...deleteAction} />
+                )}
+              </SwipeRow>
+            )}
+          </RowEntrance>
+        ))}
+      </ScrollBody>
+      {!isClosed && (
+        <FootBar>
+          <Button icon="plus" label="Add delay" onPress={() => openForm('delay')} />
+        </FootBar>
+      )}
+    </>
+  );
+}

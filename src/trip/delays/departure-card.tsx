@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatMinutes, formatTime } from '@/aviation/time/format';
+import type { Instant } from '@/aviation/time/instant';
+import { delayAccount, type Delay, type DelayAccount } from '@/aviation/trip/delays';
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Pill } from '@/components/pill';
+
+function headline(lateMinutes: number | null): string {
+  if (lateMinutes === null) return 'No off-block time';
+  if (lateMinutes === 0) return 'Left on time';
+  return `Left ${formatMinutes(Math.abs(lateMinutes))} ${lateMinutes > 0 ? 'late' : 'early'}`;
+}
+
+function Balance({ lateMinutes, explainedMinutes, unexplainedMinutes }: DelayAccount): ReactNode {
+  if (lateMinutes === null || (lateMinutes <= 0 && explainedMinutes === 0)) return null;
+  if (unexplainedMinutes > 0) {
+    return <Pill tone="caution" icon="alert-triangle" label={`${unexplainedMinutes} min unexplained`} />;
+  }
+  if (explainedMinutes === lateMinutes) return <Pill tone="good" icon="check" label="All explained" />;
+  return <Pill label={`${explainedMinutes} min recorded`} />;
+}
+
+type DepartureCardProps = { delays: Delay[]; scheduledUtc: Instant; offBlockUtc: Instant | null };
+
+export function DepartureCard({ delays, scheduledUtc, offBlockUtc }: DepartureCardProps): ReactNode {
+  const account = delayAccount(delays, scheduledUtc, offBlockUtc);
+
+  return (
+    <Card className="gap-1 p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <AppText variant="strong">{headline(account.lateMinutes)}</AppText>
+        <Balance {...account} />
+      </View>
+      <AppText variant="small" tone="quiet">
+        STD {formatTime(scheduledUtc)}
+        {offBlockUtc && ` · off-block ${formatTime(offBlockUtc)}`}
+      </AppText>
+    </Card>
+  );
+}

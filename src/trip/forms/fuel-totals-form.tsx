@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { FUEL_LABELS } from '@/aviation/entries/trip-bodies';
+import { formatKg } from '@/aviation/figures/format';
+import { kgAsTyped } from '@/aviation/figures/typed-kg';
+import { planSlip, tankSlip, upliftSlip } from '@/aviation/fuel/fuel-slips';
+import { logFigures } from '@/aviation/trip/log-figures';
+import { fuelTotalsChanges, fuelTotalsFormSchema, type FuelTotals } from '@/aviation/trip/log-forms';
+import { plannedLog } from '@/aviation/trip/planned-log';
+import { FormFrame } from '@/components/form-frame';
+import { FormInput } from '@/components/form-input';
+import { useOpenTrip } from '@/trip/use-open-trip';
+
+export function FuelTotalsForm(): ReactNode {
+  const { header, log, offBlockPlan, record } = useOpenTrip();
+  const [opened] = useState(log);
+  const form = useForm({
+    resolver: zodResolver(fuelTotalsFormSchema),
+    defaultValues: { upliftKg: kgAsTyped(opened.upliftKg), fuelUsedKg: kgAsTyped(opened.fuelUsedKg) },
+  });
+  const { gaugeUsedKg } = logFigures(log);
+  const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatKg(gaugeUsedKg)}`;
+
+  function slipIn(saved: FuelTotals): string | null {
+    const upliftKg = saved.upliftKg === opened.upliftKg ? null : saved.upliftKg;
+    const usedKg = saved.fuelUsedKg === opened.fuelUsedKg ? null : saved.fuelUsedKg;
+    return (
+      tankSlip(upliftKg, offBlockPlan.plan.tankCapacityKg) ??
+      upliftSlip(upliftKg, log.fobOffBlockKg) ??
+      planSlip(usedKg, plannedLog(offBlockPlan).fuelUsedKg)
+    );
+  }
+
+  return (
+    <FormFrame
+      title="Uplift and fuel used"
+      subtitle={header.flightNumber}
+      form={form}
+      saveLabel="Save"
+      doubt={slipIn}
+      onSave={(saved) => record(...fuelTotalsChanges(opened, saved))}
+    >
+      <FormInput
+        control={form.control}
+        name="upliftKg"
+        label={FUEL_LABELS.upliftKg}
+        hint="Enter 0 if no fuel was taken."
+        unit="kg"
+        isFigure
+        autoFocus={opened.upliftKg === null}
+      />
+      <FormInput
+        control={form.control}
+        name="fuelUsedKg"
+        label={FUEL_LABELS.fuelUsedKg}
+        hint={`Leave blank to use off-block less on-block fuel${gaugeFigure}.`}
+        unit="kg"
+        isFigure
+      />
+    </FormFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { JOURNEY_LABELS } from '@/aviation/entries/trip-bodies';
+import { journeyChanges, journeyFormSchema } from '@/aviation/trip/log-forms';
+import { FormFrame } from '@/components/form-frame';
+import { FormInput } from '@/components/form-input';
+import { useOpenTrip } from '@/trip/use-open-trip';
+
+export function JourneyForm(): ReactNode {
+  const { header, offBlockPlan, log, record } = useOpenTrip();
+  const [opened] = useState(log);
+  const form = useForm({
+    resolver: zodResolver(journeyFormSchema),
+    defaultValues: {
+      arrivalIcao: opened.arrivalIcao ?? '',
+      extraFuelReason: opened.extraFuelReason ?? '',
+      remarks: opened.remarks ?? '',
+    },
+  });
+
+  return (
+    <FormFrame
+      title="Journey log"
+      subtitle={header.flightNumber}
+      form={form}
+      saveLabel="Save"
+      onSave={(saved) => record(...journeyChanges(opened, saved))}
+    >
+      <FormInput
+        control={form.control}
+        name="arrivalIcao"
+        label={JOURNEY_LABELS.arrivalIcao}
+        hint={`Its ICAO code, if you did not land at ${offBlockPlan.flight.destIcao}.`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormInput control={form.control} name="extraFuelReason" label={JOURNEY_LABELS.extraFuelReason} />
+      <FormInput
+        control={form.control}
+        name="remarks"
+        label={JOURNEY_LABELS.remarks}
+        hint="These go to the ground with the log."
+        multiline
+      />
+    </FormFrame>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { formatDifference, formatKg } from '@/aviation/figures/format';
+import { minus } from '@/aviation/figures/minus';
+import { formatTime } from '@/aviation/time/format';
+import { minutesLate } from '@/aviation/trip/minutes-late';
+import type { PointActuals, TypedPoint } from '@/aviation/trip/point-form';
+import type { TripPoint } from '@/aviation/trip/trip-points';
+import { FormInput } from '@/components/form-input';
+import { DayStepper } from '@/trip/forms/day-stepper';
+import type { PointField } from '@/trip/use-trip-routes';
+
+type PointFieldsProps = {
+  point: TripPoint;
+  form: UseFormReturn<TypedPoint, unknown, PointActuals>;
+  schema: z.ZodType<PointActuals, TypedPoint>;
+  focus: PointField;
+};
+
+// "Plan 11:00Z · −4 min"
+function planHint(planned: string | null, difference: number | null, unit: 'min' | 'kg'): string | undefined {
+  if (planned === null) return undefined;
+  return difference === null ? `Plan ${planned}` : `Plan ${planned} · ${formatDifference(difference, unit)}`;
+}
+
+export function PointFields({ point, form, schema, focus }: PointFieldsProps): ReactNode {
+  const { control, setValue } = form;
+  const { plannedUtc, plannedKg } = point;
+  const [time, dayShift, fuel] = useWatch({ control, name: ['time', 'dayShift', 'fuel'] });
+  // Each is read alone, so a half-typed one does not take the other's difference away.
+  const typedUtc = schema.safeParse({ time, dayShift, fuel: '' }).data?.actualUtc ?? null;
+  const typedKg = schema.safeParse({ time: '', dayShift, fuel }).data?.actualKg ?? null;
+
+  function stepDay(days: number): void {
+    setValue('dayShift', dayShift + days, { shouldDirty: true });
+    form.clearErrors('time');
+  }
+
+  return (
+    <>
+      <FormInput
+        control={control}
+        name="time"
+        label="Actual time (UTC)"
+        placeholder="HHMM"
+        isFigure
+        selectTextOnFocus
+        autoFocus={focus === 'time'}
+        hint={planHint(plannedUtc && formatTime(plannedUtc), minutesLate(plannedUtc, typedUtc), 'min')}
+        trailing={typedUtc && <DayStepper day={typedUtc} onStep={stepDay} />}
+      />
+      <FormInput
+        control={control}
+        name="fuel"
+        label="Fuel on board"
+        unit="kg"
+        isFigure
+        selectTextOnFocus
+        autoFocus={focus === 'fuel'}
+        hint={planHint(plannedKg === null ? null : formatKg(plannedKg), minus(typedKg, plannedKg), 'kg')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { latestEntries } from '@/aviation/entries/merge';
+import { FUEL_LABELS } from '@/aviation/entries/trip-bodies';
+import { formatKg } from '@/aviation/figures/format';
+import { logFigures } from '@/aviation/trip/log-figures';
+import { AppText } from '@/components/app-text';
+import { RowsCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { orBlank } from '@/trip/format-recorded';
+import { RecordedBy } from '@/trip/recorded-by';
+import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripRoutes } from '@/trip/use-trip-routes';
+
+export function FuelRows(): ReactNode {
+  const { log, entries, isClosed } = useOpenTrip();
+  const { openForm } = useTripRoutes();
+  const latest = latestEntries(entries, 'fuel', ({ field }) => field);
+  const rows = [
+    { field: 'upliftKg', kg: log.upliftKg, detail: undefined },
+    {
+      field: 'fuelUsedKg',
+      kg: logFigures(log).usedKg,
+      detail: log.fuelUsedKg === null ? 'From the gauges' : 'As typed',
+    },
+  ] as const;
+
+  return (
+    <RowsCard>
+      {rows.map(({ field, kg, detail }) => (
+        <ListRow
+          key={field}
+          title={FUEL_LABELS[field]}
+          detail={detail}
+          trailing={<AppText variant="figure">{orBlank(kg, formatKg)}</AppText>}
+          onPress={isClosed ? undefined : () => openForm('fuel')}
+        >
+          {log[field] !== null && <RecordedBy entry={latest.get(field)} />}
+        </ListRow>
+      ))}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { entriesOfKind, latestEntries } from '@/aviation/entries/merge';
+import { JOURNEY_LABELS } from '@/aviation/entries/trip-bodies';
+import { isDiverted } from '@/aviation/trip/trip-log';
+import { RowsCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { SectionLabel } from '@/components/section-label';
+import { RecordedBy } from '@/trip/recorded-by';
+import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripRoutes } from '@/trip/use-trip-routes';
+
+export function JourneyRows(): ReactNode {
+  const { log, entries, offBlockPlan, isClosed } = useOpenTrip();
+  const { openForm } = useTripRoutes();
+  const { destIcao } = offBlockPlan.flight;
+  const remarks = latestEntries(entries, 'remark', ({ field }) => field);
+  const edit = isClosed ? undefined : () => openForm('journey');
+
+  return (
+    <>
+      <SectionLabel>Journey log</SectionLabel>
+      <RowsCard>
+        <ListRow
+          title={JOURNEY_LABELS.arrivalIcao}
+          detail={
+            isDiverted(log, destIcao)
+              ? `${log.arrivalIcao}, diverted from ${destIcao}`
+              : `${destIcao}, as planned`
+          }
+          onPress={edit}
+        >
+          {log.arrivalIcao !== null && <RecordedBy entry={entriesOfKind(entries, 'arrival').at(-1)} />}
+        </ListRow>
+        {(['extraFuelReason', 'remarks'] as const).map((field) => (
+          <ListRow key={field} title={JOURNEY_LABELS[field]} detail={log[field] ?? 'None'} onPress={edit}>
+            {log[field] !== null && <RecordedBy entry={remarks.get(field)} />}
+          </ListRow>
+        ))}
+      </RowsCard>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+
+import { logPoints } from '@/aviation/trip/trip-points';
+import { useListPadding } from '@/components/scroll-body';
+import { SectionLabel } from '@/components/section-label';
+import { FuelRows } from '@/trip/log/fuel-rows';
+import { JourneyRows } from '@/trip/log/journey-rows';
+import { LogDoubts } from '@/trip/log/log-doubts';
+import { LogTotals } from '@/trip/log/log-totals';
+import { TimeCard } from '@/trip/log/time-card';
+import { useOpenTrip } from '@/trip/use-open-trip';
+
+// Enough of the card above stays in view to show that the page scrolls.
+const ROOM_ABOVE_DUE_CARD = 40;
+
+export function LogPage(): ReactNode {
+  const { offBlockPlan, entries, log, isClosed } = useOpenTrip();
+  const padding = useListPadding();
+  const scroller = useRef<ScrollView>(null);
+  const points = logPoints(offBlockPlan, entries);
+  const dueIndex = isClosed ? null : points.findLastIndex(({ actualUtc }) => actualUtc) + 1;
+  // The page moves only as it opens. Moving after a stamp would put the next button under a second tap.
+  const indexToShow = useRef(dueIndex);
+
+  function showIfDue(index: number, { nativeEvent }: LayoutChangeEvent): void {
+    if (index !== indexToShow.current) return;
+    indexToShow.current = null;
+    scroller.current?.scrollTo({
+      y: Math.max(nativeEvent.layout.y - ROOM_ABOVE_DUE_CARD, 0),
+      animated: false,
+    });
+  }
+
+  return (
+    <ScrollView ref={scroller} className="flex-1" contentContainerStyle={{ ...padding, gap: 12 }}>
+      {points.map((point, index) => (
+        <View key={point.key} onLayout={(event) => showIfDue(index, event)}>
+          <TimeCard point={point} isDue={index === dueIndex} isReadOnly={isClosed} />
+        </View>
+      ))}
+      <LogTotals log={log} />
+      <LogDoubts log={log} />
+      <SectionLabel>Fuel</SectionLabel>
+      <FuelRows />
+      <JourneyRows />
+    </ScrollView>
+  );
+}

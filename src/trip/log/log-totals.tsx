@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatKg } from '@/aviation/figures/format';
+import { formatMinutes } from '@/aviation/time/format';
+import { logFigures } from '@/aviation/trip/log-figures';
+import type { TripLog } from '@/aviation/trip/trip-log';
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { orBlank } from '@/trip/format-recorded';
+
+export function LogTotals({ log }: { log: TripLog }): ReactNode {
+  const { blockMinutes, airMinutes, usedKg } = logFigures(log);
+  const totals = [
+    { label: 'Block time', value: orBlank(blockMinutes, formatMinutes) },
+    { label: 'Air time', value: orBlank(airMinutes, formatMinutes) },
+    { label: 'Fuel used', value: orBlank(usedKg, formatKg) },
+  ];
+
+  return (
+    <Card className="flex-row flex-wrap justify-between gap-3 p-4">
+      {totals.map(({ label, value }) => (
+        <View key={label} accessible aria-label={`${label}, ${value}`}>
+          <AppText variant="caption" tone="quiet">
+            {label}
+          </AppText>
+          <AppText variant="figure">{value}</AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}

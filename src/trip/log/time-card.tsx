@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDifference, formatKg } from '@/aviation/figures/format';
+import { formatDay, formatTime } from '@/aviation/time/format';
+import { minutesLate } from '@/aviation/trip/minutes-late';
+import type { TripPoint } from '@/aviation/trip/trip-points';
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Pill } from '@/components/pill';
+import { LogValue } from '@/trip/log/log-value';
+import { StampButton } from '@/trip/log/stamp-button';
+import { useTripRoutes } from '@/trip/use-trip-routes';
+
+type TimeCardProps = { point: TripPoint; isDue: boolean; isReadOnly: boolean };
+
+export function TimeCard({ point, isDue, isReadOnly }: TimeCardProps): ReactNode {
+  const { editPoint } = useTripRoutes();
+  const { key, label, plannedUtc, plannedKg, actualUtc, actualKg } = point;
+  const lateMinutes = minutesLate(plannedUtc, actualUtc);
+
+  return (
+    <Card isHighlighted={isDue} className="gap-2 p-3">
+      <View className="min-h-6 flex-row items-center gap-2">
+        <Icon name={actualUtc ? 'check-circle' : 'circle'} tone={actualUtc ? 'good' : 'quiet'} size={18} />
+        <AppText role="heading" variant="strong" className="flex-1">
+          {label}
+        </AppText>
+        {isDue && <Pill label="Next" spokenLabel={`${label} is next`} tone="action" />}
+        {lateMinutes !== null && <Pill label={formatDifference(lateMinutes, 'min')} />}
+      </View>
+      <View className="flex-row gap-2">
+        <LogValue
+          name={`${label} time`}
+          prompt="Type time"
+          value={actualUtc && formatTime(actualUtc)}
+          detail={actualUtc ? formatDay(actualUtc) : plannedUtc && `Plan ${formatTime(plannedUtc)}`}
+          entry={point.timeEntry}
+          onPress={isReadOnly ? undefined : () => editPoint(key, 'time')}
+        />
+        <LogValue
+          name={`${label} fuel`}
+          prompt="Add fuel"
+          value={actualKg === null ? null : formatKg(actualKg)}
+          detail={plannedKg === null ? 'On board' : `Plan ${formatKg(plannedKg)}`}
+          entry={point.fuelEntry}
+          onPress={isReadOnly ? undefined : () => editPoint(key, 'fuel')}
+        />
+      </View>
+      {!isReadOnly && <StampButton point={point} isDue={isDue} />}
+    </Card>
+  );
+}

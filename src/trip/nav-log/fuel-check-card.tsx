@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDifference, formatKg } from '@/aviation/figures/format';
+import { fuelTargets } from '@/aviation/fuel/fuel-check';
+import { fuelProfile } from '@/aviation/fuel/fuel-profile';
+import { latestFuelCheck } from '@/aviation/fuel/latest-fuel-check';
+import { formatAge, formatTime } from '@/aviation/time/format';
+import type { Instant } from '@/aviation/time/instant';
+import { tripPoints } from '@/aviation/trip/trip-points';
+import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { useNow } from '@/store/hooks/use-phone';
+import { FuelCheckSheet } from '@/trip/nav-log/fuel-check-sheet';
+import { FuelPlot } from '@/trip/nav-log/fuel-plot';
+import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
+import { useOpenTrip } from '@/trip/use-open-trip';
+
+// A component of its own, so that the clock's tick redraws only these words.
+function CheckAge({ checkedUtc }: { checkedUtc: Instant }): ReactNode {
+  return `Last check ${formatAge(checkedUtc, useNow())}`;
+}
+
+export function FuelCheckCard(): ReactNode {
+  const { revision, entries, log } = useOpenTrip();
+  const [isOpen, setIsOpen] = useState(false);
+  const targets = fuelTargets(revision);
+  if (targets.landingKg === null)
+    return <Banner tone="quiet" message="This plan has no fuel figures to check against." />;
+
+  const points = tripPoints(revision, entries);
+  const check = latestFuelCheck(points, targets);
+  const hasLanded = (log.landingUtc ?? log.onBlockUtc) !== null;
+  const heading = log.fobLandingKg === null ? `Expected at ${revision.flight.destIcao}` : 'Landed with';
+
+  return (
+    <>
+      <Card
+        accessibilityHint="Shows the plot and the reserves"
+        className="gap-1 px-3 py-2"
+        onPress={() => setIsOpen(true)}
+      >
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <AppText variant="caption" tone="quiet">
+              {check ? heading : `Planned at ${revision.flight.destIcao}`}
+            </AppText>
+            <View className="flex-row flex-wrap items-baseline gap-x-2">
+              <AppText variant="figureTitle" tone={check?.shortOf?.level}>
+                {formatKg(check?.expectedLandingKg ?? targets.landingKg)}
+              </AppText>
+              {check && <AppText variant="mono">{formatDifference(check.differenceKg, 'kg')}</AppText>}
+            </View>
+            <AppText variant="caption" tone="quiet">
+              {!check && 'No fuel check recorded'}
+              {check &&
+                (hasLanded ? (
+                  `Last check ${formatTime(check.checkedUtc)}`
+                ) : (
+                  <CheckAge checkedUtc={check.checkedUtc} />
+                ))}
+              {targets.limits.length === 0 && ' · reserve not checked'}
+            </AppText>
+          </View>
+          <View className="w-20">
+            <FuelPlot profile={fuelProfile(points, [])} width={80} height={52} />
+          </View>
+        </View>
+        {check?.shortOf && <ShortfallPill limit={check.shortOf} />}
+      </Card>
+      {isOpen && (
+        <FuelCheckSheet points={points} targets={targets} check={check} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { upperFirst } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatKg } from '@/aviation/figures/format';
+import type { FuelTargets } from '@/aviation/fuel/fuel-check';
+import { fuelProfile } from '@/aviation/fuel/fuel-profile';
+import type { LatestFuelCheck } from '@/aviation/fuel/latest-fuel-check';
+import { formatTime } from '@/aviation/time/format';
+import type { TripPoint } from '@/aviation/trip/trip-points';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { FigureRow } from '@/components/figure-row';
+import { Icon } from '@/components/icon';
+import { Sheet } from '@/components/sheet';
+import { FuelPlot } from '@/trip/nav-log/fuel-plot';
+
+type FuelCheckSheetProps = {
+  points: TripPoint[];
+  targets: FuelTargets;
+  check: LatestFuelCheck | null;
+  onClose: () => void;
+};
+
+export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckSheetProps): ReactNode {
+  const lastCheck = check && `Last check: ${check.point.label}, ${formatTime(check.checkedUtc)}`;
+
+  return (
+    <Sheet title="Fuel against plan" detail={lastCheck ?? undefined} onClose={onClose}>
+      <View className="gap-1">
+        <FuelPlot profile={fuelProfile(points, targets.limits)} width={320} height={140} />
+        <View aria-hidden className="flex-row items-center gap-1">
+          <Icon name="minus" tone="action" size={16} />
+          <AppText variant="caption" tone="quiet" className="pr-3">
+            Actual
+          </AppText>
+          <Icon name="more-horizontal" tone="quiet" size={16} />
+          <AppText variant="caption" tone="quiet">
+            Planned
+          </AppText>
+        </View>
+      </View>
+      <View className="gap-2">
+        {check && <FigureRow isTotal label="Expected at landing" value={formatKg(check.expectedLandingKg)} />}
+        <FigureRow label="Planned at landing" value={formatKg(targets.landingKg)} />
+        {[...targets.limits].reverse().map(({ level, name, kg }) => (
+          <FigureRow
+            key={level}
+            label={`${upperFirst(level)} below`}
+            detail={upperFirst(name)}
+            value={formatKg(kg)}
+            tone={level}
+          />
+        ))}
+        {targets.limits.length === 0 && <FigureRow label="Reserve" value="not checked" />}
+      </View>
+      <Button variant="outlined" label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}

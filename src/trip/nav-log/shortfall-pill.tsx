@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { describeShortfall, type ReserveLimit } from '@/aviation/fuel/landing-reserve';
+import { Pill } from '@/components/pill';
+
+export function ShortfallPill({ limit }: { limit: ReserveLimit }): ReactNode {
+  const icon = limit.level === 'warning' ? 'alert-octagon' : 'alert-triangle';
+  const label = describeShortfall(limit);
+  return <Pill tone={limit.level} icon={icon} label={label} spokenLabel={`Fuel ${limit.level}: ${label}`} />;
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDifference, formatKg } from '@/aviation/figures/format';
+import { formatTime } from '@/aviation/time/format';
+import type { NavLogRow } from '@/aviation/trip/nav-log';
+import { AppText } from '@/components/app-text';
+import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
+import { RecordedBy } from '@/trip/recorded-by';
+
+type ActualLineProps = { label: string; value: string; difference: number | null; unit: 'min' | 'kg' };
+
+function ActualLine({ label, value, difference, unit }: ActualLineProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-2">
+      <AppText variant="caption" tone="quiet" className="min-w-6">
+        {label}
+      </AppText>
+      <AppText variant="figure" className="grow">
+        {value}
+      </AppText>
+      {difference !== null && <AppText variant="mono">{formatDifference(difference, unit)}</AppText>}
+    </View>
+  );
+}
+
+export function WaypointActuals({ row }: { row: NavLogRow }): ReactNode {
+  const { actualUtc, actualKg, differenceMinutes, fuelCheck, timeEntry, fuelEntry } = row;
+  const { differenceKg = null, expectedLandingKg = null, shortOf } = fuelCheck ?? {};
+
+  return (
+    <>
+      {actualUtc && (
+        <ActualLine label="ATA" value={formatTime(actualUtc)} difference={differenceMinutes} unit="min" />
+      )}
+      {timeEntry?.ownerId !== fuelEntry?.ownerId && <RecordedBy entry={timeEntry} />}
+      {actualKg !== null && (
+        <ActualLine label="FOB" value={formatKg(actualKg)} difference={differenceKg} unit="kg" />
+      )}
+      {expectedLandingKg !== null && (
+        <AppText variant="small" tone="quiet">{`At landing ${formatKg(expectedLandingKg)}`}</AppText>
+      )}
+      {shortOf && <ShortfallPill limit={shortOf} />}
+      <RecordedBy entry={fuelEntry} />
+    </>
+  );
+}

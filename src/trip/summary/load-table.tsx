@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { formatKg } from '@/aviation/figures/format';
+import {
+  plannedFigures,
+  savedRecalcs,
+  TRIP_FUEL_CAVEAT,
+  type LoadFigures,
+} from '@/aviation/fuel/recalculate';
+import { checkLimits, limitWarnings, type LimitName } from '@/aviation/fuel/recalculate-limits';
+import type { FlightPlan } from '@/aviation/plan/plan-schema';
+import { formatTime } from '@/aviation/time/format';
+import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import { RecordedBy } from '@/trip/recorded-by';
+import { FigureTable, type Cell } from '@/trip/summary/figure-table';
+import { useOpenTrip } from '@/trip/use-open-trip';
+
+type Line = { label: string; figure: keyof LoadFigures | 'tripFuelKg' | 'reserveFuelKg'; limit?: LimitName };
+
+const LINES: Line[] = [
+  { label: 'ZFW', figure: 'zfwKg', limit: 'zfw' },
+  { label: 'TOW', figure: 'towKg', limit: 'tow' },
+  { label: 'LW', figure: 'lwKg', limit: 'lw' },
+  { label: 'Block fuel', figure: 'blockFuelKg', limit: 'tanks' },
+  { label: 'Taxi fuel', figure: 'taxiFuelKg' },
+  { label: 'Trip fuel', figure: 'tripFuelKg' },
+  { label: 'Reserve', figure: 'reserveFuelKg' },
+  { label: 'Margin', figure: 'marginKg', limit: 'margin' },
+];
+
+function cellOf({ figure, limit }: Line, figures: LoadFigures, plan: FlightPlan): Cell {
+  const isExceeded = checkLimits(figures, plan).some(({ name, warning }) => name === limit && warning);
+  return { text: formatKg({ ...plan, ...figures }[figure]), tone: isExceeded ? 'warning' : 'plain' };
+}
+
+export function LoadTable(): ReactNode {
+  const { revision, entries } = useOpenTrip();
+  const { plan, revisionId } = revision;
+  const planned = plannedFigures(plan);
+  const [recalc] = savedRecalcs(entries, revisionId);
+  const loads = recalc ? [planned, recalc] : [planned];
+  const planColumn = plan.isReroute ? 'Reroute' : 'Plan';
+
+  return (
+    <FigureTable
+      title="Load"
+      columns={recalc ? [planColumn, 'Recalculated'] : [planColumn]}
+      rows={LINES.map((line) => ({
+        label: line.label,
+        cells: loads.map((load) => cellOf(line, load, plan)),
+      }))}
+    >
+      {limitWarnings(recalc ?? planned, plan).map((warning) => (
+        <Banner key={warning} tone="warning" message={warning} />
+      ))}
+      {recalc && (
+        <AppText variant="caption" tone="quiet">
+          Recalculated {formatTime(recalc.madeUtc)}. {TRIP_FUEL_CAVEAT}
+        </AppText>
+      )}
+      <RecordedBy entry={recalc} />
+    </FigureTable>
+  );
+}

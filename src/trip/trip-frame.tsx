@@ -1,0 +1,34 @@
+import { Navigator } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Segments } from '@/components/segments';
+import { TRIP_CHOICES, useTripRoutes } from '@/trip/use-trip-routes';
+
+function ChoiceRow(): ReactNode {
+  const { show } = useTripRoutes();
+  // Not read from the address, which is a form's while one lies over Trip.
+  const { state } = Navigator.useContext();
+  const chosen = TRIP_CHOICES.find(({ value }) => value === state.routes[state.index]?.name);
+
+  return (
+    <View className="px-gutter">
+      <Segments
+        kind="subtabs"
+        label="Trip"
+        options={TRIP_CHOICES}
+        value={chosen?.value ?? null}
+        onChange={show}
+      />
+    </View>
+  );
+}
+
+export function TripFrame(): ReactNode {
+  return (
+    <Navigator>
+      <ChoiceRow />
+      <Navigator.Slot />
+    </Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import { mergedOrderFault, timeOrderFault } from '@/aviation/trip/time-order';
+import { tripLogOf } from '@/aviation/trip/trip-log';
+
+import { at, byFirstOfficer, recorded, time } from '../../support/trip-entries';
+
+const offBlock = recorded(time('offBlockUtc', at('10:05')));
+
+it('refuses a takeoff before off-block', () => {
+  expect(timeOrderFault(offBlock, 'takeoffUtc', at('10:04'))).toBe(
+    "Takeoff can't be before off-block (15 Jan 10:05Z)",
+  );
+});
+
+it('refuses an off-block after takeoff', () => {
+  const takeoff = recorded(time('takeoffUtc', at('10:15')));
+
+  expect(timeOrderFault(takeoff, 'offBlockUtc', at('10:16'))).toBe(
+    "Off-block can't be after takeoff (15 Jan 10:15Z)",
+  );
+});
+
+it('compares times across blank ones', () => {
+  expect(timeOrderFault(offBlock, 'onBlockUtc', at('09:00'))).toMatch(/^On-block can't be before off-block/);
+});
+
+it('accepts two times in the same minute', () => {
+  expect(timeOrderFault(offBlock, 'takeoffUtc', at('10:05'))).toBeNull();
+});
+
+it('accepts an earlier clock time on the next day', () => {
+  expect(timeOrderFault(offBlock, 'landingUtc', at('00:30', 16))).toBeNull();
+});
+
+it('does not hold a correction against the time that it replaces', () => {
+  expect(timeOrderFault(offBlock, 'offBlockUtc', at('09:55'))).toBeNull();
+});
+
+it('always lets a time be cleared', () => {
+  expect(timeOrderFault(offBlock, 'takeoffUtc', null)).toBeNull();
+});
+
+it('finds times from two phones that are out of order together', () => {
+  const entries = recorded(time('offBlockUtc', at('10:20')), byFirstOfficer(time('takeoffUtc', at('10:15'))));
+
+  expect(mergedOrderFault(tripLogOf(entries))).toBe("Off-block can't be after takeoff (15 Jan 10:15Z)");
+});

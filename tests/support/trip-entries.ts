@@ -1,0 +1,101 @@
+import type { Entry, EntryBody } from '@/aviation/entries/entry-schema';
+import type { FuelFieldName, TimeFieldName } from '@/aviation/entries/trip-bodies';
+import type { Flight } from '@/aviation/flight/flight-record';
+import type { PlanRevision } from '@/aviation/plan/plan-schema';
+import { readPlan } from '@/aviation/plan/read-plan';
+
+import type { PlanSpec } from '../../dev/demo/plan-spec';
+import { planXml } from '../../dev/demo/plan-xml';
+import { CAPTAIN, FIRST_OFFICER } from './people';
+
+const FLIGHT_ID = 'flight-1';
+
+// A time on the day of the default plan, or on another day of that month
+export function at(time: string, day = 15) {
+  return new Date(`2027-01-${day}T${time}Z`).toISOString();
+}
+
+export function time(field: TimeFieldName, value: string | null, revisionId = 'ofp-1'): EntryBody {
+  return { kind: 'time', field, value, revisionId };
+}
+
+export function fuel(field: FuelFieldName, value: number | null): EntryBody {
+  return { kind: 'fuel', field, value };
+}
+
+export function timeOver(ident: string, value: string | null, occurrence = 1): EntryBody {
+  return { kind: 'waypointTime', ident, occurrence, value };
+}
+
+export function fuelOver(ident: string, value: number | null, occurrence = 1): EntryBody {
+  return { kind: 'waypointFuel', ident, occurrence, value };
+}
+
+export function delay(delayId: string, code: string, minutes: number, remark = ''): EntryBody {
+  return { kind: 'delay', delayId, value: { code, minutes, remark } };
+}
+
+export function byFirstOfficer(body: EntryBody) {
+  return { ...body, ownerId: FIRST_OFFICER.id, ownerName: FIRST_OFFICER.name };
+}
+
+export function madeAt(madeUtc: string, body: EntryBody) {
+  return { ...body, madeUtc };
+}
+
+// Entries in the order given, made by the captain unless they say otherwise
+export function recorded(...bodies: EntryBody[]): Entry[] {
+  return bodies.map((body, index) => ({
+    id: `entry-${index}`,
+    ownerId: CAPTAIN.id,
+    ownerName: CAPTAIN.name,
+    flightId: FLIGHT_ID,
+    madeUtc: at('10:00'),
+    sequence: index,
+    ...body,
+  }));
+}
+
+export function ofp(number: number, overrides: Partial<PlanSpec> = {}): PlanRevision {
+  const document = readPlan(planXml({ ofpNumber: String(number), ...overrides }));
+  return { ...document, flightId: FLIGHT_ID, revisionId: `ofp-${number}` };
+}
+
+// Made in flight: it starts over BIRCH with 7,500 kg, and goes by DELTA in place of CEDAR.
+export function reroute(number: number, overBirchUtc = at('11:50')): PlanRevision {
+  const revision = ofp(number, {
+    offBlockUtc: overBirchUtc,
+    taxiOutMinutes: 0,
+    taxiKg: 0,
+    tripKg: 4500,
+    extraKg: 500,
+    waypoints: [
+      { ident: 'BIRCH', minutes: 0, fobKg: 7500 },
+      { ident: 'DELTA', minutes: 50, fobKg: 5200 },
+      { ident: 'LPFR', minutes: 100, fobKg: 3000 },
+    ],
+  });
+  return { ...revision, plan: { ...revision.plan, isReroute: true } };
+}
+
+type Issue = { revision: PlanRevision; issuedUtc?: string; onlyForId?: string };
+
+export function flightWith(...issues: Issue[]) {
+  const flight: Flight = {
+    ...issues[0].revision.flight,
+    id: FLIGHT_ID,
+    ownerId: null,
+    crewIds: [CAPTAIN.id, FIRST_OFFICER.id],
+    everCrewIds: [CAPTAIN.id, FIRST_OFFICER.id],
+    revisions: issues.map(({ revision, issuedUtc = at('07:00'), onlyForId = null }) => ({
+      revisionId: revision.revisionId,
+      issuedUtc,
+      onlyForId,
+      header: revision.flight,
+    })),
+    isCancelled: false,
+    receivedUtc: null,
+    lastUpdatedUtc: at('07:00'),
+  };
+  return { flight, revisions: issues.map(({ revision }) => revision) };
+}
