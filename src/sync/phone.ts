@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services, Unsubscribe } from '@/services/types';
@@ -88,9 +87,15 @@ function createPhone(services: Services): Phone {
   };
 }
 
+const phones = new WeakMap<Services, Phone>();
+
 // The screens and the background task share one phone, so there is only ever one queue.
 // Throws a Refusal when the storage can't be opened.
-export const phoneOf: (services: Services) => Phone = memoize(createPhone);
+export function phoneOf(services: Services): Phone {
+  const phone = phones.get(services) ?? createPhone(services);
+  phones.set(services, phone);
+  return phone;
+}
 
 export async function sendInBackground(services: Services): Promise<void> {
   await phoneOf(services).state.getState().duty?.sync.drain();

@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+
+import { FUEL_FIELDS, TIME_FIELDS } from '@/aviation/entries/trip-bodies';
+import { minutesAfter } from '@/aviation/time/instant';
+
+import { FATES } from './faulty-phone';
+
+const step = (action: string, details = {}) =>
+  fc.record({ phone: fc.nat(1), action: fc.constant(action), ...details });
+const body = (kind: string, fields = {}) => fc.record({ kind: fc.constant(kind), ...fields });
+
+const kg = fc.option(fc.nat(20_000));
+const time = fc.nat(240).map((minutes) => minutesAfter('2027-01-15T10:00:00.000Z', minutes));
+const waypoint = { ident: fc.constantFrom('ALDER', 'BIRCH'), occurrence: fc.constant(1) };
+const delay = fc.integer({ min: 1, max: 90 }).map((minutes) => ({ code: '93', minutes, remark: '' }));
+const note = fc.nat(999).map((number) => ({ kind: 'text', text: `Stand ${number}` }));
+
+const entryBody = fc.oneof(
+  body('time', {
+    field: fc.constantFrom(...TIME_FIELDS),
+    value: time,
+    revisionId: fc.constant('revision-1'),
+  }),
+  body('fuel', { field: fc.constantFrom(...FUEL_FIELDS.slice(0, 2)), value: kg }),
+  body('waypointTime', { ...waypoint, value: fc.option(time) }),
+  body('waypointFuel', { ...waypoint, value: kg }),
+  body('delay', { delayId: fc.constantFrom('first', 'second'), value: fc.option(delay) }),
+  body('note', { noteId: fc.constantFrom('first', 'second'), value: fc.option(note) }),
+);
+
+const fate = fc.oneof({ arbitrary: fc.constant('answered'), weight: 2 }, fc.constantFrom(...FATES));
+const flight = fc.nat(3);
+
+const WEIGHTED_STEPS = [
+  [12, step('record', { flight, body: entryBody })],
+  [1, step('close', { flight })],
+  [1, step('import', { flight, isReplacing: fc.boolean() })],
+  [6, step('drain')],
+  [3, step('refresh')],
+  [2, step('update', { flight })],
+  [14, step('decideCalls', { position: fc.nat(3), fates: fc.array(fate, { minLength: 1, maxLength: 5 }) })],
+  [1, step('longOutage')],
+  [2, step('deliverLate')],
+  [2, step('setOnline', { isOnline: fc.constantFrom(true, true, false) })],
+  [3, step('kill', { writes: fc.nat(8), isAfterWrite: fc.boolean() })],
+  [1, step('restart')],
+  [3, step('jumpClock', { minutes: fc.constantFrom(1, 5, 90, -30, -2000, 8 * 1440) })],
+  [1, step('signOut')],
+  [3, step('signIn', { isOwner: fc.constantFrom(true, true, false) })],
+];
+
+export const steps = fc.array(
+  fc.oneof(...WEIGHTED_STEPS.map(([weight, arbitrary]) => ({ weight, arbitrary }))),
+  {
+    maxLength: 100,
+    size: 'max',
+  },
+);

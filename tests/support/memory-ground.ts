@@ -1,0 +1,143 @@
+import { isEqual } from 'es-toolkit';
+
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { PART_NAMES, type PartName } from '@/aviation/briefing/parts';
+import type { Entry } from '@/aviation/entries/entry-schema';
+import { compareEntries } from '@/aviation/entries/merge';
+import type { Flight } from '@/aviation/flight/flight-record';
+import { withImport, withRevision } from '@/aviation/flight/revisions';
+import type { PlanDocument, PlanRevision } from '@/aviation/plan/plan-schema';
+import { readPlan } from '@/aviation/plan/read-plan';
+import { CallFailure } from '@/aviation/protocol/call-failure';
+import type { KnownParts } from '@/aviation/protocol/crew-calls';
+import type { Ground } from '@/services/types';
+
+// The server in memory, for tests that need thousands of runs or an exact order of events.
+// tests/app/cut-link.test.tsx proves the same promises against the emulators.
+export function memoryGround() {
+  const flights = new Map<string, Flight>();
+  const plans = new Map<string, PlanRevision>();
+  const uploads = new Map<string, Entry>();
+  const files = new Map<string, Uint8Array>();
+  // A part set to null fails.
+  const parts = Object.fromEntries(PART_NAMES.map((name) => [name, []])) as Record<
+    PartName,
+    unknown[] | null
+  >;
+  let clock = Date.parse('2027-01-15T07:00:00.000Z');
+  const tick = () => new Date(++clock).toISOString();
+
+  function change(flightId: string, fields: Partial<Flight>) {
+    flights.set(flightId, { ...flights.get(flightId), ...fields, lastUpdatedUtc: tick() });
+    return flights.get(flightId);
+  }
+
+  function publish(flightId: string, document: PlanDocument, crewIds: string[]) {
+    const revisionId = `revision-${plans.size + 1}`;
+    const stamp = { revisionId, issuedUtc: tick(), onlyForId: null, header: document.flight };
+    const blank = {
+      id: flightId,
+      ownerId: null,
+      crewIds,
+      everCrewIds: crewIds,
+      revisions: [],
+      isCancelled: false,
+      receivedUtc: null,
+    };
+    plans.set(revisionId, { ...document, flightId, revisionId });
+    change(flightId, withRevision(flights.get(flightId) ?? blank, stamp));
+  }
+
+  function store(entry: Entry, userId: string) {
+    const held = uploads.get(entry.id);
+    if (entry.ownerId !== userId || (held && !isEqual(held, entry)))
+      throw new CallFailure('refused', 'Not yours');
+    uploads.set(entry.id, entry);
+  }
+
+  function assigned(flightId: string, userId: string) {
+    const flight = flights.get(flightId);
+    if (!flight?.crewIds.includes(userId)) throw new CallFailure('refused', 'Not your flight');
+    return flight;
+  }
+
+  function partAnswers(known: KnownParts) {
+    const answer = (name: PartName) => {
+      const versions = { items: JSON.stringify(parts[name]), coverage: 'none' };
+      const items = known[name]?.items === versions.items ? null : parts[name];
+      return parts[name] && { versions, items, coverage: [] };
+    };
+    return Object.fromEntries(PART_NAMES.map((name) => [name, answer(name)]));
+  }
+
+  const entriesOf = (flightId: string) =>
+    [...uploads.values()].filter((entry) => entry.flightId === flightId && entry.kind !== 'note');
+
+  function crewEntries(flightId: string, known: string | null) {
+    const entries = entriesOf(flightId);
+    return { version: String(entries.length), entries: known === String(entries.length) ? null : entries };
+  }
+
+  function groundFor(userId: string): Ground {
+    return {
+      listFlights: async (since) =>
+        [...flights.values()].filter(
+          (flight) => flight.crewIds.includes(userId) && flight.lastUpdatedUtc >= (since ?? ''),
+        ),
+      getFlight: async (flightId) => assigned(flightId, userId),
+      getPlan: async (flightId, revisionId) => assigned(flightId, userId) && plans.get(revisionId),
+      async listOwnEntries(after) {
+        const entries = [...uploads.values()]
+          .filter((entry) => entry.ownerId === userId && (!after || compareEntries(entry, after) > 0))
+          .sort(compareEntries);
+        const last = entries.at(-1);
+        return { entries, next: last ? { sequence: last.sequence, id: last.id } : null };
+      },
+      fetchTripData: async ({ flightId, known, knownEntries }) => ({
+        flightUpdatedUtc: assigned(flightId, userId).lastUpdatedUtc,
+        ...partAnswers(known),
+        crewEntries: crewEntries(flightId, knownEntries),
+      }),
+      fetchCrewUpdates: async (request) => ({
+        ...partAnswers(request.known),
+        crewEntries: Object.fromEntries(
+          request.flights
+            .filter(({ flightId }) => flights.get(flightId)?.crewIds.includes(userId))
+            .map(({ flightId, knownEntries }) => [flightId, crewEntries(flightId, knownEntries)]),
+        ),
+      }),
+      async downloadChart(chart: ChartDoc) {
+        if (!files.has(chart.version)) throw new CallFailure('unreachable', 'No such file');
+        return files.get(chart.version);
+      },
+      sendEntry: async (entry) => store(entry, userId),
+      async sendImport(entry, xml) {
+        const { flightId, id: revisionId } = entry;
+        store(entry, userId);
+        plans.set(revisionId, plans.get(revisionId) ?? { ...readPlan(xml), flightId, revisionId });
+        return change(flightId, withImport(flights.get(flightId) ?? null, flightId, entry));
+      },
+      async sendClose(job, entries) {
+        const flight = flights.get(job.flightId);
+        if (!flight) throw new CallFailure('unreachable', 'Not registered yet');
+        for (const entry of [...entries, job]) store(entry, userId);
+        return flight.receivedUtc ?? change(flight.id, { receivedUtc: tick() }).receivedUtc;
+      },
+    };
+  }
+
+  return {
+    flights,
+    plans,
+    uploads,
+    files,
+    parts,
+    publish,
+    change,
+    entriesOf,
+    groundFor,
+    disabledIds: new Set<string>(),
+  };
+}
+
+export type MemoryGround = ReturnType<typeof memoryGround>;

@@ -1,0 +1,37 @@
+import { deadLink, settle, signedInCockpit, workingLink } from '../support/cockpit';
+
+async function failOnceThenReconnect(app) {
+  app.link = deadLink;
+  app.recordUplift();
+  await app.sync.drain();
+  app.link = workingLink;
+  await app.sync.refreshFlights();
+  await settle();
+}
+
+async function withDiagnosticsOn() {
+  const app = await signedInCockpit();
+  app.phone.stores.preferences.set({ appearance: 'system', sendsDiagnostics: true });
+  return app;
+}
+
+test('nothing is sent until the pilot switches diagnostics on', async () => {
+  const app = await signedInCockpit();
+  await failOnceThenReconnect(app);
+  expect(app.diagnostics).toEqual([]);
+});
+
+test('a report holds a rough position and failure counts, and nothing else', async () => {
+  const app = await withDiagnosticsOn();
+  await failOnceThenReconnect(app);
+  expect(app.diagnostics).toEqual([
+    { position: { latitude: 56, longitude: -3 }, failedAttempts: 1, failedJobs: 0 },
+  ]);
+});
+
+test('without location the report goes all the same', async () => {
+  const app = await withDiagnosticsOn();
+  app.position = null;
+  await failOnceThenReconnect(app);
+  expect(app.diagnostics).toMatchObject([{ position: null, failedAttempts: 1 }]);
+});
