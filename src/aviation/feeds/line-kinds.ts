@@ -1,0 +1,64 @@
+// What a line of a feed is. Every pattern takes the line in capitals, with single spaces.
+
+export type MessageKind = 'report' | 'notam' | 'faaNotam' | 'snowtam' | 'ashtam' | 'sigmet' | 'unknown';
+
+// Matched against a line with the next joined on, since a heading may be wrapped. They accept damaged
+// headings too, so that a damaged message is reported and not taken for the tail of the one before.
+const STARTS: [MessageKind, RegExp][] = [
+  [
+    'report',
+    /^(?:(?:METAR|SPECI|TAF|AMD|COR) ){1,4}(?!AUTO)[A-Z][A-Z0-9]{3} (?:TAF |AMD |COR )*(?:\d{4}|NIL\b)/,
+  ],
+  [
+    'report',
+    /^(?!AUTO|FROM|WIND|PROB|FM\d)[A-Z][A-Z0-9]{3} (?:TAF )?\d{4,7}Z? (?:(?:AUTO|AMD|COR|CC[A-Z]) )*(?:\S{4,9}(?:KT|MPS)|\d{4}\/\d{4}|NIL)\b/,
+  ],
+  ['notam', /^\(? ?[A-Z]?\d{1,5}\/\d{2,4} (?:NOTAM[NRC]\b|(?:NOTAM )?Q\))/],
+  ['notam', /^(?:Q\) ?[A-Z]{3,4} ?\/|A\) ?[A-Z0-9]{3,4} B\) ?\d{10})/],
+  ['faaNotam', /^! ?[A-Z0-9]{3,4} \d/],
+  ['snowtam', /^(?:SW[A-Z]{2} ?\d{4} [A-Z]{4} \d|\(SNOWTAM \d|SNOWTAM \d{1,4} (?:A\)|[A-Z]{4} \d))/],
+  ['ashtam', /^(?:VA[A-Z]{2} ?\d{4} [A-Z]{4} \d|\(?ASHTAM (?:[\d/]{1,8} )?A\))/],
+  ['sigmet', /^(?!CNCL)(?:[A-Z]{4} ){1,6}SIGMET .{1,20}? (?:VALID|\d{6}\/)/],
+  ['unknown', /^(?:(?:[A-Z]{4} ){1,6}(?:AIRMET|GAMET) |CONVECTIVE SIGMET|(?:VA|TC|SWX) ADVISORY DTG)/],
+];
+
+// Too loose to look for inside a notice, whose free text may start a line with anything.
+const DAMAGED_STARTS: [MessageKind, RegExp][] = [
+  ['report', /^(?:METAR|SPECI|TAF) (?:AMD |COR )?[A-Z][A-Z0-9]{3}\b/],
+  [
+    'report',
+    /^(?!AUTO|FROM|WIND|NEXT|FCST|STNR|FM\d)[A-Z][A-Z0-9]{3} (?:\d{5,7}Z|\S{5,8}(?:KT|MPS)\b|NIL\b)/,
+  ],
+  ['sigmet', /^(?!CNCL)(?:[A-Z]{4} ){1,6}SIGMET \S*\d/],
+];
+
+// SAUK31 EGRR 101220 CCA: captures the time and any mark of a correction
+export const BULLETIN_HEADING =
+  /^[A-Z]{4}\d\d [A-Z]{4} (\d{6})(?: (CC[A-Z]|AA[A-Z]|RR[A-Z]|COR|AMD))?(?: |$)/i;
+
+// NOAA puts 2027/01/10 12:20 above each report.
+export const DATE_LINE = /^\d{4}[/-]\d\d[/-]\d\d \d\d:\d\d$/;
+
+// Telex framing and addresses, NOAA's product codes, comments and rules
+const FRAMING =
+  /^(?:ZCZC\b|NNNN$|(?:GG|FF|DD|\d{6})(?: [A-Z]{8})+$|(?:SIG|WS[TV])[AP][A-Z0-9]{2}$|#|[-=*_]{3})/;
+
+// "METAR", "TAFs for ESSA:", "NOTAM and SNOWTAM"
+const KIND_TITLE =
+  /^(?:(?:METAR|SPECI|TAF|NOTAM|SNOWTAM|ASHTAM|SIGMET)S?(?: AMD| COR| AND |[ ,/]{1,2})?){1,7}(?: ?FOR .*)?:?$/;
+
+export function startOf(twoLines: string, isInNotice: boolean): MessageKind | null {
+  const matches = ([, pattern]: [MessageKind, RegExp]): boolean => pattern.test(twoLines);
+  return (STARTS.find(matches) ?? (isInNotice ? null : DAMAGED_STARTS.find(matches)))?.[0] ?? null;
+}
+
+export function isFramingOrTitle(line: string): boolean {
+  return FRAMING.test(line) || KIND_TITLE.test(line);
+}
+
+// Has a group that no title has.
+export function hasCode(line: string): boolean {
+  return /\d{6}Z|\d{10}|\d{4}\/\d{3}|\dKT\b|\b[A-G]\) |(?:BKN|OVC|VV|FM)\d|\bNOTAM[NRC]\b|\bCLSD\b|^!/.test(
+    line,
+  );
+}

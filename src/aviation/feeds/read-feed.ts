@@ -1,0 +1,71 @@
+import type { Feed } from '@/aviation/feeds/feed';
+import { BULLETIN_HEADING } from '@/aviation/feeds/line-kinds';
+import { readFullTime } from '@/aviation/feeds/message-time';
+import { splitMessages, type Message } from '@/aviation/feeds/split-messages';
+import { readAshtam } from '@/aviation/notices/read-ashtam';
+import { readFaaNotam } from '@/aviation/notices/read-faa-notam';
+import { readNotam } from '@/aviation/notices/read-notam';
+import { readSigmet } from '@/aviation/notices/read-sigmet';
+import { readSnowtam } from '@/aviation/notices/read-snowtam';
+import { Refusal } from '@/aviation/refusal';
+import type { Instant } from '@/aviation/time/instant';
+import { readReport } from '@/aviation/weather/read-report';
+import type { WeatherReport } from '@/aviation/weather/weather-schema';
+
+const MAX_MESSAGE_CHARACTERS = 20_000;
+const QUOTED_CHARACTERS = 40;
+
+// Raw text with any mix of messages. `now` supplies the month and year that most of them leave out.
+// A message that can't be read becomes a problem, and the rest are still read.
+export function readFeed(text: string, now: Instant): Feed {
+  const parts = splitMessages(text).map((message): Partial<Feed> => {
+    try {
+      return readMessage(message, receiptOf(message, now));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const [opening] = message.text.slice(0, QUOTED_CHARACTERS).split('\n');
+      return { problems: [`Line ${message.lineNumber}, "${opening}": ${error.message}`] };
+    }
+  });
+  return {
+    weather: parts.flatMap((part) => part.weather ?? []),
+    notices: parts.flatMap((part) => part.notices ?? []),
+    sigmets: parts.flatMap((part) => part.sigmets ?? []),
+    withdrawals: parts.flatMap((part) => part.withdrawals ?? []),
+    problems: parts.flatMap((part) => part.problems ?? []),
+  };
+}
+
+function readMessage(message: Message, now: Instant): Partial<Feed> {
+  const { kind, text } = message;
+  if (kind === 'unknown') throw new Refusal('it is not a METAR, TAF, NOTAM, SNOWTAM, ASHTAM or ICAO SIGMET');
+  if (text.length > MAX_MESSAGE_CHARACTERS) throw new Refusal('it is longer than 20,000 characters');
+  switch (kind) {
+    case 'report':
+      return { weather: [readReportInBulletin(message, now)] };
+    case 'notam':
+      return readNotam(text);
+    case 'faaNotam':
+      return { notices: [readFaaNotam(text)] };
+    case 'snowtam':
+      return { notices: [readSnowtam(text, now)] };
+    case 'ashtam':
+      return { notices: [readAshtam(text, now)] };
+    case 'sigmet':
+      return readSigmet(text, now);
+  }
+}
+
+// NOAA keeps a silent station's last report for years, and only its date line shows that.
+function receiptOf({ dateLine }: Message, now: Instant): Instant {
+  const dated = dateLine && readFullTime(dateLine.replace(/\D/g, '').slice(2));
+  return dated && dated < now ? dated : now;
+}
+
+// A bulletin's heading can mark all of its reports as corrected, and gives "ESSA NIL" its time.
+function readReportInBulletin({ text, bulletin }: Message, now: Instant): WeatherReport {
+  const [, dayTime, mark = ''] = BULLETIN_HEADING.exec(bulletin ?? '') ?? [];
+  if (!dayTime) return readReport(text, now);
+  const report = readReport(text.replace(/^([A-Z\s]+)\sNIL$/i, `$1 ${dayTime}Z NIL`), now);
+  return { ...report, isCorrection: report.isCorrection || /^[CA]/.test(mark) };
+}

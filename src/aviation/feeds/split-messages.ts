@@ -1,0 +1,124 @@
+import { dropRightWhile } from 'es-toolkit';
+
+import {
+  BULLETIN_HEADING,
+  DATE_LINE,
+  hasCode,
+  isFramingOrTitle,
+  startOf,
+  type MessageKind,
+} from '@/aviation/feeds/line-kinds';
+import { isKnownGroup } from '@/aviation/weather/known-groups';
+
+export type Message = {
+  kind: MessageKind;
+  // Counted from 1
+  lineNumber: number;
+  text: string;
+  // The NOAA date line above it, and the WMO heading of its bulletin
+  dateLine: string | null;
+  bulletin: string | null;
+};
+
+type Line = { number: number; text: string; upper: string; followsBlank: boolean };
+type Draft = Pick<Message, 'kind' | 'dateLine' | 'bulletin'> & { lines: [Line, ...Line[]] };
+
+// Bulletins end their lines with two carriage returns, and some SNOWTAMs with one and no line feed.
+const LINE_END = /\r\r\n|\r\n|[\r\n\f\u0085\u2028]/;
+// Where the next message starts on the same line
+const MID_LINE_START =
+  /(?<==) ?(?=(?:[A-Z]{3,5} ){0,2}\w{4} (?:\d{6}Z|NIL|SIGMET))|(?<!TAF|AMD|COR) (?=(?:METAR|SPECI|TAF) (?:AMD |COR )?\w{4} \d{6}Z|\(?[A-Z]\d{4}\/\d\d NOTAM[NRC]|!\w{3,4} \d+\/\d)/i;
+const NOTICE_KINDS: MessageKind[] = ['notam', 'faaNotam', 'snowtam', 'ashtam'];
+
+// Every line ends up in a message, if only an unknown one, unless it is a heading, framing or a title.
+export function splitMessages(text: string): Message[] {
+  const lines = readLines(text);
+  const drafts: Draft[] = [];
+  let open: Draft | null = null;
+  let dateLine: string | null = null;
+  let bulletin: string | null = null;
+
+  for (const [index, line] of lines.entries()) {
+    if (DATE_LINE.test(line.upper)) {
+      [open, dateLine] = [null, line.upper];
+    } else if (BULLETIN_HEADING.test(line.upper)) {
+      [open, bulletin] = [null, line.upper];
+    } else {
+      const kind = kindStartedBy(line, lines[index + 1], open);
+      if (!kind && open && continues(open, line)) {
+        open.lines.push(line);
+      } else if (kind || !isFramingOrTitle(line.upper)) {
+        open = { kind: kind ?? 'unknown', lines: [line], dateLine, bulletin };
+        drafts.push(open);
+        dateLine = null;
+      }
+    }
+  }
+  return drafts.filter((draft, index) => !isTitle(draft, index === 0 && drafts.length > 1)).map(finish);
+}
+
+function readLines(text: string): Line[] {
+  const lines: Line[] = [];
+  let followsBlank = false;
+  text.split(LINE_END).forEach((written, index) => {
+    // Control characters frame a telex bulletin.
+    const plain = written
+      .replace(/[^!-~\u00a1-\uffff]|\s/g, ' ')
+      .replace(/ {2,}/g, ' ')
+      .trim();
+    const heading = BULLETIN_HEADING.exec(plain)?.[0] ?? '';
+    for (const piece of [heading.trim(), ...plain.slice(heading.length).split(MID_LINE_START)]) {
+      if (piece) lines.push({ number: index + 1, text: piece, upper: piece.toUpperCase(), followsBlank });
+    }
+    followsBlank = plain === '';
+  });
+  return lines;
+}
+
+function kindStartedBy(line: Line, next: Line | undefined, open: Draft | null): MessageKind | null {
+  // A lone METAR is a title when the next line has a keyword of its own.
+  if (isFramingOrTitle(line.upper) && /^(?:METAR|SPECI|TAF)\b/.test(next?.upper ?? '')) return null;
+  const isInNotice = open !== null && NOTICE_KINDS.includes(open.kind);
+  if (isInNotice && isRestOfHeading(open, line)) return null;
+  return startOf(`${line.upper} ${next?.upper ?? ''}`, isInNotice);
+}
+
+// A notice may start at its Q-line or at "(SNOWTAM", but not when the lines above are its own heading.
+function isRestOfHeading({ kind, lines }: Draft, line: Line): boolean {
+  if (lines.length > 4) return false;
+  const heading = lines.map(({ upper }) => upper).join(' ');
+  if (line.upper.startsWith('Q)')) return kind === 'notam' && !heading.includes('A)');
+  if (line.upper.startsWith('A)')) return kind !== 'faaNotam' && !/A\)|\d\/\d\/\d/.test(heading);
+  return /^\(?(?:SNOW|ASH)TAM/.test(line.upper) && /^(?:SW|VA)/.test(heading) && lines.length === 1;
+}
+
+function continues({ kind, lines }: Draft, line: Line): boolean {
+  // A notice is free text, with blank lines of its own, so it runs until the next message.
+  if (NOTICE_KINDS.includes(kind)) return true;
+  if (lines[lines.length - 1]?.text.endsWith('=') || isFramingOrTitle(line.upper)) return false;
+  if (kind === 'unknown' || hasCode(line.upper)) return true;
+  if (/[A-Z][a-z]{2}|:$/.test(line.text)) return false;
+  const isCoded = /\d|=$/.test(line.upper) || line.upper.split(' ').some(isKnownGroup);
+  const isInRemarks = !line.followsBlank && lines.slice(-3).some(({ upper }) => upper.includes('RMK'));
+  return kind === 'sigmet' || isCoded || isInRemarks;
+}
+
+// Text without codes is a title at the top of the file, and further down when it ends in a colon.
+// A bare number is a bulletin's place in its sequence.
+function isTitle({ kind, lines }: Draft, isAtTop: boolean): boolean {
+  const isTitleLine = ({ upper }: Line): boolean =>
+    /^\d+$/.test(upper) || (!hasCode(upper) && (isAtTop || upper.endsWith(':')));
+  return kind === 'unknown' && lines.every(isTitleLine);
+}
+
+function finish({ lines, ...message }: Draft): Message {
+  // The framing and the title of the next message are not the tail of this one. A title stands apart,
+  // since a notice may well end "SEE\nNOTAM".
+  const tailStart = dropRightWhile(lines, ({ upper }) => isFramingOrTitle(upper)).length;
+  const cut = lines.findIndex(
+    (line, index) =>
+      index > 0 && index >= tailStart && (line.followsBlank || /^(?:NNNN|[-=*_]+)$/.test(line.upper)),
+  );
+  const text = (cut < 0 ? lines : lines.slice(0, cut)).map((line) => line.text).join('\n');
+  return { ...message, lineNumber: lines[0].number, text: text.replace(/\s?=$/, '') };
+}

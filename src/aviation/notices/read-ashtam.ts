@@ -1,0 +1,48 @@
+import { foldText } from '@/aviation/feeds/message-text';
+import { readFullTime, readMonthTime } from '@/aviation/feeds/message-time';
+import { noticeId } from '@/aviation/notices/ids';
+import { letteredItems } from '@/aviation/notices/lettered-items';
+import type { Notice } from '@/aviation/notices/notice-schema';
+import { Refusal } from '@/aviation/refusal';
+import { minutesAfter, type Instant } from '@/aviation/time/instant';
+
+const VALID_MINUTES = 24 * 60;
+
+// Throws a Refusal when its FIR or its time can't be read.
+export function readAshtam(text: string, now: Instant): Notice {
+  const folded = foldText(text);
+  const [, headingFir, headingTime] = /^VA[A-Z]{2} ?\d{4} ([A-Z]{4}) (\d{8})\b/.exec(folded) ?? [];
+  const items = letteredItems(folded);
+
+  // Item A may be a name, and the ROMA of "ROMA FIR" only looks like a code.
+  const location = headingFir ?? /^[A-Z]{4}$/.exec(items.A ?? '')?.[0];
+  if (!location) throw new Refusal('neither its heading nor item A gives the four-letter code of its FIR');
+
+  // Item B dates the eruption, which can be days before this message.
+  const digits = headingTime ?? items.B?.replace(/\D/g, '') ?? '';
+  const validFrom = readFullTime(digits) ?? readMonthTime(digits, now);
+  if (!validFrom) throw new Refusal('its time (item B) is missing or is not a time such as 01100530');
+
+  const notice = {
+    type: 'ASHTAM',
+    location,
+    number: /\bASHTAM ([\d/]+)/.exec(folded)?.[1] ?? null,
+    text,
+  } as const;
+  return {
+    id: noticeId(notice),
+    ...notice,
+    validFrom,
+    validTo: minutesAfter(validFrom, VALID_MINUTES),
+    isEndEstimated: false,
+    qCode: null,
+    fir: location,
+    schedule: null,
+  };
+}
+
+// Item C without the volcano's catalogue number
+export function volcanoOf(text: string): string | null {
+  const name = /^\D+/.exec(letteredItems(foldText(text)).C ?? '')?.[0].trim();
+  return name && !/^(?:NIL|UNKNOWN)/.test(name) ? name : null;
+}

@@ -1,0 +1,79 @@
+import { uniq } from 'es-toolkit';
+
+import type { Feed } from '@/aviation/feeds/feed';
+import { foldText } from '@/aviation/feeds/message-text';
+import { firOfCentre } from '@/aviation/notices/faa-centres';
+import { notamId, notamNumber, noticeId } from '@/aviation/notices/ids';
+import { letteredItems } from '@/aviation/notices/lettered-items';
+import { readNotamPeriod } from '@/aviation/notices/notam-period';
+import type { Notice, Withdrawal } from '@/aviation/notices/notice-schema';
+import { Refusal } from '@/aviation/refusal';
+
+type QLine = Pick<Notice, 'fir' | 'qCode'> & { isEnRoute: boolean };
+
+// A1234/27 NOTAMR A1200/27. The FAA also uses this form with its own numbers, such as 01/023.
+const HEADING =
+  /^\(? ?([A-Z]?\d{1,5}\/\d{2,4}) NOTAM([NRC])?(?: ([A-Z]?\d{1,5}\/\d{2,4}))?|^\(?([A-Z]\d{4}\/\d\d)/;
+
+// A NOTAM in ICAO form. Throws a Refusal when its place or its times can't be read.
+export function readNotam(text: string): Pick<Feed, 'notices' | 'withdrawals'> {
+  const folded = foldText(text);
+  const [, headed, action, target, bare] = HEADING.exec(folded) ?? [];
+  const number = standardNumber(headed ?? bare);
+  const replaced = action === 'N' ? null : standardNumber(target);
+  const items = letteredItems(folded.split('E)', 1)[0] ?? '');
+  const locations = readLocations(items.A ?? '');
+
+  // A cancellation may repeat the old text, so it is never a notice itself.
+  if (action === 'C') {
+    if (!replaced) throw new Refusal('it does not say which NOTAM it cancels');
+    return { notices: [], withdrawals: withdrawalsOf(replaced, locations) };
+  }
+
+  const { fir, qCode, isEnRoute } = readQLine(items.Q ?? '');
+  const period = readNotamPeriod(items.B ?? '', items.C ?? '');
+  if (!/E\) ?\S/.test(folded)) throw new Refusal('it has no text (item E), so it may have been cut short');
+
+  // An airfield's own notice may have an en-route scope too, as for a mast nearby.
+  const isForSeveralFirs = isEnRoute && (fir === null || locations.length > 1);
+  const notices = locations.map((location): Notice => {
+    const type = isForSeveralFirs || location === fir ? 'FIR_NOTAM' : 'NOTAM';
+    const id = noticeId({ type, location, number, text });
+    return { id, type, location, number, text, ...period, qCode, fir, schedule: items.D || null };
+  });
+  return { notices, withdrawals: replaced && replaced !== number ? withdrawalsOf(replaced, locations) : [] };
+}
+
+function standardNumber(written: string | undefined): string | null {
+  const [, series, serial, year] = /^([A-Z])(\d+)\/(\d+)$/.exec(written ?? '') ?? [];
+  return series && serial && year ? notamNumber(series, serial, year) : (written ?? null);
+}
+
+function readLocations(itemA: string): string[] {
+  const codes = itemA.replace(/\bPART \d.*/, '').match(/[A-Z0-9]+/g) ?? [];
+  if (codes.length === 0 || codes.some((code) => code.length < 3 || code.length > 4)) {
+    throw new Refusal('its place (item A) is missing or is not a location code');
+  }
+  return uniq(codes.map((code) => firOfCentre(code) ?? code));
+}
+
+function readQLine(itemQ: string): QLine {
+  const [area = '', code = '', , , scope = ''] = itemQ.split('/').map((field) => field.trim());
+  // EGXX stands for several FIRs and is none of them.
+  const isFir = /^[A-Z]{4}$/.test(area) && !area.endsWith('XX');
+  return {
+    fir: isFir ? area : firOfCentre(area),
+    qCode: /^Q[A-Z]{4}$/.test(code) ? code : null,
+    isEnRoute: /^[EWK]+$/.test(scope),
+  };
+}
+
+function withdrawalsOf(number: string, locations: string[]): Withdrawal[] {
+  // A notice with an FAA number may have arrived in domestic form, which says JFK for KJFK.
+  const domestic = /^\d/.test(number) ? locations.filter((code) => /^K...$/.test(code)) : [];
+  return [...locations, ...domestic.map((code) => code.slice(1))].map((location) => ({
+    kind: 'notice',
+    targetId: notamId(location, number),
+    location,
+  }));
+}

@@ -1,0 +1,61 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+import {
+  CHANGE_LEVELS,
+  itemKindSchema,
+  snapshotItems,
+  type Published,
+  type SnapshotItem,
+} from '@/aviation/review/snapshot-items';
+import { weatherReportSchema, type WeatherReport } from '@/aviation/weather/weather-schema';
+
+// Reports are kept whole, so that the old and the new can be judged by the same minima and times.
+export type Snapshot = { weather: WeatherReport[]; items: SnapshotItem[] };
+
+const MINUTE_MS = 60_000;
+
+// Rows and not objects, and ends in minutes, because thousands of them must fit in one sign-off.
+const rowSchema = z.tuple([
+  z.string(),
+  z.string(),
+  z.int().min(0).max(2),
+  z.string(),
+  z.uint32().nullable(),
+  z.string(),
+]);
+const storedSchema = z.object({
+  weather: z.array(weatherReportSchema),
+  groups: z.array(z.object({ kind: itemKindSchema, place: z.string(), rows: z.array(rowSchema) })),
+});
+type Stored = z.infer<typeof storedSchema>;
+
+// What a briefing holds, as text to compare with a later one.
+export function snapshotOf(data: Published): string {
+  const groups = new Map<string, Stored['groups'][number]>();
+  for (const { kind, place, id, version, level, label, endUtc, lineage } of snapshotItems(data)) {
+    const group = groups.get(kind + place) ?? { kind, place, rows: [] };
+    groups.set(kind + place, group);
+    const end = endUtc === null ? null : Math.floor(Date.parse(endUtc) / MINUTE_MS);
+    group.rows.push([id, version, CHANGE_LEVELS.indexOf(level), label, end, lineage]);
+  }
+  return JSON.stringify({ weather: data.briefing.weather, groups: [...groups.values()] } satisfies Stored);
+}
+
+// Text that is not a snapshot counts as an empty one, so everything shows as new and nothing as unchanged.
+export function readSnapshot(json: string): Snapshot {
+  const [, stored] = attempt(() => storedSchema.parse(JSON.parse(json)));
+  const items = (stored?.groups ?? []).flatMap(({ kind, place, rows }) =>
+    rows.map(([id, version, level, label, end, lineage]): SnapshotItem => ({
+      kind,
+      place,
+      id,
+      version,
+      level: CHANGE_LEVELS[level] ?? 'info',
+      label,
+      endUtc: end === null ? null : new Date(end * MINUTE_MS).toISOString(),
+      lineage,
+    })),
+  );
+  return { weather: stored?.weather ?? [], items };
+}
