@@ -1,0 +1,48 @@
+rules_version = '2';
+
+// Whatever is not allowed here is refused to every client, ops included. Functions do the rest.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // A token keeps its role for up to an hour, so disabled and demoted users are also listed.
+    function isCrew() {
+      return request.auth != null
+        && request.auth.token.get('role', null) == 'crew'
+        && !exists(/databases/$(database)/documents/formerCrew/$(request.auth.uid));
+    }
+
+    function isAssignedTo(flight) {
+      return request.auth.uid in flight.data.crewIds;
+    }
+
+    function isOwnerOf(entry) {
+      return entry.data.ownerId == request.auth.uid;
+    }
+
+    // The body is checked when it is read, so an entry from a newer app is still kept.
+    function isStamped(entry, entryId) {
+      return entry.id == entryId
+        && entry.kind is string
+        && entry.sequence is int
+        && (entry.flightId == null || entry.flightId is string);
+    }
+
+    match /flights/{flightId} {
+      allow read: if isCrew() && isAssignedTo(resource);
+    }
+
+    match /plans/{planId} {
+      allow get: if isCrew()
+        && isAssignedTo(get(/databases/$(database)/documents/flights/$(resource.data.flightId)));
+    }
+
+    match /uploads/{entryId} {
+      allow read: if isCrew() && isOwnerOf(resource);
+
+      // The flight may not be registered yet. Entries by someone who was never on its crew don't count.
+      allow create: if isCrew() && isOwnerOf(request.resource) && isStamped(request.resource.data, entryId);
+
+      // The retry of a write whose answer was lost
+      allow update: if isCrew() && isOwnerOf(resource) && request.resource.data == resource.data;
+    }
+  }
+}

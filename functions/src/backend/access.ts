@@ -1,0 +1,60 @@
+import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
+import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
+import type { z } from 'zod';
+
+import type { Role } from '@/aviation/flight/user-schema';
+import { Refusal } from '@/aviation/refusal';
+
+import { accountOf } from './accounts';
+import type { Backend } from './backend';
+
+export type Callable = CallableFunction<unknown, unknown>;
+
+function isSessionEnded(user: UserRecord, token: DecodedIdToken): boolean {
+  const validFrom = user.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
+  const hasOtherRole = token.role !== user.customClaims?.role;
+  return user.disabled || hasOtherRole || token.auth_time * 1000 < validFrom;
+}
+
+// A token stays valid for an hour after its user is disabled or demoted, so the account is asked too.
+export async function admitCaller(
+  backend: Backend,
+  token: DecodedIdToken | undefined,
+  roles: Role[],
+): Promise<string> {
+  if (!token?.uid) throw new HttpsError('unauthenticated', 'Sign in first.');
+  const [user] = (await backend.auth.getUsers([{ uid: token.uid }])).users;
+  if (!user || isSessionEnded(user, token)) {
+    throw new HttpsError('unauthenticated', 'This session has ended. Sign in again.');
+  }
+  const { role } = accountOf(user);
+  if (!role || !roles.includes(role)) {
+    throw new HttpsError('permission-denied', `Only ${roles.join(' and ')} accounts can do this.`);
+  }
+  return user.uid;
+}
+
+export function readRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  const faults = result.error.issues
+    .slice(0, 3)
+    .map(({ path, message }) => (path.length > 0 ? `${message} (${path.join('.')})` : message));
+  throw new HttpsError('invalid-argument', faults.join('; '));
+}
+
+// Every callable function is made here, so none can forget to check its caller.
+export function callableFor(
+  backend: Backend,
+  { roles, ...options }: CallableOptions & { roles: Role[] },
+  answer: (data: unknown, callerId: string) => unknown,
+): Callable {
+  return onCall(options, async ({ auth, data }) => {
+    const callerId = await admitCaller(backend, auth?.token, roles);
+    try {
+      return await answer(data, callerId);
+    } catch (error) {
+      throw error instanceof Refusal ? new HttpsError('invalid-argument', error.message) : error;
+    }
+  });
+}

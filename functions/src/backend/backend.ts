@@ -1,0 +1,15 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Instant } from '@/aviation/time/instant';
+
+// Holds plan XML and charts, which are too large for Firestore.
+export type FileStore = {
+  save: (path: string, bytes: Buffer) => Promise<void>;
+  read: (path: string) => Promise<Buffer>;
+};
+
+export type Clock = () => Instant;
+
+// All that the functions need from outside themselves
+export type Backend = { db: Firestore; auth: Auth; files: FileStore; now: Clock };

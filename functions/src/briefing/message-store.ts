@@ -1,0 +1,44 @@
+import { sortBy } from 'es-toolkit';
+import type { CollectionReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import type { FiledKind } from '@/aviation/protocol/ops-messages';
+import type { Instant } from '@/aviation/time/instant';
+
+import { whereIn } from '../backend/queries';
+
+// A real time, so that one range filter finds both what ends later and what never does.
+export const NEVER: Instant = '9999-12-31T23:59:59.999Z';
+
+export type StoredMessage = {
+  place: string;
+  filedKind: FiledKind;
+  // Null marks a withdrawal. It stays, so that a late copy of its target is not taken in.
+  item: unknown;
+  endsUtc: Instant | null;
+  // Firestore's time-to-live policy deletes the document after this.
+  deleteAfter: Date | null;
+};
+
+export type MessageCollection = 'weather' | 'notices' | 'sigmets';
+
+export const COLLECTION_OF: Record<FiledKind, MessageCollection> = {
+  METAR: 'weather',
+  TAF: 'weather',
+  NOTAM: 'notices',
+  SNOWTAM: 'notices',
+  ASHTAM: 'notices',
+  SIGMET: 'sigmets',
+};
+
+export function messagesIn(db: Firestore, name: MessageCollection): CollectionReference<StoredMessage> {
+  return db.collection(name) as CollectionReference<StoredMessage>;
+}
+
+// The index on place and end skips other places and ended messages, so neither costs a read.
+export async function messagesInForce(
+  collection: CollectionReference<StoredMessage>,
+  places: string[],
+  now: Instant,
+): Promise<QueryDocumentSnapshot<StoredMessage>[]> {
+  return sortBy(await whereIn(collection.where('endsUtc', '>', now), 'place', places), ['id']);
+}

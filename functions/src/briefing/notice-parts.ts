@@ -1,0 +1,28 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { noticeSchema, type Notice } from '@/aviation/notices/notice-schema';
+import { withoutSuperseded } from '@/aviation/notices/superseding';
+
+import type { StoredMessage } from './message-store';
+import type { Place } from './place-store';
+
+// The kinds that a part shows. The first takes in any other kind found at its places.
+export type NoticeKinds = [Notice['type'], Notice['type']];
+
+export const AIRFIELD_NOTICE_KINDS: NoticeKinds = ['NOTAM', 'SNOWTAM'];
+export const AREA_NOTICE_KINDS: NoticeKinds = ['FIR_NOTAM', 'ASHTAM'];
+
+// The route knows which code is an airfield and which a FIR, where a reader could only guess.
+export function noticesFor(
+  places: Place[],
+  stored: QueryDocumentSnapshot<StoredMessage>[],
+  kinds: NoticeKinds,
+): Notice[] {
+  const icaoByCode = new Map(places.flatMap(({ icao, codes }) => codes.map((code) => [code, icao])));
+  const notices = stored.map((document) => {
+    const notice = noticeSchema.parse(document.get('item'));
+    const type = kinds.includes(notice.type) ? notice.type : kinds[0];
+    return { ...notice, type, location: icaoByCode.get(notice.location) ?? notice.location };
+  });
+  return withoutSuperseded(notices);
+}

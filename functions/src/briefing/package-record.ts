@@ -1,0 +1,36 @@
+import { mapValues, uniq } from 'es-toolkit';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+import type { PartName } from '@/aviation/briefing/parts';
+import type { Instant } from '@/aviation/time/instant';
+
+import { versionOf } from '../backend/digest';
+import { flightsIn } from '../flights/flight-store';
+import type { Part } from './part-answer';
+
+type PackageStamp = { flightId: string; pilotId: string; revisionId: string; gatheredUtc: Instant };
+type PartRecord = { version: string; count: number; places: string[] };
+
+// What was last gathered for one pilot of one flight. A part that failed is null.
+export type PackageRecord = PackageStamp & { parts: Record<PartName, PartRecord | null> };
+
+export function packageReference(
+  db: Firestore,
+  flightId: string,
+  pilotId: string,
+): DocumentReference<PackageRecord> {
+  return flightsIn(db).doc(flightId).collection('packages').doc(pilotId) as DocumentReference<PackageRecord>;
+}
+
+function partRecord({ items, coverage }: Part<unknown>): PartRecord {
+  return { version: versionOf(items), count: items.length, places: uniq(coverage.map(({ place }) => place)) };
+}
+
+export async function recordPackage(
+  db: Firestore,
+  stamp: PackageStamp,
+  gathered: Record<PartName, Part<unknown> | null>,
+): Promise<void> {
+  const parts = mapValues(gathered, (part) => part && partRecord(part));
+  await packageReference(db, stamp.flightId, stamp.pilotId).set({ ...stamp, parts });
+}

@@ -1,0 +1,33 @@
+import { error as logError } from 'firebase-functions/logger';
+
+import type { Coverage } from '@/aviation/briefing/briefing-schema';
+import type { PartAnswer, PartVersions } from '@/aviation/protocol/crew-calls';
+
+import { versionOf } from '../backend/digest';
+
+export type Part<Item> = { items: Item[]; coverage: Coverage[] };
+
+export async function withoutCoverage<Item>(items: Promise<Item[]>): Promise<Part<Item>> {
+  return { items: await items, coverage: [] };
+}
+
+// One part that fails must not take the rest of the briefing with it.
+export async function nullOnFailure<Value>(work: Promise<Value>): Promise<Value | null> {
+  try {
+    return await work;
+  } catch (error) {
+    logError(error);
+    return null;
+  }
+}
+
+// Leaves out what the phone already has.
+export function answerPart<Item>(part: Part<Item> | null, known: PartVersions | undefined): PartAnswer<Item> {
+  if (!part) return null;
+  const versions = { items: versionOf(part.items), coverage: versionOf(part.coverage) };
+  return {
+    versions,
+    items: versions.items === known?.items ? null : part.items,
+    coverage: versions.coverage === known?.coverage ? null : part.coverage,
+  };
+}

@@ -1,0 +1,38 @@
+import { compact, difference, uniq, uniqBy } from 'es-toolkit';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { icaoSchema } from '@/aviation/figures/common-schemas';
+import type { PlanDocument } from '@/aviation/plan/plan-schema';
+
+import type { StoredMessage } from './message-store';
+import { faaCodeOf, type Place } from './place-store';
+
+// A Q-line says EGXX for "several FIRs of this state", which is not a FIR.
+const firSchema = icaoSchema.refine((code) => !code.endsWith('XX'));
+
+export function airfieldPlaces({ airfields }: PlanDocument): Place[] {
+  return uniqBy(airfields, ({ icao }) => icao).map((airfield) => ({
+    icao: airfield.icao,
+    codes: compact([airfield.icao, faaCodeOf(airfield)]),
+  }));
+}
+
+function firsNamedIn(notices: QueryDocumentSnapshot<StoredMessage>[]): string[] {
+  return notices.flatMap((stored) => firSchema.safeParse(stored.get('item.fir')).data ?? []);
+}
+
+// The plan's FIRs in flying order, with those that only the airfields' NOTAMs name.
+export function firPlaces(
+  plan: PlanDocument,
+  airfieldNotices: QueryDocumentSnapshot<StoredMessage>[],
+): Place[] {
+  const firsAt = (icao: string): string[] =>
+    firsNamedIn(airfieldNotices.filter((stored) => stored.get('place') === icao));
+  const firs = [
+    ...difference(firsAt(plan.flight.depIcao), plan.firs),
+    ...plan.firs,
+    ...firsAt(plan.flight.destIcao),
+    ...firsNamedIn(airfieldNotices).sort(),
+  ];
+  return uniq(firs).map((icao) => ({ icao, codes: compact([icao, faaCodeOf({ icao, iata: null })]) }));
+}

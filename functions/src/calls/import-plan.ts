@@ -1,0 +1,53 @@
+import { HttpsError } from 'firebase-functions/https';
+
+import type { Flight } from '@/aviation/flight/flight-record';
+import { withImport } from '@/aviation/flight/revisions';
+import { readPlan } from '@/aviation/plan/read-plan';
+import { importRequestSchema } from '@/aviation/protocol/crew-calls';
+import { isReservedForOps } from '@/aviation/protocol/ops-flight-id';
+
+import { callableFor, readRequest, type Callable } from '../backend/access';
+import type { Backend } from '../backend/backend';
+import { uploadsIn } from '../entries/entry-store';
+import { isJobStored, readJobEntry, type JobEntry } from '../entries/job-entry';
+import { flightsIn, notAssigned, saveFlight } from '../flights/flight-store';
+import { saveRevision } from '../flights/plan-store';
+
+// A phone that was offline may not have known of the close. The flight's own plan then stays
+// as it was, and the import is kept as that pilot's revision, since their entries refer to it.
+function revisedByImport(flight: Flight, job: JobEntry<'import'>): Flight {
+  const isAfterClose = flight.receivedUtc !== null && job.madeUtc > flight.receivedUtc;
+  const revised = withImport(isAfterClose ? { ...flight, ownerId: null } : flight, flight.id, job);
+  return { ...revised, ownerId: flight.ownerId };
+}
+
+function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string): Promise<Flight> {
+  const { db } = backend;
+  const { id: revisionId, flightId } = job;
+  const document = readPlan(xml);
+  const checkedJob = { ...job, header: document.flight };
+
+  return db.runTransaction(async (transaction) => {
+    const held = (await transaction.get(flightsIn(db).doc(flightId))).data();
+    if (held ? !held.everCrewIds.includes(job.ownerId) : isReservedForOps(flightId)) throw notAssigned();
+    if (isReservedForOps(revisionId)) {
+      throw new HttpsError('invalid-argument', "An import's id can't hold an underscore.");
+    }
+    const isStored = await isJobStored(db, transaction, job);
+    if (held?.revisions.some((stamp) => stamp.revisionId === revisionId)) return held;
+
+    await saveRevision(backend, transaction, { ...document, flightId, revisionId }, xml);
+    if (!isStored) transaction.create(uploadsIn(db).doc(job.id), job);
+    const flight = held
+      ? revisedByImport(held, checkedJob)
+      : { ...withImport(null, flightId, checkedJob), lastUpdatedUtc: backend.now() };
+    return saveFlight(backend, transaction, flight);
+  });
+}
+
+export function importPlan(backend: Backend): Callable {
+  return callableFor(backend, { roles: ['crew'] }, async (data, pilotId) => {
+    const { entry, xml } = readRequest(importRequestSchema, data);
+    return { flight: await registerImport(backend, readJobEntry(entry, 'import', pilotId), xml) };
+  });
+}

@@ -1,0 +1,83 @@
+import { uniqBy, zip } from 'es-toolkit';
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
+import { idSchema } from '@/aviation/figures/common-schemas';
+import { tripUploadRequestSchema } from '@/aviation/protocol/crew-calls';
+import type { SkippedEntry } from '@/aviation/report/counted-entries';
+import type { Instant } from '@/aviation/time/instant';
+
+import { callableFor, readRequest, type Callable } from '../backend/access';
+import type { Backend } from '../backend/backend';
+import { readEach } from '../backend/queries';
+import { holdsOtherEntry, uploadsIn } from '../entries/entry-store';
+import { isJobStored, readJobEntry, type JobEntry } from '../entries/job-entry';
+import { flightsIn, notAssigned, saveFlight } from '../flights/flight-store';
+
+// Keeps the flight's document small whatever a close carries.
+const MAX_SKIPPED_LISTED = 100;
+
+const labelSchema = z.object({ id: idSchema });
+
+type Receipt = { receivedUtc: Instant; skipped: SkippedEntry[] };
+
+function skip(job: JobEntry<'close'>, data: unknown, reason: string): SkippedEntry {
+  return { id: labelSchema.safeParse(data).data?.id ?? null, pilotId: job.ownerId, reason };
+}
+
+function sortCarried(
+  job: JobEntry<'close'>,
+  carried: unknown[],
+): { entries: Entry[]; invalid: SkippedEntry[] } {
+  const entries: Entry[] = [];
+  const invalid: SkippedEntry[] = [];
+  for (const data of carried) {
+    const entry = entrySchema.safeParse(data).data;
+    if (entry?.ownerId !== job.ownerId || entry.flightId !== job.flightId) {
+      invalid.push(
+        skip(job, data, 'Sent with the close, but not a valid entry by this pilot for this flight'),
+      );
+    } else if (entry.id !== job.id) {
+      entries.push(entry);
+    }
+  }
+  return { entries: uniqBy(entries, ({ id }) => id), invalid };
+}
+
+function storeClose(backend: Backend, job: JobEntry<'close'>, carried: unknown[]): Promise<Receipt> {
+  const { db } = backend;
+  const { entries, invalid } = sortCarried(job, carried);
+  const references = entries.map(({ id }) => uploadsIn(db).doc(id));
+
+  return db.runTransaction(async (transaction) => {
+    const flight = (await transaction.get(flightsIn(db).doc(job.flightId))).data();
+    if (!flight) throw new HttpsError('unavailable', "The ground has not received this flight's plan yet.");
+    if (!flight.everCrewIds.includes(job.ownerId)) throw notAssigned();
+    const [isStored, uploads] = await Promise.all([
+      isJobStored(db, transaction, job),
+      readEach(transaction, references),
+    ]);
+
+    const skipped = [...invalid];
+    for (const [upload, entry] of zip(uploads, entries)) {
+      if (holdsOtherEntry(upload, entry)) skipped.push(skip(job, entry, 'Another entry has the same id'));
+      if (!upload.exists) transaction.create(upload.ref, entry);
+    }
+    if (!isStored) transaction.create(uploadsIn(db).doc(job.id), job);
+
+    const receivedUtc = flight.receivedUtc ?? backend.now();
+    if (!isStored || !flight.receivedUtc) {
+      const skippedAtClose = [...(flight.skippedAtClose ?? []), ...skipped].slice(0, MAX_SKIPPED_LISTED);
+      saveFlight(backend, transaction, { ...flight, receivedUtc, skippedAtClose });
+    }
+    return { receivedUtc, skipped };
+  });
+}
+
+export function ingestTripUpload(backend: Backend): Callable {
+  return callableFor(backend, { roles: ['crew'] }, (data, pilotId) => {
+    const { job, entries } = readRequest(tripUploadRequestSchema, data);
+    return storeClose(backend, readJobEntry(job, 'close', pilotId), entries);
+  });
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
+import { opsRequestSchemas, type OpsAction, type OpsRequest } from '@/aviation/protocol/ops-requests';
+
+import { callableFor, readRequest, type Callable } from '../backend/access';
+import type { Backend } from '../backend/backend';
+import { chartsOf } from '../briefing/chart-store';
+import { companyMinima } from '../briefing/minima-store';
+import { currentOpsNotices } from '../briefing/ops-notice-store';
+import { keepFolderCharts, publishChart, removeChart } from '../ops/charts';
+import { completeSet } from '../ops/complete-set';
+import { assign, setCancelled, unassign } from '../ops/crew';
+import { findFlights } from '../ops/find-flights';
+import { setMinima } from '../ops/minima';
+import { expireOpsNotice, publishOpsNotice } from '../ops/ops-notices';
+import { publishMessages } from '../ops/publish-messages';
+import { addPlaces, publishPlan } from '../ops/publish-plan';
+import { readReports } from '../ops/read-reports';
+import { readStatuses } from '../ops/read-statuses';
+import { addUser, changeUser, listUsers } from '../ops/users';
+
+type Handlers = {
+  [Action in OpsAction]: (
+    backend: Backend,
+    request: OpsRequest<Action>,
+    callerId: string,
+  ) => Promise<OpsAnswers[Action]>;
+};
+
+const HANDLERS: Handlers = {
+  publishPlan,
+  addPlaces,
+  publishMessages,
+  completeSet,
+  publishChart,
+  keepFolderCharts,
+  removeChart,
+  listCharts: ({ db }, { flightId }) => chartsOf(db, flightId),
+  publishOpsNotice,
+  expireOpsNotice,
+  listOpsNotices: ({ db, now }) => currentOpsNotices(db, now()),
+  setMinima,
+  listMinima: ({ db }) => companyMinima(db),
+  assign,
+  unassign,
+  setCancelled,
+  addUser,
+  changeUser,
+  listUsers,
+  findFlights,
+  readStatuses,
+  readReports,
+};
+
+const envelopeSchema = z.object({ action: z.object(opsRequestSchemas).keyof(), request: z.unknown() });
+
+function run<Action extends OpsAction>(
+  backend: Backend,
+  action: Action,
+  request: unknown,
+  callerId: string,
+): Promise<OpsAnswers[Action]> {
+  const checked = readRequest(opsRequestSchemas[action], request) as OpsRequest<Action>;
+  return HANDLERS[action](backend, checked, callerId);
+}
+
+// All that ground staff do goes through one function, behind one check of their role.
+export function runOpsAction(backend: Backend): Callable {
+  // Few at once, since a 20 MB chart is held several times over while it is decoded.
+  return callableFor(backend, { roles: ['ops'], concurrency: 4, timeoutSeconds: 300 }, (data, callerId) => {
+    const { action, request } = readRequest(envelopeSchema, data);
+    return run(backend, action, request, callerId);
+  });
+}

@@ -1,0 +1,29 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Flight } from '@/aviation/flight/flight-record';
+import type { CrewEntries } from '@/aviation/protocol/crew-calls';
+import { countedEntries } from '@/aviation/report/counted-entries';
+
+import { sharedUploadsIn } from './entry-store';
+
+// Entries and past crew are only ever added, so their counts make a version that costs one read.
+function entriesVersion(flight: Flight, uploadCount: number): string {
+  return `${uploadCount}.${flight.everCrewIds.length}`;
+}
+
+export async function crewEntriesOf(
+  db: Firestore,
+  flight: Flight,
+  known: string | null,
+): Promise<CrewEntries> {
+  const query = sharedUploadsIn(db).where('flightId', '==', flight.id);
+  if (known !== null) {
+    const { count } = (await query.count().get()).data();
+    if (entriesVersion(flight, count) === known) return { version: known, entries: null };
+  }
+  const uploads = (await query.get()).docs.map((upload) => upload.data());
+  return {
+    version: entriesVersion(flight, uploads.length),
+    entries: countedEntries(flight, uploads).entries,
+  };
+}

@@ -1,0 +1,44 @@
+import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+
+import type { Flight } from '@/aviation/flight/flight-record';
+import type { SkippedEntry } from '@/aviation/report/counted-entries';
+
+import type { Backend } from '../backend/backend';
+
+// `skippedAtClose` names the entries that came with a close and could not be stored.
+export type StoredFlight = Flight & { skippedAtClose?: SkippedEntry[] };
+
+export function flightsIn(db: Firestore): CollectionReference<StoredFlight> {
+  return db.collection('flights') as CollectionReference<StoredFlight>;
+}
+
+// A phone keeps the copy with the later time, so it must rise even within one millisecond.
+export function saveFlight(backend: Backend, transaction: Transaction, flight: StoredFlight): StoredFlight {
+  const time = Math.max(Date.parse(backend.now()), Date.parse(flight.lastUpdatedUtc) + 1);
+  const saved = { ...flight, lastUpdatedUtc: new Date(time).toISOString() };
+  transaction.set(flightsIn(backend.db).doc(flight.id), saved);
+  return saved;
+}
+
+// The same answer whether or not the flight exists, so ids can't be probed.
+export function notAssigned(): HttpsError {
+  return new HttpsError('permission-denied', 'This flight is not assigned to you.');
+}
+
+export async function assignedFlight(db: Firestore, flightId: string, pilotId: string): Promise<Flight> {
+  const flight = (await flightsIn(db).doc(flightId).get()).data();
+  if (!flight?.crewIds.includes(pilotId)) throw notAssigned();
+  return flight;
+}
+
+export function requireFlight(flight: StoredFlight | undefined, flightId: string): StoredFlight {
+  if (!flight) throw new HttpsError('not-found', `There is no flight ${flightId}.`);
+  return flight;
+}
+
+export function refuseIfClosed(flight: Flight): void {
+  if (flight.receivedUtc) {
+    throw new HttpsError('failed-precondition', `${flight.id} is closed and can no longer be changed.`);
+  }
+}

@@ -1,0 +1,19 @@
+import { sortBy } from 'es-toolkit';
+
+import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { Minima } from '@/aviation/weather/minima-schema';
+
+import type { Backend } from '../backend/backend';
+import { minimaFrom, minimaReference } from '../briefing/minima-store';
+
+export function setMinima({ db }: Backend, { icao, thresholds }: OpsRequest<'setMinima'>): Promise<Minima[]> {
+  return db.runTransaction(async (transaction) => {
+    const others = minimaFrom(await transaction.get(minimaReference(db))).filter(
+      (held) => held.icao !== icao,
+    );
+    const added: Minima[] = thresholds ? [{ ...thresholds, scope: 'company', icao }] : [];
+    const entries = sortBy([...others, ...added], ['icao']);
+    transaction.set(minimaReference(db), { entries });
+    return entries;
+  });
+}

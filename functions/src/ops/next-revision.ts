@@ -1,0 +1,62 @@
+import { difference, differenceBy, union, unionBy } from 'es-toolkit';
+
+import type { Flight } from '@/aviation/flight/flight-record';
+import type { Airfield, PlanDocument } from '@/aviation/plan/plan-schema';
+import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
+
+import { versionOf } from '../backend/digest';
+import type { AddedPlaces, StoredRevision } from '../flights/plan-store';
+
+function icaoOf(airfield: Airfield): string {
+  return airfield.icao;
+}
+
+// An id is the plan's version and then that of the places added to it.
+function planVersionIn(revisionId: string): string | undefined {
+  return revisionId.split('-')[0];
+}
+
+// Places added to one revision stay with the next, so a bare plan after a folder loses no NOTAMs.
+function addedPlaces(
+  document: PlanDocument,
+  named: AddedPlaces,
+  earlier: AddedPlaces | undefined,
+): AddedPlaces {
+  const carried = (earlier?.airfields ?? []).map((airfield): Airfield => ({
+    ...airfield,
+    role: 'enroute',
+    isTakeoffAlternate: false,
+    diversionMinutes: null,
+  }));
+  return {
+    airfields: differenceBy(unionBy(named.airfields, carried, icaoOf), document.airfields, icaoOf),
+    firs: difference(union(named.firs, earlier?.firs ?? []), document.firs),
+  };
+}
+
+// The id comes from what was read and not from the XML, so the same plan saved another way is no revision.
+export function nextRevision(
+  document: PlanDocument,
+  named: AddedPlaces,
+  current: StoredRevision | undefined,
+): StoredRevision {
+  const added = addedPlaces(document, named, current?.added);
+  const addedCodes = [added.airfields.map(icaoOf).sort(), [...added.firs].sort()];
+  return {
+    ...document,
+    flightId: opsFlightId(document.flight),
+    revisionId: `${versionOf(document)}-${versionOf(addedCodes).slice(0, 6)}`,
+    airfields: [...document.airfields, ...added.airfields],
+    firs: [...document.firs, ...added.firs],
+    added,
+  };
+}
+
+// True for a plan that was computed before the current one, or that the current one has replaced.
+export function isSuperseded(revision: StoredRevision, current: StoredRevision, flight: Flight): boolean {
+  const version = planVersionIn(revision.revisionId);
+  if (version === planVersionIn(current.revisionId)) return false;
+  const { computedUtc } = revision.plan;
+  const isOlder = computedUtc !== null && computedUtc < (current.plan.computedUtc ?? '');
+  return isOlder || flight.revisions.some(({ revisionId }) => planVersionIn(revisionId) === version);
+}

@@ -1,0 +1,40 @@
+import { HttpsError } from 'firebase-functions/https';
+
+import { opsNoticeSchema, type OpsNotice } from '@/aviation/briefing/briefing-schema';
+import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import { Refusal } from '@/aviation/refusal';
+
+import type { Backend } from '../backend/backend';
+import { digestOf, versionOf } from '../backend/digest';
+import { NEVER } from '../briefing/message-store';
+import { opsNoticesIn } from '../briefing/ops-notice-store';
+
+// With no id the title names the notice, so publishing it twice makes one notice.
+export async function publishOpsNotice(
+  backend: Backend,
+  { title, id = digestOf(title), body, expiresUtc }: OpsRequest<'publishOpsNotice'>,
+): Promise<OpsNotice> {
+  const now = backend.now();
+  if (expiresUtc !== null && expiresUtc <= now) throw new Refusal('That expiry time has already passed.');
+  const reference = opsNoticesIn(backend.db).doc(id);
+  const held = (await reference.get()).data();
+  const version = versionOf([title, body]);
+  const publishedUtc = held?.version === version ? held.publishedUtc : now;
+
+  const notice = { id, title, body, version, publishedUtc, expiresUtc };
+  await reference.set({ ...notice, endsUtc: expiresUtc ?? NEVER });
+  return notice;
+}
+
+// The notice is kept after its end, because read marks and sign-offs refer to it.
+export async function expireOpsNotice(
+  backend: Backend,
+  request: OpsRequest<'expireOpsNotice'>,
+): Promise<OpsNotice> {
+  const reference = opsNoticesIn(backend.db).doc(request.id);
+  const held = (await reference.get()).data();
+  if (!held) throw new HttpsError('not-found', `There is no ops notice ${request.id}.`);
+  const expiresUtc = request.expiresUtc ?? backend.now();
+  await reference.update({ expiresUtc, endsUtc: expiresUtc });
+  return opsNoticeSchema.parse({ ...held, expiresUtc });
+}

@@ -1,0 +1,112 @@
+import { isEqual } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { Flight } from '@/aviation/flight/flight-record';
+import { currentRevision, withRevision } from '@/aviation/flight/revisions';
+import type { Airfield } from '@/aviation/plan/plan-schema';
+import { readPlan } from '@/aviation/plan/read-plan';
+import type { PlanOutcome, PlanReceipt } from '@/aviation/protocol/ops-answers';
+import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
+import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { Instant } from '@/aviation/time/instant';
+
+import type { Backend } from '../backend/backend';
+import { faaCodeOf, placeReference } from '../briefing/place-store';
+import { flightsIn, refuseIfClosed, requireFlight, saveFlight } from '../flights/flight-store';
+import { planXmlPath, revisionReference, saveRevision, type StoredRevision } from '../flights/plan-store';
+import { pilotIdsOf, receiptFor, withCrew } from './crew';
+import { isSuperseded, nextRevision } from './next-revision';
+
+type Held = { flight: Flight; revision: StoredRevision };
+
+async function readHeld(
+  db: Firestore,
+  transaction: Transaction,
+  flightId: string,
+): Promise<Held | undefined> {
+  const flight = (await transaction.get(flightsIn(db).doc(flightId))).data();
+  if (!flight) return undefined;
+  const { revisionId } = currentRevision(flight, null);
+  const revision = (await transaction.get(revisionReference(db, flightId, revisionId))).data();
+  if (!revision) throw new Error(`Plan ${revisionId} of ${flightId} is missing`);
+  return { flight, revision };
+}
+
+function outcomeOf(revision: StoredRevision, held: Held | undefined): PlanOutcome {
+  if (!held) return 'created';
+  if (revision.revisionId === held.revision.revisionId) return 'unchanged';
+  return isSuperseded(revision, held.revision, held.flight) ? 'superseded' : 'revised';
+}
+
+function flightWith(revision: StoredRevision, flight: Flight | undefined, now: Instant): Flight {
+  const stamp = { revisionId: revision.revisionId, issuedUtc: now, onlyForId: null, header: revision.flight };
+  if (flight) {
+    // Revisions are ordered by this time, and two servers' clocks can differ a little.
+    const lastUtc = currentRevision(flight, null).issuedUtc;
+    return withRevision(flight, { ...stamp, issuedUtc: lastUtc > now ? lastUtc : now });
+  }
+  return {
+    ...revision.flight,
+    id: revision.flightId,
+    ownerId: null,
+    crewIds: [],
+    everCrewIds: [],
+    revisions: [stamp],
+    isCancelled: false,
+    receivedUtc: null,
+    lastUpdatedUtc: now,
+  };
+}
+
+// A complete set for PHOG must also withdraw what is filed under OGG.
+function rememberFaaCodes(db: Firestore, transaction: Transaction, airfields: Airfield[]): void {
+  for (const airfield of airfields) {
+    const faaCode = faaCodeOf(airfield);
+    if (faaCode) transaction.set(placeReference(db, airfield.icao), { faaCode }, { merge: true });
+  }
+}
+
+export async function publishPlan(
+  backend: Backend,
+  { xml, crew, ...named }: OpsRequest<'publishPlan'>,
+): Promise<PlanReceipt> {
+  const { db, auth } = backend;
+  const document = readPlan(xml);
+  const pilotIds = await pilotIdsOf(auth, crew);
+
+  const { flight, outcome } = await db.runTransaction(async (transaction) => {
+    const held = await readHeld(db, transaction, opsFlightId(document.flight));
+    const revision = nextRevision(document, named, held?.revision);
+    const outcome = outcomeOf(revision, held);
+    const keepsPlan = held !== undefined && outcome !== 'revised';
+    const flight = withCrew(
+      keepsPlan ? held.flight : flightWith(revision, held?.flight, backend.now()),
+      pilotIds,
+    );
+    if (isEqual(flight, held?.flight)) return { flight, outcome };
+
+    refuseIfClosed(flight);
+    if (!keepsPlan) {
+      await saveRevision(backend, transaction, revision, xml);
+      rememberFaaCodes(db, transaction, revision.airfields);
+    }
+    return { flight: saveFlight(backend, transaction, flight), outcome };
+  });
+  return {
+    ...(await receiptFor(auth, flight)),
+    outcome,
+    revisionId: currentRevision(flight, null).revisionId,
+  };
+}
+
+// A revision never changes, so more airfields or FIRs make a new one from the same XML.
+export async function addPlaces(
+  backend: Backend,
+  { flightId, ...named }: OpsRequest<'addPlaces'>,
+): Promise<PlanReceipt> {
+  const stored = (await flightsIn(backend.db).doc(flightId).get()).data();
+  // A flight that a pilot imported has no plan of ops' to add to.
+  const flight = requireFlight(stored?.ownerId === null ? stored : undefined, flightId);
+  const xml = await backend.files.read(planXmlPath(flightId, currentRevision(flight, null).revisionId));
+  return publishPlan(backend, { ...named, xml: xml.toString(), crew: [] });
+}

@@ -1,0 +1,84 @@
+import { mapValues, pick, uniq } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { OpsNotice } from '@/aviation/briefing/briefing-schema';
+import { PART_NAMES } from '@/aviation/briefing/parts';
+import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
+import { opsNoticesInForce } from '@/aviation/entries/personal';
+import type { FlightStatus, PilotStatus } from '@/aviation/protocol/ops-answers';
+import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { Instant } from '@/aviation/time/instant';
+
+import { accountsById } from '../backend/accounts';
+import type { Backend } from '../backend/backend';
+import { whereIn } from '../backend/queries';
+import { currentOpsNotices } from '../briefing/ops-notice-store';
+import { uploadsIn } from '../entries/entry-store';
+import { isForCurrentPlan, readFlights, type ReportedFlight } from './read-reports';
+
+// By notice, so that marks on notices long ended cost no reads.
+async function readMarksOn(db: Firestore, notices: OpsNotice[], pilotIds: string[]): Promise<Entry[]> {
+  const queries = notices.map(({ id }) =>
+    whereIn(uploadsIn(db).where('noticeId', '==', id), 'ownerId', pilotIds),
+  );
+  return (await Promise.all(queries))
+    .flat()
+    .flatMap((upload) => entrySchema.safeParse(upload.data()).data ?? []);
+}
+
+function unreadBy(
+  pilotId: string,
+  notices: OpsNotice[],
+  marks: Entry[],
+  now: Instant,
+): PilotStatus['unreadNotices'] {
+  const own = marks.filter(({ ownerId }) => ownerId === pilotId);
+  return opsNoticesInForce(notices, own, now)
+    .filter(({ isRead }) => !isRead)
+    .map(({ id, title }) => ({ id, title }));
+}
+
+function progressOf(
+  pilotId: string,
+  { flight, packages, report }: ReportedFlight,
+): Pick<PilotStatus, 'briefing' | 'signedUtc'> {
+  const gathered = packages.find((record) => record.pilotId === pilotId);
+  const signOff = report.signOffs.find((signed) => signed.pilotId === pilotId && signed.isForFlownPlan);
+  const briefing = gathered && {
+    gatheredUtc: gathered.gatheredUtc,
+    isForCurrentPlan: isForCurrentPlan(flight, gathered),
+    failedParts: PART_NAMES.filter((name) => gathered.parts[name] === null),
+  };
+  return { briefing: briefing ?? null, signedUtc: signOff?.signedUtc ?? null };
+}
+
+export async function readStatuses(
+  backend: Backend,
+  { flightIds }: OpsRequest<'readStatuses'>,
+): Promise<FlightStatus[]> {
+  const { db, auth } = backend;
+  const now = backend.now();
+  const [flights, notices] = await Promise.all([readFlights(db, flightIds), currentOpsNotices(db, now)]);
+  const pilotIds = uniq(flights.flatMap(({ flight }) => flight.crewIds));
+  const [accounts, marks] = await Promise.all([
+    accountsById(auth, pilotIds),
+    readMarksOn(db, notices, pilotIds),
+  ]);
+
+  return flights.map((reported) => {
+    const { flight, report } = reported;
+    return {
+      ...pick(report, ['flightId', 'flightNumber', 'date', 'depIcao', 'destIcao', 'etdUtc']),
+      ...pick(report, ['ofpNumber', 'state', 'isCancelled']),
+      crew: flight.crewIds.map((id) => ({
+        id,
+        email: accounts.get(id)?.email ?? '',
+        name: accounts.get(id)?.name ?? id,
+        unreadNotices: unreadBy(id, notices, marks, now),
+        ...progressOf(id, reported),
+      })),
+      times: mapValues(report.times, ({ actual }) => actual),
+      lastWaypoint: report.navLog.findLast(({ status, ataUtc }) => status === 'recorded' && ataUtc) ?? null,
+    };
+  });
+}

@@ -1,0 +1,53 @@
+import { isEqual } from 'es-toolkit';
+
+import { firmEndOf } from '@/aviation/notices/validity';
+import type { MessageOutcome } from '@/aviation/protocol/ops-answers';
+import { filingOf, type Message } from '@/aviation/protocol/ops-messages';
+import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { beatsReport } from '@/aviation/weather/newest-report';
+import { weatherReportSchema } from '@/aviation/weather/weather-schema';
+
+import { NEVER, type StoredMessage } from '../briefing/message-store';
+
+// A report from the future would beat every true one until its time came.
+const MAX_MINUTES_AHEAD = 60;
+
+// Less than the year after which the FAA uses a notice's number again.
+const KEPT_MINUTES = 180 * 24 * 60;
+
+type Settlement = { outcome: MessageOutcome; replacement?: StoredMessage };
+
+function endOf({ kind, item }: Message): Instant | null {
+  if (kind === 'withdrawal') return null;
+  return kind === 'weather' ? NEVER : (firmEndOf(item) ?? NEVER);
+}
+
+function documentOf(message: Message, now: Instant): StoredMessage {
+  const { place, filedKind } = filingOf(message);
+  const endsUtc = endOf(message);
+  const deleteAfter = endsUtc === NEVER ? null : new Date(minutesAfter(endsUtc ?? now, KEPT_MINUTES));
+  return {
+    place,
+    filedKind,
+    item: message.kind === 'withdrawal' ? null : message.item,
+    endsUtc,
+    deleteAfter,
+  };
+}
+
+// Decides between a message and what is held in its place, whichever of the two arrived first.
+export function settleMessage(message: Message, held: StoredMessage | undefined, now: Instant): Settlement {
+  const replacement = documentOf(message, now);
+  const hasEnded = replacement.endsUtc !== null && replacement.endsUtc <= now;
+  if (isEqual(held?.item, replacement.item)) return { outcome: hasEnded ? 'ended' : 'unchanged' };
+  if (held?.item === null) return { outcome: 'withdrawn' };
+  // An end that was brought forward still has to end the copy that is held.
+  if (hasEnded) return { outcome: 'ended', replacement: held && replacement };
+
+  if (message.kind === 'weather') {
+    if (message.item.obsTimeUtc > minutesAfter(now, MAX_MINUTES_AHEAD)) return { outcome: 'postdated' };
+    const heldReport = weatherReportSchema.safeParse(held?.item).data;
+    if (heldReport && !beatsReport(message.item, heldReport)) return { outcome: 'superseded' };
+  }
+  return { outcome: 'published', replacement };
+}

@@ -1,0 +1,60 @@
+import type { ChartDoc, OpsNotice } from '@/aviation/briefing/briefing-schema';
+import type { PartName } from '@/aviation/briefing/parts';
+import type { TimeFieldName } from '@/aviation/entries/trip-bodies';
+import type { Role, User } from '@/aviation/flight/user-schema';
+import type { FlightReport } from '@/aviation/report/flight-report';
+import type { ReportedWaypoint } from '@/aviation/report/reported-waypoints';
+import type { Instant } from '@/aviation/time/instant';
+import type { Minima } from '@/aviation/weather/minima-schema';
+
+export type Account = Omit<User, 'role'> & { role: Role | null; isDisabled: boolean };
+
+// `crew` holds e-mail addresses.
+export type FlightReceipt = { flightId: string; crew: string[]; isCancelled: boolean };
+
+// superseded: the flight already has a newer plan, which stays.
+export type PlanOutcome = 'created' | 'revised' | 'unchanged' | 'superseded';
+export type PlanReceipt = FlightReceipt & { outcome: PlanOutcome; revisionId: string };
+
+export type MessageOutcome = 'published' | 'unchanged' | 'superseded' | 'withdrawn' | 'ended' | 'postdated';
+
+export type PilotStatus = Pick<User, 'id' | 'email' | 'name'> & {
+  // The last Update data, and what it could not give
+  briefing: { gatheredUtc: Instant; isForCurrentPlan: boolean; failedParts: PartName[] } | null;
+  unreadNotices: Pick<OpsNotice, 'id' | 'title'>[];
+  signedUtc: Instant | null;
+};
+
+export type FlightStatus = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' | 'isCancelled'> &
+  Pick<FlightReport, 'flightNumber' | 'date' | 'depIcao' | 'destIcao' | 'ofpNumber'> & {
+    crew: PilotStatus[];
+    times: Record<TimeFieldName, Instant | null>;
+    lastWaypoint: ReportedWaypoint | null;
+  };
+
+export type OpsAnswers = {
+  publishPlan: PlanReceipt;
+  addPlaces: PlanReceipt;
+  // In the order of the request
+  publishMessages: MessageOutcome[];
+  completeSet: { withdrawnCount: number };
+  publishChart: { chart: ChartDoc; isChanged: boolean };
+  keepFolderCharts: { removedCount: number };
+  removeChart: null;
+  listCharts: ChartDoc[];
+  publishOpsNotice: OpsNotice;
+  expireOpsNotice: OpsNotice;
+  listOpsNotices: OpsNotice[];
+  setMinima: Minima[];
+  listMinima: Minima[];
+  assign: FlightReceipt;
+  unassign: FlightReceipt;
+  setCancelled: FlightReceipt;
+  addUser: Account;
+  changeUser: Account;
+  listUsers: Account[];
+  // Flight ids, by scheduled departure
+  findFlights: string[];
+  readStatuses: FlightStatus[];
+  readReports: FlightReport[];
+};
