@@ -1,0 +1,41 @@
+import { InvalidArgumentError } from 'commander';
+import { z } from 'zod';
+
+import { instantOf } from '@/aviation/files/xml-values';
+import type { Instant } from '@/aviation/time/instant';
+
+type Parser<Value> = (text: string) => Value;
+
+export function checkedBy<Value>(schema: z.ZodType<Value>, advice: string): Parser<Value> {
+  return (text) => {
+    const result = schema.safeParse(text.trim());
+    if (!result.success) throw new InvalidArgumentError(advice);
+    return result.data;
+  };
+}
+
+export function inCapitals<Value>(parse: Parser<Value>): Parser<Value> {
+  return (text) => parse(text.toUpperCase());
+}
+
+// For an option with several values, parted by spaces or commas
+export function listOf<Value>(parse: Parser<Value>): (text: string, earlier?: Value[]) => Value[] {
+  return (text, earlier = []) => [
+    ...earlier,
+    ...text
+      .split(/[\s,]+/)
+      .filter(Boolean)
+      .map(parse),
+  ];
+}
+
+export const parseDate = checkedBy(z.iso.date(), 'Write a date like 2027-01-15.');
+
+// A time with no zone is UTC.
+export function parseTime(text: string): Instant | null {
+  try {
+    return instantOf(text.trim().toUpperCase());
+  } catch {
+    throw new InvalidArgumentError('Write a UTC time like 2027-01-15T18:00Z.');
+  }
+}

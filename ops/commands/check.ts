@@ -1,0 +1,87 @@
+import type { Command } from 'commander';
+
+import { formatCount, formatKg } from '@/aviation/figures/format';
+import type { FileContent } from '@/aviation/files/file-content';
+import { describeValidity, hasEnded } from '@/aviation/notices/validity';
+import { describeFlightKey } from '@/aviation/plan/flight-key';
+import type { PlanDocument } from '@/aviation/plan/plan-schema';
+import type { Message } from '@/aviation/protocol/ops-messages';
+import { formatTime } from '@/aviation/time/format';
+import type { Instant } from '@/aviation/time/instant';
+import { COLOUR_LABELS, judgeConditions } from '@/aviation/weather/colour';
+import { DEFAULT_MINIMA } from '@/aviation/weather/minima-schema';
+
+import { labelled, lines, printJson, printText } from '../output/terminal';
+import { describeMessage, messagesIn } from '../publish/publish-feed';
+import { contentOf, sourcesAt } from '../sources';
+import { parseTime } from './arguments';
+import { examples, wantsJson } from './run';
+
+function contentAsJson(file: string, { plan, weather, charts, ...content }: FileContent): object {
+  const { problems, skipped, airfields, firs, notices, sigmets, withdrawals } = content;
+  return {
+    file,
+    problems,
+    skipped,
+    ...plan?.document,
+    airfields,
+    firs,
+    weather: weather.map((report) => ({
+      ...report,
+      colour: judgeConditions(report, [DEFAULT_MINIMA]).colour,
+    })),
+    notices,
+    sigmets,
+    withdrawals,
+    charts: charts.map(({ bytes, ...chart }) => ({ ...chart, sizeBytes: bytes.length })),
+  };
+}
+
+function describePlan({ flight, plan, waypoints }: PlanDocument): string {
+  return lines(
+    `Plan ${describeFlightKey(flight)} at ${formatTime(flight.etdUtc)}, ${formatCount(waypoints.length, 'waypoint')}`,
+    `ZFW ${formatKg(plan.zfwKg)}, TOW ${formatKg(plan.towKg)}, LW ${formatKg(plan.lwKg)}`,
+    `Block ${formatKg(plan.blockFuelKg)}, trip ${formatKg(plan.tripFuelKg)}, reserve ${formatKg(plan.reserveFuelKg)}`,
+    ...plan.sumFaults.map((fault) => `Warning: ${fault}`),
+  );
+}
+
+function detailOf({ kind, item }: Message, now: Instant): string {
+  if (kind === 'withdrawal') return item.location;
+  if (kind !== 'weather') return `${describeValidity(item)}${hasEnded(item, now) ? ', ended' : ''}`;
+  const { colour, reason } = judgeConditions(item, [DEFAULT_MINIMA]);
+  return `${COLOUR_LABELS[colour]}, ${reason}`;
+}
+
+function describeContent(file: string, content: FileContent, now: Instant): string {
+  const { plan, airfields, firs, charts, skipped, problems } = content;
+  const found = lines(
+    plan && describePlan(plan.document),
+    airfields.length > 0 && `Airfields ${airfields.map(({ icao, role }) => `${icao} (${role})`).join(', ')}`,
+    firs.length > 0 && `FIRs ${firs.join(', ')}`,
+    messagesIn(content)
+      .map((message) => `${describeMessage(message)}: ${detailOf(message, now)}`)
+      .join('\n'),
+    ...charts.map(({ title, kind, format }) => `Chart ${title ?? file} (${kind}, ${format})`),
+    labelled('Skipped', skipped),
+    labelled('Problem', problems),
+  );
+  return `${file}\n${(found || 'Nothing to publish').replace(/^/gm, '  ')}`;
+}
+
+export function addCheckCommand(program: Command): void {
+  program
+    .command('check')
+    .description('show what publish would read from files, with no server or login')
+    .argument('<path...>', 'files and folders')
+    .option('--now <time>', 'read as if at this time, since reports name no month', parseTime)
+    .addHelpText('after', examples('check plan.xml', 'check --json --now 2027-01-15T12:00Z feeds/'))
+    .action(async (paths: string[], { now = new Date().toISOString() }: { now?: Instant }) => {
+      for (const source of await sourcesAt(paths)) {
+        const content = await contentOf(source, now);
+        if (wantsJson(program)) printJson(contentAsJson(source.name, content));
+        else printText(describeContent(source.name, content, now));
+        if (content.problems.length > 0) process.exitCode = 1;
+      }
+    });
+}

@@ -1,0 +1,92 @@
+import { existsSync } from 'node:fs';
+
+import type { Command } from 'commander';
+
+import { feedKindSchema, type FeedKind } from '@/aviation/briefing/briefing-schema';
+import { icaoSchema } from '@/aviation/figures/common-schemas';
+import { placeSchema } from '@/aviation/protocol/ops-messages';
+import { Refusal } from '@/aviation/refusal';
+
+import { progressPrinter } from '../output/progress';
+import { labelled, lines, printFailure, table } from '../output/terminal';
+import type { PublishOutcome } from '../publish/outcome';
+import type { CompleteSet } from '../publish/publish-feed';
+import { publishFiles } from '../publish/publish-files';
+import { pathAsTyped, sourcesAt } from '../sources';
+import { checkedBy, inCapitals, listOf } from './arguments';
+import { describeReceipt } from './flights';
+import { examples, runSignedIn } from './run';
+
+type Options = { crew?: string[]; fir?: string[]; complete?: FeedKind[]; for?: string[] };
+
+const KINDS = feedKindSchema.options.join(', ');
+
+const parseFirs = listOf(inCapitals(checkedBy(icaoSchema, 'A FIR is a four-letter code.')));
+const parseKinds = listOf(inCapitals(checkedBy(feedKindSchema, `Choose from ${KINDS}.`)));
+const parsePlaces = listOf(
+  inCapitals(checkedBy(placeSchema, 'Give ICAO codes, and put paths before options.')),
+);
+
+function completeSetOf(paths: string[], { complete: kinds, for: places }: Options): CompleteSet | undefined {
+  if (!kinds && !places) {
+    if (paths.length === 0) throw new Refusal('Name the files or folders to publish, before any option.');
+    return undefined;
+  }
+  if (!kinds || !places) throw new Refusal('--complete and --for go together.');
+  // A folder called "feed" would pass for a place, and the set would be taken as empty.
+  const mistaken = places
+    .flatMap((place) => [place, place.toLowerCase()])
+    .find((name) => existsSync(pathAsTyped(name)));
+  if (paths.length === 0 && mistaken) throw new Refusal(`Put the path ${mistaken} before --for.`);
+  return { kinds, places };
+}
+
+function describeOutcome({ plans, tallies, warnings, skipped }: PublishOutcome): string {
+  const rows = Object.entries(tallies).map(([kind, counts]) => [
+    kind,
+    counts.published,
+    counts.unchanged,
+    counts.withdrawn,
+  ]);
+  const done = lines(
+    plans.map((plan) => `Plan ${plan.outcome}: ${describeReceipt(plan)}`).join('\n'),
+    table(['Kind', 'Published', 'Unchanged', 'Withdrawn'], rows),
+  );
+  return lines(labelled('Skipped', skipped), labelled('Warning', warnings), done || 'Nothing was published.');
+}
+
+export function addPublishCommand(program: Command): void {
+  program
+    .command('publish')
+    .description('publish plans, flight folders, weather and notices, each told by its content')
+    .argument('[path...]', 'files and folders, before any option')
+    .option('--crew <email...>', 'assign these pilots to every plan', listOf(String))
+    .option('--fir <code...>', 'add these FIRs to the briefing of every plan', parseFirs)
+    .option(
+      '--complete <kind...>',
+      `the files hold all that is in force, so withdraw the rest: ${KINDS}`,
+      parseKinds,
+    )
+    .option('--for <place...>', 'the airfields or FIRs that --complete speaks for', parsePlaces)
+    .addHelpText(
+      'after',
+      examples(
+        'publish CK101.eff --crew anna@example.com ben@example.com',
+        'publish feeds/',
+        'publish notams.txt --complete NOTAM --for EGPH LPFR',
+        'publish --complete SIGMET ASHTAM --for EGPX    # none in force',
+      ),
+    )
+    .action(async (paths: string[], options: Options) => {
+      const { crew = [], fir: firs = [] } = options;
+      const complete = completeSetOf(paths, options);
+      const sources = await sourcesAt(paths);
+      const now = new Date().toISOString();
+      const { failures } = await runSignedIn(
+        program,
+        (ops) => publishFiles(ops, sources, { crew, firs, complete, now, onProgress: progressPrinter() }),
+        describeOutcome,
+      );
+      if (failures.length > 0) printFailure(labelled('Failed', failures));
+    });
+}

@@ -1,0 +1,65 @@
+import type { Command } from 'commander';
+import { compact } from 'es-toolkit';
+
+import { TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
+import { formatCount, formatKg } from '@/aviation/figures/format';
+import type { FlightStatus, PilotStatus } from '@/aviation/protocol/ops-answers';
+import { formatDayAndTime, formatTime } from '@/aviation/time/format';
+
+import { lines, table, type Cell } from '../output/terminal';
+import { stateCell, timeCell } from '../report/cells';
+import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';
+import { examples, runSignedIn } from './run';
+
+function briefingCell({ briefing }: PilotStatus): string {
+  if (!briefing) return 'not fetched';
+  const { gatheredUtc, isForCurrentPlan, failedParts } = briefing;
+  return compact([
+    formatDayAndTime(gatheredUtc),
+    !isForCurrentPlan && 'older plan',
+    failedParts.length > 0 && `${formatCount(failedParts.length, 'part')} failed`,
+  ]).join(', ');
+}
+
+function latestTimes({ times, lastWaypoint: point }: FlightStatus): string {
+  const logged = TIME_FIELDS.map(
+    (field) => times[field] && `${TIME_LABELS[field]} ${formatTime(times[field])}`,
+  );
+  const position =
+    point && compact([point.ident, timeCell(point.ataUtc), point.fobKg !== null && formatKg(point.fobKg)]);
+  return lines(...logged, !times.landingUtc && position && position.join(' '));
+}
+
+function statusRow(status: FlightStatus): Cell[] {
+  const { flightId, flightNumber, depIcao, destIcao, etdUtc, crew } = status;
+  const perPilot = (cellOf: (pilot: PilotStatus) => string): Cell => crew.map(cellOf).join('\n') || null;
+  return [
+    `${flightNumber} ${depIcao}-${destIcao} ${formatDayAndTime(etdUtc)}\n  ${flightId}`,
+    stateCell(status),
+    perPilot(({ name }) => name),
+    perPilot(briefingCell),
+    perPilot(({ unreadNotices }) =>
+      unreadNotices.length > 0 ? `${unreadNotices.length} unread` : 'all read',
+    ),
+    perPilot(({ signedUtc }) => timeCell(signedUtc) ?? 'no'),
+    latestTimes(status) || null,
+  ];
+}
+
+function describeStatuses(statuses: FlightStatus[]): string {
+  const head = ['Flight', 'State', 'Crew', 'Briefing', 'Notices', 'Signed', 'Latest times'];
+  return table(head, statuses.map(statusRow)) || NO_FLIGHTS;
+}
+
+export function addStatusCommand(program: Command): void {
+  forManyFlights(program.command('status'))
+    .description('who has each briefing, has read the notices and has signed, and the latest times')
+    .addHelpText('after', examples('status', 'status --flight CK101 --json'))
+    .action(async (choice: FlightChoice) => {
+      await runSignedIn(
+        program,
+        (ops) => readChosen(ops, choice, (flightIds) => ops.call('readStatuses', { flightIds })),
+        describeStatuses,
+      );
+    });
+}

@@ -1,0 +1,15 @@
+import type { ChartKind } from '@/aviation/briefing/briefing-schema';
+import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
+
+import type { OpsSession } from '../session';
+
+type NewChart = { kind: ChartKind; title: string; bytes: Uint8Array; isFromFolder?: boolean };
+
+export function publishChart(
+  ops: OpsSession,
+  flightId: string,
+  { kind, title, bytes, isFromFolder = false }: NewChart,
+): Promise<OpsAnswers['publishChart']> {
+  const base64 = Buffer.from(bytes).toString('base64');
+  return ops.call('publishChart', { flightId, kind, title, base64, isFromFolder });
+}

@@ -1,0 +1,97 @@
+import { chunk, sortBy, zip } from 'es-toolkit';
+
+import type { FeedKind } from '@/aviation/briefing/briefing-schema';
+import type { FileContent } from '@/aviation/files/file-content';
+import type { MessageOutcome } from '@/aviation/protocol/ops-answers';
+import { filedKindOf, filingOf, messageSchema, type Message } from '@/aviation/protocol/ops-messages';
+import { MAX_MESSAGES_PER_CALL } from '@/aviation/protocol/ops-requests';
+import { Refusal } from '@/aviation/refusal';
+import { formatDayAndTime } from '@/aviation/time/format';
+
+import type { OnProgress } from '../output/progress';
+import type { OpsSession } from '../session';
+import { tally, type PublishOutcome } from './outcome';
+
+export type FileMessage = { file: string; message: Message };
+export type CompleteSet = { kinds: FeedKind[]; places: string[] };
+
+const SKIP_REASONS = {
+  superseded: 'a newer or corrected report is already published',
+  withdrawn: 'it has been replaced or cancelled',
+  ended: 'it has ended',
+};
+
+export function messagesIn({ weather, notices, sigmets, withdrawals }: FileContent): Message[] {
+  return [
+    ...weather.map((item) => ({ kind: 'weather' as const, item })),
+    ...notices.map((item) => ({ kind: 'notice' as const, item })),
+    ...sigmets.map((item) => ({ kind: 'sigmet' as const, item })),
+    ...withdrawals.map((item) => ({ kind: 'withdrawal' as const, item })),
+  ];
+}
+
+export function describeMessage({ kind, item }: Message): string {
+  switch (kind) {
+    case 'weather':
+      return `${item.type} ${item.icao} of ${formatDayAndTime(item.obsTimeUtc)}`;
+    case 'notice':
+      return `${filedKindOf(item.type)} ${item.location} ${item.number ?? `from ${formatDayAndTime(item.validFrom)}`}`;
+    case 'sigmet':
+      return `SIGMET ${item.fir} from ${formatDayAndTime(item.validFrom)}`;
+    case 'withdrawal':
+      return `Cancellation of ${item.targetId}`;
+  }
+}
+
+function note(outcome: PublishOutcome, { file, message }: FileMessage, result: MessageOutcome): void {
+  if (result === 'published' || result === 'unchanged') {
+    tally(outcome, message.kind === 'withdrawal' ? 'Cancellation' : filingOf(message).filedKind, result);
+  } else if (result === 'postdated') {
+    outcome.failures.push(`${file}: ${describeMessage(message)}: its time is in the future`);
+  } else {
+    outcome.skipped.push(`${file}: ${describeMessage(message)}: ${SKIP_REASONS[result]}`);
+  }
+}
+
+// Checked here, because the server would refuse a whole call for one message.
+function sendable(found: FileMessage[], outcome: PublishOutcome): FileMessage[] {
+  return found.filter(({ file, message }) => {
+    const [fault] = messageSchema.safeParse(message).error?.issues ?? [];
+    if (fault) outcome.failures.push(`${file}: ${describeMessage(message)}: ${fault.message}`);
+    return !fault;
+  });
+}
+
+export async function publishFeed(
+  ops: OpsSession,
+  found: FileMessage[],
+  outcome: PublishOutcome,
+  onProgress?: OnProgress,
+): Promise<void> {
+  // A call writes once to each place that it touches, so each place is kept to as few calls as can be.
+  const ordered = sortBy(sendable(found, outcome), [({ message }) => filingOf(message).place]);
+  for (const [index, batch] of chunk(ordered, MAX_MESSAGES_PER_CALL).entries()) {
+    onProgress?.('Publishing messages', index * MAX_MESSAGES_PER_CALL, ordered.length);
+    const results = await ops.call('publishMessages', { messages: batch.map(({ message }) => message) });
+    for (const [sent, result] of zip(batch, results)) note(outcome, sent, result);
+  }
+}
+
+export async function markComplete(
+  ops: OpsSession,
+  { kinds, places }: CompleteSet,
+  found: FileMessage[],
+  outcome: PublishOutcome,
+): Promise<void> {
+  // The message that failed may be in force, and crews would be told that nothing is.
+  if (outcome.failures.length > 0) {
+    throw new Refusal('Something above failed, so nothing was withdrawn and the set is not marked complete.');
+  }
+  const keptIds = found
+    .filter(({ message }) => message.kind !== 'withdrawal')
+    .map(({ message }) => filingOf(message).id);
+  for (const kind of kinds) {
+    const { withdrawnCount } = await ops.call('completeSet', { kind, places, keptIds });
+    tally(outcome, filedKindOf(kind), 'withdrawn', withdrawnCount);
+  }
+}

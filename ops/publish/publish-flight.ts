@@ -1,0 +1,79 @@
+import type { ChartFile, FileContent } from '@/aviation/files/file-content';
+import { describeFlightKey } from '@/aviation/plan/flight-key';
+import type { PlanFile } from '@/aviation/plan/read-plan-file';
+import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
+import { Refusal } from '@/aviation/refusal';
+
+import type { OpsSession } from '../session';
+import { attempt, tally, type PublishOutcome } from './outcome';
+import { publishChart } from './publish-chart';
+
+// What one file holds for a flight, besides its plan
+export type FlightPapers = Pick<FileContent, 'flight' | 'airfields' | 'firs' | 'charts'> & { file: string };
+
+async function publishFolderCharts(
+  ops: OpsSession,
+  flightId: string,
+  { file, charts }: FlightPapers,
+  outcome: PublishOutcome,
+): Promise<void> {
+  for (const chart of charts) {
+    const title = titleOf(chart, file);
+    await attempt(outcome, `${file}, ${title}`, async () => {
+      const { isChanged } = await publishChart(ops, flightId, { ...chart, title, isFromFolder: true });
+      tally(outcome, 'Chart', isChanged ? 'published' : 'unchanged');
+    });
+  }
+}
+
+function titleOf(chart: ChartFile, file: string): string {
+  return chart.title ?? file;
+}
+
+export async function publishPlanFile(
+  ops: OpsSession,
+  papers: FlightPapers & { plan: PlanFile; crew: string[] },
+  outcome: PublishOutcome,
+): Promise<void> {
+  const { file, plan, crew, airfields, firs, charts } = papers;
+  const receipt = await ops.call('publishPlan', { xml: plan.xml, crew, airfields, firs });
+  const { flightId } = receipt;
+  outcome.plans.push({ ...receipt, file });
+  if (receipt.outcome === 'superseded') {
+    const subject = charts.length > 0 ? 'the plan and its charts' : 'the plan';
+    outcome.skipped.push(`${file}: ${subject}: ${flightId} already has a newer plan`);
+    return;
+  }
+  outcome.warnings.push(...plan.document.plan.sumFaults.map((fault) => `${file}: ${fault}`));
+  if (charts.length === 0) return;
+
+  await publishFolderCharts(ops, flightId, papers, outcome);
+  // An earlier folder's winds and paper plan must not stay beside the new plan.
+  const titles = charts.map((chart) => titleOf(chart, file));
+  const { removedCount } = await ops.call('keepFolderCharts', { flightId, titles });
+  tally(outcome, 'Chart', 'withdrawn', removedCount);
+}
+
+// ARINC 633 documents that came without their plan
+export async function publishLoosePapers(
+  ops: OpsSession,
+  papers: FlightPapers,
+  outcome: PublishOutcome,
+): Promise<void> {
+  const { file, flight, airfields, firs, charts } = papers;
+  if (!flight) {
+    if (charts.length > 0)
+      throw new Refusal('It names no flight. Add charts and documents with `chart add`.');
+    return;
+  }
+  const flightId = opsFlightId(flight);
+  if (!(await ops.call('findFlights', { flight: flightId })).includes(flightId)) {
+    const reason = `${describeFlightKey(flight)} has not been published`;
+    if (charts.length > 0) throw new Refusal(`${reason}.`);
+    outcome.skipped.push(`${file}: its list of airfields and FIRs: ${reason}`);
+    return;
+  }
+  const receipt = await ops.call('addPlaces', { flightId, airfields, firs });
+  if (receipt.outcome === 'revised') outcome.plans.push({ ...receipt, file });
+  await publishFolderCharts(ops, flightId, papers, outcome);
+}
