@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { BodyOf, Entry, EntryOf } from '@/aviation/entries/entry-schema';
 import { entriesOfKind } from '@/aviation/entries/merge';
+import { minus } from '@/aviation/figures/minus';
 import { typedKgSchema } from '@/aviation/figures/typed-kg';
 import type { FlightPlan, PlanRevision } from '@/aviation/plan/plan-schema';
 
@@ -24,22 +25,18 @@ export type LoadFigures = Record<keyof Recalculation, number | null>;
 
 type PlannedBurn = Pick<FlightPlan, 'tripFuelKg' | 'reserveFuelKg'>;
 
-function less(kg: number | null, takenKg: number | null): number | null {
-  return kg === null || takenKg === null ? null : kg - takenKg;
-}
-
 export function takeoffFuelOf(figures: Pick<LoadFigures, 'blockFuelKg' | 'taxiFuelKg'>): number | null {
-  return less(figures.blockFuelKg, figures.taxiFuelKg);
+  return minus(figures.blockFuelKg, figures.taxiFuelKg);
 }
 
 function marginOf(takeoffFuelKg: number | null, plan: PlannedBurn): number | null {
-  return less(less(takeoffFuelKg, plan.tripFuelKg), plan.reserveFuelKg);
+  return minus(minus(takeoffFuelKg, plan.tripFuelKg), plan.reserveFuelKg);
 }
 
 export function recalculate(load: Load, plan: PlannedBurn): Recalculation {
   const takeoffFuelKg = load.blockFuelKg - load.taxiFuelKg;
   const towKg = load.zfwKg + takeoffFuelKg;
-  return { ...load, towKg, lwKg: less(towKg, plan.tripFuelKg), marginKg: marginOf(takeoffFuelKg, plan) };
+  return { ...load, towKg, lwKg: minus(towKg, plan.tripFuelKg), marginKg: marginOf(takeoffFuelKg, plan) };
 }
 
 // The weights are as the plan states them, even where its own sums are off.

@@ -1,0 +1,1 @@
+export { BriefingChecklist as default } from '@/briefing/checklist/briefing-checklist';

@@ -1,0 +1,1 @@
+export { AirfieldPage as default } from '@/briefing/notices/airfield-page';

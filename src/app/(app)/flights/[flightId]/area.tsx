@@ -1,0 +1,1 @@
+export { AreaPage as default } from '@/briefing/notices/area-page';

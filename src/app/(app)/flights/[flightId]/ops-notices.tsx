@@ -1,0 +1,1 @@
+export { OpsNoticesPage as default } from '@/briefing/ops-notices/ops-notices-page';

@@ -1,0 +1,1 @@
+export { RecalculatePage as default } from '@/briefing/recalculate/recalculate-page';

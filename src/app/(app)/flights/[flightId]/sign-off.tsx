@@ -1,0 +1,1 @@
+export { SignOffPage as default } from '@/briefing/sign-off/sign-off-page';

@@ -1,0 +1,1 @@
+export { WeatherPage as default } from '@/briefing/weather/weather-page';

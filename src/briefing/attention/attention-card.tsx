@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatCount } from '@/aviation/figures/format';
+import { NOTHING_FLAGGED } from '@/aviation/review/needs-attention';
+import { useAttention } from '@/briefing/attention/use-attention';
+import { FindingRow } from '@/briefing/finding-row';
+import { WhatIfButton } from '@/briefing/late/what-if-button';
+import { usePageOpener } from '@/briefing/use-page-opener';
+import { useShownReview } from '@/briefing/use-review';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { RowsCard } from '@/components/card';
+
+const MOST_SHOWN = 3;
+
+export function AttentionCard(): ReactNode {
+  const items = useAttention(useShownReview());
+  const { openPage } = usePageOpener();
+  const moreWarnings = items.slice(MOST_SHOWN).filter(({ level }) => level === 'warning').length;
+  const seeAll = `See all ${items.length}`;
+
+  return (
+    <View>
+      <View className="min-h-target flex-row items-center justify-between gap-2 pl-1">
+        <AppText role="heading" variant="label" tone="quiet" className="shrink">
+          Needs attention
+        </AppText>
+        <WhatIfButton />
+      </View>
+      <RowsCard>
+        {items.length === 0 && (
+          <AppText variant="small" tone="quiet" className="py-4">
+            {NOTHING_FLAGGED}
+          </AppText>
+        )}
+        {items.slice(0, MOST_SHOWN).map((item) => (
+          <FindingRow key={item.key} isBrief finding={item} />
+        ))}
+        {items.length > MOST_SHOWN && (
+          <Button
+            isCompact
+            variant={moreWarnings > 0 ? 'destructiveText' : 'text'}
+            label={moreWarnings > 0 ? `${seeAll} · ${formatCount(moreWarnings, 'more warning')}` : seeAll}
+            onPress={() => openPage('attention')}
+          />
+        )}
+      </RowsCard>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { needsAttention } from '@/aviation/review/needs-attention';
+import type { AttentionItem, Review } from '@/aviation/review/review-types';
+import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useNow } from '@/store/hooks/use-phone';
+
+// Worst first
+export function useAttention(review: Review): AttentionItem[] {
+  const { parts } = useBriefingStatus(useOpenFlight().flight.id);
+  const { warnings } = useCurrentLoad();
+  const now = useNow();
+  return needsAttention({ review, parts, exceededLimits: warnings, now });
+}

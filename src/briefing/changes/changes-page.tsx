@@ -1,0 +1,67 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+
+import { formatCount, formatFigure } from '@/aviation/figures/format';
+import type { Changes } from '@/aviation/review/review-types';
+import {
+  useChangesFromLastUpdate,
+  useChangesSinceSignOff,
+  type ChangesSince,
+} from '@/briefing/changes/use-changes';
+import { FindingList } from '@/briefing/finding-list';
+import { PageHead } from '@/briefing/page-head';
+import { PageFrame } from '@/components/page-frame';
+import { Segments } from '@/components/segments';
+import { BlankState } from '@/components/states';
+import { useEarlierSnapshot } from '@/store/hooks/use-briefing';
+
+const STARTING_POINTS = [
+  { value: 'update', label: 'Latest update' },
+  { value: 'signOff', label: 'Since sign-off' },
+] as const;
+
+// "3 changes · 41 unchanged"
+export function countChanges({ items, unchangedCount }: Changes): string {
+  return `${formatCount(items.length, 'change')} · ${formatFigure(unchangedCount)} unchanged`;
+}
+
+export function ChangesPage(): ReactNode {
+  const { since } = useLocalSearchParams<{ since?: ChangesSince }>();
+  const sinceSignOff = useChangesSinceSignOff();
+  const fromUpdate = useChangesFromLastUpdate();
+  const { markSeen } = useEarlierSnapshot();
+  const shown = since === 'signOff' && sinceSignOff ? 'signOff' : 'update';
+  const changes = shown === 'signOff' ? sinceSignOff : fromUpdate;
+
+  useEffect(() => {
+    if (shown === 'update') markSeen();
+  }, [shown, markSeen]);
+
+  return (
+    <PageFrame isBare title="What changed" subtitle={changes ? countChanges(changes) : undefined}>
+      {sinceSignOff && (
+        <PageHead>
+          <Segments
+            kind="tabs"
+            label="Changes"
+            options={STARTING_POINTS}
+            value={shown}
+            onChange={(chosen) => router.setParams({ since: chosen })}
+          />
+        </PageHead>
+      )}
+      <FindingList
+        key={shown}
+        findings={changes?.items ?? []}
+        whenEmpty={
+          <BlankState
+            icon="repeat"
+            tone="quiet"
+            title="No changes on this phone"
+            detail="Update data to see whether anything newer has been published."
+          />
+        }
+      />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Changes } from '@/aviation/review/review-types';
+import { snapshotOf } from '@/aviation/review/snapshot';
+import { compareSnapshots } from '@/aviation/review/what-changed';
+import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
+import { useReview } from '@/briefing/use-review';
+import { createDerived } from '@/store/derived';
+import { useBriefing, useEarlierSnapshot } from '@/store/hooks/use-briefing';
+import { useServices } from '@/store/hooks/use-phone';
+import { useMinima, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
+
+export type ChangesSince = 'update' | 'signOff';
+
+const deriveSnapshot = createDerived<string>();
+const deriveChanges = createDerived<Changes>();
+
+// Gives a function, so that no snapshot is taken until one is signed or compared.
+export function useSnapshotTaker(): () => string {
+  const briefing = useBriefing();
+  const opsNotices = usePublishedOpsNotices();
+  const minima = useMinima();
+  return () =>
+    deriveSnapshot('current', [briefing, opsNotices, minima], () =>
+      snapshotOf({ briefing, opsNotices, minima }),
+    );
+}
+
+function useChanges(since: ChangesSince, before: string | undefined): Changes | null {
+  const takeSnapshot = useSnapshotTaker();
+  const review = useReview();
+  const { now } = useServices();
+  if (before === undefined) return null;
+  const after = takeSnapshot();
+  return deriveChanges(since, [before, after, review], () => compareSnapshots(before, after, review, now()));
+}
+
+// Null until this pilot has signed.
+export function useChangesSinceSignOff(): Changes | null {
+  return useChanges('signOff', useOwnSignOff()?.itemsJson);
+}
+
+// Null until an update has changed a briefing that the phone already held.
+export function useChangesFromLastUpdate(): Changes | null {
+  return useChanges('update', useEarlierSnapshot().snapshot?.itemsJson);
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { planHeadline } from '@/aviation/briefing/plan-wording';
+import { AttentionCard } from '@/briefing/attention/attention-card';
+import { ChangesLink } from '@/briefing/changes/changes-link';
+import { RecalculateRow, SignOffRow } from '@/briefing/checklist/crew-rows';
+import { AreaRow, ChartsRow, OpsNoticesRow, WeatherRow } from '@/briefing/checklist/published-rows';
+import { WhatIfBar } from '@/briefing/late/what-if-bar';
+import { PageHead } from '@/briefing/page-head';
+import { usePageOpener } from '@/briefing/use-page-opener';
+import { RowsCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { ScrollBody } from '@/components/scroll-body';
+import { SectionLabel } from '@/components/section-label';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+
+export function BriefingChecklist(): ReactNode {
+  const { plan } = useOpenFlight().revision;
+  const { openPage } = usePageOpener();
+  const addsUp = plan.sumFaults.length === 0;
+
+  return (
+    <>
+      <PageHead>
+        <WhatIfBar />
+      </PageHead>
+      <ScrollBody>
+        <AttentionCard />
+        <ChangesLink />
+        <SectionLabel>Checklist</SectionLabel>
+        <RowsCard>
+          <ListRow
+            icon="navigation"
+            title="Flight plan"
+            detail={addsUp ? planHeadline(plan) : 'Its own figures do not add up'}
+            detailTone={addsUp ? 'quiet' : 'caution'}
+            onPress={() => openPage('plan')}
+          />
+          <WeatherRow />
+          <AreaRow />
+          <ChartsRow />
+          <OpsNoticesRow />
+          <RecalculateRow />
+          <ListRow icon="share" title="PDF" detail="Share the briefing" onPress={() => openPage('pdf')} />
+          <SignOffRow />
+        </RowsCard>
+      </ScrollBody>
+    </>
+  );
+}

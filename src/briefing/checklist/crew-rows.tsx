@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { describeSignOffs } from '@/aviation/briefing/sign-off';
+import { formatKg } from '@/aviation/figures/format';
+import { formatTime } from '@/aviation/time/format';
+import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
+import { usePageOpener } from '@/briefing/use-page-opener';
+import { ListRow } from '@/components/list-row';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { usePilot } from '@/store/hooks/use-pilot';
+
+export function RecalculateRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const { figures, warnings, saved } = useCurrentLoad();
+  const source = saved[0] ? `saved ${formatTime(saved[0].madeUtc)}` : 'as planned';
+
+  return (
+    <ListRow
+      icon="bar-chart-2"
+      title="Recalculate"
+      detail={warnings.join('\n') || `Margin ${formatKg(figures.marginKg)} · ${source}`}
+      detailTone={warnings.length > 0 ? 'warning' : 'quiet'}
+      onPress={() => openPage('recalculate')}
+    />
+  );
+}
+
+export function SignOffRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const { entries, revisionId } = useOpenFlight();
+  const pilot = usePilot();
+  const hasSigned = useOwnSignOff() !== null;
+
+  return (
+    <ListRow
+      icon={hasSigned ? 'check' : 'edit-3'}
+      iconTone={hasSigned ? 'good' : 'action'}
+      title="Sign off"
+      detail={describeSignOffs(entries, pilot.id, revisionId)}
+      onPress={() => openPage('sign-off')}
+    />
+  );
+}

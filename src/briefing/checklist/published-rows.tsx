@@ -1,0 +1,87 @@
+import { uniqBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { countHeld } from '@/aviation/briefing/held-wording';
+import { observedNow } from '@/aviation/weather/report-age';
+import { PartRow } from '@/briefing/checklist/part-row';
+import { usePageOpener } from '@/briefing/use-page-opener';
+import { useReview } from '@/briefing/use-review';
+import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
+import { WeatherChip } from '@/components/weather-chip';
+import { useBriefing } from '@/store/hooks/use-briefing';
+import { useNow } from '@/store/hooks/use-phone';
+import { useOpsNotices } from '@/store/hooks/use-pilot';
+
+export function WeatherRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const now = useNow();
+  const keyAirfields = useReview().airfields.filter(({ airfield }) => airfield.role !== 'enroute');
+
+  return (
+    <PartRow icon="cloud" title="Weather" names={['weather', 'notices']} onPress={() => openPage('weather')}>
+      <View className="flex-row flex-wrap gap-1 py-1">
+        {uniqBy(keyAirfields, ({ airfield }) => airfield.icao).map((review) => (
+          <WeatherChip
+            key={review.airfield.icao}
+            colour={observedNow(review, now).colour}
+            label={review.airfield.icao}
+          />
+        ))}
+      </View>
+    </PartRow>
+  );
+}
+
+export function AreaRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const held = useReview().firs.flatMap(({ coverage }) => [
+    coverage.SIGMET,
+    coverage.FIR_NOTAM,
+    coverage.ASHTAM,
+  ]);
+
+  return (
+    <PartRow
+      icon="globe"
+      title="Area"
+      names={['area', 'sigmets']}
+      detail={countHeld(held) || 'No FIRs are known'}
+      onPress={() => openPage('area')}
+    />
+  );
+}
+
+export function ChartsRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const { stored, total, text } = useChartsOnPhone(useBriefing().charts);
+
+  return (
+    <PartRow
+      icon="map"
+      title="Charts and docs"
+      names={['charts']}
+      detail={text}
+      detailTone={stored < total ? 'caution' : 'quiet'}
+      onPress={() => openPage('charts')}
+    />
+  );
+}
+
+export function OpsNoticesRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const notices = useOpsNotices();
+  const unread = notices.filter(({ isRead }) => !isRead).length;
+  const whenNoneUnread = notices.length === 0 ? 'None in force' : 'All read';
+
+  return (
+    <PartRow
+      icon="inbox"
+      title="Ops notices"
+      names={['opsNotices']}
+      detail={unread > 0 ? `${unread} unread` : whenNoneUnread}
+      detailTone={unread > 0 ? 'caution' : 'quiet'}
+      onPress={() => openPage('ops-notices')}
+    />
+  );
+}

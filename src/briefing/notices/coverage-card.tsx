@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { feedName } from '@/aviation/briefing/held-wording';
+import { describeCoverage } from '@/aviation/review/coverage';
+import type { Held } from '@/aviation/review/review-types';
+import type { NoticePlace } from '@/briefing/notices/notice-rows';
+import { AppText } from '@/components/app-text';
+import { useNow } from '@/store/hooks/use-phone';
+
+// What the ground has published for a place, and when, so a feed that has stopped does not look fresh.
+export function CoverageCard({ place }: { place: NoticePlace }): ReactNode {
+  return (
+    <View className="gap-1 rounded-card bg-well px-4 py-3">
+      {place.title ? (
+        <AppText role="heading" variant="figureTitle">
+          {place.title}
+        </AppText>
+      ) : null}
+      {place.coverage.map((held) => (
+        <CoverageLine key={held.kind} held={held} />
+      ))}
+    </View>
+  );
+}
+
+function CoverageLine({ held }: { held: Held }): ReactNode {
+  const { state, summary, age } = describeCoverage(held, useNow());
+
+  return (
+    <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <AppText variant="label" tone={state === 'notReceived' ? 'caution' : 'plain'}>
+        {state === 'some' ? summary : `${feedName(held.kind)}: ${summary.toLowerCase()}`}
+      </AppText>
+      <AppText variant="caption" tone="quiet">
+        {age}
+      </AppText>
+    </View>
+  );
+}

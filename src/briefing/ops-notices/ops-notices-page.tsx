@@ -1,0 +1,85 @@
+import { orderBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { MarkedOpsNotice } from '@/aviation/entries/personal';
+import { formatDayAndTime } from '@/aviation/time/format';
+import { PartBanners } from '@/briefing/parts/part-banners';
+import { PartPage } from '@/briefing/parts/part-page';
+import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
+import { AppText } from '@/components/app-text';
+import { RowsCard } from '@/components/card';
+import { Checkbox } from '@/components/checkbox';
+import { Pill } from '@/components/pill';
+import { RowEntrance } from '@/components/row-entrance';
+import { ScrollBody } from '@/components/scroll-body';
+import { BlankState } from '@/components/states';
+import { attempt } from '@/components/toast';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useOpsNotices } from '@/store/hooks/use-pilot';
+import { useSync } from '@/sync/use-sync';
+
+const PARTS = ['opsNotices'] as const;
+
+export function OpsNoticesPage(): ReactNode {
+  // Newest first, and not unread first, so a card never moves from under the thumb that marks it.
+  const notices = orderBy(useOpsNotices(), ['publishedUtc'], ['desc']);
+
+  return (
+    <PartPage title="Ops notices" names={PARTS}>
+      <ScrollBody>
+        <PartBanners names={PARTS} />
+        {notices.length === 0 && (
+          <BlankState
+            icon="inbox"
+            tone="quiet"
+            title="None in force"
+            detail="New notices come with each update."
+          />
+        )}
+        {notices.map((notice, index) => (
+          <RowEntrance key={notice.id} index={index}>
+            <OpsNoticeCard notice={notice} />
+          </RowEntrance>
+        ))}
+      </ScrollBody>
+    </PartPage>
+  );
+}
+
+function OpsNoticeCard({ notice }: { notice: MarkedOpsNotice }): ReactNode {
+  const { id: noticeId, version, title, body, publishedUtc, expiresUtc } = notice;
+  const { record } = useSync();
+  const hasSigned = useOwnSignOff() !== null;
+  // A signed briefing is read-only, but a notice that came afterwards can still be marked.
+  const isLocked = useOpenFlight().state === 'closed' || (hasSigned && notice.isRead);
+
+  return (
+    <RowsCard>
+      <View className="gap-2 py-4">
+        <View className="flex-row items-start gap-2">
+          <AppText role="heading" variant="strong" className="flex-1">
+            {title}
+          </AppText>
+          {!notice.isRead && <Pill label="Unread" tone="caution" icon="mail" />}
+          {notice.isRead && isLocked && <Pill label="Read" icon="check" />}
+        </View>
+        <AppText>{body}</AppText>
+        <AppText variant="small" tone="quiet">
+          {formatDayAndTime(publishedUtc)}
+          {expiresUtc && ` · until ${formatDayAndTime(expiresUtc)}`}
+        </AppText>
+      </View>
+      {!isLocked && (
+        <Checkbox
+          label="Read"
+          spokenLabel={`Read: ${title}`}
+          isChecked={notice.isRead}
+          onChange={(isRead) =>
+            void attempt(() => record(null, { kind: 'readMark', noticeId, version, isRead }))
+          }
+        />
+      )}
+    </RowsCard>
+  );
+}

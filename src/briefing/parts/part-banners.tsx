@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import type { PartName } from '@/aviation/briefing/parts';
+import { usePartAges } from '@/briefing/parts/use-part-ages';
+import { Banner } from '@/components/banner';
+
+// Marks a page whose parts are stale, old or missing.
+export function PartBanners({ names }: { names: readonly PartName[] }): ReactNode {
+  return usePartAges(names).marks.map((mark) => (
+    <Banner key={mark} tone="caution" icon="clock" message={mark} />
+  ));
+}

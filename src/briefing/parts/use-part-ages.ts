@@ -1,0 +1,10 @@
+import { describePartAges, type PartAges } from '@/aviation/briefing/part-age';
+import type { PartName } from '@/aviation/briefing/parts';
+import { useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useNow } from '@/store/hooks/use-phone';
+
+export function usePartAges(names: readonly PartName[]): PartAges {
+  const { parts } = useBriefingStatus(useOpenFlight().flight.id);
+  return describePartAges(names, parts, useNow());
+}

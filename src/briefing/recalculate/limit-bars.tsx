@@ -1,0 +1,76 @@
+import { sortBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatKg } from '@/aviation/figures/format';
+import type { LoadFigures } from '@/aviation/fuel/recalculate';
+import { checkLimits, type LimitCheck, type LimitName } from '@/aviation/fuel/recalculate-limits';
+import type { FlightPlan } from '@/aviation/plan/plan-schema';
+import { AppText } from '@/components/app-text';
+import { RowsCard } from '@/components/card';
+import { Icon } from '@/components/icon';
+
+// The three results come before the two figures that were typed.
+const ORDER: LimitName[] = ['tow', 'lw', 'margin', 'zfw', 'tanks'];
+
+// The limit's mark stands short of the bar's end, so an excess has room to show.
+const MARK_PERCENT = 80;
+
+export function LimitBars({ figures, plan }: { figures: LoadFigures; plan: FlightPlan }): ReactNode {
+  const checks = sortBy(checkLimits(figures, plan), [({ name }) => ORDER.indexOf(name)]);
+  return (
+    <RowsCard>
+      {checks.map((check) => (
+        <LimitRow key={check.name} check={check} />
+      ))}
+    </RowsCard>
+  );
+}
+
+function captionOf({ name, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): string {
+  if (spareKg === null) return `Not checked against ${limitLabel}`;
+  if (name === 'margin') return `${formatKg(valueKg)} at takeoff · ${formatKg(limitKg)} needed`;
+  return `${formatKg(Math.abs(spareKg))} ${spareKg < 0 ? 'above' : 'below'} ${limitLabel} of ${formatKg(limitKg)}`;
+}
+
+function LimitRow({ check }: { check: LimitCheck }): ReactNode {
+  const isMargin = check.name === 'margin';
+  const label = isMargin ? 'Fuel margin' : check.label;
+  const figure = formatKg(isMargin ? check.spareKg : check.valueKg);
+  const caption = captionOf(check);
+
+  return (
+    <View accessible aria-label={`${label}, ${figure}, ${caption}`} className="gap-1 py-3">
+      <View className="flex-row items-center gap-2">
+        <AppText variant="strong" className="flex-1">
+          {label}
+        </AppText>
+        {check.warning !== null && <Icon name="alert-octagon" tone="warning" size={16} />}
+        <AppText variant="figure" tone={check.warning ? 'warning' : 'plain'}>
+          {figure}
+        </AppText>
+      </View>
+      <LimitBar check={check} />
+      <AppText variant="small" tone={check.warning ? 'warning' : 'quiet'}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+function LimitBar({ check: { valueKg, limitKg, warning } }: { check: LimitCheck }): ReactNode {
+  if (valueKg === null || !limitKg) return null;
+  const percent = Math.min(100, Math.max(0, (valueKg / limitKg) * MARK_PERCENT));
+
+  return (
+    <View className="h-3.5 justify-center">
+      <View className="h-1.5 overflow-hidden rounded-full bg-well">
+        <View
+          className={`h-full rounded-full ${warning ? 'bg-warning' : 'bg-action'}`}
+          style={{ width: `${percent}%` }}
+        />
+      </View>
+      <View className="absolute h-full w-0.5 rounded-full bg-plain" style={{ left: `${MARK_PERCENT}%` }} />
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { kgAsTyped } from '@/aviation/figures/typed-kg';
+import {
+  loadFormSchema,
+  recalcBody,
+  recalculate,
+  TRIP_FUEL_CAVEAT,
+  type Load,
+  type LoadFigures,
+  type TypedLoad,
+} from '@/aviation/fuel/recalculate';
+import { LoadResult } from '@/briefing/recalculate/load-result';
+import { SavedRecalculations } from '@/briefing/recalculate/saved-recalculations';
+import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { Banner } from '@/components/banner';
+import { Footnote } from '@/components/footnote';
+import { FormBody } from '@/components/form-body';
+import { FormInput } from '@/components/form-input';
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useSync } from '@/sync/use-sync';
+import { messageOf } from '@/utils/error-message';
+import { haptic } from '@/utils/haptics';
+
+function asTyped({ zfwKg, blockFuelKg, taxiFuelKg }: Pick<LoadFigures, keyof Load>): TypedLoad {
+  return { zfwKg: kgAsTyped(zfwKg), blockFuelKg: kgAsTyped(blockFuelKg), taxiFuelKg: kgAsTyped(taxiFuelKg) };
+}
+
+// The result is worked out from the fields on every keystroke, so it can never belong to other inputs.
+export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }): ReactNode {
+  const { flight, revision } = useOpenFlight();
+  const { figures, saved } = useCurrentLoad();
+  const { record } = useSync();
+  const [failure, setFailure] = useState<string | null>(null);
+  const form = useForm({ resolver: zodResolver(loadFormSchema), defaultValues: asTyped(figures) });
+  const typed = useWatch({ control: form.control });
+  const load = loadFormSchema.safeParse(typed).data;
+  const isChanged = !isEqual(load ? asTyped(load) : typed, asTyped(figures));
+  const isSaved = !isChanged && saved.length > 0;
+  const { leave, discardQuestion } = useDiscardGuard(isChanged);
+
+  function save(checked: Load): void {
+    try {
+      record(flight.id, recalcBody(checked, revision));
+    } catch (error) {
+      return setFailure(messageOf(error));
+    }
+    haptic('done');
+    setFailure(null);
+    Keyboard.dismiss();
+    if (closesOnSave) leave();
+  }
+
+  // Every field is checked on each change, because a new block fuel can make or mend the taxi fuel's error.
+  const kgInput = {
+    control: form.control,
+    unit: 'kg',
+    isFigure: true,
+    selectTextOnFocus: true,
+    onChangeText: () => void form.trigger(),
+  };
+
+  return (
+    <FormBody
+      failure={failure}
+      submit={{
+        label: isSaved ? 'Recalculation saved' : 'Save recalculation',
+        icon: isSaved ? 'check' : undefined,
+        isDisabled: isSaved,
+        onPress: () => void form.handleSubmit(save)(),
+      }}
+    >
+      <FormInput {...kgInput} name="zfwKg" label="Zero fuel weight" />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <FormInput {...kgInput} name="blockFuelKg" label="Block fuel" />
+        </View>
+        <View className="flex-1">
+          <FormInput {...kgInput} name="taxiFuelKg" label="Taxi fuel" />
+        </View>
+      </View>
+      <View className="gap-2">
+        {load ? (
+          <LoadResult figures={recalculate(load, revision.plan)} plan={revision.plan} />
+        ) : (
+          <Banner tone="quiet" message="The result shows once all three figures are valid." />
+        )}
+        <Footnote>{TRIP_FUEL_CAVEAT}</Footnote>
+      </View>
+      <SavedRecalculations />
+      {discardQuestion}
+    </FormBody>
+  );
+}

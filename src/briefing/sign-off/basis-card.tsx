@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { PART_LABELS, type PartName } from '@/aviation/briefing/parts';
+import { planHeadline } from '@/aviation/briefing/plan-wording';
+import type { SignedBasis } from '@/aviation/briefing/sign-off';
+import { formatKg } from '@/aviation/figures/format';
+import { plannedFigures } from '@/aviation/fuel/recalculate';
+import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
+import { formatTime } from '@/aviation/time/format';
+import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { AppText } from '@/components/app-text';
+import { RowsCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+
+function listOf(parts: PartName[]): string {
+  return parts.map((name) => PART_LABELS[name]).join(', ');
+}
+
+// The same rows show what a pilot is about to sign and, afterwards, what they signed.
+export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
+  const { recalcId, staleParts, missingParts } = basis;
+  const { plan } = useOpenFlight().revision;
+  const recalc = useCurrentLoad().saved.find(({ id }) => id === recalcId);
+  const figures = recalc ?? plannedFigures(plan);
+
+  return (
+    <RowsCard>
+      {missingParts.length > 0 && (
+        <ListRow icon="cloud-off" iconTone="caution" title="Not received" detail={listOf(missingParts)} />
+      )}
+      {staleParts.length > 0 && (
+        <ListRow icon="clock" iconTone="caution" title="Stale" detail={listOf(staleParts)} />
+      )}
+      <ListRow icon="navigation" iconTone="quiet" title="Flight plan" detail={planHeadline(plan)} />
+      <ListRow
+        icon="bar-chart-2"
+        iconTone="quiet"
+        title={recalc ? `Recalculation of ${formatTime(recalc.madeUtc)}` : 'Load as planned'}
+        detail={`TOW ${formatKg(figures.towKg)} · margin ${formatKg(figures.marginKg)}`}
+      >
+        {limitWarnings(figures, plan).map((warning) => (
+          <AppText key={warning} variant="label" tone="warning">
+            {warning}
+          </AppText>
+        ))}
+      </ListRow>
+    </RowsCard>
+  );
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { CREW_ROLES, signedBasis, signOffFormSchema, type Signature } from '@/aviation/briefing/sign-off';
+import { formatCount } from '@/aviation/figures/format';
+import { useSnapshotTaker } from '@/briefing/changes/use-changes';
+import { BasisCard } from '@/briefing/sign-off/basis-card';
+import { usePageOpener } from '@/briefing/use-page-opener';
+import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import { Checkbox } from '@/components/checkbox';
+import { FieldNote } from '@/components/field-note';
+import { FormFrame } from '@/components/form-frame';
+import { FormInput } from '@/components/form-input';
+import { SectionLabel } from '@/components/section-label';
+import { Segments } from '@/components/segments';
+import { showToast } from '@/components/toast';
+import { useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useOpsNotices, usePilot } from '@/store/hooks/use-pilot';
+import { useSync } from '@/sync/use-sync';
+
+const ROLE_OPTIONS = CREW_ROLES.map((role) => ({ value: role, label: role }));
+
+export function SignOffForm(): ReactNode {
+  const { flight, header, revisionId, entries } = useOpenFlight();
+  const basis = signedBasis(revisionId, entries, useBriefingStatus(flight.id).parts);
+  const takeSnapshot = useSnapshotTaker();
+  const { record } = useSync();
+  const form = useForm({
+    resolver: zodResolver(signOffFormSchema),
+    defaultValues: { name: usePilot().name, crewRole: '', isReviewed: false },
+  });
+  const role = useController({ control: form.control, name: 'crewRole' });
+  const reviewed = useController({ control: form.control, name: 'isReviewed' });
+
+  function sign({ name, crewRole }: Signature): void {
+    record(flight.id, { kind: 'signOff', name, crewRole, ...basis, itemsJson: takeSnapshot() });
+    showToast('Briefing signed off');
+  }
+
+  return (
+    <FormFrame
+      isModal={false}
+      title="Sign off"
+      subtitle={`${header.flightNumber} · this cannot be undone`}
+      form={form}
+      saveLabel="Sign off"
+      onSave={sign}
+    >
+      <UnreadNoticesBanner />
+      <FormInput control={form.control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+      <View className="gap-0.5">
+        <AppText variant="label">Crew role</AppText>
+        <Segments
+          label="Crew role"
+          options={ROLE_OPTIONS}
+          value={role.field.value}
+          onChange={role.field.onChange}
+        />
+        <FieldNote error={role.fieldState.error?.message} />
+      </View>
+      <Checkbox
+        label="Briefing reviewed"
+        isChecked={reviewed.field.value}
+        error={reviewed.fieldState.error?.message}
+        onChange={reviewed.field.onChange}
+      />
+      <View className="gap-3">
+        <SectionLabel>What you are signing</SectionLabel>
+        <BasisCard basis={basis} />
+      </View>
+    </FormFrame>
+  );
+}
+
+function UnreadNoticesBanner(): ReactNode {
+  const unread = useOpsNotices().filter(({ isRead }) => !isRead).length;
+  const { openPage } = usePageOpener();
+  if (unread === 0) return null;
+
+  const message = `Read ${formatCount(unread, 'ops notice')} first`;
+  return <Banner tone="caution" icon="mail" message={message} onPress={() => openPage('ops-notices')} />;
+}

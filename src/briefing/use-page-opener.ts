@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+
+import type { Source } from '@/aviation/review/review-types';
+import type { ChangesSince } from '@/briefing/changes/use-changes';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+
+type PageName =
+  | 'attention'
+  | 'changes'
+  | 'plan'
+  | 'weather'
+  | 'area'
+  | 'charts'
+  | 'ops-notices'
+  | 'recalculate'
+  | 'pdf'
+  | 'sign-off';
+
+// What a page scrolls to and outlines when it is opened from a finding or a change
+export type Spotlight = { place?: string; itemId?: string };
+
+type PageParams = Spotlight & { since?: ChangesSince };
+
+type PageOpener = {
+  openPage: (page: PageName, params?: PageParams) => void;
+  openSource: (source: Source) => void;
+};
+
+export function usePageOpener(): PageOpener {
+  const flightId = useOpenFlight().flight.id;
+
+  function openPage(page: PageName, params?: PageParams): void {
+    router.push({ pathname: `/flights/[flightId]/${page}`, params: { flightId, ...params } });
+  }
+
+  function openSource({ page, ...spotlight }: Source): void {
+    if (page === 'minima') return router.push('/minima');
+    if (page === 'opsNotices') return openPage('ops-notices');
+    if (page !== 'airfield') return openPage(page, spotlight);
+    const { place: icao = '', ...item } = spotlight;
+    router.push({ pathname: '/flights/[flightId]/airfield/[icao]', params: { flightId, icao, ...item } });
+  }
+
+  return { openPage, openSource };
+}
