@@ -1,0 +1,1 @@
+export { OverrideForm as default } from '@/settings/minima/override-form';

@@ -1,0 +1,1 @@
+export { MinimaPage as default } from '@/settings/minima/minima-page';

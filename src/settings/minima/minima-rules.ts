@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { typedFigureSchema } from '@/aviation/figures/typed-figure';
+import {
+  ANY_AIRFIELD,
+  minimaPlaceSchema,
+  thresholdsSchema,
+  type Thresholds,
+} from '@/aviation/weather/minima-schema';
+
+const THRESHOLD_NAMES = ['redVisM', 'redCeilFt', 'amberVisM', 'amberCeilFt'] as const;
+
+const typedMetres = typedFigureSchema('metres', 9999);
+const typedFeet = typedFigureSchema('feet', 5000);
+
+export const typedThresholdsSchema = z
+  .object({ redVisM: typedMetres, redCeilFt: typedFeet, amberVisM: typedMetres, amberCeilFt: typedFeet })
+  .pipe(thresholdsSchema);
+
+export type TypedOverride = { icao: string; thresholds: z.input<typeof typedThresholdsSchema> };
+export type Override = { icao: string; thresholds: Thresholds };
+
+// A second override for one place would replace the first unseen, so it is refused.
+export function overrideFormSchema(takenPlaces: string[]): z.ZodType<Override, TypedOverride> {
+  const icao = z
+    .string()
+    .trim()
+    .toUpperCase()
+    .pipe(minimaPlaceSchema)
+    .refine(
+      (place) => !takenPlaces.includes(place),
+      'You already have this override. Edit it from the list.',
+    );
+  return z.object({ icao, thresholds: typedThresholdsSchema });
+}
+
+export function isBelow(own: Thresholds, company: Thresholds): boolean {
+  return THRESHOLD_NAMES.some((name) => own[name] < company[name]);
+}
+
+export function placeName(icao: string): string {
+  return icao === ANY_AIRFIELD ? 'All airfields' : icao;
+}
