@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+
+import { pickPlanFile } from '@/services/plan-picker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const BYTES = Uint8Array.of(80, 75, 3, 4);
+
+// As on both systems, the picker hands over a copy in the cache.
+function pickCopy() {
+  const copy = new File(Paths.cache, 'copy.eff');
+  copy.write(BYTES);
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: copy.uri, name: 'CK101.eff', size: null }],
+  });
+  return copy;
+}
+
+test('the picker offers every type of file, since .eff has none', async () => {
+  pickCopy();
+
+  await pickPlanFile();
+
+  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+});
+
+test('cancelling picks nothing', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await pickPlanFile()).toBeNull();
+});
+
+test('the size is known even when the file’s provider gives none', async () => {
+  pickCopy();
+
+  expect(await pickPlanFile()).toMatchObject({ name: 'CK101.eff', sizeBytes: 4 });
+});
+
+test('reading gives the bytes and leaves no copy of the plan behind', async () => {
+  const copy = pickCopy();
+  const picked = await pickPlanFile();
+
+  expect(await picked.read()).toEqual(BYTES);
+  expect(copy.exists).toBe(false);
+});
