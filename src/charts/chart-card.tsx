@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { describePublishing, isPicture } from '@/charts/chart-docs';
+import { PAPER } from '@/charts/picture-viewer';
+import { useIsOnPhone } from '@/charts/use-charts-on-phone';
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Pill } from '@/components/pill';
+import { useServices } from '@/store/hooks/use-phone';
+
+export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
+  const { chartFiles } = useServices();
+  const isOnPhone = useIsOnPhone(chart);
+  const [isDamaged, setIsDamaged] = useState(false);
+
+  function open(): void {
+    const params = { flightId: chart.flightId, chartId: chart.id };
+    router.navigate({ pathname: '/flights/[flightId]/chart/[chartId]', params });
+  }
+
+  return (
+    <Card className="flex-row items-center gap-3 p-2.5" onPress={open}>
+      <View className="h-[72px] w-24 items-center justify-center gap-1 overflow-hidden rounded-input border border-rule bg-well">
+        {isOnPhone && isPicture(chart) && !isDamaged ? (
+          <Image
+            source={{ uri: chartFiles.uriOf(chart) }}
+            // A copy on disk would outlast sign-out.
+            cachePolicy="memory"
+            onError={() => setIsDamaged(true)}
+            style={[StyleSheet.absoluteFill, { backgroundColor: PAPER }]}
+          />
+        ) : (
+          <>
+            <Icon name={isPicture(chart) ? 'image' : 'file-text'} tone="quiet" size={24} />
+            <AppText variant="caption" tone="quiet">
+              {chart.format.toUpperCase()}
+            </AppText>
+          </>
+        )}
+      </View>
+      <View className="flex-1 gap-0.5">
+        <AppText variant="strong">{chart.title}</AppText>
+        <AppText variant="small" tone="quiet">
+          {describePublishing(chart)}
+        </AppText>
+        {!isOnPhone && <Pill tone="caution" icon="download-cloud" label="Not on this phone" />}
+        {isDamaged && <Pill tone="caution" icon="alert-triangle" label="Can’t be opened" />}
+      </View>
+      <Icon name="chevron-right" tone="quiet" />
+    </Card>
+  );
+}

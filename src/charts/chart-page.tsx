@@ -1,0 +1,64 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { describePublishing } from '@/charts/chart-docs';
+import type { PartStates } from '@/charts/charts-page';
+import { PictureViewer } from '@/charts/picture-viewer';
+import { TextViewer } from '@/charts/text-viewer';
+import { useIsOnPhone } from '@/charts/use-charts-on-phone';
+import { PageFrame } from '@/components/page-frame';
+import { ScrollBody } from '@/components/scroll-body';
+import { BlankState, FailedState } from '@/components/states';
+import { useBackSwipe } from '@/components/use-back-swipe';
+import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useServices } from '@/store/hooks/use-phone';
+
+function ChartViewer({ chart, notReceived }: { chart: ChartDoc; notReceived: ReactNode }): ReactNode {
+  const { chartFiles, PdfView } = useServices();
+  const isOnPhone = useIsOnPhone(chart);
+  const [hasFailed, setHasFailed] = useState(false);
+  const fail = (): void => setHasFailed(true);
+
+  if (!isOnPhone) return <ScrollBody>{notReceived}</ScrollBody>;
+  if (hasFailed) {
+    return (
+      <ScrollBody>
+        <FailedState
+          title="This file can’t be opened"
+          detail="It may be damaged or locked. Ask operations to publish it again."
+          onRetry={() => setHasFailed(false)}
+        />
+      </ScrollBody>
+    );
+  }
+  if (chart.format === 'txt') return <TextViewer chart={chart} onError={fail} />;
+  if (chart.format === 'pdf') return <PdfView uri={chartFiles.uriOf(chart)} onError={fail} />;
+  return <PictureViewer uri={chartFiles.uriOf(chart)} title={chart.title} onError={fail} />;
+}
+
+export function ChartPage({ ageMark, notReceived }: PartStates): ReactNode {
+  const { flightId, chartId } = useLocalSearchParams<{ flightId: string; chartId: string }>();
+  const chart = useBriefing().charts.find(({ id }) => id === chartId);
+  const { fetchedUtc } = useBriefingStatus(flightId).parts.charts;
+  useBackSwipe('fromEdge');
+
+  if (!chart) {
+    return (
+      <PageFrame title="Charts and docs">
+        <BlankState
+          icon="map"
+          title="No longer in the briefing"
+          detail="Go back for the current charts and documents."
+        />
+      </PageFrame>
+    );
+  }
+  return (
+    <PageFrame isBare title={chart.title} subtitle={describePublishing(chart)}>
+      <View className="px-gutter pb-2">{fetchedUtc && ageMark}</View>
+      <ChartViewer key={chart.version} chart={chart} notReceived={notReceived} />
+    </PageFrame>
+  );
+}

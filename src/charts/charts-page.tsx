@@ -1,0 +1,58 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { PART_LABELS } from '@/aviation/briefing/parts';
+import { ChartCard } from '@/charts/chart-card';
+import { groupCharts } from '@/charts/chart-docs';
+import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
+import { AppText } from '@/components/app-text';
+import { PageFrame } from '@/components/page-frame';
+import { SectionLabel } from '@/components/section-label';
+import { BlankState } from '@/components/states';
+import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+
+// The route hands these in, so they are the same as on the briefing's other pages.
+export type PartStates = { ageMark: ReactNode; notReceived: ReactNode };
+
+export function ChartsPage({ ageMark, notReceived }: PartStates): ReactNode {
+  const { charts } = useBriefing();
+  const { fetchedUtc } = useBriefingStatus(useOpenFlight().flight.id).parts.charts;
+  const onPhone = useChartsOnPhone(charts);
+
+  if (charts.length === 0 && !fetchedUtc)
+    return <PageFrame title={PART_LABELS.charts}>{notReceived}</PageFrame>;
+  if (charts.length === 0) {
+    return (
+      <PageFrame title={PART_LABELS.charts}>
+        {ageMark}
+        <BlankState
+          icon="map"
+          title="None published"
+          detail="Operations have published no chart or document for this flight. Update data to look again."
+        />
+      </PageFrame>
+    );
+  }
+  return (
+    <PageFrame title={PART_LABELS.charts} subtitle={onPhone.text}>
+      {fetchedUtc && ageMark}
+      {groupCharts(charts).map((group) => (
+        <Fragment key={group.label}>
+          <SectionLabel>{group.label}</SectionLabel>
+          {group.charts.map((chart) => (
+            <ChartCard key={`${chart.id} ${chart.version}`} chart={chart} />
+          ))}
+          {group.charts.length === 0 && (
+            <AppText
+              variant="small"
+              tone="quiet"
+              className="rounded-card border border-dashed border-outline p-4"
+            >
+              None published
+            </AppText>
+          )}
+        </Fragment>
+      ))}
+    </PageFrame>
+  );
+}

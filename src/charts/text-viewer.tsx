@@ -1,0 +1,28 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { decodeText } from '@/aviation/files/bytes';
+import { useLoaded } from '@/charts/use-loaded';
+import { AppText } from '@/components/app-text';
+import { useListPadding } from '@/components/scroll-body';
+import { LoadingState } from '@/components/states';
+import { useServices } from '@/store/hooks/use-phone';
+
+export function TextViewer({ chart, onError }: { chart: ChartDoc; onError: () => void }): ReactNode {
+  const { chartFiles } = useServices();
+  const padding = useListPadding();
+  const lines = useLoaded(
+    async () => decodeText(await chartFiles.read(chart)).split(/\r\n|[\r\n\f]/),
+    onError,
+  );
+  if (!lines) return <LoadingState label="Opening the document" />;
+
+  return (
+    <FlashList
+      data={lines}
+      contentContainerStyle={padding}
+      renderItem={({ item }) => <AppText variant="mono">{item.trimEnd() || ' '}</AppText>}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { useServices } from '@/store/hooks/use-phone';
+
+type ChartsOnPhone = { stored: number; total: number; text: string };
+
+export function useChartsOnPhone(charts: readonly ChartDoc[]): ChartsOnPhone {
+  const { chartFiles } = useServices();
+  const { briefings } = usePilotStores();
+  // An update can bring a missing file and leave the list as it was.
+  const stored = useWatched(briefings.changes, () => charts.filter(chartFiles.has).length);
+  return { stored, total: charts.length, text: `${stored} of ${charts.length} on this phone` };
+}
+
+export function useIsOnPhone(chart: ChartDoc): boolean {
+  return useChartsOnPhone([chart]).stored === 1;
+}
