@@ -1,0 +1,61 @@
+import { grayscale, ParseSpeeds, PDFDocument, StandardFonts, type PDFPage } from '@cantoo/pdf-lib';
+
+// In points, inside the margin of a printed page
+const FOOTER = { side: 40, baseline: 22, size: 7.5 };
+
+// Puts PDFs together into one. Adding resolves to the number of pages added.
+export type Binder = {
+  // A published file, which is left as it is. Rejects, and adds nothing, when it can't be read.
+  addPublished: (pdf: Uint8Array) => Promise<number>;
+  // Pages that the phone printed, which have room for a footer
+  addPrinted: (pdf: Uint8Array) => Promise<number>;
+  // The front goes in last, because it says what became of each of the others.
+  bind: (printedFront: Uint8Array, title: string) => Promise<Uint8Array>;
+};
+
+export async function startBinder(): Promise<Binder> {
+  const book = await PDFDocument.create();
+  const printedPages = new Set<PDFPage>();
+
+  async function insert(pdf: Uint8Array, position: number): Promise<PDFPage[]> {
+    // The empty password opens a file that is locked only against editing.
+    const source = await PDFDocument.load(pdf, {
+      password: '',
+      throwOnInvalidObject: true,
+      parseSpeed: ParseSpeeds.Fast,
+    });
+    const pages = await book.copyPages(source, source.getPageIndices());
+    if (pages.length === 0) throw new Error('The PDF has no pages');
+    return pages.map((page, index) => book.insertPage(position + index, page));
+  }
+
+  async function insertPrinted(pdf: Uint8Array, position: number): Promise<number> {
+    const pages = await insert(pdf, position);
+    pages.forEach((page) => printedPages.add(page));
+    return pages.length;
+  }
+
+  async function writeFooters(title: string): Promise<void> {
+    const font = await book.embedFont(StandardFonts.Helvetica);
+    const style = { font, size: FOOTER.size, y: FOOTER.baseline, color: grayscale(0.25) };
+    book.getPages().forEach((page, index, pages) => {
+      if (!printedPages.has(page)) return;
+      const number = `Page ${index + 1} of ${pages.length}`;
+      const numberX = page.getWidth() - FOOTER.side - font.widthOfTextAtSize(number, FOOTER.size);
+      page.drawText(title, { ...style, x: FOOTER.side });
+      page.drawText(number, { ...style, x: numberX });
+    });
+  }
+
+  return {
+    addPublished: async (pdf) => (await insert(pdf, book.getPageCount())).length,
+    addPrinted: (pdf) => insertPrinted(pdf, book.getPageCount()),
+    async bind(printedFront, title) {
+      await insertPrinted(printedFront, 0);
+      await writeFooters(title);
+      book.setTitle(title);
+      book.setCreator('Chocks');
+      return book.save({ useObjectStreams: false, objectsPerTick: ParseSpeeds.Fast });
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { describePartAge } from '@/aviation/briefing/part-age';
+import { PART_LABELS, PART_NAMES, type PartName } from '@/aviation/briefing/parts';
+import { NOT_AVAILABLE } from '@/aviation/figures/format';
+import { formatDayAndTime } from '@/aviation/time/format';
+import { flag, paragraph, section, table } from '@/pdf/blocks';
+import type { BriefingPaper } from '@/pdf/briefing/paper';
+import type { Content, Markup } from '@/pdf/markup';
+
+// A first update that lost one chart has no time, yet it brought the others.
+function holdsAnyOf(name: PartName, { parts, charts }: BriefingPaper): boolean {
+  return parts[name].fetchedUtc !== null || (name === 'charts' && charts.length > 0);
+}
+
+function ageOf(name: PartName, paper: BriefingPaper): Content {
+  const { state, text } = describePartAge(paper.parts[name], paper.now);
+  if (state === 'missing') return holdsAnyOf(name, paper) ? 'Received only in part' : NOT_AVAILABLE;
+  return [state !== 'fresh' && [flag('caution'), ' '], text];
+}
+
+export function agesSection(paper: BriefingPaper): Markup {
+  const rows = PART_NAMES.map((name) => {
+    const { fetchedUtc } = paper.parts[name];
+    return [PART_LABELS[name], ageOf(name, paper), fetchedUtc && formatDayAndTime(fetchedUtc)];
+  });
+  return section('Age of the data', table([{ kind: 'text' }, { kind: 'text' }, { kind: 'figure' }], rows));
+}
+
+// A part's section says its age again, since pages get separated. A part that never came says so instead.
+export function partSection(name: PartName, paper: BriefingPaper, contents: Content): Markup {
+  return section(PART_LABELS[name], paragraph(ageOf(name, paper)), holdsAnyOf(name, paper) && contents);
+}

@@ -1,0 +1,97 @@
+import { uniqBy } from 'es-toolkit';
+
+import type { NoticeGroups, RankedNotice } from '@/aviation/notices/rank-notices';
+import { BRAKING_WORDS, runwayCodesOf, type RunwayCodes } from '@/aviation/notices/runway-codes';
+import { describeValidity } from '@/aviation/notices/validity';
+import { describeCoverage } from '@/aviation/review/coverage';
+import type { FirReview, Held } from '@/aviation/review/review-types';
+import { alertOfNotice } from '@/aviation/review/wording';
+import type { Instant } from '@/aviation/time/instant';
+import { flag, labelled, notAvailable, paragraph } from '@/pdf/blocks';
+import { partSection } from '@/pdf/briefing/ages';
+import type { BriefingPaper } from '@/pdf/briefing/paper';
+import { markup, type Content, type Markup } from '@/pdf/markup';
+
+const NOT_IN_FORCE = 'Not in force around our time';
+
+function coverageLine(label: string, held: Held, now: Instant): Markup {
+  const { state, summary, age } = describeCoverage(held, now);
+  if (state === 'notReceived') return paragraph(`${label}: ${notAvailable('not received')}`);
+  return paragraph([
+    state === 'some' ? summary : `${label}: ${summary}`,
+    age && markup` <small>${age}</small>`,
+  ]);
+}
+
+function runwayCodesLine({ runway, codes }: RunwayCodes): Markup {
+  const thirds = codes.map((code) => (code === null ? 'not reported' : `${code} ${BRAKING_WORDS[code]}`));
+  return labelled(`Runway ${runway} by thirds`, thirds.join(' / '));
+}
+
+// Each item names its place, because its heading may be pages back.
+function item(heading: Content, details: (string | null)[], text: string, extra?: Content): Markup {
+  return markup`<div class="item">
+    <p class="spread"><b>${heading}</b><small>${details.filter(Boolean).join(' · ')}</small></p>
+    ${extra}<pre>${text}</pre>
+  </div>`;
+}
+
+function noticeItem(ranked: RankedNotice): Markup {
+  const { notice, label, whyNotInForce } = ranked;
+  const alert = alertOfNotice(ranked);
+  return item(
+    whyNotInForce ? markup`${label} <small>(${whyNotInForce})</small>` : [alert && flag(alert), ' ', label],
+    [notice.location, notice.number, describeValidity(notice)],
+    notice.text,
+    runwayCodesOf(notice).map(runwayCodesLine),
+  );
+}
+
+function noticeItems({ inForce, notInForce }: NoticeGroups): Content {
+  return [
+    inForce.map(noticeItem),
+    notInForce.length > 0 && markup`<h4>${NOT_IN_FORCE}</h4>`,
+    notInForce.map(noticeItem),
+  ];
+}
+
+export function airfieldNoticesSection(paper: BriefingPaper): Markup {
+  const { review, now } = paper;
+  const airfields = uniqBy(review.airfields, ({ airfield }) => airfield.icao).map(
+    ({ airfield, roleLabel, coverage, notices }) => [
+      markup`<h3>${airfield.icao} ${airfield.name} <small>${roleLabel}</small></h3>`,
+      coverageLine('NOTAM', coverage.NOTAM, now),
+      coverageLine('SNOWTAM', coverage.SNOWTAM, now),
+      noticeItems(notices),
+    ],
+  );
+  return partSection('notices', paper, airfields);
+}
+
+function forEachFir({ review }: BriefingPaper, contentOf: (fir: FirReview) => Content): Content {
+  if (review.firs.length === 0) return paragraph(notAvailable('no FIR is known for this route'));
+  return review.firs.map((reviewed) => [markup`<h3>${reviewed.fir} FIR</h3>`, contentOf(reviewed)]);
+}
+
+export function firNoticesSection(paper: BriefingPaper): Markup {
+  const firs = forEachFir(paper, ({ coverage, notices }) => [
+    coverageLine('NOTAM', coverage.FIR_NOTAM, paper.now),
+    coverageLine('ASHTAM', coverage.ASHTAM, paper.now),
+    noticeItems(notices),
+  ]);
+  return partSection('area', paper, firs);
+}
+
+export function sigmetSection(paper: BriefingPaper): Markup {
+  const firs = forEachFir(paper, ({ coverage, sigmets }) => [
+    coverageLine('SIGMET', coverage.SIGMET, paper.now),
+    sigmets.map(({ sigmet, isInForce }) =>
+      item(
+        [sigmet.hazard, !isInForce && markup` <small>(${NOT_IN_FORCE})</small>`],
+        [sigmet.fir, describeValidity(sigmet)],
+        sigmet.text,
+      ),
+    ),
+  ]);
+  return partSection('sigmets', paper, firs);
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describePartAge } from '@/aviation/briefing/part-age';
+import { PART_LABELS, type PartName } from '@/aviation/briefing/parts';
+import { planName } from '@/aviation/briefing/plan-wording';
+import { crewSignOffs } from '@/aviation/briefing/sign-off';
+import { formatCount } from '@/aviation/figures/format';
+import { savedRecalcs } from '@/aviation/fuel/recalculate';
+import { formatTime } from '@/aviation/time/format';
+import { AppText } from '@/components/app-text';
+import { RowsCard } from '@/components/card';
+import type { BriefingPaper } from '@/pdf/briefing/paper';
+
+type Line = { label: string; text: string; needsCare?: boolean };
+
+// In the order that they are printed
+const PRINTED_PARTS: PartName[] = ['opsNotices', 'weather', 'sigmets', 'notices', 'area', 'charts'];
+
+function linesOf({ attention, entries, revision, parts, now }: BriefingPaper): Line[] {
+  const signOff = crewSignOffs(entries, revision.revisionId).at(-1);
+  return [
+    {
+      label: 'Needs attention',
+      text: attention.length > 0 ? formatCount(attention.length, 'item') : 'Nothing flagged',
+    },
+    { label: 'Sign-off', text: signOff ? `Signed ${formatTime(signOff.madeUtc)}` : 'Not signed' },
+    { label: 'Flight plan', text: planName(revision.plan) },
+    { label: 'Recalculations', text: `${savedRecalcs(entries, revision.revisionId).length || 'None'} saved` },
+    ...PRINTED_PARTS.map((name) => {
+      const { state, text } = describePartAge(parts[name], now);
+      return { label: PART_LABELS[name], text, needsCare: state !== 'fresh' };
+    }),
+  ];
+}
+
+export function ContentsCard({ paper }: { paper: BriefingPaper }): ReactNode {
+  return (
+    <RowsCard>
+      {linesOf(paper).map(({ label, text, needsCare }) => (
+        <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-3 py-3">
+          <AppText variant="label">{label}</AppText>
+          <AppText variant="small" tone={needsCare ? 'caution' : 'quiet'}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </RowsCard>
+  );
+}

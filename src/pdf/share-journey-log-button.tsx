@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { flightReport } from '@/aviation/report/flight-report';
+import { Button } from '@/components/button';
+import { makeJourneyLogPdf } from '@/pdf/journey-log/make-journey-log-pdf';
+import { usePdfSharing } from '@/pdf/use-pdf-sharing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useServices } from '@/store/hooks/use-phone';
+
+export function ShareJourneyLogButton(): ReactNode {
+  const { flight, revisions, entries } = useOpenFlight();
+  const services = useServices();
+  const { isMaking, share } = usePdfSharing(async () =>
+    makeJourneyLogPdf(flightReport({ flight, revisions, entries }), services),
+  );
+
+  return (
+    <Button variant="outlined" icon="share" label="Share journey log" isBusy={isMaking} onPress={share} />
+  );
+}
