@@ -2,6 +2,7 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MAX_STROKES_CHARACTERS } from '@/aviation/entries/note-bodies';
+import type { Size } from '@/aviation/route/geometry';
 
 // Strokes are measured on a sheet of this width and not in screen points, so they look the same anywhere.
 export const SHEET_WIDTH = 1000;
@@ -31,9 +32,8 @@ const drawingSchema = z.object({
 export type Drawing = z.infer<typeof drawingSchema>;
 
 // The sheet takes the shape of the space that it is started in, and keeps it.
-export function blankDrawing(space: { width: number; height: number }): Drawing {
-  const height = Math.min(Math.ceil((SHEET_WIDTH * space.height) / space.width), MAX_SHEET_HEIGHT);
-  return { height, strokes: [] };
+export function sheetHeightFor(space: Size): number {
+  return Math.min(Math.floor((SHEET_WIDTH * space.height) / space.width), MAX_SHEET_HEIGHT);
 }
 
 export function writeDrawing({ height, strokes }: Drawing): string {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_STROKES_CHARACTERS } from '@/aviation/entries/note-bodies';
-import { blankDrawing, readDrawing, roomIn, writeDrawing } from '@/aviation/notes/drawing';
+import { readDrawing, roomIn, sheetHeightFor, writeDrawing } from '@/aviation/notes/drawing';
 
 const SEEDED = { seed: 12, numRuns: 200 };
 
@@ -58,7 +58,7 @@ test.each([
 });
 
 test('a new sheet has the shape of the space it is started in', () => {
-  expect(blankDrawing({ width: 360, height: 540 }).height).toBe(1500);
+  expect(sheetHeightFor({ width: 360, height: 540 })).toBe(1500);
 });
 
 test('a stroke that takes all the room left still fits a note', () => {

@@ -1,0 +1,1 @@
+export { ScratchPad as default } from '@/scratch-pad/scratch-pad';

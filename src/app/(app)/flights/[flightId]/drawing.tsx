@@ -1,0 +1,1 @@
+export { DrawingPage as default } from '@/scratch-pad/drawing-page';

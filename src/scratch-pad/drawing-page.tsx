@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { readDrawing } from '@/aviation/notes/drawing';
+import { PageFrame } from '@/components/page-frame';
+import { FailedState } from '@/components/states';
+import { useBackSwipe } from '@/components/use-back-swipe';
+import { DrawingEditor } from '@/scratch-pad/drawing-editor';
+import { useNoteEditor } from '@/scratch-pad/use-note-editor';
+
+export function DrawingPage(): ReactNode {
+  const editor = useNoteEditor('drawing');
+  const opened = readDrawing(editor.openingSource);
+  useBackSwipe('never');
+
+  if (editor.openingSource && !opened) {
+    return (
+      <PageFrame title="Drawing">
+        <FailedState
+          title="This drawing is damaged"
+          detail="Go back, and swipe it to the right to delete it."
+        />
+      </PageFrame>
+    );
+  }
+  return <DrawingEditor editor={editor} opened={opened} />;
+}

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { noteFormSchema } from '@/aviation/notes/note-form-schema';
+import { FormFrame } from '@/components/form-frame';
+import { FormInput } from '@/components/form-input';
+import { useNoteEditor } from '@/scratch-pad/use-note-editor';
+
+export function NoteForm(): ReactNode {
+  const { savedSource, openingSource, keepDraft, discardDraft, save, remove } = useNoteEditor('text');
+  // The saved text stays the default, so a restored draft counts as unsaved work.
+  const form = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { text: savedSource },
+    values: { text: openingSource },
+    resetOptions: { keepDefaultValues: true },
+  });
+  const deletion = { label: 'Delete note', question: 'Delete this note?', onDelete: remove };
+
+  return (
+    <FormFrame
+      title={savedSource ? 'Edit note' : 'New note'}
+      form={form}
+      saveLabel="Save note"
+      onSave={({ text }) => save(text)}
+      onDiscard={discardDraft}
+      deletion={savedSource ? deletion : undefined}
+    >
+      {/* Autocorrect would turn waypoints and abbreviations into words. */}
+      <FormInput
+        control={form.control}
+        name="text"
+        label="Note"
+        placeholder="ATIS, clearance, stand…"
+        multiline
+        autoFocus={!openingSource}
+        autoCorrect={false}
+        onChangeText={keepDraft}
+      />
+    </FormFrame>
+  );
+}

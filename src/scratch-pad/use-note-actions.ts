@@ -1,0 +1,32 @@
+import { contentOf, type NoteKind } from '@/aviation/notes/notes';
+import { draftPrefix } from '@/scratch-pad/drafts';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useDrafts } from '@/store/hooks/use-pilot';
+import { useSync } from '@/sync/use-sync';
+
+export type NoteActions = {
+  keepDraft: (source: string) => void;
+  discardDraft: () => void;
+  save: (source: string) => void;
+  remove: () => void;
+};
+
+export function useNoteActions(kind: NoteKind, noteId: string): NoteActions {
+  const flightId = useOpenFlight().flight.id;
+  const drafts = useDrafts();
+  const { record } = useSync();
+  const draftId = draftPrefix(flightId, kind) + noteId;
+
+  // The draft goes only after the entry is stored, so a refused save loses nothing.
+  function recordNote(source: string | null): void {
+    record(flightId, { kind: 'note', noteId, value: source === null ? null : contentOf(kind, source) });
+    drafts.remove(draftId);
+  }
+
+  return {
+    keepDraft: (source) => drafts.write(draftId, source),
+    discardDraft: () => drafts.remove(draftId),
+    save: recordNote,
+    remove: () => recordNote(null),
+  };
+}
