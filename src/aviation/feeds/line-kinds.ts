@@ -47,9 +47,9 @@ const FRAMING =
 const KIND_TITLE =
   /^(?:(?:METAR|SPECI|TAF|NOTAM|SNOWTAM|ASHTAM|SIGMET)S?(?: AMD| COR| AND |[ ,/]{1,2})?){1,7}(?: ?FOR .*)?:?$/;
 
-export function startOf(twoLines: string, isInNotice: boolean): MessageKind | null {
+export function startOf(twoLines: string, isInFreeText: boolean): MessageKind | null {
   const matches = ([, pattern]: [MessageKind, RegExp]): boolean => pattern.test(twoLines);
-  return (STARTS.find(matches) ?? (isInNotice ? null : DAMAGED_STARTS.find(matches)))?.[0] ?? null;
+  return (STARTS.find(matches) ?? (isInFreeText ? null : DAMAGED_STARTS.find(matches)))?.[0] ?? null;
 }
 
 export function isFramingOrTitle(line: string): boolean {

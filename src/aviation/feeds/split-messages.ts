@@ -27,7 +27,8 @@ type Draft = Pick<Message, 'kind' | 'dateLine' | 'bulletin'> & { lines: [Line, .
 const LINE_END = /\r\r\n|\r\n|[\r\n\f\u0085\u2028]/;
 // Where the next message starts on the same line
 const MID_LINE_START =
-  /(?<==) ?(?=(?:[A-Z]{3,5} ){0,2}\w{4} (?:\d{6}Z|NIL|SIGMET))|(?<!TAF|AMD|COR) (?=(?:METAR|SPECI|TAF) (?:AMD |COR )?\w{4} \d{6}Z|\(?[A-Z]\d{4}\/\d\d NOTAM[NRC]|!\w{3,4} \d+\/\d)/i;
+  /(?<==) ?(?=(?:[A-Z]{3,5} ){0,2}\w{4} (?:\d{6}Z|NIL|SIGMET))|(?<!TAF|AMD|COR) (?=(?:METAR|SPECI|TAF) (?:AMD |COR )?\w{4} \d{6}Z|\(?[A-Z]\d{4}\/\d\d NOTAM[NRC](?: \S{8})?(?: Q\)|$)|!\w{3,4} \d+\/\d)/i;
+const END_OF_NOTICE = /(?:\)|-\d{10}(?:EST)?|-PERM)$/;
 const NOTICE_KINDS: MessageKind[] = ['notam', 'faaNotam', 'snowtam', 'ashtam'];
 
 // Every line ends up in a message, if only an unknown one, unless it is a heading, framing or a title.
@@ -76,11 +77,19 @@ function readLines(text: string): Line[] {
 }
 
 function kindStartedBy(line: Line, next: Line | undefined, open: Draft | null): MessageKind | null {
-  // A lone METAR is a title when the next line has a keyword of its own.
+  // A lone METAR is a title when the next line has a keyword of its own, and otherwise that line's keyword.
   if (isFramingOrTitle(line.upper) && /^(?:METAR|SPECI|TAF)\b/.test(next?.upper ?? '')) return null;
+  if (open?.kind === 'report' && open.lines.length === 1 && isFramingOrTitle(lastLineOf(open))) return null;
+  // "METAR data" names no station.
+  if (/^(?:METAR|TAF) [A-Z]?[a-z]{3}/.test(line.text) && !hasCode(line.upper)) return null;
   const isInNotice = open !== null && NOTICE_KINDS.includes(open.kind);
   if (isInNotice && isRestOfHeading(open, line)) return null;
-  return startOf(`${line.upper} ${next?.upper ?? ''}`, isInNotice);
+  const isInFreeText = isInNotice && !END_OF_NOTICE.test(lastLineOf(open));
+  return startOf(`${line.upper} ${next?.upper ?? ''}`, isInFreeText);
+}
+
+function lastLineOf({ lines }: Draft): string {
+  return lines[lines.length - 1]?.upper ?? '';
 }
 
 // A notice may start at its Q-line or at "(SNOWTAM", but not when the lines above are its own heading.
@@ -92,10 +101,11 @@ function isRestOfHeading({ kind, lines }: Draft, line: Line): boolean {
   return /^\(?(?:SNOW|ASH)TAM/.test(line.upper) && /^(?:SW|VA)/.test(heading) && lines.length === 1;
 }
 
-function continues({ kind, lines }: Draft, line: Line): boolean {
+function continues(open: Draft, line: Line): boolean {
+  const { kind, lines } = open;
   // A notice is free text, with blank lines of its own, so it runs until the next message.
   if (NOTICE_KINDS.includes(kind)) return true;
-  if (lines[lines.length - 1]?.text.endsWith('=') || isFramingOrTitle(line.upper)) return false;
+  if (lastLineOf(open).endsWith('=') || isFramingOrTitle(line.upper)) return false;
   if (kind === 'unknown' || hasCode(line.upper)) return true;
   if (/[A-Z][a-z]{2}|:$/.test(line.text)) return false;
   const isCoded = /\d|=$/.test(line.upper) || line.upper.split(' ').some(isKnownGroup);

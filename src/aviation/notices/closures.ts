@@ -27,7 +27,8 @@ const OUT_OF_USE = new RegExp(
 );
 
 const OTHER_FACILITY =
-  /\b(?:TWY|TAXIWAY|TXL|TAXILANE|APRON|APN|RAMP|STAND|PAD|BAY|EXIT|ENTRY|RET|HOLDING|HLDG|ROAD|STOPWAY|SWY|TWR|OFFICE|TERMINAL|HELIPAD|AREA)S?\b/;
+  /\b(?:TWY|TAXIWAY|TXL|TAXILANE|APRON|APN|RAMP|STAND|PAD|BAY|EXIT|ENTRY|RET|HOLDING|HLDG|ROAD|STOPWAY|SWY|TWR|OFFICE|TERMINAL|HELIPAD|AREA|INT|INTERSECTION)S?\b/;
+const AND_OTHERS = /^(?:,| AND) (?:ALL |ASSOCIATED )*(?:TWY|TAXIWAY|APRON)/;
 const PART_BEFORE = /\b(?:PART|PORTION|\d+ ?(?:M|FT)) OF (?:THE )?$/;
 const PART_AFTER = /^ (?:BTN |BETWEEN |FM |FROM |PARTLY |PARTIALLY |\w+ OF |\w+ \d+ ?(?:M|FT) $)/;
 // Enough for the longest list of taxiways, and it bounds the work on a very long text.
@@ -40,9 +41,7 @@ export function closureIn(body: string): string | null {
     .slice(0, -1)
     .map((before) => before.slice(-MAX_SUBJECT_CHARACTERS).split(END_OF_STATEMENT).pop() ?? '')
     .filter((subject) => !CONDITIONAL.test(subject));
-  if (subjects.some((subject) => AERODROME.test(subject) && !OTHER_FACILITY.test(subject))) {
-    return AERODROME_CLOSED;
-  }
+  if (subjects.some(closesAerodrome)) return AERODROME_CLOSED;
 
   const closures = subjects.flatMap(closedRunways);
   const outOfUse = OUT_OF_USE.exec(body);
@@ -63,12 +62,26 @@ function closedRunways(subject: string): { name: string; isWhole: boolean }[] {
   return [...subject.matchAll(RUNWAYS)].flatMap((match) => {
     const before = subject.slice(0, match.index);
     const after = subject.slice(match.index + match[0].length);
-    // "TWY A AND RWY 09 CLSD" closes both, but "TWY A BTN TWY B AND RWY 09 CLSD" only the taxiway.
-    const isListed = /(?:,| AND) $/.test(before) && !/\b(?:BTN|BETWEEN|INT)\b/.test(before);
-    if (OTHER_FACILITY.test(before) && !isListed) return [];
-    if (ONLY_VERB.test(after)) return { name: nameOf(match), isWhole: !PART_BEFORE.test(before) };
+    if (isOnlyALandmark(before)) return [];
+    if (ONLY_VERB.test(after) || AND_OTHERS.test(after)) {
+      return { name: nameOf(match), isWhole: !PART_BEFORE.test(before) };
+    }
     return PART_AFTER.test(after) ? { name: nameOf(match), isWhole: false } : [];
   });
+}
+
+function closesAerodrome(subject: string): boolean {
+  const match = AERODROME.exec(subject);
+  return match !== null && !isOnlyALandmark(subject.slice(0, match.index));
+}
+
+// Judged by the words before a runway or aerodrome. "TWY A BTN TWY B AND RWY 09 CLSD" closes only the
+// taxiway, but "TWY A AND RWY 09 CLSD" and "DUE TO WIP ON TWY A RWY 09 CLSD" close the runway.
+function isOnlyALandmark(before: string): boolean {
+  if (!OTHER_FACILITY.test(before)) return false;
+  if (/\b(?:BTN|BETWEEN|INT|INTERSECTION)\b|\b(?:TO|OF|FOR|AT|ON|FM|FROM|END) (?:THE )?$/.test(before))
+    return true;
+  return !/(?:,| AND) $|^ ?DUE\b/.test(before);
 }
 
 function nameOf([, list = '']: RegExpMatchArray): string {

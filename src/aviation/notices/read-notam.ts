@@ -15,6 +15,8 @@ type QLine = Pick<Notice, 'fir' | 'qCode'> & { isEnRoute: boolean };
 const HEADING =
   /^\(? ?([A-Z]?\d{1,5}\/\d{2,4}) NOTAM([NRC])?(?: ([A-Z]?\d{1,5}\/\d{2,4}))?|^\(?([A-Z]\d{4}\/\d\d)/;
 
+const MAX_PLACES = 100;
+
 // A NOTAM in ICAO form. Throws a Refusal when its place or its times can't be read.
 export function readNotam(text: string): Pick<Feed, 'notices' | 'withdrawals'> {
   const folded = foldText(text);
@@ -54,6 +56,7 @@ function readLocations(itemA: string): string[] {
   if (codes.length === 0 || codes.some((code) => code.length < 3 || code.length > 4)) {
     throw new Refusal('its place (item A) is missing or is not a location code');
   }
+  if (codes.length > MAX_PLACES) throw new Refusal(`it names more than ${MAX_PLACES} places`);
   return uniq(codes.map((code) => firOfCentre(code) ?? code));
 }
 

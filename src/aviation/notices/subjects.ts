@@ -56,7 +56,12 @@ export const SUBJECTS: Subject[] = [
       /\b(?:GNSS|GPS)\b[^.]{0,80}(?:JAMM|SPOOF|INTERFER|UNREL|OUTAGE|NOT BE AV)|\b(?:GNSS|GPS|RAIM|EGNOS|WAAS)(?: SIGNAL| IS)? (?:U\/S|NOT AV|UNAV)/,
   },
   { rank: 2, label: 'Approach minima {runway}', code: /^P[MO]/, words: /\b(?:OC[AH]|MDA|IAP)\b/ },
-  { rank: 2, label: 'Aerodrome {state}', code: /FA(?:L.|A[HPU])/ },
+  {
+    rank: 2,
+    label: 'Aerodrome {state}',
+    code: /FA(?:L.|A[HPU])/,
+    words: /\b(?:AD|AERODROME|AIRPORT)(?: IS)? NOT AV/,
+  },
   { rank: 2, label: 'Runway {runway} {state}', code: /MR(?:L.|A[HSUW])/ },
   { rank: 2, label: 'Threshold {runway} displaced', code: /MTCM/, words: /\bTHR\b[^.]{0,20}\bDISPLACED/ },
   { rank: 2, label: 'Declared distances {runway}', code: /^MD/, words: /\b(?:DECLARED DIST|TORA\b)/ },

@@ -26,6 +26,7 @@ export function describeCoverage(held: Held, now: Instant): CoverageWords {
     noneInForce: 'None in force',
     notReceived: 'Not received',
   };
-  const age = held.publishedUtc && `published ${formatAge(held.publishedUtc, now)}`;
+  const event = state === 'notReceived' ? 'no complete set, last message' : 'published';
+  const age = held.publishedUtc && `${event} ${formatAge(held.publishedUtc, now)}`;
   return { state, summary: summaries[state], age };
 }

@@ -14,11 +14,11 @@ export function flightTimesOf(revision: PlanDocument, timing: Timing): FlightTim
   const takeoff = estimated.takeoffUtc ?? revision.waypoints[0]?.etoUtc ?? offBlock;
   const landing = plannedLanding(revision) ?? minutesAfter(takeoff, LONGEST_FLIGHT_MINUTES);
 
+  const { basis, minutes } = shiftOf(timing, offBlock, takeoff);
   // A plan made in flight already counts from the actual departure.
-  const known: Timing = revision.plan.isReroute ? { delayMinutes: timing.delayMinutes } : timing;
-  const { basis, shiftMinutes } = shiftOf(known, offBlock, takeoff);
+  const shiftMinutes = revision.plan.isReroute && basis !== 'delay' ? 0 : minutes;
   return {
-    offBlockUtc: known.offBlockUtc ?? minutesAfter(offBlock, shiftMinutes),
+    offBlockUtc: timing.offBlockUtc ?? minutesAfter(offBlock, shiftMinutes),
     takeoffUtc: minutesAfter(takeoff, shiftMinutes),
     landingUtc: minutesAfter(landing, shiftMinutes),
     basis,
@@ -48,11 +48,11 @@ function shiftOf(
   timing: Timing,
   offBlock: Instant,
   takeoff: Instant,
-): Pick<FlightTimes, 'basis' | 'shiftMinutes'> {
+): { basis: FlightTimes['basis']; minutes: number } {
   const { takeoffUtc, offBlockUtc, delayMinutes = 0 } = timing;
-  if (takeoffUtc) return { basis: 'takeoff', shiftMinutes: minutesBetween(takeoff, takeoffUtc) };
-  if (offBlockUtc) return { basis: 'offBlock', shiftMinutes: minutesBetween(offBlock, offBlockUtc) };
-  return { basis: delayMinutes === 0 ? 'plan' : 'delay', shiftMinutes: delayMinutes };
+  if (takeoffUtc) return { basis: 'takeoff', minutes: minutesBetween(takeoff, takeoffUtc) };
+  if (offBlockUtc) return { basis: 'offBlock', minutes: minutesBetween(offBlock, offBlockUtc) };
+  return { basis: delayMinutes === 0 ? 'plan' : 'delay', minutes: delayMinutes };
 }
 
 function afterDiversion(start: Instant, { diversionMinutes }: Airfield): TimeWindow {

@@ -1,0 +1,67 @@
+import { hazardOf } from '@/aviation/notices/hazard';
+import { sigmetId } from '@/aviation/notices/ids';
+
+import { at, read, SIGMET } from '../feeds/messages';
+
+const [sigmet] = read(SIGMET).sigmets;
+const cancelling = (target) =>
+  read(`ZZZU SIGMET A3 VALID 101400/101600 ZZZM-\nZZZF EXAMPLE FIR CNL SIGMET ${target}=`);
+
+it('gives the hazard, the period and the text', () => {
+  expect(sigmet).toMatchObject({
+    hazard: 'Severe turbulence',
+    validFrom: at('10 12:00'),
+    validTo: at('10 16:00'),
+    text: SIGMET,
+  });
+});
+
+it.each([
+  ['ZZZU', 'ZZZF EXAMPLE FIR', ['ZZZF']],
+  ['ZZZU', 'ZZZF NORTH FIR/UIR AND ZZZG SOUTH FIR', ['ZZZF', 'ZZZG']],
+  ['ZZZU', 'HONG KONG FIR', ['ZZZU']],
+  ['ZZZU YYYU', 'NEW YORK OCEANIC FIR SAN JUAN OCEANIC FIR', ['ZZZU', 'YYYU']],
+  ['EZZU', 'EZZF EXAMPLE FIR EMBD TS FCST ENTIRE FIR', ['EZZF']],
+])('takes the FIRs of "%s SIGMET … %s" as %j', (units, body, firs) => {
+  const { sigmets } = read(`${units} SIGMET MIKE 21 VALID 101200/101600 ZZZM-\n${body} SEV ICE FCST`);
+  expect(sigmets.map(({ fir }) => fir)).toEqual(firs);
+});
+
+it('ends in the next month', () => {
+  const { sigmets } = read(SIGMET.replace('101200/101600', '312345/010245'), at('31 23:40'));
+  expect(sigmets[0].validTo).toBe('2027-02-01T02:45:00.000Z');
+});
+
+it('lists a SIGMET with a damaged period as a problem', () => {
+  expect(read(SIGMET.replace('/101600', '/1016'))).toMatchObject({
+    sigmets: [],
+    problems: [expect.any(String)],
+  });
+});
+
+it.each(['A2 101200/101600', 'A02 101400/101600', 'A2'])('is withdrawn by CNL SIGMET %s', (target) => {
+  expect(cancelling(target)).toMatchObject({
+    sigmets: [],
+    withdrawals: [{ kind: 'sigmet', targetId: sigmet.id, location: 'ZZZF' }],
+  });
+});
+
+it("is not withdrawn with yesterday's of the same number", () => {
+  expect(cancelling('A2 091200/091600').withdrawals[0].targetId).not.toBe(sigmet.id);
+});
+
+it('has the id of the same SIGMET from a flight folder', () => {
+  expect(sigmetId(sigmet)).toBe(sigmet.id);
+});
+
+it.each([
+  ['FIR VA ERUPTION MT EMBER', 'Volcanic ash'],
+  ['FIR VA EMBER PSN N5000 E00100', 'Volcanic ash'],
+  ['FIR TC ANNA OBS. FRQ TS TOP FL500', 'Tropical cyclone'],
+  ['FIR EMBD TS OBS', 'Embedded thunderstorms'],
+  ['FIR SEV ICE (FZRA) FCST', 'Severe icing'],
+  ['FIR SEV MTW FCST', 'Severe mountain waves'],
+  ['FIR SOMETHING NEW', 'See text'],
+])('names the hazard in "%s" as %s', (text, hazard) => {
+  expect(hazardOf(text)).toBe(hazard);
+});

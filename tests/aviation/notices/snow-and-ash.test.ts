@@ -1,0 +1,104 @@
+import { runwayCodeColour, runwayCodesOf } from '@/aviation/notices/runway-codes';
+import { withoutSuperseded } from '@/aviation/notices/superseding';
+
+import { ASHTAM, at, notam, noticeFrom, read, SNOWTAM } from '../feeds/messages';
+
+describe('a SNOWTAM', () => {
+  it('lasts eight hours from its newest assessment', () => {
+    expect(noticeFrom(SNOWTAM)).toMatchObject({
+      type: 'SNOWTAM',
+      location: 'ZZZA',
+      validFrom: at('10 05:30'),
+      validTo: at('10 13:30'),
+    });
+  });
+
+  it('needs no heading', () => {
+    expect(noticeFrom(SNOWTAM.replace(/.*\n/, ''))).toMatchObject({ type: 'SNOWTAM', location: 'ZZZA' });
+  });
+
+  it("from New Year's Eve is last year's", () => {
+    expect(noticeFrom(SNOWTAM.replaceAll('0110', '1231')).validFrom).toBe('2026-12-31T05:30:00.000Z');
+  });
+
+  it('is not a NOTAM that mentions one', () => {
+    expect(read(notam({ text: 'SEE\nSNOWTAM 0042 FOR RWY STATE' })).notices).toMatchObject([
+      { type: 'NOTAM' },
+    ]);
+  });
+
+  it.each([
+    ['a later one', SNOWTAM.replaceAll('01100530', '01100900')],
+    ['the next number', SNOWTAM.replaceAll('0042', '0043')],
+    ['its correction', SNOWTAM.replace('01100530', '01100530 COR').replace('5/3/2', '5/3/1')],
+  ])('gives way to %s, whichever arrives first', (_, text) => {
+    const [older, newer] = [noticeFrom(SNOWTAM), noticeFrom(text)];
+    expect([withoutSuperseded([older, newer]), withoutSuperseded([newer, older])]).toEqual([
+      [newer],
+      [newer],
+    ]);
+  });
+});
+
+describe('runway codes', () => {
+  it('are read by thirds for each runway', () => {
+    expect(runwayCodesOf(noticeFrom(SNOWTAM.replace('5/5/5', '5/NR/0')))).toEqual([
+      { runway: '09L', codes: [5, null, 0] },
+      { runway: '09R', codes: [5, 3, 2] },
+    ]);
+  });
+
+  it.each(['RWY 27 FICON 3/2/1 100 PCT ICE', 'RSC 27 3/2/1 100 PCT ICE'])('are read from %s', (text) => {
+    expect(runwayCodesOf(noticeFrom(notam({ text })))).toEqual([{ runway: '27', codes: [3, 2, 1] }]);
+  });
+
+  it('are not read from the older SNOWTAM, whose digits mean other things', () => {
+    expect(
+      runwayCodesOf(noticeFrom('(SNOWTAM 0042\nA) ZZZA\nB) 01100530 C) 09\nF) 5/5/5 H) 1/1/1)')),
+    ).toEqual([]);
+  });
+
+  it.each([
+    [0, 'red'],
+    [1, 'red'],
+    [2, 'amber'],
+    [3, 'amber'],
+    [4, 'none'],
+    [null, 'none'],
+  ])('of %s have the colour %s', (code, colour) => {
+    expect(runwayCodeColour(code)).toBe(colour);
+  });
+});
+
+describe('an ASHTAM', () => {
+  const withoutHeading = ASHTAM.replace(/.*\n/, '');
+  const later = ASHTAM.replace('01100600', '01101100');
+
+  it('lasts a day from its issue, however old the eruption', () => {
+    expect(noticeFrom(ASHTAM)).toMatchObject({
+      type: 'ASHTAM',
+      location: 'ZZZF',
+      validFrom: at('10 06:00'),
+      validTo: at('11 06:00'),
+    });
+  });
+
+  it.each(['01100415', '2701100415'])('without a heading is read from items A and B (%s)', (time) => {
+    const text = withoutHeading.replace('EXAMPLE FIR', 'ZZZG').replace('01080415', time);
+    expect(noticeFrom(text)).toMatchObject({ location: 'ZZZG', validFrom: at('10 04:15') });
+  });
+
+  it('that only names its FIR is a problem, and goes to no made-up code', () => {
+    expect(read(withoutHeading.replace('EXAMPLE', 'ROMA')).problems).toEqual([
+      expect.stringContaining('code of its FIR'),
+    ]);
+  });
+
+  it('replaces the last for its volcano', () => {
+    expect(withoutSuperseded([later, ASHTAM].map(noticeFrom))).toEqual([noticeFrom(later)]);
+  });
+
+  it("leaves another volcano's in force", () => {
+    expect(withoutSuperseded([later.replace('EMBER', 'CINDER'), ASHTAM].map(noticeFrom))).toHaveLength(2);
+  });
+});
