@@ -1,8 +1,8 @@
-import { pick, uniq } from 'es-toolkit';
+import { pick, union, uniq } from 'es-toolkit';
 
 import type { ChartFormat, ChartKind } from '@/aviation/briefing/briefing-schema';
 import type { Notice, Sigmet, Withdrawal } from '@/aviation/notices/notice-schema';
-import { mergeAirfields } from '@/aviation/plan/airfields';
+import { mergeAirfields, withFurtherAirfields } from '@/aviation/plan/airfields';
 import type { FlightKey } from '@/aviation/plan/flight-key';
 import type { Airfield } from '@/aviation/plan/plan-schema';
 import type { PlanFile } from '@/aviation/plan/read-plan-file';
@@ -48,11 +48,6 @@ export function readAlone(where: string | null, read: () => ContentPart): Conten
   }
 }
 
-export function contentOfPlan(plan: PlanFile): ContentPart {
-  const { flight, firs, airfields } = plan.document;
-  return { plan, flight: pick(flight, ['flightNumber', 'date', 'depIcao', 'destIcao']), firs, airfields };
-}
-
 export function mergeContent(parts: ContentPart[]): FileContent {
   return {
     plan: parts.find(({ plan }) => plan)?.plan ?? null,
@@ -66,5 +61,17 @@ export function mergeContent(parts: ContentPart[]): FileContent {
     charts: parts.flatMap(({ charts = [] }) => charts),
     problems: parts.flatMap(({ problems = [] }) => problems),
     skipped: parts.flatMap(({ skipped = [] }) => skipped),
+  };
+}
+
+// The plan names the flight and gives the roles. The documents that came with it add places.
+export function withPlan(plan: PlanFile, others: FileContent): FileContent {
+  const { flight, firs, airfields } = plan.document;
+  return {
+    ...others,
+    plan,
+    flight: pick(flight, ['flightNumber', 'date', 'depIcao', 'destIcao']),
+    firs: union(others.firs, firs),
+    airfields: withFurtherAirfields(airfields, others.airfields),
   };
 }

@@ -1,15 +1,25 @@
 import { readFeed } from '@/aviation/feeds/read-feed';
 import { binaryFormatOf, decodeText, isText } from '@/aviation/files/bytes';
-import { contentOfPlan, mergeContent, readAlone } from '@/aviation/files/file-content';
+import { mergeContent, readAlone, withPlan } from '@/aviation/files/file-content';
 import type { ContentPart, FileContent } from '@/aviation/files/file-content';
 import { checkSize } from '@/aviation/files/limits';
 import { documentsIn } from '@/aviation/files/xml-paths';
 import { isXml, parseXml } from '@/aviation/files/xml-tree';
 import { isBriefingDocument, readBriefingDocument } from '@/aviation/folder/briefing-documents';
 import { readFolder } from '@/aviation/folder/read-folder';
-import { looksLikePlan, readPlanFile } from '@/aviation/plan/read-plan-file';
+import { isPlan } from '@/aviation/plan/read-plan';
+import { looksLikePlan, planFileOf } from '@/aviation/plan/read-plan-file';
 import { Refusal } from '@/aviation/refusal';
 import type { Instant } from '@/aviation/time/instant';
+
+function readXml(xml: string): ContentPart {
+  const plan = looksLikePlan(xml) ? planFileOf(xml) : null;
+  const documents = documentsIn(parseXml(xml)).filter((document) => !isPlan(document));
+  const others = mergeContent(documents.map(readBriefingDocument));
+  if (!plan && documents.some(isBriefingDocument)) return others;
+  // Any other XML was most likely meant as a plan, and is refused as one.
+  return withPlan(plan ?? planFileOf(xml), others);
+}
 
 function readByContent(bytes: Uint8Array, now: Instant): ContentPart {
   checkSize('file', bytes.length);
@@ -20,11 +30,7 @@ function readByContent(bytes: Uint8Array, now: Instant): ContentPart {
   const text = decodeText(bytes);
   if (!isText(text))
     throw new Refusal('The file is not text, XML, a flight folder, a PDF, or a PNG, JPEG or GIF.');
-  if (!isXml(text)) return readFeed(text, now);
-
-  const documents = looksLikePlan(text) ? [] : documentsIn(parseXml(text)).filter(isBriefingDocument);
-  if (documents.length > 0) return mergeContent(documents.map(readBriefingDocument));
-  return contentOfPlan(readPlanFile(bytes));
+  return isXml(text) ? readXml(text) : readFeed(text, now);
 }
 
 // Reads any file that ops publish. Its name is never used, and bad input comes back in `problems`.

@@ -2,20 +2,24 @@ import type { XmlElement } from '@/aviation/files/xml-tree';
 
 export type MaybeElement = XmlElement | undefined;
 
-// Follows direct children only, because the same names recur deeper down with other meanings.
 // A producer's own additions, which are in another namespace, are passed over.
+function isNamed(child: XmlElement, name: string, parent: XmlElement): boolean {
+  return child.name === name && child.namespace === parent.namespace;
+}
+
+// Follows direct children only, because the same names recur deeper down with other meanings.
 export function all(from: MaybeElement, path: string): XmlElement[] {
   let found = from ? [from] : [];
   for (const name of path.split('/')) {
-    found = found.flatMap(({ children, namespace }) =>
-      children.filter((child) => child.name === name && child.namespace === namespace),
-    );
+    found = found.flatMap((parent) => parent.children.filter((child) => isNamed(child, name, parent)));
   }
   return found;
 }
 
 export function first(from: MaybeElement, path: string): MaybeElement {
-  return all(from, path)[0];
+  return path
+    .split('/')
+    .reduce((parent, name) => parent?.children.find((child) => isNamed(child, name, parent)), from);
 }
 
 // Blank counts as absent.
@@ -40,6 +44,7 @@ export function documentsIn(element: XmlElement): XmlElement[] {
   const header = element.children.find(
     ({ name }) => name === 'M633Header' || name === 'M633SupplementaryHeader',
   );
+  const wrapped = header && element.name === 'FlightPlan' ? [] : element.children.flatMap(documentsIn);
   // An envelope may put the document's own element in its namespace, so the header's is the one to follow.
-  return header ? [{ ...element, namespace: header.namespace }] : element.children.flatMap(documentsIn);
+  return header && wrapped.length === 0 ? [{ ...element, namespace: header.namespace }] : wrapped;
 }

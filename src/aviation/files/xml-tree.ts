@@ -76,7 +76,7 @@ export function parseXml(xml: string): XmlElement {
   let current = top;
   let skippedDepth = 0;
 
-  const parser = new SaxesParser<{ xmlns: false }>();
+  const parser = new SaxesParser({ xmlns: false, position: false });
   const addText = (text: string): void => {
     if (skippedDepth === 0 && current.children.length === 0) current.text += text;
   };
@@ -92,10 +92,12 @@ export function parseXml(xml: string): XmlElement {
       parents.push(current);
       current = element;
     } else {
+      if (skippedDepth === 0) parser.off('text');
       skippedDepth += 1;
     }
   });
   parser.on('closetag', () => {
+    if (skippedDepth === 1) parser.on('text', addText);
     if (skippedDepth > 0) skippedDepth -= 1;
     else current = parents.pop() ?? top;
   });
@@ -104,7 +106,7 @@ export function parseXml(xml: string): XmlElement {
       throw new Refusal('The XML has entity definitions, which are not allowed.');
   });
   parser.on('error', ({ message }) => {
-    throw new Refusal(`The XML is damaged or cut short at line ${message}`);
+    throw new Refusal(`The XML is damaged or cut short at line ${parser.line}: ${message}`);
   });
   // A blank line before the XML declaration is an error to the parser and invisible to a person.
   parser.write(xml.trimStart()).close();

@@ -23,6 +23,8 @@ const ZIP64_SIZE = 0xffffffff;
 const STORED = 0;
 const DEFLATED = 8;
 
+const DAMAGED = 'The zip is damaged or cut short.';
+
 // Deflate packs about a thousand to one at most, so one step gives no more than 17 MB.
 const STEP_BYTES = 16 * 1024;
 
@@ -38,7 +40,7 @@ function readDirectory(zip: Uint8Array): ZipEntry[] {
   let record = long(end + 16);
   // A zip that was cut short may end in the directory of a zip inside it.
   if (record + long(end + 12) !== end) throw new Refusal('The zip is damaged, cut short or in ZIP64 form.');
-  while (record < end) {
+  while (entries.length < short(end + 10)) {
     const nameStart = record + DIRECTORY_RECORD_BYTES;
     const nameEnd = nameStart + short(record + 28);
     const name = strFromU8(zip.subarray(nameStart, nameEnd));
@@ -56,6 +58,7 @@ function readDirectory(zip: Uint8Array): ZipEntry[] {
     entries.push({ name, sizeBytes, crc: long(record + 16), isStored: method === STORED, packed });
     record = nameEnd + short(record + 30) + short(record + 32);
   }
+  if (record !== end) throw new Refusal(DAMAGED);
   return entries;
 }
 
@@ -78,9 +81,7 @@ function refusingDamage<Result>(read: () => Result): Result {
   try {
     return read();
   } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : new Refusal('The zip is damaged or cut short.', { cause: error });
+    throw error instanceof Refusal ? error : new Refusal(DAMAGED, { cause: error });
   }
 }
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { mergeContent, type ContentPart } from '@/aviation/files/file-content';
+import type { ContentPart } from '@/aviation/files/file-content';
 import { all, attribute, first } from '@/aviation/files/xml-paths';
 import type { XmlElement } from '@/aviation/files/xml-tree';
 import { secondsOf } from '@/aviation/files/xml-values';
@@ -44,5 +44,7 @@ export function flightOfDocument(document: XmlElement): ContentPart {
 }
 
 export function readBriefingDocument(document: XmlElement): ContentPart {
-  return mergeContent([flightOfDocument(document), READERS.get(document.name)?.(document) ?? {}]);
+  const read = READERS.get(document.name);
+  if (!read) return { skipped: [`Chocks does not read <${document.name}> documents`] };
+  return { ...read(document), ...flightOfDocument(document) };
 }

@@ -9,10 +9,10 @@ import { notamNumber, noticeId } from '@/aviation/notices/ids';
 import type { Notice } from '@/aviation/notices/notice-schema';
 import { airfieldOf } from '@/aviation/plan/airfields';
 import { Refusal } from '@/aviation/refusal';
-import { cutToMinute, type Instant } from '@/aviation/time/instant';
+import { cutToMinute } from '@/aviation/time/instant';
 
 // Producers write a date from here on where a notice has no end.
-const MADE_UP_END: Instant = '2037-12-31T23:59:00.000Z';
+const MADE_UP_END = '2037-12-31';
 
 // Only a heading counts, because an ordinary NOTAM may mention either word.
 const SNOWTAM_HEADING = /^(SW[A-Z]{2}\d{4}\s|\(?SNOWTAM\s+\d)/;
@@ -44,8 +44,9 @@ function endOf(notam: XmlElement): Pick<Notice, 'validTo' | 'isEndEstimated'> {
     attribute(lidoQualifier, 'value'),
     itemOf(notam, 'C'),
   ].join(' ');
-  const end = instantOf(attribute(notam, 'endValidTime'));
-  if (!end || end >= MADE_UP_END || /PERM|UFN/i.test(words)) return { validTo: null, isEndEstimated: false };
+  const written = attribute(notam, 'endValidTime');
+  const end = written && written < MADE_UP_END ? instantOf(written) : null;
+  if (!end || /PERM|UFN/i.test(words)) return { validTo: null, isEndEstimated: false };
   return { validTo: cutToMinute(end), isEndEstimated: /EST/i.test(words) };
 }
 

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { strToU8 } from 'fflate';
 
 import { binaryFormatOf, decodeText, isText } from '@/aviation/files/bytes';
-import { contentOfPlan, mergeContent, readAlone, type ContentPart } from '@/aviation/files/file-content';
+import { mergeContent, readAlone, withPlan, type ContentPart } from '@/aviation/files/file-content';
 import { checkSize } from '@/aviation/files/limits';
 import { unpackFolder, type Member } from '@/aviation/files/unpack-folder';
 import { documentsIn } from '@/aviation/files/xml-paths';
@@ -13,7 +13,7 @@ import {
   readBriefingDocument,
 } from '@/aviation/folder/briefing-documents';
 import { describeCharts, type Attachment } from '@/aviation/folder/folder-charts';
-import { withFurtherAirfields } from '@/aviation/plan/airfields';
+import { isPlan } from '@/aviation/plan/read-plan';
 import { looksLikePlan, newestPlan, planFileOf } from '@/aviation/plan/read-plan-file';
 
 type MemberContent = ContentPart & {
@@ -23,16 +23,17 @@ type MemberContent = ContentPart & {
 };
 
 function readXmlMember(name: string, xml: string): MemberContent {
-  if (looksLikePlan(xml)) return { plan: planFileOf(xml) };
+  const plan = looksLikePlan(xml) ? planFileOf(xml) : null;
   const root = parseXml(xml);
   if (root.name === 'EFUSUB') return { ...flightOfDocument(root), tableOfContents: root };
   // A folder that was edited and zipped again fails its hashes, so only the zip's own checksums are used.
   if (root.name === 'hashfilelist') return {};
 
-  const documents = documentsIn(root).filter(isBriefingDocument);
-  if (documents.length === 0)
-    return { skipped: [`${name}: <${root.name}> is a kind of document that Chocks does not read`] };
-  return { ...mergeContent(documents.map(readBriefingDocument)), isFirList: root.name === 'AirspaceData' };
+  const documents = documentsIn(root);
+  const others = documents.length > 0 ? documents.filter((document) => !isPlan(document)) : [root];
+  const content = mergeContent(others.map(readBriefingDocument));
+  const skipped = content.skipped.map((reason) => `${name}: ${reason}`);
+  return { ...content, plan, skipped, isFirList: root.name === 'AirspaceData' };
 }
 
 // Members are told by content, because their names and the table of contents mislead.
@@ -54,17 +55,12 @@ export function readFolder(zip: Uint8Array): ContentPart {
     readAlone(member.name, () => readMember(member)),
   );
   const plan = newestPlan(members.flatMap((member) => member.plan ?? []));
-  const planPart = plan ? contentOfPlan(plan) : {};
+  const charts = describeCharts(
+    members.flatMap(({ attachment }) => attachment ?? []),
+    members.find(({ tableOfContents }) => tableOfContents)?.tableOfContents,
+  );
   // AirspaceData comes first, because it alone has every FIR of the route in flying order.
   const [firLists, others] = partition(members, ({ isFirList = false }) => isFirList);
-  const content = mergeContent([...firLists, planPart, ...others]);
-  return {
-    ...content,
-    flight: planPart.flight ?? content.flight,
-    airfields: plan ? withFurtherAirfields(plan.document.airfields, content.airfields) : content.airfields,
-    charts: describeCharts(
-      members.flatMap(({ attachment }) => attachment ?? []),
-      members.find(({ tableOfContents }) => tableOfContents)?.tableOfContents,
-    ),
-  };
+  const content = mergeContent([...firLists, { firs: plan?.document.firs, charts }, ...others]);
+  return plan ? withPlan(plan, content) : content;
 }

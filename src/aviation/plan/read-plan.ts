@@ -50,7 +50,7 @@ function validated(document: PlanDocument): PlanDocument {
   return document;
 }
 
-function isPlan(document: XmlElement): boolean {
+export function isPlan(document: XmlElement): boolean {
   return document.name === 'FlightPlan';
 }
 
