@@ -12,7 +12,7 @@ export async function signedInAs(auth: Auth, userId: string): Promise<FirebaseUs
   return auth.currentUser;
 }
 
-async function crewMember(auth: Auth, account: FirebaseUser): Promise<User> {
+export async function crewMember(auth: Auth, account: FirebaseUser): Promise<User> {
   // Only a new token proves that the account is still enabled, and shows a changed role.
   const { claims } = await account.getIdTokenResult(true);
   if (claims.role !== 'crew') {

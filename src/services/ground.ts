@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
@@ -22,7 +23,7 @@ import {
   tripUploadAnswerSchema,
 } from '@/aviation/protocol/crew-calls';
 import { planRevisionSchema } from '@/aviation/plan/plan-schema';
-import { signedInAs } from '@/services/accounts';
+import { crewMember, signedInAs } from '@/services/accounts';
 import { downloadChart } from '@/services/chart-download';
 import type { FirebaseClients } from '@/services/firebase';
 import { timedCall } from '@/services/timed-call';
@@ -43,8 +44,16 @@ export async function callFunction(
 export function createGround(firebase: () => FirebaseClients, userId: string): Ground {
   function asPilot<Answer>(work: (clients: FirebaseClients) => Promise<Answer>): Promise<Answer> {
     return timedCall(async () => {
-      await signedInAs(firebase().auth, userId);
-      return work(firebase());
+      const { auth } = firebase();
+      const account = await signedInAs(auth, userId);
+      try {
+        return await work(firebase());
+      } catch (error) {
+        // The rules also refuse a disabled account, which is no fault of the entry or the flight.
+        if (error instanceof FirebaseError && error.code === 'permission-denied')
+          await crewMember(auth, account);
+        throw error;
+      }
     });
   }
 

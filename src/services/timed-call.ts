@@ -27,8 +27,10 @@ function failureOf(error: unknown): CallFailure {
   if (error instanceof FirebaseError) {
     const code = error.code.replace(/^\w+\//, '');
     if (ENDED_SESSIONS.includes(code)) return sessionEnded();
-    // Our functions word their refusals for people. Firestore's rules don't.
-    const reason = error.code.startsWith('functions/') ? error.message : 'The ground refused it.';
+    // Our functions word their refusals for people, and the SDK adds " [403]".
+    const reason = error.code.startsWith('functions/')
+      ? error.message.replace(/ \[\d+\]$/, '')
+      : 'The ground refused it.';
     if (REFUSALS.includes(code)) return new CallFailure('refused', reason);
   }
   return new CallFailure('unreachable', 'The ground could not be reached.');

@@ -4,6 +4,11 @@ import { partNameSchema } from '@/aviation/briefing/parts';
 import { idSchema, kgSchema } from '@/aviation/figures/common-schemas';
 import { minimaPlaceSchema, thresholdsSchema } from '@/aviation/weather/minima-schema';
 
+export const signatureFields = {
+  name: z.string().min(1, 'Enter your name').max(100, 'Keep it to 100 characters'),
+  crewRole: z.string().min(1, 'Choose your role').max(50),
+};
+
 export const briefingBodySchemas = [
   z.object({ kind: z.literal('readMark'), noticeId: idSchema, version: idSchema, isRead: z.boolean() }),
   // A null value removes the pilot's override.
@@ -22,8 +27,7 @@ export const briefingBodySchemas = [
   z.object({
     kind: z.literal('signOff'),
     revisionId: idSchema,
-    name: z.string().min(1, 'Enter your name').max(100, 'Keep it to 100 characters'),
-    crewRole: z.string().min(1, 'Choose your role').max(50),
+    ...signatureFields,
     recalcId: idSchema.nullable(),
     staleParts: z.array(partNameSchema),
     missingParts: z.array(partNameSchema),

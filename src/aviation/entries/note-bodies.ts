@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '@/aviation/figures/common-schemas';
 
-export const MAX_NOTE_CHARACTERS = 20_000;
+export const noteTextSchema = z.string().max(20_000, 'Keep a note to 20,000 characters');
 
 // Leaves room for the rest of the entry in Firestore's 1 MiB document.
 export const MAX_STROKES_CHARACTERS = 900_000;
@@ -10,7 +10,7 @@ export const MAX_STROKES_CHARACTERS = 900_000;
 const noteContentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('text'),
-    text: z.string().max(MAX_NOTE_CHARACTERS, 'Keep a note to 20,000 characters'),
+    text: noteTextSchema,
   }),
   z.object({
     kind: z.literal('drawing'),
