@@ -62,9 +62,9 @@ function readLines(text: string): Line[] {
   const lines: Line[] = [];
   let followsBlank = false;
   text.split(LINE_END).forEach((written, index) => {
-    // Control characters frame a telex bulletin.
+    // Control characters frame a telex bulletin, and colour codes come with text saved from a terminal.
     const plain = written
-      .replace(/[^!-~\u00a1-\uffff]|\s/g, ' ')
+      .replace(/\u001b\[[\d;]*[mK]|[^!-~\u00a1-\uffff]|\s/g, ' ')
       .replace(/ {2,}/g, ' ')
       .trim();
     const heading = BULLETIN_HEADING.exec(plain)?.[0] ?? '';
@@ -107,7 +107,7 @@ function continues(open: Draft, line: Line): boolean {
   if (NOTICE_KINDS.includes(kind)) return true;
   if (lastLineOf(open).endsWith('=') || isFramingOrTitle(line.upper)) return false;
   if (kind === 'unknown' || hasCode(line.upper)) return true;
-  if (/[A-Z][a-z]{2}|:$/.test(line.text)) return false;
+  if (/^[A-Z][a-z]{2}|:$/.test(line.text)) return false;
   const isCoded = /\d|=$/.test(line.upper) || line.upper.split(' ').some(isKnownGroup);
   const isInRemarks = !line.followsBlank && lines.slice(-3).some(({ upper }) => upper.includes('RMK'));
   return kind === 'sigmet' || isCoded || isInRemarks;

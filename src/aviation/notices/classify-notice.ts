@@ -30,8 +30,17 @@ const STATES: { code: RegExp; words?: RegExp; state: string }[] = [
   { code: /HW$/, words: /\bWIP\b/, state: 'works' },
 ];
 
+// This is most of a review's work, and each snapshot and each chosen delay asks for it again.
+const classified = new WeakMap<Notice, Classification>();
+
 // How much a notice matters and a few words for it, whatever the time.
 export function classifyNotice(notice: Notice): Classification {
+  const classification = classified.get(notice) ?? classify(notice);
+  classified.set(notice, classification);
+  return classification;
+}
+
+function classify(notice: Notice): Classification {
   const folded = foldText(notice.text);
   if (notice.type === 'ASHTAM') return plain(1, describeAsh(folded));
   // A SNOWTAM in the older form has no codes, and may still tell of ice.

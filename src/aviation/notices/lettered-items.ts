@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 
-export type LetteredItems = Partial<Record<string, string>>;
+type LetteredItems = Partial<Record<string, string>>;
 
 // "A) ESSA B) 2701101200" -> { A: 'ESSA', B: '2701101200' }.
 // The first of each letter counts, since the free text may have a lettered list of its own.

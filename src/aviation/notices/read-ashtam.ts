@@ -1,12 +1,10 @@
 import { foldText } from '@/aviation/feeds/message-text';
 import { readFullTime, readMonthTime } from '@/aviation/feeds/message-time';
-import { noticeId } from '@/aviation/notices/ids';
 import { letteredItems } from '@/aviation/notices/lettered-items';
 import type { Notice } from '@/aviation/notices/notice-schema';
+import { shortLivedNotice } from '@/aviation/notices/short-lived-notice';
 import { Refusal } from '@/aviation/refusal';
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
-
-const VALID_MINUTES = 24 * 60;
+import type { Instant } from '@/aviation/time/instant';
 
 // Throws a Refusal when its FIR or its time can't be read.
 export function readAshtam(text: string, now: Instant): Notice {
@@ -23,22 +21,8 @@ export function readAshtam(text: string, now: Instant): Notice {
   const validFrom = readFullTime(digits) ?? readMonthTime(digits, now);
   if (!validFrom) throw new Refusal('its time (item B) is missing or is not a time such as 01100530');
 
-  const notice = {
-    type: 'ASHTAM',
-    location,
-    number: /\bASHTAM ([\d/]+)/.exec(folded)?.[1] ?? null,
-    text,
-  } as const;
-  return {
-    id: noticeId(notice),
-    ...notice,
-    validFrom,
-    validTo: minutesAfter(validFrom, VALID_MINUTES),
-    isEndEstimated: false,
-    qCode: null,
-    fir: location,
-    schedule: null,
-  };
+  const number = /\bASHTAM ([\d/]+)/.exec(folded)?.[1] ?? null;
+  return shortLivedNotice({ type: 'ASHTAM', location, number, text, validFrom });
 }
 
 // Item C without the volcano's catalogue number

@@ -1,11 +1,9 @@
 import { foldText } from '@/aviation/feeds/message-text';
 import { readMonthTime } from '@/aviation/feeds/message-time';
-import { noticeId } from '@/aviation/notices/ids';
 import type { Notice } from '@/aviation/notices/notice-schema';
+import { shortLivedNotice } from '@/aviation/notices/short-lived-notice';
 import { Refusal } from '@/aviation/refusal';
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
-
-const VALID_MINUTES = 8 * 60;
+import type { Instant } from '@/aviation/time/instant';
 
 // Throws a Refusal when its aerodrome or its time can't be read.
 export function readSnowtam(text: string, now: Instant): Notice {
@@ -24,15 +22,5 @@ export function readSnowtam(text: string, now: Instant): Notice {
     .pop();
   if (!validFrom) throw new Refusal('it has no runway with a time of assessment such as 01100530');
 
-  const notice = { type: 'SNOWTAM', location, number, text } as const;
-  return {
-    id: noticeId(notice),
-    ...notice,
-    validFrom,
-    validTo: minutesAfter(validFrom, VALID_MINUTES),
-    isEndEstimated: false,
-    qCode: null,
-    fir: null,
-    schedule: null,
-  };
+  return shortLivedNotice({ type: 'SNOWTAM', location, number, text, validFrom });
 }

@@ -13,7 +13,7 @@ export function seriesOf({ type, location, text }: Notice): string | null {
 }
 
 // Of two notices in one series. Every tie is broken, so the order of arrival never matters.
-export function supersedes(candidate: Notice, held: Notice): boolean {
+function supersedes(candidate: Notice, held: Notice): boolean {
   const [, winner] = sortBy(
     [candidate, held],
     [

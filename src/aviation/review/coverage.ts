@@ -5,7 +5,7 @@ import type { Instant } from '@/aviation/time/instant';
 
 type CoverageState = 'some' | 'noneInForce' | 'notReceived';
 
-export type CoverageWords = {
+type CoverageWords = {
   state: CoverageState;
   // "14 NOTAM", "None in force" or "Not received"
   summary: string;

@@ -61,7 +61,7 @@ function weatherFinding(
       level: ALERT_OF_COLOUR[colour] ?? (isByLowerOverride ? 'caution' : 'unknown'),
       title,
       detail: `${roleLabel} · ${reason}${isByLowerOverride ? ' · by your lower minima' : ''}`,
-      source: { page: 'airfield', place: airfield.icao },
+      source: { page: 'weather', place: airfield.icao },
       concerns: airfield.role,
     },
   ];

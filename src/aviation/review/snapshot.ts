@@ -11,7 +11,7 @@ import {
 import { weatherReportSchema, type WeatherReport } from '@/aviation/weather/weather-schema';
 
 // Reports are kept whole, so that the old and the new can be judged by the same minima and times.
-export type Snapshot = { weather: WeatherReport[]; items: SnapshotItem[] };
+type Snapshot = { weather: WeatherReport[]; items: SnapshotItem[] };
 
 const MINUTE_MS = 60_000;
 

@@ -16,7 +16,7 @@ export function weatherChanges(
 ): (Change | null)[] {
   return unionBy(after, before, keyOf).map((report) => {
     const old = before.find((candidate) => keyOf(candidate) === keyOf(report));
-    const common = { key: keyOf(report), source: sourceOf(report, review) };
+    const common = { key: keyOf(report), source: { page: 'weather', place: report.icao } } as const;
     if (!after.includes(report)) {
       const title = `${keyOf(report)} withdrawn`;
       return { ...common, kind: 'withdrawn', level: 'info', title, detail: 'No longer in this briefing' };
@@ -36,12 +36,6 @@ export function weatherChanges(
 
 function keyOf({ icao, type }: WeatherReport): string {
   return `${icao} ${type}`;
-}
-
-// A new plan may have dropped the airfield, and its page with it.
-function sourceOf({ icao }: WeatherReport, { airfields }: Review): Change['source'] {
-  const isPlanned = airfields.some(({ airfield }) => airfield.icao === icao);
-  return isPlanned ? { page: 'airfield', place: icao } : { page: 'weather' };
 }
 
 // One feed writes the keyword METAR and another leaves it out.

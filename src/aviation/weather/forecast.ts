@@ -15,7 +15,7 @@ import { tafPeriods, type TafPeriod } from '@/aviation/weather/taf-periods';
 import { colourOf, SEVERITY } from '@/aviation/weather/thresholds';
 import type { WeatherReport } from '@/aviation/weather/weather-schema';
 
-export type TafLine = { text: string; isDeciding: boolean; isUnreadable: boolean };
+type TafLine = { text: string; isDeciding: boolean; isUnreadable: boolean };
 
 // Its colour is the worst in the window, TEMPO and PROB included.
 export type Forecast = Judgement & {

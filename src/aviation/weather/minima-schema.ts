@@ -6,8 +6,11 @@ export const minimaPlaceSchema = z
   .string()
   .regex(/^([A-Z0-9]{4}|\*)$/, 'Enter a four-letter ICAO code, or * for every airfield');
 
-const visibilitySchema = z.int('Enter whole metres').min(0).max(9999, 'Enter at most 9,999 m');
-const ceilingSchema = z.int('Enter whole feet').min(0).max(5000, 'Enter at most 5,000 ft');
+export const MAX_VISIBILITY_M = 9999;
+export const MAX_CEILING_FT = 5000;
+
+const visibilitySchema = z.int('Enter whole metres').min(0).max(MAX_VISIBILITY_M, 'Enter at most 9,999 m');
+const ceilingSchema = z.int('Enter whole feet').min(0).max(MAX_CEILING_FT, 'Enter at most 5,000 ft');
 
 export const thresholdsSchema = z
   .object({

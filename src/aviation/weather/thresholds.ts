@@ -9,7 +9,7 @@ export function colourOf(conditions: Conditions, thresholds: Thresholds): Colour
   return worseColour(visibilityColour(conditions, thresholds), ceilingColour(conditions, thresholds));
 }
 
-export function worseColour(first: Colour, second: Colour): Colour {
+function worseColour(first: Colour, second: Colour): Colour {
   return SEVERITY[second] > SEVERITY[first] ? second : first;
 }
 

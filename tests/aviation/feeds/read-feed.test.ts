@@ -22,6 +22,7 @@ describe('a file reads the same', () => {
     ['indented, with spaces trailing', CLEAN.replaceAll('\n', '  \n\t')],
     ['with no-break spaces', CLEAN.replaceAll(' ', '\u00a0')],
     ['with "=" after each message', `${ALL_KINDS.join('=\n')}=`],
+    ['with terminal colour codes', CLEAN.replaceAll('\n', '\u001b[0m\n\u001b[32m')],
     ['with a byte order mark', `\ufeff${CLEAN}`],
     ['under a title', `Briefing for CK101, 10 January 2027\n\n${CLEAN}`],
     ['under a title that starts like a report', `METAR data for today\n${CLEAN}`],
