@@ -1,4 +1,3 @@
-import { geoDistance } from 'd3-geo';
 import { sum } from 'es-toolkit';
 
 import { airportOf } from './airports';
@@ -8,7 +7,7 @@ import type { PlanSpec } from './plan-spec';
 type Fix = [ident: string, latitude: number, longitude: number, level?: number, airway?: string];
 type Route = Pick<PlanSpec, 'dep' | 'dest' | 'waypoints' | 'distanceNm' | 'firs'>;
 
-const EARTH_RADIUS_NM = 3440;
+const NM_IN_DEGREE = 60;
 const CRUISE_LEVEL = 300;
 const CRUISE_KNOTS = 445;
 const CLIMB_AND_DESCENT_KNOTS = 280;
@@ -22,7 +21,9 @@ function routeOf(dep: string, dest: string, firs: string[], between: Fix[]): Rou
   const fixes = [airportFix(dep), ...between, airportFix(dest, 'DCT')];
   const legsNm = fixes.map(([, latitude, longitude], index) => {
     const [, fromLatitude = latitude, fromLongitude = longitude] = fixes[index - 1] ?? [];
-    return geoDistance([fromLongitude, fromLatitude], [longitude, latitude]) * EARTH_RADIUS_NM;
+    // The legs are short enough to be taken as flat.
+    const narrowing = Math.cos(((latitude + fromLatitude) / 2) * (Math.PI / 180));
+    return Math.hypot(latitude - fromLatitude, (longitude - fromLongitude) * narrowing) * NM_IN_DEGREE;
   });
   let minutes = 0;
   const waypoints = fixes.map(([ident, latitude, longitude, level, airway], index) => {

@@ -5,20 +5,20 @@ import type { ContentPart, FileContent } from '@/aviation/files/file-content';
 import { checkSize } from '@/aviation/files/limits';
 import { documentsIn } from '@/aviation/files/xml-paths';
 import { isXml, parseXml } from '@/aviation/files/xml-tree';
-import { isBriefingDocument, readBriefingDocument } from '@/aviation/folder/briefing-documents';
+import { isBriefingDocument, readDocuments } from '@/aviation/folder/briefing-documents';
 import { readFolder } from '@/aviation/folder/read-folder';
-import { isPlan } from '@/aviation/plan/read-plan';
-import { looksLikePlan, planFileOf } from '@/aviation/plan/read-plan-file';
+import { refusingAsInvalidPlan } from '@/aviation/plan/invalid-plan';
+import { readParsedPlan } from '@/aviation/plan/read-plan';
+import { looksLikePlan } from '@/aviation/plan/read-plan-file';
 import { Refusal } from '@/aviation/refusal';
 import type { Instant } from '@/aviation/time/instant';
 
 function readXml(xml: string): ContentPart {
-  const plan = looksLikePlan(xml) ? planFileOf(xml) : null;
-  const documents = documentsIn(parseXml(xml)).filter((document) => !isPlan(document));
-  const others = mergeContent(documents.map(readBriefingDocument));
-  if (!plan && documents.some(isBriefingDocument)) return others;
+  const root = looksLikePlan(xml) ? refusingAsInvalidPlan(() => parseXml(xml)) : parseXml(xml);
+  const content = readDocuments(xml, root);
+  if (!content.plan && documentsIn(root).some(isBriefingDocument)) return content;
   // Any other XML was most likely meant as a plan, and is refused as one.
-  return withPlan(plan ?? planFileOf(xml), others);
+  return withPlan(content.plan ?? { xml, document: readParsedPlan(root) }, content);
 }
 
 function readByContent(bytes: Uint8Array, now: Instant): ContentPart {
@@ -30,6 +30,8 @@ function readByContent(bytes: Uint8Array, now: Instant): ContentPart {
   const text = decodeText(bytes);
   if (!isText(text))
     throw new Refusal('The file is not text, XML, a flight folder, a PDF, or a PNG, JPEG or GIF.');
+  // Not a problem, since a complete set may have nothing in it
+  if (!text.trim()) return { skipped: ['The file is empty'] };
   return isXml(text) ? readXml(text) : readFeed(text, now);
 }
 

@@ -73,7 +73,8 @@ export function secondsOf(text: string | null): number | null {
   return minus ? -total : total;
 }
 
+// For a duration that is only a detail, and so is left out when it cannot be read.
 export function minutesOf(text: string | null): number | null {
-  const seconds = secondsOf(text);
+  const seconds = DURATION.test(text ?? '') ? secondsOf(text) : null;
   return seconds === null ? null : wholeOrNull(seconds / 60);
 }

@@ -5,16 +5,10 @@ import { binaryFormatOf, decodeText, isText } from '@/aviation/files/bytes';
 import { mergeContent, readAlone, withPlan, type ContentPart } from '@/aviation/files/file-content';
 import { checkSize } from '@/aviation/files/limits';
 import { unpackFolder, type Member } from '@/aviation/files/unpack-folder';
-import { documentsIn } from '@/aviation/files/xml-paths';
 import { isXml, parseXml, type XmlElement } from '@/aviation/files/xml-tree';
-import {
-  flightOfDocument,
-  isBriefingDocument,
-  readBriefingDocument,
-} from '@/aviation/folder/briefing-documents';
+import { flightOfDocument, readDocuments } from '@/aviation/folder/briefing-documents';
 import { describeCharts, type Attachment } from '@/aviation/folder/folder-charts';
-import { isPlan } from '@/aviation/plan/read-plan';
-import { looksLikePlan, newestPlan, planFileOf } from '@/aviation/plan/read-plan-file';
+import { newestPlan } from '@/aviation/plan/read-plan-file';
 
 type MemberContent = ContentPart & {
   attachment?: Attachment;
@@ -23,17 +17,14 @@ type MemberContent = ContentPart & {
 };
 
 function readXmlMember(name: string, xml: string): MemberContent {
-  const plan = looksLikePlan(xml) ? planFileOf(xml) : null;
   const root = parseXml(xml);
   if (root.name === 'EFUSUB') return { ...flightOfDocument(root), tableOfContents: root };
   // A folder that was edited and zipped again fails its hashes, so only the zip's own checksums are used.
   if (root.name === 'hashfilelist') return {};
 
-  const documents = documentsIn(root);
-  const others = documents.length > 0 ? documents.filter((document) => !isPlan(document)) : [root];
-  const content = mergeContent(others.map(readBriefingDocument));
+  const content = readDocuments(xml, root);
   const skipped = content.skipped.map((reason) => `${name}: ${reason}`);
-  return { ...content, plan, skipped, isFirList: root.name === 'AirspaceData' };
+  return { ...content, skipped, isFirList: root.name === 'AirspaceData' };
 }
 
 // Members are told by content, because their names and the table of contents mislead.

@@ -21,7 +21,7 @@ export function looksLikePlan(text: string): boolean {
   return isXml(text) && PLAN_TAG.test(text) && text.includes('M633');
 }
 
-export function planFileOf(xml: string): PlanFile {
+function planFileOf(xml: string): PlanFile {
   return { xml, document: readPlan(xml) };
 }
 

@@ -96,12 +96,15 @@ function readPlanElement(plan: XmlElement): PlanDocument {
   });
 }
 
-// Reads an ARINC 633 flight plan of any version, bare or in an envelope.
-export function readPlan(xml: string): PlanDocument {
+export function readParsedPlan(root: XmlElement): PlanDocument {
   return refusingAsInvalidPlan(() => {
-    const root = parseXml(xml);
     const plan = documentsIn(root).find(isPlan);
     if (!plan) throw new Refusal(`The file holds no ARINC 633 flight plan: it starts with <${root.name}>.`);
     return readPlanElement(plan);
   });
+}
+
+// Reads an ARINC 633 flight plan of any version, bare or in an envelope.
+export function readPlan(xml: string): PlanDocument {
+  return refusingAsInvalidPlan(() => readParsedPlan(parseXml(xml)));
 }

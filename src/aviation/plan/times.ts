@@ -26,11 +26,11 @@ export function readTimes(plan: XmlElement): PlanTimes {
   const stdUtc = instantOf(
     attribute(first(plan, 'M633SupplementaryHeader/Flight'), 'scheduledTimeOfDeparture'),
   );
-  const taxiSeconds =
+  const taxiSeconds = (): number | null =>
     secondsAt('TaxiOutTime') ?? secondsOf(textAt(plan, 'FuelHeader/TaxiFuel/Duration/Value'));
   // Out and In are the blocks. Off and On are the runway.
   const offBlockUtc = instantAt('OutTime');
-  const takeoffUtc = instantAt('OffTime') ?? secondsAfter(offBlockUtc ?? stdUtc, taxiSeconds);
+  const takeoffUtc = instantAt('OffTime') ?? secondsAfter(offBlockUtc ?? stdUtc, taxiSeconds());
   const landingUtc = instantAt('OnTime') ?? secondsAfter(takeoffUtc, secondsAt('FlightTime'));
   const onBlockUtc = instantAt('InTime') ?? secondsAfter(landingUtc, secondsAt('TaxiInTime'));
   const staUtc = instantOf(textAt(summary, 'ScheduledTimeOfArrival'));

@@ -76,3 +76,12 @@ test('a document in an envelope that is not read is listed as skipped', () => {
   const envelope = `<Briefing>${notamsXml(notam())}${documentXml('HazardBriefing', '')}</Briefing>`;
   expect(contentOf(envelope).skipped).toEqual(['Chocks does not read <HazardBriefing> documents']);
 });
+
+test('a second plan in an envelope is listed as skipped', () => {
+  const plan = planXml().replace(/<\?xml.*?>/, '');
+  expect(contentOf(`<Plans>${plan}${plan}</Plans>`).skipped).toEqual(['Only the first of 2 plans is read']);
+});
+
+test('an empty file is listed as skipped', () => {
+  expect(contentOf('\n')).toMatchObject({ skipped: ['The file is empty'], problems: [] });
+});

@@ -51,3 +51,7 @@ test('an airport with an unknown function is en route', () => {
   const xml = edited(planXml({ enroute: ['LPPR'] }), ['EnRouteAlternateAirport', 'EscapeAirport']);
   expect(rolesOf(xml)).toContain('LPPR enroute');
 });
+
+test('a flying time that cannot be read is not available, and the plan is still read', () => {
+  expect(readPlan(edited(planXml(), ['PT25M', '0025'])).airfields[2].diversionMinutes).toBeNull();
+});
