@@ -11,6 +11,8 @@ type CardProps = AccessibilityProps & {
   className?: string;
   // Outlined in blue: the one that is due next
   isHighlighted?: boolean;
+  // Flat and grey: finished with
+  isGrey?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 };
@@ -18,12 +20,15 @@ type CardProps = AccessibilityProps & {
 export function Card({
   className = 'gap-3 p-4',
   isHighlighted,
+  isGrey,
   onPress,
   onLongPress,
   ...props
 }: CardProps): ReactNode {
-  const style = { boxShadow: LIFTS[useScheme()] };
-  const classes = `rounded-card border-[1.5px] bg-card ${isHighlighted ? 'border-action' : 'border-card'} ${className}`;
+  const scheme = useScheme();
+  const style = isGrey ? undefined : { boxShadow: LIFTS[scheme] };
+  const border = isHighlighted ? 'border-action' : 'border-transparent';
+  const classes = `rounded-card border-[1.5px] ${border} ${isGrey ? 'bg-well' : 'bg-card'} ${className}`;
 
   if (!onPress) return <View className={classes} style={style} {...props} />;
   return (

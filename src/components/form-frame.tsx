@@ -1,9 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
 import { DeleteInPlace, type Deletion } from '@/components/delete-in-place';
 import { FormBody } from '@/components/form-body';
+import { QuestionSheet } from '@/components/question-sheet';
 import { TitleBar } from '@/components/title-bar';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { messageOf } from '@/utils/error-message';
@@ -16,7 +18,10 @@ type FormFrameProps<Typed extends FieldValues, Parsed> = {
   saveLabel: string;
   // The form closes when this returns. If it throws, the form stays and shows why.
   onSave: (values: Parsed) => unknown;
+  // A sentence about a value that is allowed but unlikely. The pilot is asked before it is saved.
+  doubt?: (values: Parsed) => string | null;
   deletion?: Deletion;
+  onDiscard?: () => void;
   // False for a form that is pushed like a page
   isModal?: boolean;
   children: ReactNode;
@@ -25,10 +30,22 @@ type FormFrameProps<Typed extends FieldValues, Parsed> = {
 export function FormFrame<Typed extends FieldValues, Parsed>(
   props: FormFrameProps<Typed, Parsed>,
 ): ReactNode {
-  const { title, subtitle, form, saveLabel, onSave, deletion, isModal = true, children } = props;
+  const {
+    title,
+    subtitle,
+    form,
+    saveLabel,
+    onSave,
+    doubt,
+    deletion,
+    onDiscard,
+    isModal = true,
+    children,
+  } = props;
   const { isDirty } = useFormState({ control: form.control });
-  const { leave, discardQuestion } = useDiscardGuard(isDirty);
+  const { leave, discardQuestion } = useDiscardGuard(isDirty, onDiscard);
   const [failure, setFailure] = useState<string | null>(null);
+  const [doubted, setDoubted] = useState<{ sentence: string; values: Parsed } | null>(null);
   // A second tap while the form slides away must not save twice.
   const isFinishing = useRef(false);
 
@@ -47,11 +64,15 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
     }
   }
 
+  function saveOrAsk(values: Parsed): void {
+    const sentence = doubt?.(values);
+    if (!sentence) return void finishWith(() => onSave(values));
+    Keyboard.dismiss();
+    setDoubted({ sentence, values });
+  }
+
   function save(): void {
-    void form.handleSubmit(
-      (values) => finishWith(() => onSave(values)),
-      () => setFailure(null),
-    )();
+    void form.handleSubmit(saveOrAsk, () => setFailure(null))();
   }
 
   return (
@@ -66,6 +87,15 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
       >
         {children}
       </FormBody>
+      {doubted && (
+        <QuestionSheet
+          title="Check this figure"
+          detail={doubted.sentence}
+          answers={[{ label: 'Save anyway', onPress: () => finishWith(() => onSave(doubted.values)) }]}
+          cancelLabel="Correct it"
+          onClose={() => setDoubted(null)}
+        />
+      )}
       {discardQuestion}
     </Backdrop>
   );

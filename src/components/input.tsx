@@ -11,6 +11,8 @@ export type InputProps = Omit<TextInputProps, 'className' | 'style'> & {
   error?: string;
   // Shown inside the field, after the value: kg, min, Z
   unit?: string;
+  // A small control inside the field, after the unit
+  trailing?: ReactNode;
   // The number pad and Geist Mono
   isFigure?: boolean;
   ref?: Ref<TextInput>;
@@ -21,6 +23,7 @@ export function Input({
   hint,
   error,
   unit,
+  trailing,
   isFigure,
   onFocus,
   onBlur,
@@ -65,6 +68,7 @@ export function Input({
             {unit}
           </AppText>
         ) : null}
+        {trailing}
       </View>
       <FieldNote hint={hint} error={error} />
     </View>

@@ -1,0 +1,1 @@
+export { FlightsPage as default } from '@/flights/list/flights-page';

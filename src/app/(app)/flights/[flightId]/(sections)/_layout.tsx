@@ -1,0 +1,1 @@
+export { SectionsFrame as default } from '@/flights/detail/sections-frame';

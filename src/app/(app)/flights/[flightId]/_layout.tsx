@@ -1,0 +1,1 @@
+export { FlightStack as default } from '@/flights/detail/flight-stack';

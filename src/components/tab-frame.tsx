@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Backdrop } from '@/components/backdrop';
+import { FailsAlone } from '@/components/fails-alone';
+
+type TabFrameProps = { title: string; actions?: ReactNode; children: ReactNode };
+
+export function TabFrame({ title, actions, children }: TabFrameProps): ReactNode {
+  return (
+    <Backdrop>
+      <View className="min-h-16 flex-row flex-wrap items-center gap-2 px-gutter pb-1 pt-4">
+        <AppText role="heading" variant="display" className="grow py-1">
+          {title}
+        </AppText>
+        {actions}
+      </View>
+      <FailsAlone>{children}</FailsAlone>
+    </Backdrop>
+  );
+}

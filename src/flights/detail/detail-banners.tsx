@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { isOld, oldestFetch } from '@/aviation/briefing/parts';
+import { formatCount } from '@/aviation/figures/format';
+import { formatAge } from '@/aviation/time/format';
+import {
+  useChangesFromLastUpdate,
+  useChangesSinceSignOff,
+  type ChangesSince,
+} from '@/briefing/changes/use-changes';
+import { Banner } from '@/components/banner';
+import { attempt } from '@/components/toast';
+import { useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
+import { useNewPlanNotice, useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useNow } from '@/store/hooks/use-phone';
+
+export function DetailBanners(): ReactNode {
+  const { flight, state, isReassigned, upload } = useOpenFlight();
+
+  return (
+    <>
+      {upload === 'failed' && (
+        <Banner
+          tone="warning"
+          message="An upload failed. Retry in Settings."
+          onPress={() => router.dismissTo('/settings')}
+        />
+      )}
+      {state !== 'closed' && (
+        <>
+          {flight.isCancelled && (
+            <Banner tone="caution" icon="slash" message="Operations cancelled this flight" />
+          )}
+          {isReassigned && (
+            <Banner tone="caution" icon="user-x" message="You are no longer on this flight’s crew" />
+          )}
+          <NewPlanBanner />
+          <ChangeBanners />
+          <OldDataBanner />
+        </>
+      )}
+    </>
+  );
+}
+
+function NewPlanBanner(): ReactNode {
+  const { flight, revision } = useOpenFlight();
+  const { isNew, dismiss } = useNewPlanNotice();
+  const { ofpNumber } = revision.plan;
+
+  function review(): void {
+    router.navigate(`/flights/${flight.id}/plan`);
+    void attempt(dismiss);
+  }
+
+  if (!isNew) return null;
+  return (
+    <Banner
+      tone="caution"
+      icon="file-text"
+      message={`New flight plan${ofpNumber ? `: OFP ${ofpNumber}` : ''}`}
+      onPress={review}
+    />
+  );
+}
+
+function ChangeBanners(): ReactNode {
+  const { flight } = useOpenFlight();
+  const sinceSignOff = useChangesSinceSignOff();
+  const fromUpdate = useChangesFromLastUpdate();
+  const isUpdateSeen = useEarlierSnapshot().snapshot?.isSeen;
+
+  function open(since: ChangesSince): void {
+    router.navigate(`/flights/${flight.id}/changes?since=${since}`);
+  }
+
+  return (
+    <>
+      {sinceSignOff?.hasChanged && (
+        <Banner tone="caution" message="Data changed since sign-off" onPress={() => open('signOff')} />
+      )}
+      {fromUpdate?.hasChanged && !isUpdateSeen && (
+        <Banner
+          message={`The last update changed ${formatCount(fromUpdate.items.length, 'item')}`}
+          onPress={() => open('update')}
+        />
+      )}
+    </>
+  );
+}
+
+function OldDataBanner(): ReactNode {
+  const { parts } = useBriefingStatus(useOpenFlight().flight.id);
+  const now = useNow();
+  const oldest = oldestFetch(parts);
+
+  if (!oldest || !isOld(oldest, now)) return null;
+  return <Banner tone="caution" icon="clock" message={`Old data: fetched ${formatAge(oldest, now)}`} />;
+}

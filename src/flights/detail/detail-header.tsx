@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDayAndTime, formatTime } from '@/aviation/time/format';
+import { AppText } from '@/components/app-text';
+import { Pill } from '@/components/pill';
+import { TitleBar } from '@/components/title-bar';
+import { UpdateDataButton } from '@/flights/detail/update-data-button';
+import { StatePill } from '@/flights/state-pill';
+import { UploadMark } from '@/flights/upload-mark';
+import { describeRoute } from '@/flights/wording';
+import { useIsReadyOffline } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useNow } from '@/store/hooks/use-phone';
+
+export function DetailHeader(): ReactNode {
+  const openFlight = useOpenFlight();
+  const { header, state } = openFlight;
+  const isClosed = state === 'closed';
+
+  return (
+    <View>
+      <TitleBar
+        title={header.flightNumber}
+        subtitle={describeRoute(header)}
+        trailing={!isClosed && <UpdateDataButton />}
+      />
+      <View className="flex-row items-center gap-2 px-gutter pb-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+          <StatePill standing={openFlight} />
+          {isClosed ? <Delivery /> : <OfflineReadiness />}
+        </View>
+        <UtcClock />
+      </View>
+    </View>
+  );
+}
+
+function OfflineReadiness(): ReactNode {
+  return useIsReadyOffline() && <Pill icon="download" label="Ready offline" />;
+}
+
+function Delivery(): ReactNode {
+  const { flight, upload } = useOpenFlight();
+  if (upload !== 'sent' || !flight.receivedUtc) return <UploadMark upload={upload} />;
+  return <Pill tone="good" icon="check" label={`Received ${formatDayAndTime(flight.receivedUtc)}`} />;
+}
+
+function UtcClock(): ReactNode {
+  const time = formatTime(useNow());
+  return (
+    <AppText variant="figure" aria-label={`Time now ${time}`}>
+      <AppText variant="caption" tone="quiet">
+        Now{' '}
+      </AppText>
+      {time}
+    </AppText>
+  );
+}

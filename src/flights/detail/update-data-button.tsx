@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { formatDayAndTime, formatTime } from '@/aviation/time/format';
+import { minutesBetween, type Instant } from '@/aviation/time/instant';
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { Tappable } from '@/components/tappable';
+import { useUpdateData } from '@/flights/use-update-data';
+import { useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useNow } from '@/store/hooks/use-phone';
+import type { UpdateProgress } from '@/store/pilot-stores';
+import { useColours } from '@/theme/scheme';
+
+// Past this, a time alone could be taken for today's.
+const DATED_AFTER_MINUTES = 12 * 60;
+
+function describeLastUpdate(lastUpdatedUtc: Instant | null, now: Instant): string {
+  if (!lastUpdatedUtc) return 'Not updated yet';
+  const isLongAgo = minutesBetween(lastUpdatedUtc, now) > DATED_AFTER_MINUTES;
+  return `Last ${isLongAgo ? formatDayAndTime(lastUpdatedUtc) : formatTime(lastUpdatedUtc)}`;
+}
+
+// The reports are the first step, and each chart file is one more.
+function describeProgress({ done, total }: UpdateProgress): string {
+  return total === 1 ? 'Getting reports' : `File ${Math.min(done, total - 1)} of ${total - 1}`;
+}
+
+export function UpdateDataButton(): ReactNode {
+  const { flight } = useOpenFlight();
+  const { lastUpdatedUtc } = useBriefingStatus(flight.id);
+  const { progress, update } = useUpdateData(flight.id);
+  const now = useNow();
+  const colours = useColours();
+  const status = progress ? describeProgress(progress) : describeLastUpdate(lastUpdatedUtc, now);
+
+  return (
+    <Tappable
+      aria-label="Update data"
+      aria-valuetext={status}
+      aria-busy={progress !== null}
+      disabled={progress !== null}
+      className="min-h-control flex-row items-center gap-2 rounded-button bg-action-wash px-3"
+      onPress={update}
+    >
+      <View className="w-5 items-center">
+        {progress ? (
+          <ActivityIndicator color={colours.action} />
+        ) : (
+          <Icon name="refresh-cw" tone="action" size={18} />
+        )}
+      </View>
+      <View>
+        <AppText variant="label" tone="action" maxFontSizeMultiplier={1.3}>
+          Update data
+        </AppText>
+        <AppText variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+          {status}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { FlightHeader, FlightPlan, PlanDocument } from '@/aviation/plan/plan-schema';
+import { formatDay, formatDayAndTime } from '@/aviation/time/format';
+import { AppText } from '@/components/app-text';
+import type { ButtonProps } from '@/components/button';
+import { QuestionSheet } from '@/components/question-sheet';
+import { describeRoute } from '@/flights/wording';
+import type { Duplicate } from '@/sync/import-plan';
+
+type DuplicateQuestionProps = {
+  incoming: PlanDocument;
+  duplicate: Duplicate;
+  // With null, the file becomes a flight of its own.
+  onImport: (replacedFlightId: string | null) => void;
+  onClose: () => void;
+};
+
+export function DuplicateQuestion({
+  incoming,
+  duplicate,
+  onImport,
+  onClose,
+}: DuplicateQuestionProps): ReactNode {
+  const { flight, header, revision, state, isSameRoute } = duplicate;
+  const name = `${header.flightNumber} on ${formatDay(header.etdUtc)}`;
+  const isClosed = state === 'closed';
+  const replace: ButtonProps = { label: 'Replace', onPress: () => onImport(flight.id) };
+  const keepBoth: ButtonProps = { label: 'Keep both', variant: 'soft', onPress: () => onImport(null) };
+
+  return (
+    <QuestionSheet
+      title={isClosed ? `${name} is closed` : `Replace ${name}?`}
+      detail={
+        isClosed
+          ? 'A closed flight can’t be replaced.'
+          : 'You already have this flight. Replacing its plan keeps all your entries.'
+      }
+      answers={[...(isClosed ? [] : [replace]), ...(isSameRoute ? [] : [keepBoth])]}
+      onClose={onClose}
+    >
+      <View className="flex-row gap-2">
+        <PlanFacts heading="On this phone" header={header} plan={revision?.plan} />
+        <PlanFacts heading="In the file" header={incoming.flight} plan={incoming.plan} />
+      </View>
+    </QuestionSheet>
+  );
+}
+
+function PlanFacts({
+  heading,
+  header,
+  plan,
+}: {
+  heading: string;
+  header: FlightHeader;
+  plan?: FlightPlan;
+}): ReactNode {
+  return (
+    <View accessible className="flex-1 gap-1 rounded-button bg-well p-3">
+      <AppText variant="caption" tone="quiet">
+        {heading}
+      </AppText>
+      <AppText variant="figure">{describeRoute(header)}</AppText>
+      {plan?.ofpNumber ? <AppText variant="small">OFP {plan.ofpNumber}</AppText> : null}
+      <AppText variant="small">
+        {plan?.computedUtc ? `Made ${formatDayAndTime(plan.computedUtc)}` : 'No plan time'}
+      </AppText>
+    </View>
+  );
+}

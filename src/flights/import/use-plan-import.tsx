@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+
+import type { PlanDocument } from '@/aviation/plan/plan-schema';
+import { checkFileSize, readPlanFile } from '@/aviation/plan/read-plan-file';
+import type { ButtonProps } from '@/components/button';
+import { attempt, hideToast, showToast } from '@/components/toast';
+import { DuplicateQuestion } from '@/flights/import/duplicate-question';
+import { SumFaultsSheet } from '@/flights/import/sum-faults-sheet';
+import { useServices } from '@/store/hooks/use-phone';
+import type { Duplicate, PlanToImport } from '@/sync/import-plan';
+import { useSync } from '@/sync/use-sync';
+import { haptic } from '@/utils/haptics';
+
+type PlanImport = { importButton: ButtonProps; importQuestion: ReactNode };
+
+export function usePlanImport(onImported: () => void): PlanImport {
+  const { pickPlanFile } = useServices();
+  const { findDuplicate, importPlan } = useSync();
+  const [isReading, setIsReading] = useState(false);
+  const [clash, setClash] = useState<{ plan: PlanToImport; duplicate: Duplicate } | null>(null);
+  const [faulty, setFaulty] = useState<PlanDocument | null>(null);
+
+  function save(plan: PlanToImport, replacedFlightId: string | null): void {
+    const { document } = plan;
+    importPlan(plan, replacedFlightId);
+    haptic('done');
+    onImported();
+    if (document.plan.sumFaults.length > 0) setFaulty(document);
+    else showToast(`${document.flight.flightNumber} ${replacedFlightId ? 'has its new plan' : 'imported'}`);
+  }
+
+  async function pickAndRead(): Promise<void> {
+    const file = await pickPlanFile();
+    if (!file) return;
+    checkFileSize(file.sizeBytes);
+    const plan = readPlanFile(await file.read());
+    const duplicate = findDuplicate(plan.document.flight);
+    if (duplicate) setClash({ plan, duplicate });
+    else save(plan, null);
+  }
+
+  async function start(): Promise<void> {
+    hideToast();
+    setIsReading(true);
+    await attempt(pickAndRead);
+    setIsReading(false);
+  }
+
+  return {
+    importButton: { label: 'Import plan', icon: 'file-plus', isBusy: isReading, onPress: start },
+    importQuestion: (
+      <>
+        {clash && (
+          <DuplicateQuestion
+            incoming={clash.plan.document}
+            duplicate={clash.duplicate}
+            onImport={(replacedFlightId) => attempt(() => save(clash.plan, replacedFlightId))}
+            onClose={() => setClash(null)}
+          />
+        )}
+        {faulty && <SumFaultsSheet document={faulty} onClose={() => setFaulty(null)} />}
+      </>
+    ),
+  };
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDay, formatTime } from '@/aviation/time/format';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Tappable } from '@/components/tappable';
+import { KeyWeather } from '@/flights/list/key-weather';
+import { openingSection, sectionLink, type Section } from '@/flights/sections';
+import { StatePill } from '@/flights/state-pill';
+import { UploadMark } from '@/flights/upload-mark';
+import { useUpdateData } from '@/flights/use-update-data';
+import { describeTimeToGo } from '@/flights/wording';
+import type { FlightStanding } from '@/store/flight-standing';
+import { useIsOnline, useNow } from '@/store/hooks/use-phone';
+
+export function CurrentFlightCard({ standing }: { standing: FlightStanding }): ReactNode {
+  const { flight, header, state, upload } = standing;
+
+  return (
+    <Card className="gap-4 p-4">
+      <Tappable
+        className="gap-3"
+        onPress={() => router.navigate(sectionLink(flight.id, openingSection(state)))}
+      >
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            <AppText variant="title">{header.flightNumber}</AppText>
+            <StatePill standing={standing} />
+            <UploadMark upload={upload} />
+          </View>
+          <Icon name="chevron-right" tone="quiet" />
+        </View>
+        <RouteAndTimes standing={standing} />
+        <View className="border-t border-rule pt-3">
+          <KeyWeather standing={standing} />
+        </View>
+      </Tappable>
+      <NextStep standing={standing} />
+    </Card>
+  );
+}
+
+function RouteAndTimes({ standing: { header, state } }: { standing: FlightStanding }): ReactNode {
+  const now = useNow();
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-3">
+        <AppText variant="display">{header.depIcao}</AppText>
+        <View className="h-px flex-1 bg-rule" />
+        <Icon name="arrow-right" tone="action" />
+        <View className="h-px flex-1 bg-rule" />
+        <AppText variant="display">{header.destIcao}</AppText>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText variant="figure">STD {formatTime(header.etdUtc)}</AppText>
+        {header.staUtc && (
+          <AppText variant="figure" tone="quiet">
+            STA {formatTime(header.staUtc)}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="small" tone="quiet">
+        {formatDay(header.etdUtc)}
+        {state !== 'inProgress' && ` · ${describeTimeToGo(header.etdUtc, now)}`}
+      </AppText>
+    </View>
+  );
+}
+
+function NextStep({ standing: { flight, state } }: { standing: FlightStanding }): ReactNode {
+  const { progress, update } = useUpdateData(flight.id);
+  const isOnline = useIsOnline();
+
+  function open(section: Section): void {
+    router.navigate(sectionLink(flight.id, section));
+  }
+
+  if (state === 'signedOff' || state === 'inProgress') {
+    return <Button icon="clock" label="Open log" onPress={() => open('trip')} />;
+  }
+  if (state === 'assigned' && isOnline) {
+    return <Button icon="refresh-cw" label="Update data" isBusy={progress !== null} onPress={update} />;
+  }
+  return <Button icon="edit-3" label="Review and sign" onPress={() => open('briefing')} />;
+}

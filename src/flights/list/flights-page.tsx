@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { BlankState, LoadingState } from '@/components/states';
+import { TabFrame } from '@/components/tab-frame';
+import { showToast } from '@/components/toast';
+import { usePlanImport } from '@/flights/import/use-plan-import';
+import type { Filter } from '@/flights/list/roster';
+import { RosterList } from '@/flights/list/roster-list';
+import { useActivity, useFlightStandings } from '@/store/hooks/use-flight-list';
+import { useSync } from '@/sync/use-sync';
+
+export function FlightsPage(): ReactNode {
+  const standings = useFlightStandings();
+  const { isRefreshing } = useActivity();
+  const { refreshFlights } = useSync();
+  const [filter, setFilter] = useState<Filter>('all');
+  const { importButton, importQuestion } = usePlanImport(() => setFilter('all'));
+  const isBlank = standings.length === 0 && !isRefreshing;
+
+  async function refresh(): Promise<void> {
+    const failure = await refreshFlights();
+    if (failure) showToast(`List not refreshed\n${failure}`, 'caution');
+  }
+
+  return (
+    <TabFrame
+      title="Flights"
+      actions={
+        <>
+          {!isBlank && <Button isCompact variant="soft" {...importButton} />}
+          <IconButton icon="rotate-cw" label="Refresh flights" isDisabled={isRefreshing} onPress={refresh} />
+        </>
+      }
+    >
+      <RosterList
+        standings={standings}
+        filter={filter}
+        onFilter={setFilter}
+        onRefresh={refresh}
+        withNoFlights={
+          isBlank ? (
+            <BlankState
+              icon="navigation"
+              title="No flights. Import a plan or refresh."
+              action={importButton}
+            />
+          ) : (
+            <LoadingState label="Getting your flights" />
+          )
+        }
+      />
+      {importQuestion}
+    </TabFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+
+import { SessionBanner } from '@/auth/session-banner';
+import { formatCount } from '@/aviation/figures/format';
+import { Banner } from '@/components/banner';
+import { QuestionSheet } from '@/components/question-sheet';
+import { attempt } from '@/components/toast';
+import { useActivity } from '@/store/hooks/use-flight-list';
+import { useDamage, useIsOnline } from '@/store/hooks/use-phone';
+import { useSessionWarning } from '@/store/hooks/use-pilot';
+
+export function ListBanners(): ReactNode {
+  return (
+    <>
+      <DamageBanner />
+      <SessionBanner />
+      <LinkBanner />
+    </>
+  );
+}
+
+function LinkBanner(): ReactNode {
+  const isOnline = useIsOnline();
+  const { refreshFailure } = useActivity();
+  const isAskedToSignIn = useSessionWarning()?.kind === 'rejected';
+
+  if (!isOnline)
+    return <Banner tone="quiet" icon="wifi-off" message="Offline. Entries are saved and sent later." />;
+  if (!refreshFailure || isAskedToSignIn) return null;
+  return <Banner tone="caution" icon="cloud-off" message={`List not refreshed. ${refreshFailure}`} />;
+}
+
+function DamageBanner(): ReactNode {
+  const { count, dismiss } = useDamage();
+  const [isExplaining, setIsExplaining] = useState(false);
+
+  if (count === 0) return null;
+  return (
+    <>
+      <Banner
+        tone="warning"
+        message={`${formatCount(count, 'saved record')} could not be read`}
+        onPress={() => setIsExplaining(true)}
+      />
+      {isExplaining && (
+        <QuestionSheet
+          title="Some storage is damaged"
+          detail="The rest is safe, and whatever had reached the ground comes back with a refresh. Check your open flights, and enter again anything that is missing."
+          answers={[{ label: 'I have checked', onPress: () => attempt(dismiss) }]}
+          cancelLabel="Keep the reminder"
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { formatDay } from '@/aviation/time/format';
+import type { Instant } from '@/aviation/time/instant';
+import { RowEntrance } from '@/components/row-entrance';
+import { useListPadding } from '@/components/scroll-body';
+import { SectionLabel } from '@/components/section-label';
+import { Segments } from '@/components/segments';
+import { BlankState } from '@/components/states';
+import { CurrentFlightCard } from '@/flights/list/current-flight-card';
+import { ListBanners } from '@/flights/list/list-banners';
+import {
+  currentFlight,
+  dayOf,
+  FILTERS,
+  openFlightsOfDay,
+  passesFilter,
+  rosterItems,
+  type Filter,
+  type RosterItem,
+} from '@/flights/list/roster';
+import { RosterRow } from '@/flights/list/roster-row';
+import { UpdateDayButton } from '@/flights/list/update-day-button';
+import type { FlightStanding } from '@/store/flight-standing';
+import { useNow } from '@/store/hooks/use-phone';
+import { useColours } from '@/theme/scheme';
+
+type RosterListProps = {
+  standings: FlightStanding[];
+  filter: Filter;
+  onFilter: (filter: Filter) => void;
+  onRefresh: () => Promise<void>;
+  withNoFlights: ReactElement;
+};
+
+export function RosterList({
+  standings,
+  filter,
+  onFilter,
+  onRefresh,
+  withNoFlights,
+}: RosterListProps): ReactNode {
+  const now = useNow();
+  const colours = useColours();
+  const padding = useListPadding();
+  // The list also refreshes by itself, which shows no spinner.
+  const [isPulled, setIsPulled] = useState(false);
+
+  const today = dayOf(now);
+  const shown = standings.filter((standing) => passesFilter(standing, filter));
+  const current = currentFlight(shown, now);
+  const ofDay = openFlightsOfDay(shown, now);
+  const items = rosterItems(
+    shown.filter((standing) => standing !== current),
+    today,
+  );
+
+  async function pull(): Promise<void> {
+    setIsPulled(true);
+    await onRefresh();
+    setIsPulled(false);
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      renderItem={({ item, index }) => <RosterEntry item={item} index={index} today={today} />}
+      contentContainerStyle={padding}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={pull}
+          tintColor={colours.quiet}
+          colors={[colours.action]}
+          progressBackgroundColor={colours.card}
+        />
+      }
+      ListHeaderComponent={
+        <View className="gap-2 pb-3">
+          <ListBanners />
+          {standings.length === 0 ? (
+            withNoFlights
+          ) : (
+            <Segments label="Show flights" options={FILTERS} value={filter} onChange={onFilter} />
+          )}
+          {standings.length > 0 && shown.length === 0 && (
+            <BlankState icon="filter" title={`No ${filter} flights`} detail="Choose All to see the others." />
+          )}
+          {current && <CurrentFlightCard standing={current} />}
+          {ofDay.length > 1 && <UpdateDayButton flights={ofDay} />}
+        </View>
+      }
+    />
+  );
+}
+
+function RosterEntry({ item, index, today }: { item: RosterItem; index: number; today: Instant }): ReactNode {
+  return (
+    <RowEntrance index={index}>
+      <View className="pb-2">
+        {item.kind === 'flight' ? (
+          <RosterRow standing={item.standing} />
+        ) : (
+          <SectionLabel>{describeDay(item.dayUtc, today)}</SectionLabel>
+        )}
+      </View>
+    </RowEntrance>
+  );
+}
+
+function describeDay(dayUtc: Instant, today: Instant): string {
+  if (dayUtc === today) return `Today · ${formatDay(dayUtc)}`;
+  const year = dayUtc.slice(0, 4);
+  return today.startsWith(year) ? formatDay(dayUtc) : `${formatDay(dayUtc)} ${year}`;
+}

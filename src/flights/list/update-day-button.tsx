@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+
+import { formatCount } from '@/aviation/figures/format';
+import { Button } from '@/components/button';
+import { showToast } from '@/components/toast';
+import { describeUpdateFault } from '@/flights/wording';
+import type { FlightStanding } from '@/store/flight-standing';
+import { useSync } from '@/sync/use-sync';
+
+export function UpdateDayButton({ flights }: { flights: FlightStanding[] }): ReactNode {
+  const { updateData } = useSync();
+  const [progress, setProgress] = useState<string | null>(null);
+
+  // One at a time, so on a slow link the first departure is complete first.
+  async function updateAll(): Promise<void> {
+    const faults: string[] = [];
+    for (const [index, { flight, header }] of flights.entries()) {
+      setProgress(`Updating ${header.flightNumber}, ${index + 1} of ${flights.length}`);
+      const fault = describeUpdateFault(await updateData(flight.id));
+      if (fault) faults.push(`${header.flightNumber}: ${fault}`);
+    }
+    setProgress(null);
+    if (faults.length === 0) showToast(`${formatCount(flights.length, 'flight')} updated`);
+    else
+      showToast([`${formatCount(faults.length, 'flight')} not up to date`, ...faults].join('\n'), 'caution');
+  }
+
+  return (
+    <Button
+      isCompact
+      variant="soft"
+      icon="download-cloud"
+      label={progress ?? `Update the day’s ${formatCount(flights.length, 'flight')}`}
+      isBusy={progress !== null}
+      onPress={updateAll}
+    />
+  );
+}

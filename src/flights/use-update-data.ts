@@ -1,0 +1,25 @@
+import { showToast } from '@/components/toast';
+import { describeUpdateFault } from '@/flights/wording';
+import { useActivity } from '@/store/hooks/use-flight-list';
+import type { UpdateProgress } from '@/store/pilot-stores';
+import { useSync } from '@/sync/use-sync';
+import { haptic } from '@/utils/haptics';
+
+// `progress` is null unless an update is under way.
+export function useUpdateData(flightId: string): {
+  progress: UpdateProgress | null;
+  update: () => Promise<void>;
+} {
+  const { updateData } = useSync();
+  const progress = useActivity().updates[flightId] ?? null;
+
+  async function update(): Promise<void> {
+    const outcome = await updateData(flightId);
+    const fault = describeUpdateFault(outcome);
+    haptic(fault ? 'danger' : 'done');
+    if (fault)
+      showToast(`${outcome.failure ? 'Data not updated' : 'Some data not updated'}\n${fault}`, 'caution');
+  }
+
+  return { progress, update };
+}

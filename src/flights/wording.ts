@@ -1,0 +1,28 @@
+import { PART_LABELS } from '@/aviation/briefing/parts';
+import { formatCount } from '@/aviation/figures/format';
+import type { FlightHeader } from '@/aviation/plan/plan-schema';
+import { formatAge, formatMinutes } from '@/aviation/time/format';
+import { cutToMinute, minutesBetween, type Instant } from '@/aviation/time/instant';
+import type { UpdateOutcome } from '@/sync/update-data';
+
+const MINUTES_IN_DAY = 1440;
+
+export function describeRoute({ depIcao, destIcao }: FlightHeader): string {
+  return `${depIcao} → ${destIcao}`;
+}
+
+// "in 1 h 20", "in 3 days", "now", "12 min ago"
+export function describeTimeToGo(stdUtc: Instant, now: Instant): string {
+  const minutes = minutesBetween(cutToMinute(now), stdUtc);
+  if (minutes === 0) return 'now';
+  if (minutes < 0) return formatAge(stdUtc, now);
+  if (minutes < 2 * MINUTES_IN_DAY) return `in ${formatMinutes(minutes)}`;
+  return `in ${formatCount(Math.floor(minutes / MINUTES_IN_DAY), 'day')}`;
+}
+
+// Null when every part came
+export function describeUpdateFault({ failure, failedParts }: UpdateOutcome): string | null {
+  if (failure) return failure;
+  if (failedParts.length === 0) return null;
+  return `Did not arrive: ${failedParts.map((name) => PART_LABELS[name]).join(', ')}.`;
+}

@@ -1,0 +1,51 @@
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { StorageFailure } from '@/auth/storage-failure';
+import type { Services } from '@/services/types';
+import { phoneOf, type Phone } from '@/sync/phone';
+import { PhoneProvider } from '@/sync/providers';
+import { FONT_FILES } from '@/theme/fonts';
+import '@/theme/global.css';
+import { messageOf } from '@/utils/error-message';
+
+const routes = require.context('./app');
+
+void SplashScreen.preventAutoHideAsync();
+
+function openPhone(services: Services): { phone: Phone } | { failure: string } {
+  try {
+    return { phone: phoneOf(services) };
+  } catch (error) {
+    return { failure: messageOf(error) };
+  }
+}
+
+// The whole app, on whichever services the entry file hands it.
+export function Root({ services }: { services: Services }): ReactNode {
+  const [opened, setOpened] = useState(() => openPhone(services));
+  const [hasFonts, fontFailure] = useFonts(FONT_FILES);
+  const canDraw = hasFonts || fontFailure !== null;
+
+  useEffect(() => {
+    if (canDraw) SplashScreen.hide();
+  }, [canDraw]);
+
+  if (!canDraw) return null;
+  if ('failure' in opened) {
+    return <StorageFailure reason={opened.failure} onRetry={() => setOpened(openPhone(services))} />;
+  }
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PhoneProvider phone={opened.phone}>
+          <ExpoRoot context={routes} />
+        </PhoneProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,85 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SessionBanner } from '@/auth/session-banner';
+import { SignOutButton } from '@/auth/sign-out-button';
+import { formatCount } from '@/aviation/figures/format';
+import { AppText } from '@/components/app-text';
+import { Card, RowsCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { ScrollBody } from '@/components/scroll-body';
+import { SectionLabel } from '@/components/section-label';
+import { Segments } from '@/components/segments';
+import { TabFrame } from '@/components/tab-frame';
+import { attempt } from '@/components/toast';
+import { Toggle } from '@/components/toggle';
+import { UploadsCard } from '@/settings/uploads-card';
+import { usePreferences, useServices } from '@/store/hooks/use-phone';
+import { useMinima, usePilot } from '@/store/hooks/use-pilot';
+
+const APPEARANCES = [
+  { value: 'system', label: 'Automatic' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function SettingsPage(): ReactNode {
+  const pilot = usePilot();
+  const { location } = useServices();
+  const [{ appearance, sendsDiagnostics }, changePreferences] = usePreferences();
+  const overrideCount = useMinima().filter(({ scope }) => scope === 'user').length;
+
+  async function switchDiagnostics(isOn: boolean): Promise<void> {
+    changePreferences({ sendsDiagnostics: isOn });
+    if (isOn) await location.askPermission();
+  }
+
+  return (
+    <TabFrame title="Settings">
+      <ScrollBody>
+        <SessionBanner />
+        <RowsCard>
+          <ListRow icon="user" title={pilot.name} detail={pilot.email} />
+          <ListRow
+            icon="sliders"
+            title="Minima"
+            detail={
+              overrideCount > 0
+                ? `Company values and ${formatCount(overrideCount, 'override')}`
+                : 'Company values'
+            }
+            onPress={() => router.navigate('/minima')}
+          />
+        </RowsCard>
+
+        <SectionLabel>Uploads</SectionLabel>
+        <UploadsCard />
+
+        <SectionLabel>This phone</SectionLabel>
+        <Card className="gap-1 px-4 py-3">
+          <AppText variant="strong">Theme</AppText>
+          <Segments
+            label="Theme"
+            options={APPEARANCES}
+            value={appearance}
+            onChange={(chosen) => attempt(() => changePreferences({ appearance: chosen }))}
+          />
+        </Card>
+        <RowsCard>
+          <Toggle
+            label="Anonymous diagnostics"
+            detail="Sends counts of failed uploads and a position rounded to about 60 NM. Never who you are or what you fly."
+            isOn={sendsDiagnostics}
+            onChange={(isOn) => attempt(() => switchDiagnostics(isOn))}
+          />
+        </RowsCard>
+
+        <SignOutButton />
+        <AppText variant="caption" tone="quiet" className="text-center">
+          Chocks {Constants.expoConfig?.version}
+        </AppText>
+      </ScrollBody>
+    </TabFrame>
+  );
+}
