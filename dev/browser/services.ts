@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+
+// Metro would fetch this at the first PDF, which fails offline. A phone has it in its one bundle.
+import '@/pdf/binder';
+import type { FirebaseClients } from '@/services/firebase';
+import { onForeground } from '@/services/foreground';
+import { location } from '@/services/location';
+import { serverServices } from '@/services/server-services';
+import type { Network, Services } from '@/services/types';
+
+import { emulatorSettings, onEmulators } from '../app-emulators';
+import { browserChartFiles } from './chart-files';
+import { forgetEarlierRuns } from './kept-map';
+import { PdfView } from './pdf-view';
+import { pickPlanFile } from './plan-picker';
+import { printToPdf, sharePdf } from './printing';
+import { browserShelves } from './shelves';
+
+// Follows the browser, so Offline in its developer tools is the preview's airplane mode.
+const network: Network = {
+  isOnline: () => navigator.onLine,
+  onChange: (listener) => {
+    const listening = new AbortController();
+    window.addEventListener('online', listener, { signal: listening.signal });
+    window.addEventListener('offline', listener, { signal: listening.signal });
+    return () => listening.abort();
+  },
+};
+
+function connect(): FirebaseClients {
+  const metro = new URL(window.location.origin);
+  const { functionsUrl, ...options } = emulatorSettings(metro);
+  const app = initializeApp(options);
+  const auth = initializeAuth(app, { persistence: browserLocalPersistence });
+  return onEmulators(
+    { auth, firestore: getFirestore(app), functions: getFunctions(app), functionsUrl },
+    metro,
+  );
+}
+
+export async function devServices(): Promise<Services> {
+  await forgetEarlierRuns();
+  const openShelf = await browserShelves();
+  return {
+    ...serverServices(connect, openShelf),
+    now: () => new Date().toISOString(),
+    newId: randomUUID,
+    openShelf,
+    network,
+    onForeground,
+    chartFiles: await browserChartFiles(),
+    pickPlanFile,
+    printToPdf,
+    sharePdf,
+    PdfView,
+    location,
+  };
+}

@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+
+import { runInBackground } from '@/services/background-task';
+import { openFirebase } from '@/services/firebase';
+import { phoneServices } from '@/services/phone-services';
+import type { Services } from '@/services/types';
+import { sendInBackground } from '@/sync/phone';
+
+import { emulatorSettings, onEmulators } from './app-emulators';
+
+// The phone's real services, with the emulators for a server.
+export async function devServices(): Promise<Services> {
+  const metro = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const services = phoneServices((tokens) =>
+    onEmulators(openFirebase(emulatorSettings(metro), tokens), metro),
+  );
+  runInBackground(() => sendInBackground(services));
+  return services;
+}

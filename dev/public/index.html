@@ -1,0 +1,66 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Chocks</title>
+    <style>
+      /* nativewind reads this before its own stylesheet has loaded. */
+      :root {
+        --css-interop-darkMode: class dark;
+      }
+
+      html,
+      body {
+        height: 100%;
+        overflow: hidden;
+        background: #5a616c;
+      }
+
+      /* As wide as a phone. The transform keeps fixed elements inside it. */
+      #root,
+      [aria-modal='true'] {
+        display: flex;
+        height: 100%;
+        max-width: 430px;
+        margin: 0 auto !important;
+        transform: translateZ(0);
+      }
+
+      /* A field draws its own focus border. */
+      input,
+      textarea {
+        outline: none;
+      }
+
+      /* The browser's tabs float over the title. A phone's sit along the bottom. */
+      #root [role='tablist'][aria-label='Main'] {
+        position: static;
+        flex: none;
+        order: 1;
+        gap: 8px;
+        height: 60px;
+        max-width: none;
+        padding: 8px 20px;
+        border-top: 1px solid var(--rule);
+        border-radius: 0;
+        background: var(--card);
+        transform: none;
+      }
+      #root [role='tablist'][aria-label='Main'] > button {
+        flex: 1;
+        border-radius: 12px;
+        --expo-router-tabs-font-size: 14px;
+      }
+      #root [role='tablist'][aria-label='Main'] > [data-state='active'] {
+        background: var(--action-wash);
+      }
+      #root [role='tabpanel'] {
+        min-height: 0;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

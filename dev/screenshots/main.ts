@@ -1,0 +1,51 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { Refusal } from '@/aviation/refusal';
+
+import { loadDemoDay } from '../demo/load-demo-day';
+import { startEmulators } from '../emulators';
+import { startMetro, type Metro } from '../metro';
+import { tourAfterFlight, tourBeforeFlight } from './flights';
+import { findChromium, openTour, type Tour } from './tour';
+
+// One flight from sign-in to sign-out. Each step starts where the one before it ended.
+const STEPS: ((tour: Tour) => Promise<void>)[] = [tourBeforeFlight, tourAfterFlight];
+
+async function flyTour(address: string, isSmall: boolean): Promise<void> {
+  const folder = path.join(__dirname, '../../screenshots', isSmall ? '360x640' : '390x844');
+  await rm(folder, { recursive: true, force: true });
+  const tour = await openTour({ address, folder, isSmall });
+  try {
+    for (const step of STEPS) await step(tour);
+  } catch (error) {
+    await tour.shoot('stopped-here');
+    throw error;
+  } finally {
+    await tour.close();
+    tour.pageErrors.forEach((pageError) => console.error(pageError));
+    console.log(`The screenshots are in ${folder}`);
+  }
+  if (tour.pageErrors.length > 0) throw new Refusal('The page reported the errors above.');
+}
+
+async function takeScreenshots(): Promise<void> {
+  const { values } = parseArgs({ options: { small: { type: 'boolean', default: false } } });
+  findChromium();
+  const { addresses, stop } = await startEmulators();
+  let metro: Metro | undefined;
+  try {
+    await loadDemoDay(addresses, new Date().toISOString());
+    metro = await startMetro(addresses, { isInteractive: false });
+    await flyTour(metro.address, values.small);
+  } finally {
+    metro?.process.kill();
+    await stop();
+  }
+}
+
+takeScreenshots().catch((error: unknown) => {
+  console.error(error instanceof Refusal ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+
+import { Refusal } from '@/aviation/refusal';
+
+import { loadDemoDay } from './demo/load-demo-day';
+import { DEMO_LOGINS } from './demo/logins';
+import { startEmulators } from './emulators';
+import type { EmulatorAddresses } from './emulators-addresses';
+import { opsEnv } from './emulators-admin';
+import { startMetro } from './metro';
+
+const USUAL_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
+
+function welcome(preview: string, emulators: EmulatorAddresses, sparePlanPath: string): string {
+  const { captain, firstOfficer, standby, ops } = DEMO_LOGINS;
+  const { host, authPort, firestorePort, functionsPort } = emulators;
+  const opsSettings = Object.entries(opsEnv(emulators, ops)).map(([name, value]) => `${name}=${value}`);
+  return `
+Chocks is ready. Ctrl-C stops everything.
+
+  Browser preview   ${preview}
+  Emulators         ${host}: Auth ${authPort}, Firestore ${firestorePort}, Functions ${functionsPort}
+
+  Captain           ${captain.email}
+  First officer     ${firstOfficer.email}
+  No flights        ${standby.email}
+  Password          ${captain.password}
+  A plan to import  ${sparePlanPath}
+
+To use \`npm run ops\` in another terminal, first run:
+
+  export ${opsSettings.join(' ')}
+`;
+}
+
+async function runDev(): Promise<void> {
+  const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
+  console.log('Starting the emulators…');
+  const { addresses, stop } = await startEmulators({ ports: USUAL_PORTS });
+  try {
+    console.log('Loading the demo day…');
+    const { sparePlanPath } = await loadDemoDay(addresses, new Date().toISOString());
+    const metro = await startMetro(addresses, { isInteractive: true, isOnLan: values.lan });
+    console.log(welcome(metro.address, addresses, sparePlanPath));
+    // Metro reads the keyboard, so it is the one that hears Ctrl-C.
+    await once(metro.process, 'exit');
+  } finally {
+    await stop();
+  }
+}
+
+runDev().catch((error: unknown) => {
+  console.error(error instanceof Refusal ? error.message : error);
+  process.exitCode = 1;
+});
