@@ -8,7 +8,8 @@ module.exports = ({ template, types }) => ({
       if (call.get('callee').matchesPattern('require.context') && types.isStringLiteral(target)) {
         const folder = types.stringLiteral(path.resolve(path.dirname(filename), target.value));
         call.replaceWith(
-          template.expression.ast`require('expo-router/testing-library').getMockContext(${folder})`,
+          template.expression
+            .ast`require('expo-router/build/testing-library/context-stubs').requireContext(${folder})`,
         );
       } else if (call.get('callee').isImport()) {
         call.replaceWith(template.expression.ast`Promise.resolve().then(() => require(${target}))`);

@@ -1,4 +1,7 @@
 // The native halves of the UI libraries, each replaced by the mock that its makers ship.
+import { TextDecoder } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -10,6 +13,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `chocks://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
+
 // Without Nitro, MMKV keeps its data in memory.
 jest.mock('react-native-nitro-modules', () => ({}));
 
@@ -20,3 +29,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// The byte reader sees Node, and so trusts the global decoder, which Expo has replaced with a UTF-8-only one.
+Object.assign(globalThis, { TextDecoder });
+
+// Screens wait on real emulators, whose first answers are slow.
+configure({ asyncUtilTimeout: 20_000 });
+
+// The ground answers when it likes, which can be while a test is outside act().
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act(')) logError(message, ...rest);
+};
