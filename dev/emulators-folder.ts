@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { copyFile, symlink, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo, type Server } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
 import { bundleFunctions } from '../functions/bundle';
 import type { EmulatorAddresses } from './emulators-addresses';
 import { writeServerTime } from './functions/server-time';
+import { holdPort } from './hold-port';
 
 const ROOT = join(__dirname, '..');
 const HOST = '127.0.0.1';
@@ -23,17 +24,11 @@ const PORT_NAMES = [
 ] as const;
 export type Ports = Record<(typeof PORT_NAMES)[number], number>;
 
-async function listenOn(port: number): Promise<Server> {
-  const server = createServer().listen(port, HOST);
-  await once(server, 'listening');
-  return server;
-}
-
 // Each is held until all are found, so that no two are the same.
 async function findPorts(preferred: Partial<Ports>): Promise<Ports> {
   const held = await Promise.all(
     PORT_NAMES.map(async (name) => {
-      const server = await listenOn(preferred[name] ?? 0).catch(() => listenOn(0));
+      const server = await holdPort(preferred[name] ?? 0);
       return { name, server, port: (server.address() as AddressInfo).port };
     }),
   );

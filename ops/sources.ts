@@ -2,6 +2,8 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 
+import { sortBy } from 'es-toolkit';
+
 import { mergeContent, type FileContent } from '@/aviation/files/file-content';
 import { checkSize } from '@/aviation/files/limits';
 import { readFile as readContent } from '@/aviation/files/read-file';
@@ -28,10 +30,14 @@ export async function readBytes(path: string): Promise<Uint8Array> {
 
 async function filesAt(path: string): Promise<string[]> {
   // Whatever is not a readable folder is tried as a file, which gives the failure its name.
-  const names = await readdir(pathAsTyped(path)).catch(() => null);
-  if (!names) return [path];
-  const visible = names.filter((name) => !name.startsWith('.')).sort();
-  return (await Promise.all(visible.map((name) => filesAt(join(path, name))))).flat();
+  const entries = await readdir(pathAsTyped(path), { withFileTypes: true }).catch(() => null);
+  if (!entries) return [path];
+  const visible = sortBy(entries, ['name']).filter(({ name }) => !name.startsWith('.'));
+  // A link to a folder is not followed, since it can lead back here.
+  const found = visible.map((entry) =>
+    entry.isDirectory() ? filesAt(join(path, entry.name)) : join(path, entry.name),
+  );
+  return (await Promise.all(found)).flat();
 }
 
 export async function sourcesAt(paths: string[]): Promise<Source[]> {

@@ -74,7 +74,7 @@ export function addChartCommands(program: Command): void {
 
   forOneFlight(chart.command('add'))
     .description('add PNG, JPEG, GIF, PDF or text files of up to 20 MB; one with the same title is replaced')
-    .argument('<file...>')
+    .argument('<file...>', 'the files')
     .addOption(
       new Option('--kind <kind>', 'where the app lists it')
         .choices(chartKindSchema.options)
@@ -87,7 +87,7 @@ export function addChartCommands(program: Command): void {
 
   forOneFlight(chart.command('remove'))
     .description('take a chart or document off a flight')
-    .argument('<title>')
+    .argument('<title>', 'as `chart list` shows it')
     .action((flight: string, title: string, choice: FlightChoice) =>
       changeCharts(flight, choice, (ops, flightId) => ops.call('removeChart', { flightId, title })),
     );

@@ -28,7 +28,7 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
     firs,
     weather: weather.map((report) => ({
       ...report,
-      colour: judgeConditions(report, [DEFAULT_MINIMA]).colour,
+      colour: report.type === 'METAR' ? judgeConditions(report, [DEFAULT_MINIMA]).colour : 'none',
     })),
     notices,
     sigmets,
@@ -49,6 +49,8 @@ function describePlan({ flight, plan, waypoints }: PlanDocument): string {
 function detailOf({ kind, item }: Message, now: Instant): string {
   if (kind === 'withdrawal') return item.location;
   if (kind !== 'weather') return `${describeValidity(item)}${hasEnded(item, now) ? ', ended' : ''}`;
+  // A forecast has a colour only for a given time.
+  if (item.type === 'TAF') return 'forecast';
   const { colour, reason } = judgeConditions(item, [DEFAULT_MINIMA]);
   return `${COLOUR_LABELS[colour]}, ${reason}`;
 }

@@ -6,7 +6,7 @@ import { formatCount, formatKg } from '@/aviation/figures/format';
 import type { FlightStatus, PilotStatus } from '@/aviation/protocol/ops-answers';
 import { formatDayAndTime, formatTime } from '@/aviation/time/format';
 
-import { lines, table, type Cell } from '../output/terminal';
+import { lines, stacked, table, type Cell } from '../output/terminal';
 import { stateCell, timeCell } from '../report/cells';
 import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
@@ -31,10 +31,10 @@ function latestTimes({ times, lastWaypoint: point }: FlightStatus): string {
 }
 
 function statusRow(status: FlightStatus): Cell[] {
-  const { flightId, flightNumber, depIcao, destIcao, etdUtc, crew } = status;
-  const perPilot = (cellOf: (pilot: PilotStatus) => string): Cell => crew.map(cellOf).join('\n') || null;
+  const { flightId, etdUtc, crew } = status;
+  const perPilot = (cellOf: (pilot: PilotStatus) => string): Cell => stacked(...crew.map(cellOf));
   return [
-    `${flightNumber} ${depIcao}-${destIcao} ${formatDayAndTime(etdUtc)}\n  ${flightId}`,
+    stacked(flightId, `STD ${formatDayAndTime(etdUtc)}`),
     stateCell(status),
     perPilot(({ name }) => name),
     perPilot(briefingCell),

@@ -7,6 +7,8 @@ const UNSAFE_CHARACTERS = /(?!\n)[\p{Cc}\p{Bidi_Control}]/gu;
 // The table library's layout time grows with the square of the rows, so a long table is drawn in pieces.
 const ROWS_PER_TABLE = 50;
 
+const BLANK = '–';
+
 export type Cell = string | number | null;
 
 export function printable(text: string): string {
@@ -29,13 +31,19 @@ export function printFailure(message: string): void {
 }
 
 export function table(head: string[], rows: Cell[][]): string {
+  const hasTallRows = rows.flat().some((cell) => String(cell).includes('\n'));
   return chunk(rows, ROWS_PER_TABLE)
     .map((piece) => {
-      const drawn = new Table({ head, style: { head: [], border: [], compact: true } });
-      drawn.push(...piece.map((row) => row.map((cell) => printable(String(cell ?? '–')))));
+      const drawn = new Table({ head, style: { head: [], border: [], compact: !hasTallRows } });
+      drawn.push(...piece.map((row) => row.map((cell) => printable(String(cell ?? BLANK)))));
       return drawn.toString();
     })
     .join('\n');
+}
+
+// One cell with a line for each value
+export function stacked(...values: Cell[]): string {
+  return values.map((value) => value ?? BLANK).join('\n') || BLANK;
 }
 
 // Leaves out the lines that don't apply.

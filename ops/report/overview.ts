@@ -4,24 +4,29 @@ import type { FlightReport } from '@/aviation/report/flight-report';
 import { ON_TIME_WITHIN_MINUTES, type ReportTotals } from '@/aviation/report/totals';
 import { formatMinutes } from '@/aviation/time/format';
 
-import { labelled, lines, table, type Cell } from '../output/terminal';
+import { labelled, lines, stacked, table, type Cell } from '../output/terminal';
 import { figureCell, minutesCell, stateCell, timeCell } from './cells';
 import { flagsOf } from './remarks';
 
 const COLUMNS: Record<string, (report: FlightReport) => Cell> = {
-  Flight: ({ flightNumber, date, depIcao, destIcao }) => `${date} ${flightNumber} ${depIcao}-${destIcao}`,
-  State: stateCell,
-  Out: ({ times }) => timeCell(times.offBlockUtc.actual),
-  Off: ({ times }) => timeCell(times.takeoffUtc.actual),
-  On: ({ times }) => timeCell(times.landingUtc.actual),
-  In: ({ times }) => timeCell(times.onBlockUtc.actual),
-  Block: ({ blockMinutes }) => minutesCell(blockMinutes.actual),
-  Air: ({ airMinutes }) => minutesCell(airMinutes.actual),
-  'Plan kg': ({ fuel }) => figureCell(fuel.usedKg.planned),
-  'Used kg': ({ fuel }) => figureCell(fuel.usedKg.actual),
-  'Uplift kg': ({ fuel }) => figureCell(fuel.upliftKg),
-  Delays: ({ delays }) => delays.map(({ code, minutes }) => `${code}: ${minutes} min`).join('\n') || null,
-  Signed: ({ signOffs }) => signOffs.filter(({ isForFlownPlan }) => isForFlownPlan).length,
+  Flight: ({ flightNumber, date, depIcao, destIcao }) =>
+    stacked(`${flightNumber} ${depIcao}-${destIcao}`, date),
+  State: (report) =>
+    stacked(
+      stateCell(report),
+      `${report.signOffs.filter(({ isForFlownPlan }) => isForFlownPlan).length} signed`,
+    ),
+  'Off-block\nOn-block': ({ times }) =>
+    stacked(timeCell(times.offBlockUtc.actual), timeCell(times.onBlockUtc.actual)),
+  'Takeoff\nLanding': ({ times }) =>
+    stacked(timeCell(times.takeoffUtc.actual), timeCell(times.landingUtc.actual)),
+  'Block\nAir': ({ blockMinutes, airMinutes }) =>
+    stacked(minutesCell(blockMinutes.actual), minutesCell(airMinutes.actual)),
+  'Off-block kg\nOn-block kg': ({ fuel }) =>
+    stacked(figureCell(fuel.offBlockKg.actual), figureCell(fuel.onBlockKg.actual)),
+  'Used kg\nPlan kg': ({ fuel }) => stacked(figureCell(fuel.usedKg.actual), figureCell(fuel.usedKg.planned)),
+  'Uplift\nkg': ({ fuel }) => figureCell(fuel.upliftKg),
+  Delays: ({ delays }) => stacked(...delays.map(({ code, minutes }) => `${code}: ${minutes} min`)),
 };
 
 export function describeFlights(reports: FlightReport[]): string {

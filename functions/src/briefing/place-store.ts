@@ -8,7 +8,10 @@ import type { Instant } from '@/aviation/time/instant';
 import { readEach } from '../backend/queries';
 
 // The United States and its territories
-const FAA_AIRFIELD = /^(K|P|T[IJ]|NST)/;
+const FAA_PLACE = /^(K|P|T[IJ]|NST)/;
+
+// The FAA's centres outside the mainland, which no plan gives a three-letter code
+const FAA_CENTRES: Record<string, string> = { PAZA: 'ZAN', PGZU: 'ZUA', PHZH: 'ZHN', TJZS: 'ZSU' };
 
 // What the ground has published for one airfield or FIR
 export type PlaceRecord = {
@@ -26,8 +29,10 @@ export function placeReference(db: Firestore, code: string): DocumentReference<P
 // KJFK is JFK, but only the plan can say that PHOG is OGG. Elsewhere the three-letter code must
 // not be used: to the FAA, MAN is an airfield in Idaho and not Manchester.
 export function faaCodeOf({ icao, iata }: Pick<Airfield, 'icao' | 'iata'>): string | null {
-  if (!FAA_AIRFIELD.test(icao)) return null;
-  return placeSchema.safeParse(icao.startsWith('K') ? icao.slice(1) : iata).data ?? null;
+  if (!FAA_PLACE.test(icao)) return null;
+  return (
+    placeSchema.safeParse(icao.startsWith('K') ? icao.slice(1) : (FAA_CENTRES[icao] ?? iata)).data ?? null
+  );
 }
 
 export async function readPlaces(db: Firestore, codes: string[]): Promise<Map<string, PlaceRecord>> {

@@ -1,4 +1,4 @@
-import { compact, difference, uniq, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { icaoSchema } from '@/aviation/figures/common-schemas';
@@ -29,7 +29,7 @@ export function firPlaces(
   const firsAt = (icao: string): string[] =>
     firsNamedIn(airfieldNotices.filter((stored) => stored.get('place') === icao));
   const firs = [
-    ...difference(firsAt(plan.flight.depIcao), plan.firs),
+    ...firsAt(plan.flight.depIcao),
     ...plan.firs,
     ...firsAt(plan.flight.destIcao),
     ...firsNamedIn(airfieldNotices).sort(),

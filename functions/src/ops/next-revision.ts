@@ -1,6 +1,7 @@
-import { difference, differenceBy, union, unionBy } from 'es-toolkit';
+import { difference, differenceBy, isSubset, union } from 'es-toolkit';
 
 import type { Flight } from '@/aviation/flight/flight-record';
+import { withFurtherAirfields } from '@/aviation/plan/airfields';
 import type { Airfield, PlanDocument } from '@/aviation/plan/plan-schema';
 import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
 
@@ -22,14 +23,12 @@ function addedPlaces(
   named: AddedPlaces,
   earlier: AddedPlaces | undefined,
 ): AddedPlaces {
-  const carried = (earlier?.airfields ?? []).map((airfield): Airfield => ({
-    ...airfield,
-    role: 'enroute',
-    isTakeoffAlternate: false,
-    diversionMinutes: null,
-  }));
+  const airfields = withFurtherAirfields(document.airfields, [
+    ...named.airfields,
+    ...(earlier?.airfields ?? []),
+  ]);
   return {
-    airfields: differenceBy(unionBy(named.airfields, carried, icaoOf), document.airfields, icaoOf),
+    airfields: differenceBy(airfields, document.airfields, icaoOf),
     firs: difference(union(named.firs, earlier?.firs ?? []), document.firs),
   };
 }
@@ -47,7 +46,8 @@ export function nextRevision(
     flightId: opsFlightId(document.flight),
     revisionId: `${versionOf(document)}-${versionOf(addedCodes).slice(0, 6)}`,
     airfields: [...document.airfields, ...added.airfields],
-    firs: [...document.firs, ...added.firs],
+    // A folder's list, which takes in the plan's, is the one in flying order.
+    firs: union(isSubset(named.firs, document.firs) ? named.firs : document.firs, added.firs),
     added,
   };
 }

@@ -1,0 +1,57 @@
+import { planXml } from '../../dev/demo/plan-xml';
+import { addChart, asOps, ONE_PIXEL_PNG, publishPlan, resetGround } from '../support/ground';
+import { downloadAs } from '../support/ground-direct';
+import { NOW, tripData } from '../support/ground-trip';
+import { CAPTAIN, OTHER_PILOT } from '../support/people';
+
+const LIMIT = 20 * 1024 * 1024;
+
+function pdfOf(sizeBytes: number) {
+  return Buffer.concat([Buffer.from('%PDF-1.7')], sizeBytes);
+}
+
+let flightId: string;
+
+async function download(chartId: string) {
+  return Buffer.from(await (await downloadAs(CAPTAIN, flightId, chartId)).arrayBuffer());
+}
+
+beforeEach(async () => {
+  await resetGround(NOW);
+  flightId = await publishPlan(planXml());
+});
+
+test('a chart reaches its pilot byte for byte', async () => {
+  const { id } = await addChart(flightId);
+  expect(await download(id)).toEqual(Buffer.from(ONE_PIXEL_PNG));
+});
+
+test('a new file under the same title replaces the old one', async () => {
+  await addChart(flightId);
+  await addChart(flightId, { bytes: pdfOf(100) });
+  expect((await tripData(flightId)).charts!.items).toMatchObject([{ format: 'pdf', sizeBytes: 100 }]);
+});
+
+test('a document of exactly 20 MB goes through', async () => {
+  const { id } = await addChart(flightId, { bytes: pdfOf(LIMIT) });
+  expect((await download(id)).length).toBe(LIMIT);
+});
+
+test.each([
+  ['over the limit of 20 MB', pdfOf(LIMIT + 1)],
+  ['must be a PNG, JPEG, GIF, PDF or plain text', Uint8Array.of(77, 90, 0, 3)],
+  ['is empty', new Uint8Array()],
+])('a file is refused with "%s"', async (message, bytes) => {
+  await expect(addChart(flightId, { bytes })).rejects.toThrow(message);
+});
+
+test("a pilot's own flight is no way to another flight's chart", async () => {
+  const { id } = await addChart(await publishPlan(planXml({ flightNumber: 'CK102' }), [OTHER_PILOT]));
+  expect((await downloadAs(CAPTAIN, flightId, id)).status).toBe(404);
+});
+
+test('a pilot taken off the flight gets its charts no longer', async () => {
+  const { id } = await addChart(flightId);
+  await asOps('unassign', { flightId, crew: [CAPTAIN.email] });
+  expect((await downloadAs(CAPTAIN, flightId, id)).status).toBe(403);
+});
