@@ -1,4 +1,11 @@
-import { grayscale, ParseSpeeds, PDFDocument, StandardFonts, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  grayscale,
+  ParseSpeeds,
+  PDFDocument,
+  PDFInvalidObject,
+  StandardFonts,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 
 // In points, inside the margin of a printed page
 const FOOTER = { side: 40, baseline: 22, size: 7.5 };
@@ -13,24 +20,35 @@ export type Binder = {
   bind: (printedFront: Uint8Array, title: string) => Promise<Uint8Array>;
 };
 
+// The empty password opens a file that is locked only against editing.
+function open(pdf: Uint8Array): Promise<PDFDocument> {
+  return PDFDocument.load(pdf, { password: '', parseSpeed: ParseSpeeds.Fast });
+}
+
+// The library passes over what it can't read, which would leave a page blank with no word of why.
+async function openWhole(pdf: Uint8Array): Promise<PDFDocument> {
+  const source = await open(pdf);
+  // A trial copy holds only what the pages use.
+  const trial = await PDFDocument.create();
+  const pages = await trial.copyPages(source, source.getPageIndices());
+  const hasGaps = trial.context
+    .enumerateIndirectObjects()
+    .some(([, part]) => part instanceof PDFInvalidObject);
+  if (hasGaps || pages.length === 0) throw new Error('The PDF is damaged');
+  return source;
+}
+
 export async function startBinder(): Promise<Binder> {
   const book = await PDFDocument.create();
   const printedPages = new Set<PDFPage>();
 
-  async function insert(pdf: Uint8Array, position: number): Promise<PDFPage[]> {
-    // The empty password opens a file that is locked only against editing.
-    const source = await PDFDocument.load(pdf, {
-      password: '',
-      throwOnInvalidObject: true,
-      parseSpeed: ParseSpeeds.Fast,
-    });
+  async function insert(source: PDFDocument, position: number): Promise<PDFPage[]> {
     const pages = await book.copyPages(source, source.getPageIndices());
-    if (pages.length === 0) throw new Error('The PDF has no pages');
     return pages.map((page, index) => book.insertPage(position + index, page));
   }
 
   async function insertPrinted(pdf: Uint8Array, position: number): Promise<number> {
-    const pages = await insert(pdf, position);
+    const pages = await insert(await open(pdf), position);
     pages.forEach((page) => printedPages.add(page));
     return pages.length;
   }
@@ -48,7 +66,7 @@ export async function startBinder(): Promise<Binder> {
   }
 
   return {
-    addPublished: async (pdf) => (await insert(pdf, book.getPageCount())).length,
+    addPublished: async (pdf) => (await insert(await openWhole(pdf), book.getPageCount())).length,
     addPrinted: (pdf) => insertPrinted(pdf, book.getPageCount()),
     async bind(printedFront, title) {
       await insertPrinted(printedFront, 0);

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
@@ -14,6 +14,11 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 // On the sheet. A resting finger trembles by less than this.
 const MIN_STEP = 3;
+
+function ontoSheet(position: number, length: number): number {
+  'worklet';
+  return Math.min(Math.max(Math.round(position), 0), length);
+}
 
 type DrawingCanvasProps = {
   drawing: Drawing;
@@ -39,8 +44,8 @@ export function DrawingCanvas({ drawing, space, tool, maxPoints, onStroke }: Dra
   const extendTo = (finger: Point): void => {
     'worklet';
     const points = livePoints.get();
-    const x = Math.round(clamp(finger.x * toSheet, 0, SHEET_WIDTH));
-    const y = Math.round(clamp(finger.y * toSheet, 0, sheetHeight));
+    const x = ontoSheet(finger.x * toSheet, SHEET_WIDTH);
+    const y = ontoSheet(finger.y * toSheet, sheetHeight);
     const [lastX = Infinity, lastY = Infinity] = points.slice(-2);
     const hasMoved = Math.hypot(x - lastX, y - lastY) >= MIN_STEP;
     if (hasMoved && points.length < 2 * maxPoints) livePoints.set(points.concat(x, y));
