@@ -8,7 +8,7 @@ import { FROM_OSLO, TO_COPENHAGEN, TO_NEW_YORK, TO_OSLO } from './routes';
 
 export type DemoFlights = Record<'flown' | 'next' | 'homeward' | 'longHaul' | 'spare', PlanSpec>;
 
-export const HOUR = 60;
+const HOUR = 60;
 export const DAY = 24 * HOUR;
 
 const COPENHAGEN: Partial<PlanSpec> = {

@@ -6,7 +6,7 @@ import { Refusal } from '@/aviation/refusal';
 // fflate's own unzip cannot be stopped when a member outgrows its stated size, and checks no CRC.
 // So the zip's directory is read here, and fflate inflates a little at a time.
 
-export type ZipEntry = {
+type ZipEntry = {
   name: string;
   sizeBytes: number;
   crc: number;
