@@ -1,0 +1,87 @@
+import { planXml } from '../../dev/demo/plan-xml';
+import { publishPlan, resetGround } from '../support/ground';
+import { ops, opsJson } from '../support/ground-cli';
+import { closeAs, NOW } from '../support/ground-trip';
+import { CAPTAIN } from '../support/people';
+import { at, delay, fuel, time, timeOver } from '../support/trip-entries';
+
+// Clears the screen in two ways, and turns the text that follows round.
+const TERMINAL_CODES = '\u001b[2J\u009b2J\u202e';
+
+beforeAll(async () => {
+  await resetGround(NOW);
+  await publishPlan(planXml({ flightNumber: 'CK103', stdUtc: at('10:00', 16) }));
+  await closeAs(
+    CAPTAIN,
+    await publishPlan(planXml()),
+    time('offBlockUtc', at('10:25')),
+    time('takeoffUtc', at('10:35')),
+    timeOver('ALDER', at('10:56')),
+    time('landingUtc', at('13:20')),
+    time('onBlockUtc', at('13:27')),
+    fuel('fobOffBlockKg', 12_100),
+    fuel('fobOnBlockKg', 4150),
+    fuel('upliftKg', 6300),
+    delay('first', '93', 20, '=HYPERLINK("x")'),
+    delay('second', '81', 5, 'slot;=1+1'),
+    { kind: 'remark', field: 'remarks', value: `Smooth${TERMINAL_CODES}` },
+  );
+});
+
+test("the table has each flight's times and fuel", async () => {
+  const { stdout } = await ops('report');
+  expect(stdout).toMatch(/CK101 EGPH-LPFR.*Closed.*10:25Z.*10:35Z.*3 h 02.*12,100.*7,950.*6,300.*93: 20 min/);
+  expect(stdout).toMatch(/2027-01-15.*0 signed.*13:27Z.*13:20Z.*2 h 45.*4,150.*8,200.*81: 5 min/);
+});
+
+test('a single flight is shown with its navigation log', async () => {
+  expect((await ops('report', '--flight', 'CK101')).stdout).toMatch(/ALDER.*11:00Z.*10:56Z.*−4 min/);
+});
+
+test('totals cover the chosen dates only', async () => {
+  const { totals } = await opsJson('report', '--from', '2027-01-01', '--to', '2027-01-15');
+  expect(totals).toMatchObject({
+    flights: 1,
+    departures: { onTimePercent: 0 },
+    arrivals: { onTimePercent: 100 },
+    delaysByCode: [
+      { code: '93', minutes: 20 },
+      { code: '81', minutes: 5 },
+    ],
+    fuelUsed: { differenceKg: -250 },
+  });
+});
+
+test('CSV has a heading and a row for each flight', async () => {
+  const rows = (await ops('report', '--csv')).stdout
+    .trim()
+    .split('\n')
+    .map((row) => row.split(','));
+  const column = rows[0].indexOf('fuelUsedKg');
+  expect(rows.map((row) => row[column])).toEqual(['fuelUsedKg', '7950', '']);
+});
+
+test('a remark never becomes a spreadsheet formula', async () => {
+  const { stdout } = await ops('report', '--csv', 'delays');
+  expect(stdout).toContain(`,"'=HYPERLINK(""x"")",`);
+  expect(stdout).toContain(`,slot;'=1+1,`);
+});
+
+test('a negative figure stays a number in CSV', async () => {
+  expect((await ops('report', '--csv', 'navlog')).stdout).toContain(`${at('10:56')},-4,`);
+});
+
+test('a remark cannot drive the terminal', async () => {
+  expect((await ops('report', '--full')).stdout).toContain('Smooth\uFFFD[2J\uFFFD2J\uFFFD');
+});
+
+test('JSON keeps a remark whole, with its control codes escaped', async () => {
+  expect((await ops('report', '--json')).stdout).toContain(String.raw`Smooth\u001b[2J\u009b2J\u202e`);
+});
+
+test('a date that does not exist is refused', async () => {
+  expect(await ops('report', '--from', '2027-02-30')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('Write a date like 2027-01-15.'),
+  });
+});

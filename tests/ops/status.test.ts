@@ -1,0 +1,104 @@
+import type { EntryBody } from '@/aviation/entries/entry-schema';
+
+import { planXml } from '../../dev/demo/plan-xml';
+import {
+  asOps,
+  publishOpsNotice,
+  publishPlan,
+  resetGround,
+  setGroundTime,
+  storeDocument,
+} from '../support/ground';
+import { ops } from '../support/ground-cli';
+import { closeAs, entryBy, NOW, storedFlight, tripData } from '../support/ground-trip';
+import { CAPTAIN, FIRST_OFFICER } from '../support/people';
+import { at, fuelOver, time, timeOver } from '../support/trip-entries';
+
+const NOTICE = { id: 'pads', title: 'De-icing', body: 'Pad 2 only.' };
+const REVISED = planXml({ ofpNumber: '2' });
+
+let flightId: string;
+
+async function captainRecords(...bodies: EntryBody[]) {
+  for (const body of bodies) {
+    const entry = entryBy(CAPTAIN, body.kind === 'readMark' ? null : flightId, body);
+    await storeDocument(`uploads/${entry.id}`, entry);
+  }
+}
+
+async function captainReadsNotice() {
+  const { id, version } = await publishOpsNotice(NOTICE);
+  await captainRecords({ kind: 'readMark', noticeId: id, version, isRead: true });
+}
+
+async function captainSigns() {
+  const [{ revisionId }] = (await storedFlight(flightId)).revisions;
+  const signed = { recalcId: null, staleParts: [], missingParts: [], itemsJson: '{}' };
+  await captainRecords({ kind: 'signOff', revisionId, name: CAPTAIN.name, crewRole: 'Captain', ...signed });
+}
+
+async function crewStatus() {
+  const [status] = await asOps('readStatuses', { flightIds: [flightId] });
+  return status.crew;
+}
+
+beforeEach(async () => {
+  await resetGround(NOW);
+  flightId = await publishPlan(planXml(), [CAPTAIN, FIRST_OFFICER]);
+});
+
+test('says who has fetched the briefing', async () => {
+  await tripData(flightId);
+  expect(await crewStatus()).toMatchObject([
+    { name: CAPTAIN.name, briefing: { gatheredUtc: NOW, isForCurrentPlan: true } },
+    { name: FIRST_OFFICER.name, briefing: null },
+  ]);
+});
+
+test('says when a briefing was fetched for an older plan', async () => {
+  await tripData(flightId);
+  await publishPlan(REVISED);
+  expect((await crewStatus())[0].briefing).toMatchObject({ isForCurrentPlan: false });
+});
+
+test('says who has not read a notice', async () => {
+  await captainReadsNotice();
+  expect(await crewStatus()).toMatchObject([{ unreadNotices: [] }, { unreadNotices: [{ id: 'pads' }] }]);
+});
+
+test('a changed notice is unread again', async () => {
+  await captainReadsNotice();
+  await publishOpsNotice({ ...NOTICE, body: 'Pad 3 only.' });
+  expect((await crewStatus())[0].unreadNotices).toHaveLength(1);
+});
+
+test('says who has signed', async () => {
+  await captainSigns();
+  expect(await crewStatus()).toMatchObject([{ signedUtc: NOW }, { signedUtc: null }]);
+});
+
+test('a sign-off does not cover a later revision', async () => {
+  await captainSigns();
+  await publishPlan(REVISED);
+  expect((await crewStatus())[0].signedUtc).toBeNull();
+});
+
+test('the table shows the latest times of a flight still in the air', async () => {
+  await captainRecords(time('offBlockUtc', at('10:05')), time('takeoffUtc', at('10:18')));
+  await captainRecords(timeOver('ALDER', at('10:56')), fuelOver('ALDER', 9750));
+  const { stdout } = await ops('status');
+  expect(stdout).toMatch(/In progress.*Off-block 10:05Z.*Takeoff 10:18Z.*ALDER 10:56Z 9,750 kg/s);
+});
+
+describe('with no dates given', () => {
+  beforeEach(() => setGroundTime(at('08:00', 25)));
+
+  test('a flight of ten days ago is left out', async () => {
+    expect(await asOps('findFlights', {})).toEqual([]);
+  });
+
+  test('a flight of ten days ago whose close has just arrived is shown', async () => {
+    await closeAs(CAPTAIN, flightId);
+    expect(await asOps('findFlights', {})).toEqual([flightId]);
+  });
+});
