@@ -57,6 +57,7 @@
       }
       #root [role='tabpanel'] {
         min-height: 0;
+        transform: translateZ(0);
       }
     </style>
   </head>

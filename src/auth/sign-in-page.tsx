@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { credentialsSchema, type Credentials } from '@/auth/credentials-schema';
 import { AppText } from '@/components/app-text';
 import { Backdrop } from '@/components/backdrop';
 import { Banner } from '@/components/banner';
+import { FailureNote } from '@/components/failure-note';
 import { FormBody } from '@/components/form-body';
 import { FormInput } from '@/components/form-input';
 import { useIsOnline } from '@/store/hooks/use-phone';
@@ -32,6 +33,7 @@ export function SignInPage(): ReactNode {
   const { isSubmitting } = useFormState({ control });
 
   const submit = handleSubmit(async ({ email, password }: Credentials) => {
+    Keyboard.dismiss();
     setHasFailed(false);
     await signIn(email, password).catch(() => {
       haptic('danger');
@@ -41,10 +43,7 @@ export function SignInPage(): ReactNode {
 
   return (
     <Backdrop>
-      <FormBody
-        failure={hasFailed ? 'Sign-in failed' : null}
-        submit={{ label: 'Sign in', isBusy: isSubmitting, onPress: submit }}
-      >
+      <FormBody submit={{ label: 'Sign in', isBusy: isSubmitting, onPress: submit }}>
         <View className="grow items-center justify-center py-4">
           <Image
             source={require('../../assets/mark.png')}
@@ -58,6 +57,7 @@ export function SignInPage(): ReactNode {
         </View>
         {lapsed && <Banner tone="caution" message={REASONS[lapsed.reason]} />}
         {!isOnline && <Banner tone="quiet" icon="wifi-off" message="Offline. Connect to sign in." />}
+        {hasFailed && <FailureNote message="Sign-in failed" />}
         <FormInput
           control={control}
           name="email"

@@ -18,6 +18,8 @@ export function AppStack({ children }: { children?: ReactNode }): ReactNode {
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which would take a row's swipe or a chart's pan.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colours.page },
         presentation: isForm(route.name) ? 'modal' : 'card',
       })}

@@ -12,7 +12,7 @@ export function Pill({ label, tone = 'quiet', icon, spokenLabel }: PillProps): R
     // The outer row keeps the pill as wide as its words, in a column too.
     <View className="shrink flex-row items-center">
       <View
-        className={`min-h-6 shrink flex-row items-center gap-1 rounded-button px-2 py-0.5 ${WASH_CLASSES[tone]}`}
+        className={`min-h-6 shrink flex-row items-center gap-1 rounded-button py-0.5 pr-2 ${icon ? 'pl-1.5' : 'pl-2'} ${WASH_CLASSES[tone]}`}
       >
         {icon && <Icon name={icon} tone={tone} size={12} />}
         <AppText aria-label={spokenLabel} variant="caption" tone={tone} className="shrink">

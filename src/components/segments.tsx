@@ -17,7 +17,7 @@ export function Segments<Value extends string>(props: SegmentsProps<Value>): Rea
   const { label, options, value, onChange, kind = 'choice' } = props;
   const isChoice = kind === 'choice';
   const isLight = kind === 'subtabs';
-  const chosenFill = isLight ? 'bg-action-wash' : 'bg-card';
+  const chosenFill = isLight ? 'bg-action-wash' : 'bg-raised';
   const chosenTone = isLight ? 'action' : 'plain';
 
   return (

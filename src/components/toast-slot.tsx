@@ -1,21 +1,25 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
-import { hideToast, useCurrentToast, type Toast } from '@/components/toast';
+import { currentToast, hideToast, type Toast } from '@/components/toast';
 import { WASH_CLASSES } from '@/theme/tones';
 import { useAnnouncement } from '@/utils/use-announcement';
 
 const GOOD_NEWS_MS = 3000;
 const BAD_NEWS_MS = 8000;
+// A toast raised as its screen closes shows on the next one. An older one leaves with its screen.
+const HANDOVER_MS = 500;
 
 // The foot of the screen makes room for a toast, so a toast never lies over a control.
 export function ToastSlot(): ReactNode {
-  const toast = useCurrentToast();
+  const toast = useStore(currentToast);
   const isFocused = useIsFocused();
   return toast && isFocused ? <OpenSlot key={toast.message} toast={toast} /> : null;
 }
@@ -32,11 +36,15 @@ function OpenSlot({ toast }: { toast: Toast }): ReactNode {
 
   useEffect(() => {
     const timer = setTimeout(hideToast, toast.tone === 'good' ? GOOD_NEWS_MS : BAD_NEWS_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      const wasSeen = performance.now() - toast.raisedAtMs > HANDOVER_MS;
+      if (wasSeen && currentToast.getState() === toast) hideToast();
+    };
   }, [toast]);
 
   return (
-    <View style={{ height, marginBottom: bottom }}>
+    <KeyboardStickyView offset={{ opened: bottom }} style={{ height, marginBottom: bottom }}>
       <ToastContainer
         ref={container}
         duration={0}
@@ -51,7 +59,7 @@ function OpenSlot({ toast }: { toast: Toast }): ReactNode {
           </View>
         )}
       />
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -3,6 +3,8 @@ const light = {
   page: '#F5F6F8',
   card: '#FFFFFF',
   well: '#E9ECF0',
+  // The chosen segment, on its track
+  raised: '#FFFFFF',
   // Lines: between rows, and around what can be typed in or ticked
   rule: '#E2E5EA',
   outline: '#838A95',
@@ -33,6 +35,7 @@ const dark: Colours = {
   page: '#101216',
   card: '#1A1D23',
   well: '#262A32',
+  raised: '#3B424E',
   rule: '#2A2F37',
   outline: '#6B7380',
   plain: '#E3E6EA',

@@ -51,3 +51,69 @@ test('a plan imported offline reaches the ground on reconnecting', async () => {
 
   expect(await storedDocuments('flights')).toMatchObject([{ flightNumber: 'CK101' }]);
 });
+
+test('an oversized file is refused without being read', async () => {
+  const read = jest.fn();
+  await launchApp({ services: { pickPlanFile: async () => ({ name: 'huge.eff', sizeBytes: 30e6, read }) } });
+
+  await press('Import plan');
+
+  await see(/20 MB/);
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('a plan whose sums fail says which', async () => {
+  const app = await launchApp();
+
+  await importFile(app, planXml().replace('>12000<', '>12500<'));
+
+  await see('This plan does not add up');
+  expect(screen.getByText(/Block fuel is 12,500 kg/)).toBeVisible();
+});
+
+describe('a second plan with the same number and date', () => {
+  async function importTwice(second: Parameters<typeof planXml>[0]) {
+    const app = await launchApp();
+    await importFile(app, planXml());
+    await importFile(app, planXml({ ofpNumber: '2', computedUtc: '2027-01-15T07:45:00.000Z', ...second }));
+    await see('Replace CK101 on Fri 15 Jan?');
+  }
+
+  test('shows both plan times', async () => {
+    await importTwice({});
+
+    expect(screen.getByText('15 Jan 07:00Z')).toBeVisible();
+    expect(screen.getByText('15 Jan 07:45Z')).toBeVisible();
+  });
+
+  test('cannot be kept beside the first when the airports are the same', async () => {
+    await importTwice({});
+
+    expect(screen.queryByText('Keep both')).toBeNull();
+  });
+
+  test('becomes the flight’s new plan on Replace', async () => {
+    await importTwice({});
+
+    await press('Replace');
+    await press(/CK101/);
+
+    expect(await screen.findByText('New flight plan: OFP 2')).toBeVisible();
+  });
+
+  test('changes nothing on Cancel', async () => {
+    await importTwice({ dest: 'LEZL' });
+
+    await press('Cancel');
+
+    expect(screen.getByRole('button', { name: /CK101/ })).toHaveTextContent(/LPFR/);
+  });
+
+  test('is a flight of its own on Keep both', async () => {
+    await importTwice({ dest: 'LEZL' });
+
+    await press('Keep both');
+
+    expect(screen.getAllByText('CK101')).toHaveLength(2);
+  });
+});

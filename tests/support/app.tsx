@@ -6,6 +6,7 @@ import { deleteApp, getApps } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { View } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import { hideToast } from '@/components/toast';
 import { Root } from '@/root';
@@ -14,15 +15,14 @@ import { serverServices } from '@/services/server-services';
 import type { PickedFile, Services, Shelf } from '@/services/types';
 import { phoneOf } from '@/sync/phone';
 
-import { addressesFromEnv } from '../../dev/emulators-addresses';
+import { addressesFromEnv, type EmulatorAddresses } from '../../dev/emulators-addresses';
 import { functionsUrl, type Login } from '../../dev/emulators-admin';
 import { memoryDevice, type MemoryDevice } from './memory-device';
 import { CAPTAIN } from './people';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
 
-function connectToEmulators(tokens: Shelf) {
-  const addresses = addressesFromEnv();
+function connectToEmulators(addresses: EmulatorAddresses, tokens: Shelf) {
   const { apiKey, projectId, host, authPort, firestorePort } = addresses;
   const clients = openFirebase({ apiKey, projectId, functionsUrl: functionsUrl(addresses) }, tokens);
   connectAuthEmulator(clients.auth, `http://${host}:${authPort}`, { disableWarnings: true });
@@ -52,6 +52,7 @@ type LaunchOptions = {
   pilot?: Login | null;
   now?: string;
   device?: MemoryDevice;
+  addresses?: EmulatorAddresses;
   services?: Partial<Services>;
 };
 
@@ -60,6 +61,7 @@ export async function launchApp({
   pilot = CAPTAIN,
   now = '2027-01-15T08:00:00.000Z',
   device = memoryDevice(now),
+  addresses = addressesFromEnv(),
   services: overrides,
 }: LaunchOptions = {}) {
   const printed: string[] = [];
@@ -72,7 +74,7 @@ export async function launchApp({
     let isRunning = true;
     services = {
       ...device.services,
-      ...serverServices(connectToEmulators, device.services.openShelf),
+      ...serverServices((tokens) => connectToEmulators(addresses, tokens), device.services.openShelf),
       // Work left over from an app that has quit must not reach the ground.
       network: { ...device.services.network, isOnline: () => isRunning && device.isOnline },
       pickPlanFile: async () => pickedFile,
@@ -103,6 +105,10 @@ export async function launchApp({
     get phone() {
       return phoneOf(services);
     },
+    // The signed-in pilot's stores and actions
+    get duty() {
+      return app.phone.state.getState().duty!;
+    },
     pathname: () => routerStore.getRouteInfo().pathname,
     open: (path: string) => act(async () => router.navigate(path as Href)),
     back: () => act(async () => router.back()),
@@ -124,7 +130,7 @@ export async function launchApp({
         expect(app.phone.state.getState().duty?.stores.activity.getState().isRefreshing).toBeFalsy(),
       ),
     // Waits until the queue is empty.
-    sent: () => waitFor(() => expect(app.phone.state.getState().duty?.stores.outbox.jobs()).toEqual([])),
+    sent: () => waitFor(() => expect(app.duty.stores.outbox.jobs()).toEqual([])),
     async restart() {
       await start();
       await app.refreshed();
@@ -141,10 +147,14 @@ export async function launchApp({
 
 export type App = Awaited<ReturnType<typeof launchApp>>;
 
+function isOnHiddenTab(element: ReactTestInstance | null): boolean {
+  return element !== null && (element.props.pointerEvents === 'none' || isOnHiddenTab(element.parent));
+}
+
 // Waits for the control to be enabled. Of several, the last is the one on top.
 export async function press(name: string | RegExp) {
   const controls = await screen.findAllByRole(PRESSABLE_ROLES, { name, disabled: false });
-  await act(async () => fireEvent.press(controls[controls.length - 1]));
+  await act(async () => fireEvent.press(controls.findLast((control) => !isOnHiddenTab(control))!));
 }
 
 export async function type(label: string, text: string) {

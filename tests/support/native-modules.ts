@@ -36,8 +36,14 @@ Object.assign(globalThis, { TextDecoder });
 // Screens wait on real emulators, whose first answers are slow.
 configure({ asyncUtilTimeout: 20_000 });
 
+function silence(level: 'error' | 'warn', phrase: string) {
+  const log = console[level];
+  console[level] = (message, ...rest) => {
+    if (!String(message).includes(phrase)) log(message, ...rest);
+  };
+}
+
 // The ground answers when it likes, which can be while a test is outside act().
-const logError = console.error;
-console.error = (message, ...rest) => {
-  if (!String(message).includes('not wrapped in act(')) logError(message, ...rest);
-};
+silence('error', 'not wrapped in act(');
+// The toast library uses it.
+silence('warn', 'SafeAreaView has been deprecated');

@@ -21,6 +21,7 @@ const WASHES = SIGNALS.map((signal) => `${signal}-wash` as const);
 const TEXT_PAIRS = [
   ...['plain', 'quiet', ...SIGNALS].flatMap((text) => [...GROUNDS, ...WASHES].map((fill) => [text, fill])),
   ...SIGNALS.map((fill) => ['inverse', fill]),
+  ['plain', 'raised'],
 ] as [ColourName, ColourName][];
 
 test('the measure gives black on white 21 to 1', () => {

@@ -15,7 +15,7 @@ import { useNow } from '@/store/hooks/use-phone';
 
 export function DetailHeader(): ReactNode {
   const openFlight = useOpenFlight();
-  const { header, state } = openFlight;
+  const { header, state, upload } = openFlight;
   const isClosed = state === 'closed';
 
   return (
@@ -23,12 +23,12 @@ export function DetailHeader(): ReactNode {
       <TitleBar
         title={header.flightNumber}
         subtitle={describeRoute(header)}
-        trailing={!isClosed && <UpdateDataButton />}
+        trailing={isClosed ? <Receipt /> : <UpdateDataButton />}
       />
       <View className="flex-row items-center gap-2 px-gutter pb-1">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
           <StatePill standing={openFlight} />
-          {isClosed ? <Delivery /> : <OfflineReadiness />}
+          {isClosed ? <UploadMark upload={upload} /> : <OfflineReadiness />}
         </View>
         <UtcClock />
       </View>
@@ -40,10 +40,19 @@ function OfflineReadiness(): ReactNode {
   return useIsReadyOffline() && <Pill icon="download" label="Ready offline" />;
 }
 
-function Delivery(): ReactNode {
-  const { flight, upload } = useOpenFlight();
-  if (upload !== 'sent' || !flight.receivedUtc) return <UploadMark upload={upload} />;
-  return <Pill tone="good" icon="check" label={`Received ${formatDayAndTime(flight.receivedUtc)}`} />;
+function Receipt(): ReactNode {
+  const { receivedUtc } = useOpenFlight().flight;
+  if (!receivedUtc) return null;
+  return (
+    <View accessible className="min-h-control justify-center rounded-button bg-good-wash px-3">
+      <AppText variant="label" tone="good" maxFontSizeMultiplier={1.3}>
+        Ground received
+      </AppText>
+      <AppText variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+        {formatDayAndTime(receivedUtc)}
+      </AppText>
+    </View>
+  );
 }
 
 function UtcClock(): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import type { FlightHeader, FlightPlan, PlanDocument } from '@/aviation/plan/plan-schema';
 import { formatDay, formatDayAndTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
@@ -63,9 +64,11 @@ function PlanFacts({
         {heading}
       </AppText>
       <AppText variant="figure">{describeRoute(header)}</AppText>
-      {plan?.ofpNumber ? <AppText variant="small">OFP {plan.ofpNumber}</AppText> : null}
-      <AppText variant="small">
-        {plan?.computedUtc ? `Made ${formatDayAndTime(plan.computedUtc)}` : 'No plan time'}
+      <AppText variant="caption" tone="quiet" className="pt-1">
+        {plan?.ofpNumber ? `OFP ${plan.ofpNumber}, made` : 'Plan made'}
+      </AppText>
+      <AppText variant="mono">
+        {plan?.computedUtc ? formatDayAndTime(plan.computedUtc) : NOT_AVAILABLE}
       </AppText>
     </View>
   );

@@ -1,10 +1,10 @@
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describePartAge } from '@/aviation/briefing/part-age';
-import { judgeConditions } from '@/aviation/weather/colour';
+import { greyJudgement, judgeConditions, type Judgement } from '@/aviation/weather/colour';
 import { observedNow } from '@/aviation/weather/report-age';
-import type { Colour } from '@/aviation/weather/weather-schema';
 import { AppText } from '@/components/app-text';
 import { WeatherChip } from '@/components/weather-chip';
 import type { FlightStanding } from '@/store/flight-standing';
@@ -17,25 +17,47 @@ export function KeyWeather({ standing: { flight, header } }: { standing: FlightS
   const { keyMetars, parts } = useBriefingStatus(flight.id);
   const minima = useMinima();
   const now = useNow();
-  const age = describePartAge(parts.weather, now);
 
-  function colourAt(icao: string): Colour {
+  function judge(icao: string): Judgement {
     const metar = keyMetars.find((report) => report.icao === icao);
-    return metar ? observedNow({ metar, observed: judgeConditions(metar, minima) }, now).colour : 'none';
+    if (!metar) return greyJudgement('not received');
+    return observedNow({ metar, observed: judgeConditions(metar, minima) }, now);
   }
+
+  const age = describePartAge(parts.weather, now);
+  const groups = [
+    { role: 'Dep', icaos: [header.depIcao] },
+    { role: 'Dest', icaos: [header.destIcao] },
+    { role: header.altIcaos.length > 1 ? 'Alternates' : 'Alternate', icaos: header.altIcaos },
+  ].filter(({ icaos }) => icaos.length > 0);
+  const overridden = uniq(groups.flatMap(({ icaos }) => icaos)).filter(
+    (icao) => judge(icao).isByLowerOverride,
+  );
 
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap gap-2">
-        <WeatherChip colour={colourAt(header.depIcao)} label={header.depIcao} />
-        <WeatherChip colour={colourAt(header.destIcao)} label={header.destIcao} />
-        {header.altIcaos.map((icao) => (
-          <WeatherChip key={icao} colour={colourAt(icao)} label={`Alt ${icao}`} />
+      <View className="flex-row flex-wrap justify-between gap-1">
+        {groups.map(({ role, icaos }) => (
+          <View key={role} className="max-w-full gap-1">
+            <AppText variant="caption" tone="quiet">
+              {role}
+            </AppText>
+            <View className="flex-row flex-wrap gap-1">
+              {icaos.map((icao) => (
+                <WeatherChip key={icao} colour={judge(icao).colour} label={icao} />
+              ))}
+            </View>
+          </View>
         ))}
       </View>
       <AppText variant="caption" tone={age.state === 'old' || age.state === 'stale' ? 'caution' : 'quiet'}>
         METAR · {age.text}
       </AppText>
+      {overridden.length > 0 && (
+        <AppText variant="caption" tone="caution">
+          {overridden.join(', ')} by your lower minima
+        </AppText>
+      )}
     </View>
   );
 }
