@@ -82,6 +82,8 @@ async function recover(phones, guests: Set<number>) {
 export async function fly(steps) {
   const ground = groundWithFlight();
   const phones = CREW.map(() => faultyPhone(ground));
+  // No two clocks agree, so the same tap on both phones never looks like one entry sent twice.
+  phones[1].app.device.passMinutes(0.5);
   const outcome = { ground, apps: phones.map(({ app }) => app), saved: [], leaked: [], notShown: [] };
   await recover(phones, new Set());
   for (const phone of phones) phone.sicken();
