@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import { opsRequestSchemas } from '@/aviation/protocol/ops-requests';
 
 import { planXml } from '../../dev/demo/plan-xml';
@@ -88,6 +90,15 @@ describe('a token from before the change', () => {
   test('stops working when its pilot is disabled', async () => {
     const token = await tokenOf(CAPTAIN);
     await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
+    await expect(callAs(token, 'fetchTripData', { flightId })).rejects.toMatchObject({ code: SIGN_IN });
+  });
+
+  test('does not work again when its pilot is enabled', async () => {
+    const token = await tokenOf(CAPTAIN);
+    // Authentication keeps the time of a sign-in in whole seconds.
+    await delay(1000);
+    await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
+    await asOps('changeUser', { email: CAPTAIN.email, isDisabled: false });
     await expect(callAs(token, 'fetchTripData', { flightId })).rejects.toMatchObject({ code: SIGN_IN });
   });
 

@@ -8,6 +8,7 @@ import { planXml } from '../../dev/demo/plan-xml';
 import {
   addChart,
   asOps,
+  callAs,
   damageWeather,
   publishOpsNotice,
   publishPlan,
@@ -16,7 +17,7 @@ import {
   setGroundTime,
   storedDocuments,
 } from '../support/ground';
-import { notam, NOW, SIGMET, tripData } from '../support/ground-trip';
+import { importRequest, notam, NOW, SIGMET, tripData } from '../support/ground-trip';
 import { CAPTAIN } from '../support/people';
 import { at } from '../support/trip-entries';
 
@@ -112,6 +113,12 @@ describe("a route's FIRs", () => {
       ),
     );
     expect(firsIn(await tripData(flightId))).toEqual(['EGPX', 'LFRR', 'LPPC', 'LECM']);
+  });
+
+  test('keep those that ops named when the pilot imports their own plan', async () => {
+    const flightId = await publishPlan(planXml(), [CAPTAIN], ['LECM']);
+    await callAs(CAPTAIN, 'importPlan', importRequest(CAPTAIN, flightId, planXml({ firs: ['EGTT'] })));
+    expect(firsIn(await tripData(flightId))).toEqual(['EGTT', 'LECM']);
   });
 
   test('leave out the catch-all code of a Q-line', async () => {

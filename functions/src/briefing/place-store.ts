@@ -8,10 +8,7 @@ import type { Instant } from '@/aviation/time/instant';
 import { readEach } from '../backend/queries';
 
 // The United States and its territories
-const FAA_PLACE = /^(K|P|T[IJ]|NST)/;
-
-// The FAA's centres outside the mainland, which no plan gives a three-letter code
-const FAA_CENTRES: Record<string, string> = { PAZA: 'ZAN', PGZU: 'ZUA', PHZH: 'ZHN', TJZS: 'ZSU' };
+const FAA_AIRFIELD = /^(K|P|T[IJ]|NST)/;
 
 // What the ground has published for one airfield or FIR
 export type PlaceRecord = {
@@ -29,10 +26,8 @@ export function placeReference(db: Firestore, code: string): DocumentReference<P
 // KJFK is JFK, but only the plan can say that PHOG is OGG. Elsewhere the three-letter code must
 // not be used: to the FAA, MAN is an airfield in Idaho and not Manchester.
 export function faaCodeOf({ icao, iata }: Pick<Airfield, 'icao' | 'iata'>): string | null {
-  if (!FAA_PLACE.test(icao)) return null;
-  return (
-    placeSchema.safeParse(icao.startsWith('K') ? icao.slice(1) : (FAA_CENTRES[icao] ?? iata)).data ?? null
-  );
+  if (!FAA_AIRFIELD.test(icao)) return null;
+  return placeSchema.safeParse(icao.startsWith('K') ? icao.slice(1) : iata).data ?? null;
 }
 
 export async function readPlaces(db: Firestore, codes: string[]): Promise<Map<string, PlaceRecord>> {

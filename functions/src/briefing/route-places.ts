@@ -34,5 +34,5 @@ export function firPlaces(
     ...firsAt(plan.flight.destIcao),
     ...firsNamedIn(airfieldNotices).sort(),
   ];
-  return uniq(firs).map((icao) => ({ icao, codes: compact([icao, faaCodeOf({ icao, iata: null })]) }));
+  return uniq(firs).map((icao) => ({ icao, codes: [icao] }));
 }

@@ -1,4 +1,9 @@
+import { union } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Flight } from '@/aviation/flight/flight-record';
 import { currentRevision } from '@/aviation/flight/revisions';
+import type { PlanRevision } from '@/aviation/plan/plan-schema';
 import { tripDataRequestSchema, type TripData, type TripDataRequest } from '@/aviation/protocol/crew-calls';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
@@ -8,7 +13,15 @@ import { recordPackage } from '../briefing/package-record';
 import { answerPart, nullOnFailure } from '../briefing/part-answer';
 import { crewEntriesOf } from '../entries/crew-entries';
 import { assignedFlight } from '../flights/flight-store';
-import { revisionReference } from '../flights/plan-store';
+import { readCurrentRevision } from '../flights/plan-store';
+
+// A pilot who imported their own plan still gets the FIRs that ops or the flight folder added.
+async function planToBrief(db: Firestore, flight: Flight, pilotId: string): Promise<PlanRevision> {
+  const flown = await readCurrentRevision(db, flight, pilotId);
+  if (flown.revisionId === currentRevision(flight, null).revisionId) return flown;
+  const { added } = await readCurrentRevision(db, flight, null);
+  return { ...flown, firs: union(flown.firs, added?.firs ?? []) };
+}
 
 export async function tripDataFor(
   backend: Backend,
@@ -19,9 +32,8 @@ export async function tripDataFor(
   const { flightId, known, knownEntries } = request;
   const now = backend.now();
   const flight = await assignedFlight(db, flightId, pilotId);
-  const { revisionId } = currentRevision(flight, pilotId);
-  const revision = (await revisionReference(db, flightId, revisionId).get()).data();
-  if (!revision) throw new Error(`Plan ${revisionId} of ${flightId} is missing`);
+  const revision = await planToBrief(db, flight, pilotId);
+  const { revisionId } = revision;
 
   const [parts, crewEntries] = await Promise.all([
     gatherParts(db, revision, now),

@@ -1,3 +1,4 @@
+import { info as logInfo } from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
@@ -70,6 +71,7 @@ export function runOpsAction(backend: Backend): Callable {
   // Few at once, since a 20 MB chart is held several times over while it is decoded.
   return callableFor(backend, { roles: ['ops'], concurrency: 4, timeoutSeconds: 300 }, (data, callerId) => {
     const { action, request } = readRequest(envelopeSchema, data);
+    logInfo('Ops action', { action, callerId });
     return run(backend, action, request, callerId);
   });
 }

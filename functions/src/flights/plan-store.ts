@@ -1,5 +1,7 @@
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
+import type { Flight } from '@/aviation/flight/flight-record';
+import { currentRevision } from '@/aviation/flight/revisions';
 import type { PlanDocument, PlanRevision } from '@/aviation/plan/plan-schema';
 import { planDocumentId } from '@/aviation/protocol/crew-calls';
 
@@ -18,6 +20,18 @@ export function revisionReference(
   return db
     .collection('plans')
     .doc(planDocumentId(flightId, revisionId)) as DocumentReference<StoredRevision>;
+}
+
+// The revision that this pilot flies, or with null the owner's.
+export async function readCurrentRevision(
+  db: Firestore,
+  flight: Flight,
+  pilotId: string | null,
+): Promise<StoredRevision> {
+  const { revisionId } = currentRevision(flight, pilotId);
+  const revision = (await revisionReference(db, flight.id, revisionId).get()).data();
+  if (!revision) throw new Error(`Plan ${revisionId} of ${flight.id} is missing`);
+  return revision;
 }
 
 export function planXmlPath(flightId: string, revisionId: string): string {

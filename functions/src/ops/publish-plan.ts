@@ -13,7 +13,7 @@ import type { Instant } from '@/aviation/time/instant';
 import type { Backend } from '../backend/backend';
 import { faaCodeOf, placeReference } from '../briefing/place-store';
 import { flightsIn, refuseIfClosed, requireFlight, saveFlight } from '../flights/flight-store';
-import { planXmlPath, revisionReference, saveRevision, type StoredRevision } from '../flights/plan-store';
+import { planXmlPath, readCurrentRevision, saveRevision, type StoredRevision } from '../flights/plan-store';
 import { pilotIdsOf, receiptFor, withCrew } from './crew';
 import { isSuperseded, nextRevision } from './next-revision';
 
@@ -25,11 +25,8 @@ async function readHeld(
   flightId: string,
 ): Promise<Held | undefined> {
   const flight = (await transaction.get(flightsIn(db).doc(flightId))).data();
-  if (!flight) return undefined;
-  const { revisionId } = currentRevision(flight, null);
-  const revision = (await transaction.get(revisionReference(db, flightId, revisionId))).data();
-  if (!revision) throw new Error(`Plan ${revisionId} of ${flightId} is missing`);
-  return { flight, revision };
+  // A revision never changes, so it needs no lock.
+  return flight && { flight, revision: await readCurrentRevision(db, flight, null) };
 }
 
 function outcomeOf(revision: StoredRevision, held: Held | undefined): PlanOutcome {
