@@ -27,7 +27,8 @@ function fuelText(value: number | null): string {
   return value === null ? CLEARED : formatKg(value);
 }
 
-function statementOf(entry: Entry): Statement | null {
+// A log entry in words. Null for any other kind of entry.
+export function statementOf(entry: Entry): Statement | null {
   switch (entry.kind) {
     case 'time':
       return { subject: TIME_LABELS[entry.field], text: timeText(entry.value) };

@@ -18,8 +18,8 @@ import type { PointField } from '@/trip/use-trip-routes';
 
 function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointField }): ReactNode {
   const { header, offBlockPlan, revision, entries, record } = useOpenTrip();
-  const { point, startingUtc, dayStartUtc } = opened;
-  const schema = pointFormSchema(dayStartUtc);
+  const { point, startingUtc } = opened;
+  const schema = pointFormSchema(opened);
   const form = useForm({
     resolver: zodResolver(schema.superRefine(inTimeOrder(point, entries))),
     defaultValues: { time: clockAsTyped(startingUtc), dayShift: 0, fuel: kgAsTyped(point.actualKg) },

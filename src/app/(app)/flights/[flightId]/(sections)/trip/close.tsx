@@ -1,0 +1,1 @@
+export { ClosePage as default } from '@/trip/close/close-page';
