@@ -9,9 +9,10 @@ import { startEmulators } from '../emulators';
 import { startMetro, type Metro } from '../metro';
 import { tourAfterFlight, tourBeforeFlight } from './flights';
 import { findChromium, openTour, type Tour } from './tour';
+import { tourTrip } from './trip';
 
 // One flight from sign-in to sign-out. Each step starts where the one before it ended.
-const STEPS: ((tour: Tour) => Promise<void>)[] = [tourBeforeFlight, tourAfterFlight];
+const STEPS: ((tour: Tour) => Promise<void>)[] = [tourBeforeFlight, tourTrip, tourAfterFlight];
 
 async function flyTour(address: string, isSmall: boolean): Promise<void> {
   const folder = path.join(__dirname, '../../screenshots', isSmall ? '360x640' : '390x844');

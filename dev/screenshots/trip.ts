@@ -6,7 +6,6 @@ import { demoFlights } from '../demo/flights';
 import { planXml } from '../demo/plan-xml';
 import type { Tour } from './tour';
 
-// Read as the tour starts, when the demo day is loaded, so both have the same times.
 const PLANNED = tripPoints(readPlan(planXml(demoFlights(new Date().toISOString()).next)), []);
 
 function plannedAt(label: string): { plannedUtc: Instant; plannedKg: number | null } {
@@ -81,10 +80,9 @@ async function cruise(tour: Tour): Promise<void> {
   await saveFuel(tour, 'SKUAS', gaugeAt('SKUAS', 140).slice(0, -1));
   await shoot('trip-fuel-slip');
   await press('Correct it');
-  await type('Fuel on board', gaugeAt('SKUAS', -1050));
+  await type('Fuel on board', gaugeAt('SKUAS', -1200));
   await press('Save');
-  await press('Log');
-  await press('NavLog');
+
   await shoot('trip-navlog-low-fuel');
   await press(/^Expected at/);
   await shoot('trip-fuel-plot');
