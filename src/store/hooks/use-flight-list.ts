@@ -8,6 +8,8 @@ import { usePilotStores, useWatched } from '@/store/hooks/contexts';
 import type { Activity, PilotStores } from '@/store/pilot-stores';
 import { watchAll, type Watchable } from '@/store/watchable';
 
+const NO_CHANGES = watchAll([]);
+
 type StandingsReader = {
   changes: Watchable;
   one: (flight: Flight) => FlightStanding;
@@ -40,10 +42,10 @@ function useStandingsReader(): StandingsReader {
   return useMemo(() => createStandingsReader(stores), [stores]);
 }
 
-// Earliest departure first
-export function useFlightStandings(): FlightStanding[] {
+// Earliest departure first. A list that is out of sight does not listen, so history adds nothing to a tap.
+export function useFlightStandings(isInSight: boolean = true): FlightStanding[] {
   const reader = useStandingsReader();
-  return useWatched(reader.changes, reader.all);
+  return useWatched(isInSight ? reader.changes : NO_CHANGES, reader.all);
 }
 
 export function useFlightStanding(flightId: string): FlightStanding | null {
