@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { PART_NAMES, type PartStatuses } from '@/aviation/briefing/parts';
-import { briefingBodySchemas } from '@/aviation/entries/briefing-bodies';
+import { signatureFields } from '@/aviation/entries/briefing-bodies';
 import type { BodyOf, Entry, EntryOf } from '@/aviation/entries/entry-schema';
 import { entriesOfKind } from '@/aviation/entries/merge';
 import { signOffBy } from '@/aviation/flight/flight-state';
@@ -9,8 +9,6 @@ import { savedRecalcs } from '@/aviation/fuel/recalculate';
 import { formatTime } from '@/aviation/time/format';
 
 export const CREW_ROLES = ['Captain', 'First officer'];
-
-const signatureFields = briefingBodySchemas[3].shape;
 
 export const signOffFormSchema = z.object({
   name: z.string().trim().pipe(signatureFields.name),

@@ -35,12 +35,12 @@ export function AttentionCard(): ReactNode {
           </AppText>
         )}
         {items.slice(0, MOST_SHOWN).map((item) => (
-          <FindingRow key={item.key} isBrief finding={item} />
+          <FindingRow key={item.key} finding={item} />
         ))}
         {items.length > MOST_SHOWN && (
           <Button
             isCompact
-            variant={moreWarnings > 0 ? 'destructiveText' : 'text'}
+            variant="text"
             label={moreWarnings > 0 ? `${seeAll} · ${formatCount(moreWarnings, 'more warning')}` : seeAll}
             onPress={() => openPage('attention')}
           />

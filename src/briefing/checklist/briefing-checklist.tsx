@@ -5,6 +5,7 @@ import { AttentionCard } from '@/briefing/attention/attention-card';
 import { ChangesLink } from '@/briefing/changes/changes-link';
 import { RecalculateRow, SignOffRow } from '@/briefing/checklist/crew-rows';
 import { AreaRow, ChartsRow, OpsNoticesRow, WeatherRow } from '@/briefing/checklist/published-rows';
+import { keepUnitsOnLine } from '@/briefing/keep-units-on-line';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
 import { PageHead } from '@/briefing/page-head';
 import { usePageOpener } from '@/briefing/use-page-opener';
@@ -32,7 +33,7 @@ export function BriefingChecklist(): ReactNode {
           <ListRow
             icon="navigation"
             title="Flight plan"
-            detail={addsUp ? planHeadline(plan) : 'Its own figures do not add up'}
+            detail={addsUp ? keepUnitsOnLine(planHeadline(plan)) : 'Its own figures do not add up'}
             detailTone={addsUp ? 'quiet' : 'caution'}
             onPress={() => openPage('plan')}
           />

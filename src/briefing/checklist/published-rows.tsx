@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { countHeld } from '@/aviation/briefing/held-wording';
 import { observedNow } from '@/aviation/weather/report-age';
 import { PartRow } from '@/briefing/checklist/part-row';
+import { keepUnitsOnLine } from '@/briefing/keep-units-on-line';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
@@ -46,7 +47,7 @@ export function AreaRow(): ReactNode {
       icon="globe"
       title="Area"
       names={['area', 'sigmets']}
-      detail={countHeld(held) || 'No FIRs are known'}
+      detail={keepUnitsOnLine(countHeld(held)) || 'No FIRs are known'}
       onPress={() => openPage('area')}
     />
   );
@@ -61,7 +62,7 @@ export function ChartsRow(): ReactNode {
       icon="map"
       title="Charts and docs"
       names={['charts']}
-      detail={text}
+      detail={total === 0 ? 'None published' : text}
       detailTone={stored < total ? 'caution' : 'quiet'}
       onPress={() => openPage('charts')}
     />

@@ -3,7 +3,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CoverageCard } from '@/briefing/notices/coverage-card';
-import { NoticeCard, SigmetCard } from '@/briefing/notices/notice-cards';
+import { MessageCard } from '@/briefing/notices/message-card';
 import { noticeRows, type NoticePlace, type NoticeRow } from '@/briefing/notices/notice-rows';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
@@ -53,9 +53,7 @@ function RowContent({ row, isHighlighted }: { row: NoticeRow; isHighlighted: boo
       return <CoverageCard place={row.place} />;
     case 'heading':
       return <SectionLabel>{row.text}</SectionLabel>;
-    case 'notice':
-      return <NoticeCard ranked={row.ranked} isHighlighted={isHighlighted} />;
-    case 'sigmet':
-      return <SigmetCard sigmet={row.sigmet} isInForce={row.isInForce} isHighlighted={isHighlighted} />;
+    case 'message':
+      return <MessageCard listed={row.listed} isHighlighted={isHighlighted} />;
   }
 }

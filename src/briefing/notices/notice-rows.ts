@@ -1,7 +1,14 @@
-import type { Sigmet } from '@/aviation/notices/notice-schema';
+import { sortBy } from 'es-toolkit';
+
+import { feedName } from '@/aviation/briefing/held-wording';
+import { isWorstHazard } from '@/aviation/notices/hazard';
+import type { Notice, Sigmet } from '@/aviation/notices/notice-schema';
 import type { NoticeGroups, RankedNotice } from '@/aviation/notices/rank-notices';
 import { matchesQuery, searchNotices } from '@/aviation/notices/search';
-import type { Held } from '@/aviation/review/review-types';
+import type { FirReview, Held } from '@/aviation/review/review-types';
+import { alertOfNotice } from '@/aviation/review/wording';
+
+const WORST_FIRST = ['warning', 'caution', null] as const;
 
 // An airfield or a FIR, with all that is held for it
 export type NoticePlace = {
@@ -10,27 +17,56 @@ export type NoticePlace = {
   title?: string;
   coverage: Held[];
   notices: NoticeGroups;
-  sigmets: { sigmet: Sigmet; isInForce: boolean }[];
+  sigmets: FirReview['sigmets'];
+};
+
+export type ListedMessage = {
+  message: Notice | Sigmet;
+  // "Runway 01/19 closed"
+  label: string;
+  // "NOTAM A1234/27"
+  name: string;
+  alert: (typeof WORST_FIRST)[number];
+  whyNotInForce: string | null;
 };
 
 export type NoticeRow = { key: string } & (
   | { type: 'place'; place: NoticePlace }
   | { type: 'heading'; text: string }
-  | { type: 'notice'; ranked: RankedNotice }
-  | { type: 'sigmet'; sigmet: Sigmet; isInForce: boolean }
+  | { type: 'message'; listed: ListedMessage }
 );
+
+function listNotice(ranked: RankedNotice): ListedMessage {
+  const { notice, label, whyNotInForce } = ranked;
+  const name = [feedName(notice.type), notice.number].filter(Boolean).join(' ');
+  return { message: notice, label, name, alert: whyNotInForce ? null : alertOfNotice(ranked), whyNotInForce };
+}
+
+function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): ListedMessage {
+  const alert = isWorstHazard(sigmet.hazard) ? 'warning' : 'caution';
+  return {
+    message: sigmet,
+    label: sigmet.hazard,
+    name: 'SIGMET',
+    alert: isInForce ? alert : null,
+    whyNotInForce: null,
+  };
+}
 
 function groupRows(place: NoticePlace, isInForce: boolean, query: string): NoticeRow[] {
   const sigmets = place.sigmets
     .filter((held) => held.isInForce === isInForce)
-    .filter(({ sigmet }) => matchesQuery(`${sigmet.hazard} ${sigmet.text}`, query))
-    .map((held): NoticeRow => ({ type: 'sigmet', key: held.sigmet.id, ...held }));
-  const notices = searchNotices(isInForce ? place.notices.inForce : place.notices.notInForce, query).map(
-    (ranked): NoticeRow => ({ type: 'notice', key: ranked.notice.id, ranked }),
-  );
-  const rows = [...sigmets, ...notices];
+    .filter(({ sigmet }) => matchesQuery(`${sigmet.hazard} ${sigmet.text}`, query));
+  const notices = searchNotices(isInForce ? place.notices.inForce : place.notices.notInForce, query);
+  const messages = [...sigmets.map(listSigmet), ...notices.map(listNotice)];
+  if (messages.length === 0) return [];
+
   const text = isInForce ? 'In force around our time' : 'Not in force around our time';
-  return rows.length === 0 ? [] : [{ type: 'heading', key: `${place.icao} ${text}`, text }, ...rows];
+  const worstFirst = sortBy(messages, [({ alert }) => WORST_FIRST.indexOf(alert)]);
+  return [
+    { type: 'heading', key: `${place.icao} ${text}`, text },
+    ...worstFirst.map((listed): NoticeRow => ({ type: 'message', key: listed.message.id, listed })),
+  ];
 }
 
 // One flat list for FlashList. A search leaves out the places where it finds nothing.

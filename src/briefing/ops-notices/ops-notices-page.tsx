@@ -57,29 +57,31 @@ function OpsNoticeCard({ notice }: { notice: MarkedOpsNotice }): ReactNode {
   return (
     <RowsCard>
       <View className="gap-2 py-4">
-        <View className="flex-row items-start gap-2">
-          <AppText role="heading" variant="strong" className="flex-1">
-            {title}
-          </AppText>
-          {!notice.isRead && <Pill label="Unread" tone="caution" icon="mail" />}
-          {notice.isRead && isLocked && <Pill label="Read" icon="check" />}
-        </View>
+        <AppText role="heading" variant="strong">
+          {title}
+        </AppText>
         <AppText>{body}</AppText>
         <AppText variant="small" tone="quiet">
           {formatDayAndTime(publishedUtc)}
           {expiresUtc && ` · until ${formatDayAndTime(expiresUtc)}`}
         </AppText>
       </View>
-      {!isLocked && (
-        <Checkbox
-          label="Read"
-          spokenLabel={`Read: ${title}`}
-          isChecked={notice.isRead}
-          onChange={(isRead) =>
-            void attempt(() => record(null, { kind: 'readMark', noticeId, version, isRead }))
-          }
-        />
-      )}
+      <View className="min-h-control flex-row items-center gap-2">
+        <View className="flex-1">
+          {!isLocked && (
+            <Checkbox
+              label="Read"
+              spokenLabel={`Read: ${title}`}
+              isChecked={notice.isRead}
+              onChange={(isRead) =>
+                void attempt(() => record(null, { kind: 'readMark', noticeId, version, isRead }))
+              }
+            />
+          )}
+        </View>
+        {!notice.isRead && <Pill label="Unread" tone="caution" icon="mail" />}
+        {notice.isRead && isLocked && <Pill label="Read" icon="check" />}
+      </View>
     </RowsCard>
   );
 }

@@ -58,7 +58,7 @@ function LimitRow({ check }: { check: LimitCheck }): ReactNode {
   );
 }
 
-function LimitBar({ check: { valueKg, limitKg, warning } }: { check: LimitCheck }): ReactNode {
+function LimitBar({ check: { name, valueKg, limitKg, warning } }: { check: LimitCheck }): ReactNode {
   if (valueKg === null || !limitKg) return null;
   const percent = Math.min(100, Math.max(0, (valueKg / limitKg) * MARK_PERCENT));
 
@@ -69,6 +69,10 @@ function LimitBar({ check: { valueKg, limitKg, warning } }: { check: LimitCheck 
           className={`h-full rounded-full ${warning ? 'bg-warning' : 'bg-action'}`}
           style={{ width: `${percent}%` }}
         />
+        {/* The fuel that is needed is greyed, so that what stands out past the mark is the margin. */}
+        {name === 'margin' && !warning && (
+          <View className="absolute h-full bg-outline" style={{ width: `${MARK_PERCENT}%` }} />
+        )}
       </View>
       <View className="absolute h-full w-0.5 rounded-full bg-plain" style={{ left: `${MARK_PERCENT}%` }} />
     </View>

@@ -88,7 +88,7 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
         {load ? (
           <LoadResult figures={recalculate(load, revision.plan)} plan={revision.plan} />
         ) : (
-          <Banner tone="quiet" message="The result shows once all three figures are valid." />
+          <Banner tone="quiet" message="Enter all three to see the result." />
         )}
         <Footnote>{TRIP_FUEL_CAVEAT}</Footnote>
       </View>

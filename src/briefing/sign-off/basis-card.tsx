@@ -7,6 +7,7 @@ import { formatKg } from '@/aviation/figures/format';
 import { plannedFigures } from '@/aviation/fuel/recalculate';
 import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
 import { formatTime } from '@/aviation/time/format';
+import { keepUnitsOnLine } from '@/briefing/keep-units-on-line';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
@@ -14,7 +15,7 @@ import { ListRow } from '@/components/list-row';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 function listOf(parts: PartName[]): string {
-  return parts.map((name) => PART_LABELS[name]).join(', ');
+  return parts.map((name) => PART_LABELS[name]).join('\n');
 }
 
 // The same rows show what a pilot is about to sign and, afterwards, what they signed.
@@ -32,12 +33,17 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
       {staleParts.length > 0 && (
         <ListRow icon="clock" iconTone="caution" title="Stale" detail={listOf(staleParts)} />
       )}
-      <ListRow icon="navigation" iconTone="quiet" title="Flight plan" detail={planHeadline(plan)} />
+      <ListRow
+        icon="navigation"
+        iconTone="quiet"
+        title="Flight plan"
+        detail={keepUnitsOnLine(planHeadline(plan))}
+      />
       <ListRow
         icon="bar-chart-2"
         iconTone="quiet"
         title={recalc ? `Recalculation of ${formatTime(recalc.madeUtc)}` : 'Load as planned'}
-        detail={`TOW ${formatKg(figures.towKg)} · margin ${formatKg(figures.marginKg)}`}
+        detail={keepUnitsOnLine(`TOW ${formatKg(figures.towKg)} · margin ${formatKg(figures.marginKg)}`)}
       >
         {limitWarnings(figures, plan).map((warning) => (
           <AppText key={warning} variant="label" tone="warning">

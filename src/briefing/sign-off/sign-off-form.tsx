@@ -7,6 +7,7 @@ import { CREW_ROLES, signedBasis, signOffFormSchema, type Signature } from '@/av
 import { formatCount } from '@/aviation/figures/format';
 import { useSnapshotTaker } from '@/briefing/changes/use-changes';
 import { BasisCard } from '@/briefing/sign-off/basis-card';
+import { LastLookCard } from '@/briefing/sign-off/last-look-card';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
@@ -29,6 +30,8 @@ export function SignOffForm(): ReactNode {
   const basis = signedBasis(revisionId, entries, useBriefingStatus(flight.id).parts);
   const takeSnapshot = useSnapshotTaker();
   const { record } = useSync();
+  const { openPage } = usePageOpener();
+  const unread = useOpsNotices().filter(({ isRead }) => !isRead).length;
   const form = useForm({
     resolver: zodResolver(signOffFormSchema),
     defaultValues: { name: usePilot().name, crewRole: '', isReviewed: false },
@@ -43,6 +46,8 @@ export function SignOffForm(): ReactNode {
 
   return (
     <FormFrame
+      // A refusal that counts the unread notices goes when the count does. What was typed stays.
+      key={unread}
       isModal={false}
       title="Sign off"
       subtitle={`${header.flightNumber} · this cannot be undone`}
@@ -50,7 +55,14 @@ export function SignOffForm(): ReactNode {
       saveLabel="Sign off"
       onSave={sign}
     >
-      <UnreadNoticesBanner />
+      {unread > 0 && (
+        <Banner
+          tone="caution"
+          icon="mail"
+          message={`Read ${formatCount(unread, 'ops notice')} first`}
+          onPress={() => openPage('ops-notices')}
+        />
+      )}
       <FormInput control={form.control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
       <View className="gap-0.5">
         <AppText variant="label">Crew role</AppText>
@@ -70,17 +82,9 @@ export function SignOffForm(): ReactNode {
       />
       <View className="gap-3">
         <SectionLabel>What you are signing</SectionLabel>
+        <LastLookCard />
         <BasisCard basis={basis} />
       </View>
     </FormFrame>
   );
-}
-
-function UnreadNoticesBanner(): ReactNode {
-  const unread = useOpsNotices().filter(({ isRead }) => !isRead).length;
-  const { openPage } = usePageOpener();
-  if (unread === 0) return null;
-
-  const message = `Read ${formatCount(unread, 'ops notice')} first`;
-  return <Banner tone="caution" icon="mail" message={message} onPress={() => openPage('ops-notices')} />;
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { countHeld } from '@/aviation/briefing/held-wording';
+import { describeCoverage } from '@/aviation/review/coverage';
 import type { AirfieldReview } from '@/aviation/review/review-types';
+import { alertOfNotice } from '@/aviation/review/wording';
 import { formatAge, formatTime } from '@/aviation/time/format';
 import { COLOUR_LABELS } from '@/aviation/weather/colour';
 import { observedNow } from '@/aviation/weather/report-age';
@@ -19,52 +21,62 @@ import { useNow } from '@/store/hooks/use-phone';
 type AirfieldCardProps = { review: AirfieldReview; isHighlighted: boolean };
 
 export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): ReactNode {
-  const { metar, taf, forecast, window } = review;
+  const { airfield, metar, taf, forecast, window, coverage } = review;
+  const { openSource } = usePageOpener();
   const now = useNow();
   const observed = observedNow(review, now);
+  const openNotices = (): void => openSource({ page: 'airfield', place: airfield.icao });
 
   return (
     <Card isHighlighted={isHighlighted} className="px-4 pb-1">
-      <AirfieldLink review={review} />
-      <ReportBlock
-        title="METAR"
-        when={metar && `Observed ${formatAge(metar.obsTimeUtc, now)}`}
-        judgement={{ ...observed, label: COLOUR_LABELS[observed.colour] }}
-      >
-        {metar && <AppText variant="mono">{metar.raw}</AppText>}
-      </ReportBlock>
-      <ReportBlock
-        title={`Forecast ${formatTime(window.fromUtc)}–${formatTime(window.toUtc)}`}
-        when={taf && formatAge(taf.obsTimeUtc, now)}
-        judgement={forecast}
-      >
-        {taf && <TafLines forecast={forecast} />}
-      </ReportBlock>
+      <AirfieldLink review={review} onPress={openNotices} />
+      {/* A tap anywhere opens the notices, but a screen reader still steps through the reports. */}
+      <Pressable accessible={false} onPress={openNotices}>
+        <ReportBlock
+          title="METAR"
+          judgement={{ ...observed, label: COLOUR_LABELS[observed.colour] }}
+          ages={[
+            metar && `Observed ${formatAge(metar.obsTimeUtc, now)}`,
+            describeCoverage(coverage.METAR, now).age,
+          ]}
+        >
+          {metar && <AppText variant="mono">{metar.raw}</AppText>}
+        </ReportBlock>
+        <ReportBlock
+          title={`Forecast for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}
+          judgement={forecast}
+          ages={[taf && `Issued ${formatAge(taf.obsTimeUtc, now)}`, describeCoverage(coverage.TAF, now).age]}
+        >
+          {taf && <TafLines forecast={forecast} />}
+        </ReportBlock>
+      </Pressable>
     </Card>
   );
 }
 
-function AirfieldLink({ review: { airfield, coverage, notices } }: { review: AirfieldReview }): ReactNode {
-  const { openSource } = usePageOpener();
+function AirfieldLink({ review, onPress }: { review: AirfieldReview; onPress: () => void }): ReactNode {
+  const { airfield, coverage, notices } = review;
   const worst = notices.inForce[0];
 
   return (
     <Tappable
       accessibilityHint="Opens its NOTAM and SNOWTAM"
       className="flex-row items-center gap-3 py-3"
-      onPress={() => openSource({ page: 'airfield', place: airfield.icao })}
+      onPress={onPress}
     >
       <View className="flex-1 gap-1">
         <View className="flex-row items-baseline gap-2">
           <AppText variant="figureTitle">{airfield.icao}</AppText>
-          <AppText tone="quiet" numberOfLines={1} className="flex-1">
+          <AppText variant="small" tone="quiet" numberOfLines={1} className="flex-1">
             {airfield.name}
           </AppText>
         </View>
         <AppText variant="small" tone="action">
           {countHeld([coverage.NOTAM, coverage.SNOWTAM])}
         </AppText>
-        {worst?.rank === 1 && <Pill tone="warning" icon="alert-octagon" label={worst.label} />}
+        {worst && alertOfNotice(worst) === 'warning' && (
+          <Pill tone="warning" icon="alert-octagon" label={worst.label} />
+        )}
       </View>
       <Icon name="chevron-right" tone="quiet" />
     </Tappable>

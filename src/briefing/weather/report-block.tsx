@@ -8,23 +8,20 @@ import { WeatherChip } from '@/components/weather-chip';
 
 type ReportBlockProps = {
   title: string;
-  // Its age, or the hours that it is judged for
-  when: string | null;
   judgement: Judgement & { label: string };
+  // The report's own age, then its feed's
+  ages: (string | null)[];
+  // The raw report, or null when there is none
   children: ReactNode;
 };
 
-// A METAR or a TAF: what it is, its chip, and its raw text.
-export function ReportBlock({ title, when, judgement, children }: ReportBlockProps): ReactNode {
+export function ReportBlock({ title, judgement, ages, children }: ReportBlockProps): ReactNode {
   return (
     <View className="gap-2 border-t border-rule py-3">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <AppText variant="label">{title}</AppText>
-        <AppText variant="small" tone="quiet">
-          {when}
-        </AppText>
+        <WeatherChip colour={judgement.colour} label={`${judgement.label} · ${judgement.reason}`} />
       </View>
-      <WeatherChip colour={judgement.colour} label={`${judgement.label} · ${judgement.reason}`} />
       {judgement.isByLowerOverride && (
         <Banner
           tone="caution"
@@ -33,6 +30,11 @@ export function ReportBlock({ title, when, judgement, children }: ReportBlockPro
         />
       )}
       {children}
+      {children && (
+        <AppText variant="caption" tone="quiet">
+          {ages.filter(Boolean).join(' · ')}
+        </AppText>
+      )}
     </View>
   );
 }

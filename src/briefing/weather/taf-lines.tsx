@@ -9,7 +9,7 @@ import { WASH_CLASSES, type Tone } from '@/theme/tones';
 
 export function TafLines({ forecast }: { forecast: Forecast }): ReactNode {
   return (
-    <View className="-mx-2 gap-0.5">
+    <View className="-mx-2 gap-1.5">
       {forecast.lines.map(({ text, isDeciding, isUnreadable }, position) => {
         if (isUnreadable)
           return <MarkedLine key={position} text={text} tone="caution" note="Could not be read" />;

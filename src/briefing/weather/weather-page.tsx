@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
+import { WhatIfButton } from '@/briefing/late/what-if-button';
 import { PageHead } from '@/briefing/page-head';
 import { PartBanners } from '@/briefing/parts/part-banners';
 import { PartPage } from '@/briefing/parts/part-page';
@@ -35,9 +36,16 @@ export function WeatherPage(): ReactNode {
         keyExtractor={({ airfield, roleLabel }) => `${roleLabel} ${airfield.icao}`}
         initialScrollIndex={spotlit > 0 ? spotlit : undefined}
         contentContainerStyle={padding}
-        renderItem={({ item }) => (
-          <View className="gap-3 pb-3">
-            {byRole[item.roleLabel]?.[0] === item && <SectionLabel>{item.roleLabel}</SectionLabel>}
+        renderItem={({ item, index }) => (
+          <View className="pb-3">
+            {byRole[item.roleLabel]?.[0] === item && (
+              <View className="min-h-target flex-row items-center justify-between gap-2">
+                <View className="pb-2">
+                  <SectionLabel>{item.roleLabel}</SectionLabel>
+                </View>
+                {index === 0 && <WhatIfButton />}
+              </View>
+            )}
             <AirfieldCard review={item} isHighlighted={item.airfield.icao === place} />
           </View>
         )}

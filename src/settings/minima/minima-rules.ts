@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { typedFigureSchema } from '@/aviation/figures/typed-figure';
 import {
   ANY_AIRFIELD,
+  MAX_CEILING_FT,
+  MAX_VISIBILITY_M,
   minimaPlaceSchema,
   thresholdsSchema,
   type Thresholds,
@@ -10,8 +12,8 @@ import {
 
 const THRESHOLD_NAMES = ['redVisM', 'redCeilFt', 'amberVisM', 'amberCeilFt'] as const;
 
-const typedMetres = typedFigureSchema('metres', 9999);
-const typedFeet = typedFigureSchema('feet', 5000);
+const typedMetres = typedFigureSchema('metres', MAX_VISIBILITY_M);
+const typedFeet = typedFigureSchema('feet', MAX_CEILING_FT);
 
 export const typedThresholdsSchema = z
   .object({ redVisM: typedMetres, redCeilFt: typedFeet, amberVisM: typedMetres, amberCeilFt: typedFeet })
