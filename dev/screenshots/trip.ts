@@ -6,6 +6,9 @@ import { demoFlights } from '../demo/flights';
 import { planXml } from '../demo/plan-xml';
 import type { Tour } from './tour';
 
+// The NavLog moves on to the next waypoint by itself.
+const SCROLL_MS = 600;
+
 const PLANNED = tripPoints(readPlan(planXml(demoFlights(new Date().toISOString()).next)), []);
 
 function plannedAt(label: string): { plannedUtc: Instant; plannedKg: number | null } {
@@ -83,6 +86,7 @@ async function cruise(tour: Tour): Promise<void> {
   await type('Fuel on board', gaugeAt('SKUAS', -1200));
   await press('Save');
 
+  await tour.page.waitForTimeout(SCROLL_MS);
   await shoot('trip-navlog-low-fuel');
   await press(/^Expected at/);
   await shoot('trip-fuel-plot');
@@ -92,6 +96,9 @@ async function cruise(tour: Tour): Promise<void> {
   await type('Fuel on board', gaugeAt('SKUAS', 140));
   await shoot('trip-waypoint-form');
   await press('Save');
+  await flyTo(tour, 'NORVI', 11);
+  await saveFuel(tour, 'NORVI', gaugeAt('NORVI', 150));
+  await tour.page.waitForTimeout(SCROLL_MS);
   await shoot('trip-navlog');
 }
 

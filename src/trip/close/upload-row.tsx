@@ -46,7 +46,7 @@ export function UploadRow(): ReactNode {
       icon="check"
       iconTone="good"
       title="Received by the ground"
-      detail={flight.receivedUtc ? formatDayAndTime(flight.receivedUtc) : undefined}
+      detail={flight.receivedUtc ? `It arrived on ${formatDayAndTime(flight.receivedUtc)}.` : undefined}
     />
   );
 }

@@ -4,6 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { searchDelayCodes } from '@/aviation/trip/delay-codes';
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Input } from '@/components/input';
 import { Sheet } from '@/components/sheet';
 
@@ -23,6 +24,7 @@ export function DelayCodeSheet({ onChoose, onClose }: DelayCodeSheetProps): Reac
         autoCorrect={false}
         value={query}
         onChangeText={setQuery}
+        trailing={<Button isCompact variant="text" label="Cancel" onPress={onClose} />}
       />
       {/* The sheet keeps its height, so the search field stays put as the list shrinks. */}
       <View className="gap-3" style={{ minHeight: height }}>

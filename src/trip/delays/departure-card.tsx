@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatFigure } from '@/aviation/figures/format';
 import { formatMinutes, formatTime } from '@/aviation/time/format';
 import type { Instant } from '@/aviation/time/instant';
 import { delayAccount, type Delay, type DelayAccount } from '@/aviation/trip/delays';
@@ -17,10 +18,16 @@ function headline(lateMinutes: number | null): string {
 function Balance({ lateMinutes, explainedMinutes, unexplainedMinutes }: DelayAccount): ReactNode {
   if (lateMinutes === null || (lateMinutes <= 0 && explainedMinutes === 0)) return null;
   if (unexplainedMinutes > 0) {
-    return <Pill tone="caution" icon="alert-triangle" label={`${unexplainedMinutes} min unexplained`} />;
+    return (
+      <Pill
+        tone="caution"
+        icon="alert-triangle"
+        label={`${formatFigure(unexplainedMinutes)} min unexplained`}
+      />
+    );
   }
   if (explainedMinutes === lateMinutes) return <Pill tone="good" icon="check" label="All explained" />;
-  return <Pill label={`${explainedMinutes} min recorded`} />;
+  return <Pill label={`${formatFigure(explainedMinutes)} min recorded`} />;
 }
 
 type DepartureCardProps = { delays: Delay[]; scheduledUtc: Instant; offBlockUtc: Instant | null };

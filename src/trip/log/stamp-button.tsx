@@ -20,6 +20,7 @@ export function StampButton({ point, isDue }: { point: TripPoint; isDue: boolean
   const [pressedUtc, setPressedUtc] = useState<Instant | null>(null);
   const { actualUtc, timeEntry } = point;
   const name = point.label.toLowerCase();
+  const restingVariant = actualUtc ? 'text' : 'soft';
   const author = timeEntry?.ownerId === pilot.id ? 'You' : timeEntry?.ownerName;
 
   async function stamp(instant: Instant): Promise<void> {
@@ -38,7 +39,7 @@ export function StampButton({ point, isDue }: { point: TripPoint; isDue: boolean
         label="Set current time"
         spokenLabel={`Set current time for ${name}`}
         icon="clock"
-        variant={isDue ? 'filled' : 'outlined'}
+        variant={isDue ? 'filled' : restingVariant}
         onPress={press}
       />
       {pressedUtc && actualUtc && (

@@ -27,7 +27,7 @@ export function FuelCheckCard(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const targets = fuelTargets(revision);
   if (targets.landingKg === null)
-    return <Banner tone="quiet" message="This plan has no fuel figures to check against." />;
+    return <Banner tone="quiet" message="Fuel not checked: the plan gives none." />;
 
   const points = tripPoints(revision, entries);
   const check = latestFuelCheck(points, targets);

@@ -1,38 +1,63 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { navLogOf } from '@/aviation/trip/nav-log';
+import { navLogOf, type NavLogRow } from '@/aviation/trip/nav-log';
 import { useListPadding } from '@/components/scroll-body';
 import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
 import { WaypointRow } from '@/trip/nav-log/waypoint-row';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
+// Low enough to leave the waypoint just recorded in view above it
+const NEXT_ROW_POSITION = 0.8;
+
+// The list moves once the form has gone, so the pilot sees where it went.
+const FORM_CLOSING_MS = 250;
+
 export function NavLogPage(): ReactNode {
   const { revision, entries, isClosed } = useOpenTrip();
   const { editPoint } = useTripRoutes();
   const padding = useListPadding();
+  const list = useRef<FlashListRef<NavLogRow>>(null);
   const rows = navLogOf(revision, entries);
-  // The waypoint just passed stays in view above the next one.
-  const [firstShown] = useState(Math.max(rows.findIndex(({ status }) => status === 'next') - 1, 0));
+  const nextIndex = rows.findIndex(({ status }) => status === 'next');
+  const [firstShownIndex] = useState(Math.max(nextIndex, 0));
+  const followedIndex = useRef(nextIndex);
+
+  // The list follows the flight, but stays put when an earlier waypoint is corrected.
+  useFocusEffect(
+    useCallback(() => {
+      if (nextIndex === followedIndex.current) return;
+      const timer = setTimeout(() => {
+        followedIndex.current = nextIndex;
+        void list.current?.scrollToIndex({
+          index: nextIndex,
+          viewPosition: NEXT_ROW_POSITION,
+          animated: true,
+        });
+      }, FORM_CLOSING_MS);
+      return () => clearTimeout(timer);
+    }, [nextIndex]),
+  );
 
   return (
     <>
-      <View className="px-gutter py-1">
+      <View className="px-gutter py-2">
         <FuelCheckCard />
       </View>
       <FlashList
+        ref={list}
         data={rows}
-        initialScrollIndex={firstShown}
-        contentContainerStyle={padding}
+        initialScrollIndex={firstShownIndex}
+        contentContainerStyle={{ ...padding, paddingTop: 0 }}
         keyExtractor={({ key }) => key}
-        renderItem={({ item: row }) => (
+        renderItem={({ item, index }) => (
           <WaypointRow
-            row={row}
-            onPress={
-              isClosed ? undefined : () => editPoint(row.key, row.status === 'skipped' ? 'time' : 'fuel')
-            }
+            row={item}
+            isLast={index === rows.length - 1}
+            onEdit={isClosed ? undefined : editPoint}
           />
         )}
       />

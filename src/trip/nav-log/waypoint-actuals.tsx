@@ -29,7 +29,7 @@ export function WaypointActuals({ row }: { row: NavLogRow }): ReactNode {
   const { differenceKg = null, expectedLandingKg = null, shortOf } = fuelCheck ?? {};
 
   return (
-    <>
+    <View className="mt-1.5 gap-0.5 border-t border-rule pt-1.5">
       {actualUtc && (
         <ActualLine label="ATA" value={formatTime(actualUtc)} difference={differenceMinutes} unit="min" />
       )}
@@ -42,6 +42,6 @@ export function WaypointActuals({ row }: { row: NavLogRow }): ReactNode {
       )}
       {shortOf && <ShortfallPill limit={shortOf} />}
       <RecordedBy entry={fuelEntry} />
-    </>
+    </View>
   );
 }

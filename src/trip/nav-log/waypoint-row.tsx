@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatKg } from '@/aviation/figures/format';
@@ -11,6 +12,7 @@ import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { orBlank } from '@/trip/format-recorded';
 import { WaypointActuals } from '@/trip/nav-log/waypoint-actuals';
+import type { TripRoutes } from '@/trip/use-trip-routes';
 
 const MARKS: Record<NavLogRow['status'], ReactNode> = {
   recorded: <Icon name="check-circle" tone="good" size={18} />,
@@ -20,43 +22,53 @@ const MARKS: Record<NavLogRow['status'], ReactNode> = {
   unmatched: <Pill label="Not in this plan" />,
 };
 
-// Without `onPress` the row is read-only.
-export function WaypointRow({ row, onPress }: { row: NavLogRow; onPress?: () => void }): ReactNode {
+type WaypointRowProps = {
+  row: NavLogRow;
+  isLast: boolean;
+  // Without it the row is read-only.
+  onEdit?: TripRoutes['editPoint'];
+};
+
+function TimelineRow({ row, isLast, onEdit }: WaypointRowProps): ReactNode {
+  const isSkipped = row.status === 'skipped';
   const estimate = orBlank(row.plannedUtc, formatTime);
   const revisedUtc = revisedEstimate(row);
 
   return (
     <View className="flex-row gap-3">
-      <View className="min-w-[52px] items-center pt-3.5">
-        <AppText aria-label={`Estimated ${estimate}`} variant="mono">
-          {estimate}
+      <View accessible aria-label={`Estimated ${estimate}`} className="min-w-[52px] items-center pt-2">
+        <AppText variant="caption" tone="quiet">
+          ETO
         </AppText>
-        {revisedUtc && (
-          <View accessible aria-label={`Revised ${formatTime(revisedUtc)}`} className="items-center">
-            <AppText variant="caption" tone="quiet">
-              revised
-            </AppText>
-            <AppText variant="mono" tone="quiet">
-              {formatTime(revisedUtc)}
-            </AppText>
-          </View>
-        )}
-        <View className="-mb-2 mt-1.5 w-px grow bg-outline" />
+        <AppText variant="mono">{estimate}</AppText>
+        {!isLast && <View className="mt-1.5 w-px grow bg-outline" />}
       </View>
       <View className="flex-1 pb-2">
-        <Card isHighlighted={row.status === 'next'} className="min-h-control gap-0.5 p-3" onPress={onPress}>
+        <Card
+          isHighlighted={row.status === 'next'}
+          className="min-h-control gap-0.5 p-3"
+          onPress={onEdit && (() => onEdit(row.key, isSkipped ? 'time' : 'fuel'))}
+        >
           <View className="flex-row items-center justify-between gap-2">
-            <AppText variant="strong" tone={row.status === 'skipped' ? 'quiet' : 'plain'} className="shrink">
+            <AppText variant="strong" tone={isSkipped ? 'quiet' : 'plain'} className="shrink">
               {row.label}
             </AppText>
             {MARKS[row.status]}
           </View>
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            {revisedUtc && (
+              <AppText variant="small" tone="quiet">{`Revised ${formatTime(revisedUtc)}`}</AppText>
+            )}
+            {row.plannedKg !== null && (
+              <AppText variant="small" tone="quiet">{`Plan ${formatKg(row.plannedKg)}`}</AppText>
+            )}
+          </View>
           {hasActual(row) && <WaypointActuals row={row} />}
-          {row.actualKg === null && row.plannedKg !== null && (
-            <AppText variant="small" tone="quiet">{`Plan ${formatKg(row.plannedKg)}`}</AppText>
-          )}
         </Card>
       </View>
     </View>
   );
 }
+
+// Every entry makes all the rows anew, and changes few of them.
+export const WaypointRow = memo(TimelineRow, isEqual);

@@ -1,68 +1,74 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import type { Tone } from '@/theme/tones';
 
-// Columns must stay side by side to be compared, so their text grows only this far.
-const MAX_TEXT_SCALE = 1.3;
+const LABEL_COLUMN = 'min-w-[70px] flex-1';
 
 export type Cell = { text: string; tone?: Tone };
 export type TableRow = { label: string; cells: Cell[] };
 
-type FigureTableProps = { title: string; columns: string[]; rows: TableRow[]; children?: ReactNode };
-
-// "Takeoff, Plan 10:15Z, Actual 10:20Z"
-function spokenRow({ label, cells }: TableRow, columns: string[]): string {
-  return [label, ...cells.map(({ text }, index) => `${columns[index]} ${text}`)].join(', ');
+// Columns must stay side by side to be compared, so their text grows only a little.
+function TableText(props: ComponentProps<typeof AppText>): ReactNode {
+  return <AppText maxFontSizeMultiplier={1.15} {...props} />;
 }
+
+// The last column has room for "+1,095 min".
+function figureColumn(index: number, count: number): string {
+  return index === count - 1 ? 'min-w-[88px] flex-1 text-right' : 'flex-1 text-right';
+}
+
+function FigureLine({ row: { label, cells }, columns }: { row: TableRow; columns: string[] }): ReactNode {
+  const spoken = [label, ...cells.map(({ text }, index) => `${columns[index]} ${text}`)].join(', ');
+
+  return (
+    <View accessible aria-label={spoken} className="flex-row items-center gap-1 border-t border-rule py-1.5">
+      <TableText variant="small" tone="quiet" className={LABEL_COLUMN}>
+        {label}
+      </TableText>
+      {cells.map(({ text, tone }, index) => (
+        <TableText
+          key={columns[index]}
+          variant={text === NOT_AVAILABLE ? 'small' : 'mono'}
+          tone={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className={figureColumn(index, columns.length)}
+        >
+          {text}
+        </TableText>
+      ))}
+    </View>
+  );
+}
+
+type FigureTableProps = { title: string; columns: string[]; rows: TableRow[]; children?: ReactNode };
 
 export function FigureTable({ title, columns, rows, children }: FigureTableProps): ReactNode {
   return (
-    <Card className="gap-2 p-3">
-      <View>
-        <View className="flex-row items-baseline gap-1 pb-2">
-          <AppText role="heading" variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE} className="flex-1">
-            {title}
-          </AppText>
-          {columns.map((column) => (
-            <AppText
-              key={column}
-              aria-hidden
-              variant="caption"
-              tone="quiet"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              className="flex-1 text-right"
-            >
-              {column}
-            </AppText>
-          ))}
-        </View>
-        {rows.map((row) => (
-          <View
-            key={row.label}
-            accessible
-            aria-label={spokenRow(row, columns)}
-            className="flex-row items-center gap-1 border-t border-rule py-2"
+    <Card className="p-3">
+      <View className="flex-row items-baseline gap-1 pb-2">
+        <TableText role="heading" variant="strong" className={LABEL_COLUMN}>
+          {title}
+        </TableText>
+        {columns.map((column, index) => (
+          <TableText
+            key={column}
+            aria-hidden
+            variant="caption"
+            tone="quiet"
+            className={figureColumn(index, columns.length)}
           >
-            <AppText variant="small" tone="quiet" maxFontSizeMultiplier={MAX_TEXT_SCALE} className="flex-1">
-              {row.label}
-            </AppText>
-            {row.cells.map(({ text, tone }, index) => (
-              <AppText
-                key={columns[index]}
-                variant="mono"
-                tone={tone}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                className="flex-1 text-right"
-              >
-                {text}
-              </AppText>
-            ))}
-          </View>
+            {column}
+          </TableText>
         ))}
       </View>
+      {rows.map((row) => (
+        <FigureLine key={row.label} row={row} columns={columns} />
+      ))}
       {children}
     </Card>
   );

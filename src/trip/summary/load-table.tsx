@@ -12,6 +12,7 @@ import type { FlightPlan } from '@/aviation/plan/plan-schema';
 import { formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
+import { BLANK } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 import { FigureTable, type Cell } from '@/trip/summary/figure-table';
 import { useOpenTrip } from '@/trip/use-open-trip';
@@ -39,27 +40,27 @@ export function LoadTable(): ReactNode {
   const { plan, revisionId } = revision;
   const planned = plannedFigures(plan);
   const [recalc] = savedRecalcs(entries, revisionId);
-  const loads = recalc ? [planned, recalc] : [planned];
-  const planColumn = plan.isReroute ? 'Reroute' : 'Plan';
 
   return (
-    <FigureTable
-      title="Load"
-      columns={recalc ? [planColumn, 'Recalculated'] : [planColumn]}
-      rows={LINES.map((line) => ({
-        label: line.label,
-        cells: loads.map((load) => cellOf(line, load, plan)),
-      }))}
-    >
+    <>
       {limitWarnings(recalc ?? planned, plan).map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}
-      {recalc && (
-        <AppText variant="caption" tone="quiet">
-          Recalculated {formatTime(recalc.madeUtc)}. {TRIP_FUEL_CAVEAT}
-        </AppText>
-      )}
-      <RecordedBy entry={recalc} />
-    </FigureTable>
+      <FigureTable
+        title="Load"
+        columns={[plan.isReroute ? 'At reroute' : 'Plan', 'Recalculated']}
+        rows={LINES.map((line) => ({
+          label: line.label,
+          cells: [cellOf(line, planned, plan), recalc ? cellOf(line, recalc, plan) : { text: BLANK }],
+        }))}
+      >
+        {recalc && (
+          <AppText variant="caption" tone="quiet">
+            Recalculated {formatTime(recalc.madeUtc)}. {TRIP_FUEL_CAVEAT}
+          </AppText>
+        )}
+        <RecordedBy entry={recalc} />
+      </FigureTable>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { planName } from '@/aviation/briefing/plan-wording';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
@@ -20,7 +21,10 @@ export function SummaryPage(): ReactNode {
         <LoadTable />
         <SectionLabel>{isClosed ? 'The trip as flown' : 'The trip so far'}</SectionLabel>
         {offBlockPlan.revisionId !== revisionId && (
-          <Banner tone="quiet" message="Compared with the plan that was current at off-block." />
+          <Banner
+            tone="quiet"
+            message={`Compared with the plan current at off-block (${planName(offBlockPlan.plan)}).`}
+          />
         )}
         <TripTables />
       </ScrollBody>

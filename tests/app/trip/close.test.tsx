@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { press, see, type } from '../../support/app';
 import { setGroundTime } from '../../support/ground';
@@ -56,7 +56,22 @@ it('says when the ground received the flight', async () => {
   await closeFlight();
 
   await see('Received by the ground');
-  expect(screen.getByText('15 Jan 13:31Z')).toBeOnTheScreen();
+  expect(screen.getByText('It arrived on 15 Jan 13:31Z.')).toBeOnTheScreen();
+});
+
+it('sends a failed upload again on Retry', async () => {
+  const { app, report } = await onBlocks();
+  await app.setOnline(false);
+  await closeFlight();
+  const { outbox } = app.phone.state.getState().duty.stores;
+  const givenUp = { status: 'failed', attempts: 10, lastAttemptUtc: at('13:20'), failure: 'No answer' };
+  await act(async () => outbox.change(outbox.jobs()[0].id, givenUp));
+  await app.setOnline(true);
+  await see('Upload failed');
+
+  await press('Retry');
+
+  expect((await report()).state).toBe('closed');
 });
 
 it('leaves nothing to press that would change a closed flight', async () => {

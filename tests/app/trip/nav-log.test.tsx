@@ -68,7 +68,7 @@ describe('the timeline', () => {
 
     await press('NavLog');
 
-    expect(screen.getByLabelText('Revised 11:07Z')).toBeOnTheScreen();
+    expect(waypoint('ALDER')).toHaveTextContent(/Revised 11:07Z/);
   });
 
   it('shows a waypoint passed without an entry as skipped', async () => {
