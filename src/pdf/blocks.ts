@@ -18,6 +18,15 @@ export function labelled(label: string, text: string | null): Markup {
   return paragraph(markup`<b>${label}:</b> ${text ?? NOT_AVAILABLE}`);
 }
 
+export function headline(title: Content, aside: string): Markup {
+  return markup`<p class="spread"><b>${title}</b><small>${aside}</small></p>`;
+}
+
+// Stays on one page where it can.
+export function item(title: Content, details: (string | null)[], ...contents: Content[]): Markup {
+  return markup`<div class="item">${headline(title, details.filter(Boolean).join(' · '))}${contents}</div>`;
+}
+
 // Filled, outlined or dashed, which a black and white copy keeps apart.
 export function flag(level: FlagLevel, word: string = level): Markup {
   return markup`<span class="flag ${level}">${word.toUpperCase()}</span>`;

@@ -10,14 +10,13 @@ const STYLE = markup`
   header { border-bottom: 2pt solid; margin-bottom: 8pt; padding-bottom: 6pt; }
   h1 { font-size: 22pt; letter-spacing: -0.3pt; line-height: 1.2; }
   h2 { border-bottom: 1pt solid; font-size: 13pt; margin: 16pt 0 4pt; padding-bottom: 2pt; }
-  h3 { font-size: 11pt; margin: 10pt 0 3pt; }
+  h3 { background: #e8e8e8; font-size: 10.5pt; margin: 10pt 0 3pt; padding: 2pt 4pt; }
   h4 { font-size: 8pt; letter-spacing: 0.4pt; margin: 8pt 0 2pt; text-transform: uppercase; }
-  h2, h3, h4 { break-after: avoid; }
+  h2, h3, h4, .lead { break-after: avoid; }
   p { margin: 2pt 0; }
   small { color: #444; font-size: 8.5pt; font-weight: normal; }
   pre { font: 8.5pt/1.3 Menlo, 'Droid Sans Mono', monospace; }
   pre, .typed { white-space: pre-wrap; }
-  pre.sheet { border-top: 1pt solid; margin-top: 4pt; padding-top: 6pt; }
 
   table { border-collapse: collapse; font-variant-numeric: tabular-nums; margin-bottom: 4pt; width: 100%; }
   th, td { border-bottom: 0.5pt solid #aaa; padding: 2.5pt 0; text-align: left; vertical-align: baseline; }
@@ -26,13 +25,13 @@ const STYLE = markup`
   .figure { text-align: right; white-space: nowrap; }
   .narrow { white-space: nowrap; width: 1%; }
 
-  tr, .item, .pair { break-inside: avoid; }
+  tr, .item, .whole, section + section { break-inside: avoid; }
   .item { border-top: 0.5pt solid #aaa; padding: 3pt 0 4pt; }
   .spread { align-items: baseline; display: flex; gap: 12pt; justify-content: space-between; }
   .facts { display: grid; gap: 5pt 12pt; }
   .pair { align-items: start; display: grid; gap: 20pt; grid-template-columns: 2fr 3fr; margin-top: 6pt; }
 
-  .flag { border: 1pt solid #000; display: inline-block; font-size: 7.5pt; font-weight: bold; padding: 0 3pt; }
+  .flag { border: 1pt solid #000; display: inline-block; font-size: 7.5pt; font-weight: bold; margin-right: 2pt; padding: 0 3pt; }
   .flag.warning { background: #000; color: #fff; }
   .flag.unknown { border-style: dashed; font-weight: normal; }
 

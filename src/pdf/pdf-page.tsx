@@ -10,7 +10,7 @@ import { ListRow } from '@/components/list-row';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
-import type { AttachedChart } from '@/pdf/briefing/briefing-html';
+import type { AttachedChart } from '@/pdf/briefing/attach-chart';
 import { makeBriefingPdf } from '@/pdf/briefing/make-briefing-pdf';
 import type { BriefingPaper, Verdicts } from '@/pdf/briefing/paper';
 import { ContentsCard } from '@/pdf/contents-card';

@@ -2,9 +2,9 @@ import { describePartAge } from '@/aviation/briefing/part-age';
 import { PART_LABELS, PART_NAMES, type PartName } from '@/aviation/briefing/parts';
 import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import { formatDayAndTime } from '@/aviation/time/format';
-import { flag, paragraph, section, table } from '@/pdf/blocks';
+import { flag, section, table } from '@/pdf/blocks';
 import type { BriefingPaper } from '@/pdf/briefing/paper';
-import type { Content, Markup } from '@/pdf/markup';
+import { markup, type Content, type Markup } from '@/pdf/markup';
 
 // A first update that lost one chart has no time, yet it brought the others.
 function holdsAnyOf(name: PartName, { parts, charts }: BriefingPaper): boolean {
@@ -27,5 +27,7 @@ export function agesSection(paper: BriefingPaper): Markup {
 
 // A part's section says its age again, since pages get separated. A part that never came says so instead.
 export function partSection(name: PartName, paper: BriefingPaper, contents: Content): Markup {
-  return section(PART_LABELS[name], paragraph(ageOf(name, paper)), holdsAnyOf(name, paper) && contents);
+  const { fetchedUtc } = paper.parts[name];
+  const age = markup`<p class="lead">${ageOf(name, paper)}${fetchedUtc && ` (${formatDayAndTime(fetchedUtc)})`}</p>`;
+  return section(PART_LABELS[name], age, holdsAnyOf(name, paper) && contents);
 }

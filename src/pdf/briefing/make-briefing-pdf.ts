@@ -1,6 +1,6 @@
 import { groupCharts } from '@/charts/chart-docs';
-import { attachChart, type Printer } from '@/pdf/briefing/attach-chart';
-import { briefingHtml, type AttachedChart } from '@/pdf/briefing/briefing-html';
+import { attachChart, type AttachedChart, type Printer } from '@/pdf/briefing/attach-chart';
+import { briefingHtml } from '@/pdf/briefing/briefing-html';
 import type { BriefingPaper } from '@/pdf/briefing/paper';
 import { loadBinder } from '@/pdf/load-binder';
 import { fileNameOf, titleOf, type Naming } from '@/pdf/naming';

@@ -7,20 +7,22 @@ import { describeCoverage } from '@/aviation/review/coverage';
 import type { FirReview, Held } from '@/aviation/review/review-types';
 import { alertOfNotice } from '@/aviation/review/wording';
 import type { Instant } from '@/aviation/time/instant';
-import { flag, labelled, notAvailable, paragraph } from '@/pdf/blocks';
+import { flag, item, labelled, notAvailable, paragraph } from '@/pdf/blocks';
 import { partSection } from '@/pdf/briefing/ages';
 import type { BriefingPaper } from '@/pdf/briefing/paper';
+import { airfieldHeading } from '@/pdf/briefing/weather';
 import { markup, type Content, type Markup } from '@/pdf/markup';
 
 const NOT_IN_FORCE = 'Not in force around our time';
 
 function coverageLine(label: string, held: Held, now: Instant): Markup {
   const { state, summary, age } = describeCoverage(held, now);
-  if (state === 'notReceived') return paragraph(`${label}: ${notAvailable('not received')}`);
-  return paragraph([
-    state === 'some' ? summary : `${label}: ${summary}`,
-    age && markup` <small>${age}</small>`,
-  ]);
+  const texts = {
+    some: summary,
+    noneInForce: `${label}: ${summary}`,
+    notReceived: `${label}: ${notAvailable('not received')}`,
+  };
+  return markup`<p class="lead">${texts[state]}&ensp;<small>${age}</small></p>`;
 }
 
 function runwayCodesLine({ runway, codes }: RunwayCodes): Markup {
@@ -29,21 +31,14 @@ function runwayCodesLine({ runway, codes }: RunwayCodes): Markup {
 }
 
 // Each item names its place, because its heading may be pages back.
-function item(heading: Content, details: (string | null)[], text: string, extra?: Content): Markup {
-  return markup`<div class="item">
-    <p class="spread"><b>${heading}</b><small>${details.filter(Boolean).join(' · ')}</small></p>
-    ${extra}<pre>${text}</pre>
-  </div>`;
-}
-
 function noticeItem(ranked: RankedNotice): Markup {
   const { notice, label, whyNotInForce } = ranked;
   const alert = alertOfNotice(ranked);
   return item(
     whyNotInForce ? markup`${label} <small>(${whyNotInForce})</small>` : [alert && flag(alert), ' ', label],
     [notice.location, notice.number, describeValidity(notice)],
-    notice.text,
     runwayCodesOf(notice).map(runwayCodesLine),
+    markup`<pre>${notice.text}</pre>`,
   );
 }
 
@@ -57,14 +52,12 @@ function noticeItems({ inForce, notInForce }: NoticeGroups): Content {
 
 export function airfieldNoticesSection(paper: BriefingPaper): Markup {
   const { review, now } = paper;
-  const airfields = uniqBy(review.airfields, ({ airfield }) => airfield.icao).map(
-    ({ airfield, roleLabel, coverage, notices }) => [
-      markup`<h3>${airfield.icao} ${airfield.name} <small>${roleLabel}</small></h3>`,
-      coverageLine('NOTAM', coverage.NOTAM, now),
-      coverageLine('SNOWTAM', coverage.SNOWTAM, now),
-      noticeItems(notices),
-    ],
-  );
+  const airfields = uniqBy(review.airfields, ({ airfield }) => airfield.icao).map((reviewed) => [
+    airfieldHeading(reviewed),
+    coverageLine('NOTAM', reviewed.coverage.NOTAM, now),
+    coverageLine('SNOWTAM', reviewed.coverage.SNOWTAM, now),
+    noticeItems(reviewed.notices),
+  ]);
   return partSection('notices', paper, airfields);
 }
 
@@ -89,7 +82,7 @@ export function sigmetSection(paper: BriefingPaper): Markup {
       item(
         [sigmet.hazard, !isInForce && markup` <small>(${NOT_IN_FORCE})</small>`],
         [sigmet.fir, describeValidity(sigmet)],
-        sigmet.text,
+        markup`<pre>${sigmet.text}</pre>`,
       ),
     ),
   ]);

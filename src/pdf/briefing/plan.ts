@@ -46,7 +46,10 @@ export function planSection({ revision: { plan } }: BriefingPaper): Markup {
     plan.isReroute &&
       paragraph('This plan was made in flight. It starts en route, with the fuel on board there.'),
     labelled('Route', plan.route),
-    labelled('Levels', plan.cruiseLevels.map((level) => `FL${level}`).join(', ') || null),
+    labelled(
+      'Levels',
+      plan.cruiseLevels.map((level) => `FL${String(level).padStart(3, '0')}`).join(' ') || null,
+    ),
     labelled('Distance', plan.distanceNm === null ? null : `${formatFigure(Math.round(plan.distanceNm))} NM`),
     plan.remarks.map((remark) => labelled('Remark', remark)),
     markup`<div class="pair">

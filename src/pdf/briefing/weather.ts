@@ -34,11 +34,15 @@ function describeMinima({ scope, redVisM, redCeilFt, amberVisM, amberCeilFt }: M
   return `${scope === 'user' ? 'Own' : 'Company'} minima: ${red}, ${amber}`;
 }
 
+export function airfieldHeading({ airfield, roleLabel }: AirfieldReview): Markup {
+  return markup`<h3 class="spread"><span>${airfield.icao} ${airfield.name}</span><small>${roleLabel}</small></h3>`;
+}
+
 function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPaper): Markup {
-  const { airfield, roleLabel, metar, taf, forecast, window } = reviewed;
+  const { airfield, metar, taf, forecast, window } = reviewed;
   const observed = observedNow(reviewed, now);
-  return markup`<div class="item">
-    <h3 class="spread"><span>${airfield.icao} ${airfield.name}</span><small>${roleLabel}</small></h3>
+  return markup`<div class="whole">
+    ${airfieldHeading(reviewed)}
     <p class="spread">
       <span>METAR: ${metar ? verdict(observed, COLOUR_LABELS[observed.colour]) : NOT_AVAILABLE}</span>
       <small>${metar && `observed ${formatAge(metar.obsTimeUtc, now)}`}</small>
