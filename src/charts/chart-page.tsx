@@ -11,7 +11,6 @@ import { useIsOnPhone } from '@/charts/use-charts-on-phone';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState, FailedState } from '@/components/states';
-import { useBackSwipe } from '@/components/use-back-swipe';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useServices } from '@/store/hooks/use-phone';
 
@@ -42,7 +41,6 @@ export function ChartPage({ ageMark, notReceived }: PartStates): ReactNode {
   const { flightId, chartId } = useLocalSearchParams<{ flightId: string; chartId: string }>();
   const chart = useBriefing().charts.find(({ id }) => id === chartId);
   const { fetchedUtc } = useBriefingStatus(flightId).parts.charts;
-  useBackSwipe('fromEdge');
 
   if (!chart) {
     return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 
 import { formatCount } from '@/aviation/figures/format';
 import type { Waypoint } from '@/aviation/plan/plan-schema';
@@ -32,6 +32,10 @@ function SketchPicture({ waypoints, size }: { waypoints: PlacedWaypoint[]; size:
   return (
     <Svg {...size}>
       <Path d={gridPath} fill="none" stroke={colours.outline} strokeOpacity={0.35} strokeWidth={0.75} />
+      {/* The grid stops short of each label. */}
+      {labels.map(({ x, y, width, height }) => (
+        <Rect key={`${x} ${y}`} x={x} y={y} width={width} height={height} fill={colours.well} />
+      ))}
       <Path
         d={lineThrough(fixes)}
         fill="none"

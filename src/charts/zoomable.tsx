@@ -11,14 +11,12 @@ const MAX_TAP_TRAVEL = 24;
 export function Zoomable({ stage, children }: { stage: Stage; children: ReactNode }): ReactNode {
   const zoom = useSharedValue(WHOLE_PICTURE);
 
-  const pinch = Gesture.Pinch()
-    .withTestId('chart-pinch')
-    .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
-      'worklet';
-      // As one finger lifts, the focus jumps to the other.
-      if (numberOfPointers < 2) return;
-      zoom.set(zoomBy(zoom.get(), scaleChange, { x: focalX, y: focalY }, stage));
-    });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
+    'worklet';
+    // As one finger lifts, the focus jumps to the other.
+    if (numberOfPointers < 2) return;
+    zoom.set(zoomBy(zoom.get(), scaleChange, { x: focalX, y: focalY }, stage));
+  });
 
   const pan = Gesture.Pan()
     .averageTouches(true)

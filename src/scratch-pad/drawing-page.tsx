@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { readDrawing } from '@/aviation/notes/drawing';
 import { PageFrame } from '@/components/page-frame';
 import { FailedState } from '@/components/states';
-import { useBackSwipe } from '@/components/use-back-swipe';
 import { DrawingEditor } from '@/scratch-pad/drawing-editor';
+import { useNoBackSwipe } from '@/scratch-pad/use-no-back-swipe';
 import { useNoteEditor } from '@/scratch-pad/use-note-editor';
 
 export function DrawingPage(): ReactNode {
   const editor = useNoteEditor('drawing');
   const opened = readDrawing(editor.openingSource);
-  useBackSwipe('never');
+  useNoBackSwipe();
 
   if (editor.openingSource && !opened) {
     return (
