@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 
-export type OpsRun = { exitCode: number | null; stdout: string; stderr: string };
+type OpsRun = { exitCode: number | null; stdout: string; stderr: string };
 
 // Runs one of the ground staff's scripts in a process of its own, as they do.
 export function runOps(

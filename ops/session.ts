@@ -35,7 +35,10 @@ function refusalFor(error: unknown): unknown {
     return new Refusal(`The server failed or could not be reached (${code}). It is safe to run this again.`);
   }
   // The SDK adds the HTTP status to the server's sentence.
-  return new Refusal(message.replace(/ \[\d+\]$/, ''));
+  const sentence = message.replace(/ \[\d+\]$/, '');
+  // An answer that did not come from our function has only its code.
+  if (code.endsWith(sentence)) return new Refusal(`The function did not answer (${code}). See DEPLOY.md.`);
+  return new Refusal(sentence);
 }
 
 export async function openOpsSession(env: Record<string, string | undefined>): Promise<OpsSession> {

@@ -41,7 +41,7 @@ function completeSetOf(paths: string[], { complete: kinds, for: places }: Option
   return { kinds, places };
 }
 
-function describeOutcome({ plans, tallies, warnings, skipped }: PublishOutcome): string {
+function describeOutcome({ plans, tallies, completed, warnings, skipped }: PublishOutcome): string {
   const rows = Object.entries(tallies).map(([kind, counts]) => [
     kind,
     counts.published,
@@ -51,6 +51,7 @@ function describeOutcome({ plans, tallies, warnings, skipped }: PublishOutcome):
   const done = lines(
     plans.map((plan) => `Plan ${plan.outcome}: ${describeReceipt(plan)}`).join('\n'),
     table(['Kind', 'Published', 'Unchanged', 'Withdrawn'], rows),
+    labelled('Complete', completed),
   );
   return lines(labelled('Skipped', skipped), labelled('Warning', warnings), done || 'Nothing was published.');
 }

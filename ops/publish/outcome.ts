@@ -1,19 +1,21 @@
 import type { PlanReceipt } from '@/aviation/protocol/ops-answers';
 import { Refusal } from '@/aviation/refusal';
 
-export type Tally = { published: number; unchanged: number; withdrawn: number };
+type Tally = { published: number; unchanged: number; withdrawn: number };
 
 export type PublishOutcome = {
   plans: (PlanReceipt & { file: string })[];
   // By kind: METAR, NOTAM, Chart and so on
   tallies: Record<string, Tally>;
+  // "NOTAM for EGPH, LPFR"
+  completed: string[];
   warnings: string[];
   skipped: string[];
   failures: string[];
 };
 
 export function emptyOutcome(): PublishOutcome {
-  return { plans: [], tallies: {}, warnings: [], skipped: [], failures: [] };
+  return { plans: [], tallies: {}, completed: [], warnings: [], skipped: [], failures: [] };
 }
 
 export function tally(outcome: PublishOutcome, kind: string, column: keyof Tally, count: number = 1): void {

@@ -93,5 +93,6 @@ export async function markComplete(
   for (const kind of kinds) {
     const { withdrawnCount } = await ops.call('completeSet', { kind, places, keptIds });
     tally(outcome, filedKindOf(kind), 'withdrawn', withdrawnCount);
+    outcome.completed.push(`${kind} for ${places.join(', ')}`);
   }
 }

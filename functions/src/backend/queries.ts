@@ -10,7 +10,7 @@ import type {
 
 const MAX_VALUES_PER_FILTER = 30;
 
-export type Reader = Firestore | Transaction;
+type Reader = Firestore | Transaction;
 
 // Firestore's `in` filter, for any number of values
 export async function whereIn<Data>(

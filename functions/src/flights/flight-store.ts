@@ -7,7 +7,7 @@ import type { SkippedEntry } from '@/aviation/report/counted-entries';
 import type { Backend } from '../backend/backend';
 
 // `skippedAtClose` names the entries that came with a close and could not be stored.
-export type StoredFlight = Flight & { skippedAtClose?: SkippedEntry[] };
+type StoredFlight = Flight & { skippedAtClose?: SkippedEntry[] };
 
 export function flightsIn(db: Firestore): CollectionReference<StoredFlight> {
   return db.collection('flights') as CollectionReference<StoredFlight>;

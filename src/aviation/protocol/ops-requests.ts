@@ -15,6 +15,9 @@ export const MAX_REPORTS_PER_CALL = 90;
 const emailSchema = z.string().trim().toLowerCase().pipe(z.email('Give an e-mail address'));
 const passwordSchema = z.string().min(8, 'A password needs at least 8 characters');
 const titleSchema = z.string().trim().min(1, 'Give a title').max(200, 'Keep a title to 200 characters');
+const noticeIdSchema = z
+  .string()
+  .refine((id) => idSchema.safeParse(id).success, 'Use only letters, digits and dashes');
 const placesSchema = planDocumentSchema.pick({ airfields: true, firs: true });
 const crewChangeSchema = z.object({ flightId: idSchema, crew: z.array(emailSchema).min(1) });
 const flightIdsSchema = z.object({ flightIds: z.array(idSchema).max(MAX_REPORTS_PER_CALL) });
@@ -36,13 +39,13 @@ export const opsRequestSchemas = {
   removeChart: z.object({ flightId: idSchema, title: titleSchema }),
   listCharts: z.object({ flightId: idSchema }),
   publishOpsNotice: z.object({
-    id: idSchema.optional(),
+    id: noticeIdSchema.optional(),
     title: titleSchema,
     body: z.string().trim().min(1, 'Give a text').max(20_000, 'Keep a notice to 20,000 characters'),
     expiresUtc: instantSchema.nullable(),
   }),
   // With null it ends now.
-  expireOpsNotice: z.object({ id: idSchema, expiresUtc: instantSchema.nullable() }),
+  expireOpsNotice: z.object({ id: noticeIdSchema, expiresUtc: instantSchema.nullable() }),
   listOpsNotices: z.object({}),
   // With null the airfield's entry is removed.
   setMinima: z.object({ icao: minimaPlaceSchema, thresholds: thresholdsSchema.nullable() }),
