@@ -55,7 +55,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['tests/**'],
+    ignores: ['tests/**', 'bench/on-routes/**'],
     rules: {
       '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -47,7 +47,13 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
-      moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/no-styles.js', '^@/(.*)$': '<rootDir>/src/$1' },
+      moduleNameMapper: {
+        '\\.css$': '<rootDir>/tests/support/no-styles.js',
+        // The source, as Metro takes it. In the compiled copy the worklets can't be told apart.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^@/(.*)$': '<rootDir>/src/$1',
+      },
       setupFilesAfterEnv: ['<rootDir>/tests/support/native-modules.ts'],
       transform: {
         '/(node_modules|tests)/.*\\.m?[jt]sx?$': asMetroDoes({ supportsReactCompiler: false }),

@@ -24,8 +24,8 @@ export async function tourAfterFlight(tour: Tour): Promise<void> {
   const { page, shoot, press, see, signIn } = tour;
   const sparePlan = planXml(demoFlights(new Date().toISOString()).spare);
 
-  await page.goto('/');
-  await see('Import plan');
+  await press('Back');
+  await shoot('flights-after-close');
   await page.context().setOffline(true);
   await importFile(tour, sparePlan);
   await see('Not sent yet');

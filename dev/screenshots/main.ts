@@ -7,12 +7,22 @@ import { Refusal } from '@/aviation/refusal';
 import { loadDemoDay } from '../demo/load-demo-day';
 import { startEmulators } from '../emulators';
 import { startMetro, type Metro } from '../metro';
+import { tourBriefing } from './briefing';
+import { tourChartsAndPdf } from './charts-and-pdf';
 import { tourAfterFlight, tourBeforeFlight } from './flights';
+import { tourScratchPad } from './scratch-pad';
 import { findChromium, openTour, type Tour } from './tour';
 import { tourTrip } from './trip';
 
 // One flight from sign-in to sign-out. Each step starts where the one before it ended.
-const STEPS: ((tour: Tour) => Promise<void>)[] = [tourBeforeFlight, tourTrip, tourAfterFlight];
+const STEPS: ((tour: Tour) => Promise<void>)[] = [
+  tourBeforeFlight,
+  tourBriefing,
+  tourChartsAndPdf,
+  tourScratchPad,
+  tourTrip,
+  tourAfterFlight,
+];
 
 async function flyTour(address: string, isSmall: boolean): Promise<void> {
   const folder = path.join(__dirname, '../../screenshots', isSmall ? '360x640' : '390x844');

@@ -2,44 +2,21 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router, type Href } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
-import { deleteApp, getApps } from 'firebase/app';
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { View } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { hideToast } from '@/components/toast';
 import { Root } from '@/root';
-import { openFirebase } from '@/services/firebase';
-import { serverServices } from '@/services/server-services';
-import type { PickedFile, Services, Shelf } from '@/services/types';
+import type { PickedFile, Services } from '@/services/types';
 import { phoneOf } from '@/sync/phone';
 
 import { addressesFromEnv, type EmulatorAddresses } from '../../dev/emulators-addresses';
-import { functionsUrl, type Login } from '../../dev/emulators-admin';
+import type { Login } from '../../dev/emulators-admin';
+import { appServer } from './app-server';
 import { memoryDevice, type MemoryDevice } from './memory-device';
 import { CAPTAIN } from './people';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
-
-function connectToEmulators(addresses: EmulatorAddresses, tokens: Shelf) {
-  const { apiKey, projectId, host, authPort, firestorePort } = addresses;
-  const clients = openFirebase({ apiKey, projectId, functionsUrl: functionsUrl(addresses) }, tokens);
-  connectAuthEmulator(clients.auth, `http://${host}:${authPort}`, { disableWarnings: true });
-  connectFirestoreEmulator(clients.firestore, host, firestorePort);
-  return clients;
-}
-
-// Ends the app as the system would: its screens, its connection and what it held in memory.
-async function quit() {
-  await cleanupAsync();
-  hideToast();
-  await Promise.all(
-    getApps()
-      .filter(({ name }) => name === '[DEFAULT]')
-      .map(deleteApp),
-  );
-}
 
 let quitAfterTest: (() => Promise<void>) | undefined;
 afterEach(async () => {
@@ -72,9 +49,10 @@ export async function launchApp({
   async function start() {
     await quitAfterTest?.();
     let isRunning = true;
+    const server = appServer(addresses, device.services.openShelf);
     services = {
       ...device.services,
-      ...serverServices((tokens) => connectToEmulators(addresses, tokens), device.services.openShelf),
+      ...server.services,
       // Work left over from an app that has quit must not reach the ground.
       network: { ...device.services.network, isOnline: () => isRunning && device.isOnline },
       pickPlanFile: async () => pickedFile,
@@ -89,9 +67,12 @@ export async function launchApp({
       location: { askPermission: async () => {}, roughPosition: async () => null },
       ...overrides,
     };
-    quitAfterTest = () => {
+    // Ends the app as the system would: its screens, its connection and what it held in memory.
+    quitAfterTest = async () => {
       isRunning = false;
-      return quit();
+      await cleanupAsync();
+      await server.close();
+      hideToast();
     };
     render(<Root services={services} />);
     await act(async () => {});
