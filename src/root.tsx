@@ -41,7 +41,7 @@ export function Root({ services }: { services: Services }): ReactNode {
   }
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      <KeyboardProvider preload={false}>
         <PhoneProvider phone={opened.phone}>
           <ExpoRoot context={routes} />
         </PhoneProvider>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
@@ -12,7 +13,7 @@ import { useActivity, useFlightStandings } from '@/store/hooks/use-flight-list';
 import { useSync } from '@/sync/use-sync';
 
 export function FlightsPage(): ReactNode {
-  const standings = useFlightStandings();
+  const standings = useFlightStandings(useIsFocused());
   const { isRefreshing } = useActivity();
   const { refreshFlights } = useSync();
   const [filter, setFilter] = useState<Filter>('all');
