@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sumBy, upperFirst } from 'es-toolkit';
 
 import type { FeedKind } from '@/aviation/briefing/briefing-schema';
 import { formatFigure } from '@/aviation/figures/format';
@@ -21,7 +21,6 @@ function countKind(name: string, held: Held[]): string {
 // "2 SIGMET · 14 NOTAM · no ASHTAM", summed over the places
 export function countHeld(held: Held[]): string {
   const byName = groupBy(held, ({ kind }) => feedName(kind));
-  return Object.entries(byName)
-    .map(([name, ofKind]) => countKind(name, ofKind))
-    .join(' · ');
+  const counts = Object.entries(byName).map(([name, ofKind]) => countKind(name, ofKind));
+  return upperFirst(counts.join(' · '));
 }

@@ -40,6 +40,10 @@ export function isOld(fetchedUtc: Instant, now: Instant): boolean {
   return now > minutesAfter(fetchedUtc, OLD_AFTER_MINUTES);
 }
 
+export function missingPartsOf(parts: PartStatuses): PartName[] {
+  return PART_NAMES.filter((name) => parts[name].fetchedUtc === null);
+}
+
 // The fetch time of the oldest part that the phone has.
 export function oldestFetch(parts: PartStatuses): Instant | null {
   return PART_NAMES.flatMap((name) => parts[name].fetchedUtc ?? []).sort()[0] ?? null;

@@ -1,4 +1,4 @@
-import { formatKg } from '@/aviation/figures/format';
+import { formatFigure, formatKg } from '@/aviation/figures/format';
 import { takeoffFuelOf } from '@/aviation/fuel/recalculate';
 import type { FlightPlan, ReserveParts } from '@/aviation/plan/plan-schema';
 import { formatMinutes } from '@/aviation/time/format';
@@ -12,9 +12,19 @@ export type FuelLine = {
   kind: 'item' | 'part' | 'total';
 };
 
-// "OFP 2"
+// "OFP 2". Some planning systems put the letters in the number itself.
 export function planName({ ofpNumber }: FlightPlan): string {
-  return ofpNumber ? `OFP ${ofpNumber}` : 'OFP with no number';
+  return ofpNumber ? `OFP ${ofpNumber.replace(/^OFP\s*/i, '')}` : 'OFP with no number';
+}
+
+// "FL090 FL350"
+export function plannedLevels({ cruiseLevels }: FlightPlan): string | null {
+  return cruiseLevels.map((level) => `FL${String(level).padStart(3, '0')}`).join(' ') || null;
+}
+
+// "527 NM"
+export function plannedDistance({ distanceNm }: FlightPlan): string | null {
+  return distanceNm === null ? null : `${formatFigure(Math.round(distanceNm))} NM`;
 }
 
 // "3 h 05"

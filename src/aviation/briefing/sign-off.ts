@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PART_NAMES, type PartStatuses } from '@/aviation/briefing/parts';
+import { missingPartsOf, PART_NAMES, type PartStatuses } from '@/aviation/briefing/parts';
 import { signatureFields } from '@/aviation/entries/briefing-bodies';
 import type { BodyOf, Entry, EntryOf } from '@/aviation/entries/entry-schema';
 import { entriesOfKind } from '@/aviation/entries/merge';
@@ -25,7 +25,7 @@ export function signedBasis(revisionId: string, entries: readonly Entry[], parts
     revisionId,
     recalcId: savedRecalcs(entries, revisionId)[0]?.id ?? null,
     staleParts: PART_NAMES.filter((name) => parts[name].fetchedUtc !== null && parts[name].isStale),
-    missingParts: PART_NAMES.filter((name) => parts[name].fetchedUtc === null),
+    missingParts: missingPartsOf(parts),
   };
 }
 

@@ -1,5 +1,6 @@
 import { compact, sortBy, upperFirst } from 'es-toolkit';
 
+import type { PartName } from '@/aviation/briefing/parts';
 import type { Change, Changes, Review, Source } from '@/aviation/review/review-types';
 import { readSnapshot } from '@/aviation/review/snapshot';
 import { CHANGE_LEVELS, type SnapshotItem } from '@/aviation/review/snapshot-items';
@@ -10,28 +11,37 @@ type Difference = { kind: Change['kind']; item: SnapshotItem; old?: SnapshotItem
 
 const KIND_ORDER: Change['kind'][] = ['new', 'changed', 'withdrawn', 'ended'];
 
-const ITEM_KINDS: Record<SnapshotItem['kind'], { name: string; page: Source['page'] }> = {
-  NOTAM: { name: 'NOTAM', page: 'weather' },
-  SNOWTAM: { name: 'SNOWTAM', page: 'weather' },
-  FIR_NOTAM: { name: 'NOTAM', page: 'area' },
-  ASHTAM: { name: 'ASHTAM', page: 'area' },
-  SIGMET: { name: 'SIGMET', page: 'area' },
-  chart: { name: 'Charts and docs', page: 'charts' },
-  opsNotice: { name: 'Ops notice', page: 'opsNotices' },
-  minima: { name: 'Company minima', page: 'minima' },
+const ITEM_KINDS: Record<SnapshotItem['kind'], { name: string; page: Source['page']; part: PartName }> = {
+  NOTAM: { name: 'NOTAM', page: 'weather', part: 'notices' },
+  SNOWTAM: { name: 'SNOWTAM', page: 'weather', part: 'notices' },
+  FIR_NOTAM: { name: 'NOTAM', page: 'area', part: 'area' },
+  ASHTAM: { name: 'ASHTAM', page: 'area', part: 'area' },
+  SIGMET: { name: 'SIGMET', page: 'area', part: 'sigmets' },
+  chart: { name: 'Charts and docs', page: 'charts', part: 'charts' },
+  opsNotice: { name: 'Ops notice', page: 'opsNotices', part: 'opsNotices' },
+  minima: { name: 'Company minima', page: 'minima', part: 'minima' },
 };
 
 // `review` is that of the later briefing. `now` only tells what ran out from what was withdrawn.
-export function compareSnapshots(before: string, after: string, review: Review, now: Instant): Changes {
+export function compareSnapshots(
+  before: string,
+  after: string,
+  review: Review,
+  now: Instant,
+  missingParts: PartName[] = [],
+): Changes {
   const [earlier, later] = [readSnapshot(before), readSnapshot(after)];
+  // A part that the later briefing lacks, as on a new phone, has not been withdrawn.
+  const earlierWeather = missingParts.includes('weather') ? [] : earlier.weather;
+  const earlierItems = earlier.items.filter(({ kind }) => !missingParts.includes(ITEM_KINDS[kind].part));
   const notInForce = new Set(
     [...review.airfields, ...review.firs].flatMap(({ notices }) =>
       notices.notInForce.map(({ notice }) => notice.id),
     ),
   );
   const outcomes = [
-    ...weatherChanges(earlier.weather, later.weather, review),
-    ...differences(earlier.items, later.items, now).map(
+    ...weatherChanges(earlierWeather, later.weather, review),
+    ...differences(earlierItems, later.items, now).map(
       (difference) => difference && describe(difference, review, notInForce.has(difference.item.id)),
     ),
   ];

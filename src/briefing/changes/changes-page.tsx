@@ -13,6 +13,7 @@ import { PageHead } from '@/briefing/page-head';
 import { PageFrame } from '@/components/page-frame';
 import { Segments } from '@/components/segments';
 import { BlankState } from '@/components/states';
+import { attempt } from '@/components/toast';
 import { useEarlierSnapshot } from '@/store/hooks/use-briefing';
 
 const STARTING_POINTS = [
@@ -34,7 +35,7 @@ export function ChangesPage(): ReactNode {
   const changes = shown === 'signOff' ? sinceSignOff : fromUpdate;
 
   useEffect(() => {
-    if (shown === 'update') markSeen();
+    if (shown === 'update') void attempt(markSeen);
   }, [shown, markSeen]);
 
   return (

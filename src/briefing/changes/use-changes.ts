@@ -1,10 +1,12 @@
+import { missingPartsOf } from '@/aviation/briefing/parts';
 import type { Changes } from '@/aviation/review/review-types';
 import { snapshotOf } from '@/aviation/review/snapshot';
 import { compareSnapshots } from '@/aviation/review/what-changed';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { useReview } from '@/briefing/use-review';
 import { createDerived } from '@/store/derived';
-import { useBriefing, useEarlierSnapshot } from '@/store/hooks/use-briefing';
+import { useBriefing, useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useServices } from '@/store/hooks/use-phone';
 import { useMinima, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
 
@@ -27,10 +29,13 @@ export function useSnapshotTaker(): () => string {
 function useChanges(since: ChangesSince, before: string | undefined): Changes | null {
   const takeSnapshot = useSnapshotTaker();
   const review = useReview();
+  const missing = missingPartsOf(useBriefingStatus(useOpenFlight().flight.id).parts);
   const { now } = useServices();
   if (before === undefined) return null;
   const after = takeSnapshot();
-  return deriveChanges(since, [before, after, review], () => compareSnapshots(before, after, review, now()));
+  return deriveChanges(since, [before, after, review, ...missing], () =>
+    compareSnapshots(before, after, review, now(), missing),
+  );
 }
 
 // Null until this pilot has signed.

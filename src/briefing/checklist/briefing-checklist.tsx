@@ -5,10 +5,11 @@ import { AttentionCard } from '@/briefing/attention/attention-card';
 import { ChangesLink } from '@/briefing/changes/changes-link';
 import { RecalculateRow, SignOffRow } from '@/briefing/checklist/crew-rows';
 import { AreaRow, ChartsRow, OpsNoticesRow, WeatherRow } from '@/briefing/checklist/published-rows';
-import { keepUnitsOnLine } from '@/briefing/keep-units-on-line';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
+import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { PageHead } from '@/briefing/page-head';
 import { usePageOpener } from '@/briefing/use-page-opener';
+import { Banner } from '@/components/banner';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { ScrollBody } from '@/components/scroll-body';
@@ -16,7 +17,8 @@ import { SectionLabel } from '@/components/section-label';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function BriefingChecklist(): ReactNode {
-  const { plan } = useOpenFlight().revision;
+  const { revision, state } = useOpenFlight();
+  const { plan } = revision;
   const { openPage } = usePageOpener();
   const addsUp = plan.sumFaults.length === 0;
 
@@ -26,7 +28,11 @@ export function BriefingChecklist(): ReactNode {
         <WhatIfBar />
       </PageHead>
       <ScrollBody>
-        <AttentionCard />
+        {state === 'closed' ? (
+          <Banner tone="quiet" icon="lock" message="Read-only: this flight is closed." />
+        ) : (
+          <AttentionCard />
+        )}
         <ChangesLink />
         <SectionLabel>Checklist</SectionLabel>
         <RowsCard>

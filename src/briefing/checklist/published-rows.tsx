@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { countHeld } from '@/aviation/briefing/held-wording';
 import { observedNow } from '@/aviation/weather/report-age';
 import { PartRow } from '@/briefing/checklist/part-row';
-import { keepUnitsOnLine } from '@/briefing/keep-units-on-line';
+import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
+import { AppText } from '@/components/app-text';
 import { WeatherChip } from '@/components/weather-chip';
 import { useBriefing } from '@/store/hooks/use-briefing';
 import { useNow } from '@/store/hooks/use-phone';
@@ -18,18 +19,24 @@ export function WeatherRow(): ReactNode {
   const { openPage } = usePageOpener();
   const now = useNow();
   const keyAirfields = useReview().airfields.filter(({ airfield }) => airfield.role !== 'enroute');
+  const chips = uniqBy(keyAirfields, ({ airfield }) => airfield.icao).map((review) => ({
+    icao: review.airfield.icao,
+    ...observedNow(review, now),
+  }));
+  const overridden = chips.filter(({ isByLowerOverride }) => isByLowerOverride).map(({ icao }) => icao);
 
   return (
     <PartRow icon="cloud" title="Weather" names={['weather', 'notices']} onPress={() => openPage('weather')}>
       <View className="flex-row flex-wrap gap-1 py-1">
-        {uniqBy(keyAirfields, ({ airfield }) => airfield.icao).map((review) => (
-          <WeatherChip
-            key={review.airfield.icao}
-            colour={observedNow(review, now).colour}
-            label={review.airfield.icao}
-          />
+        {chips.map(({ icao, colour }) => (
+          <WeatherChip key={icao} colour={colour} label={icao} />
         ))}
       </View>
+      {overridden.length > 0 && (
+        <AppText variant="small" tone="caution">
+          {overridden.join(', ')} by your lower minima
+        </AppText>
+      )}
     </PartRow>
   );
 }

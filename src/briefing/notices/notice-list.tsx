@@ -28,14 +28,14 @@ export function NoticeList({ places, typedQuery, spotlitId }: NoticeListProps): 
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       initialScrollIndex={spotlit > FIRST_NOTICE_ROW ? spotlit : undefined}
-      contentContainerStyle={padding}
+      contentContainerStyle={{ ...padding, paddingTop: 4 }}
       keyboardDismissMode="on-drag"
       ListEmptyComponent={
         <BlankState
           icon="search"
           tone="quiet"
           title="No match"
-          detail="Try fewer words, a runway or a number."
+          detail="Only what this phone has received is searched. Try fewer words."
         />
       }
       renderItem={({ item }) => (

@@ -24,7 +24,7 @@ export type ListedMessage = {
   message: Notice | Sigmet;
   // "Runway 01/19 closed"
   label: string;
-  // "NOTAM A1234/27"
+  // "BIKF NOTAM A1234/27"
   name: string;
   alert: (typeof WORST_FIRST)[number];
   whyNotInForce: string | null;
@@ -38,7 +38,7 @@ export type NoticeRow = { key: string } & (
 
 function listNotice(ranked: RankedNotice): ListedMessage {
   const { notice, label, whyNotInForce } = ranked;
-  const name = [feedName(notice.type), notice.number].filter(Boolean).join(' ');
+  const name = [notice.location, feedName(notice.type), notice.number].filter(Boolean).join(' ');
   return { message: notice, label, name, alert: whyNotInForce ? null : alertOfNotice(ranked), whyNotInForce };
 }
 
@@ -47,7 +47,7 @@ function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): Listed
   return {
     message: sigmet,
     label: sigmet.hazard,
-    name: 'SIGMET',
+    name: `${sigmet.fir} SIGMET`,
     alert: isInForce ? alert : null,
     whyNotInForce: null,
   };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { planName, plannedAirTime } from '@/aviation/briefing/plan-wording';
+import { planName, plannedAirTime, plannedDistance, plannedLevels } from '@/aviation/briefing/plan-wording';
 import { TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatFigure, NOT_AVAILABLE } from '@/aviation/figures/format';
+import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import { plannedFigures } from '@/aviation/fuel/recalculate';
 import type { Airfield, FlightPlan } from '@/aviation/plan/plan-schema';
 import { formatDayAndTime, formatMinutes, formatTime } from '@/aviation/time/format';
@@ -69,17 +69,13 @@ export function PlanPage(): ReactNode {
 }
 
 function RouteCard({ plan }: { plan: FlightPlan }): ReactNode {
-  const levels = plan.cruiseLevels.map((level) => `FL${String(level).padStart(3, '0')}`).join(' ');
-  const distance =
-    plan.distanceNm === null ? NOT_AVAILABLE : `${formatFigure(Math.round(plan.distanceNm))} NM`;
-
   return (
     <Card className="gap-2 p-4">
       <AppText variant="mono" className="pb-1">
         {plan.route ?? `Route ${NOT_AVAILABLE}`}
       </AppText>
-      <FigureRow label="Levels" value={levels || NOT_AVAILABLE} />
-      <FigureRow label="Distance" value={distance} />
+      <FigureRow label="Levels" value={plannedLevels(plan) ?? NOT_AVAILABLE} />
+      <FigureRow label="Distance" value={plannedDistance(plan) ?? NOT_AVAILABLE} />
       <FigureRow label="Air time" value={plannedAirTime(plan) ?? NOT_AVAILABLE} />
     </Card>
   );

@@ -7,7 +7,7 @@ import { formatKg } from '@/aviation/figures/format';
 import { plannedFigures } from '@/aviation/fuel/recalculate';
 import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
 import { formatTime } from '@/aviation/time/format';
-import { keepUnitsOnLine } from '@/briefing/keep-units-on-line';
+import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';

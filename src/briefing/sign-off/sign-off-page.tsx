@@ -42,11 +42,12 @@ export function SignOffPage(): ReactNode {
 
 function Receipt({ signOff }: { signOff: EntryOf<'signOff'> }): ReactNode {
   const hasChanged = useChangesSinceSignOff()?.hasChanged;
+  const isClosed = useOpenFlight().state === 'closed';
   const { openPage } = usePageOpener();
 
   return (
     <>
-      {hasChanged && (
+      {hasChanged && !isClosed && (
         <Banner
           tone="caution"
           message="Data changed since sign-off"

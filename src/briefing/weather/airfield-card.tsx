@@ -8,6 +8,7 @@ import { alertOfNotice } from '@/aviation/review/wording';
 import { formatAge, formatTime } from '@/aviation/time/format';
 import { COLOUR_LABELS } from '@/aviation/weather/colour';
 import { observedNow } from '@/aviation/weather/report-age';
+import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { ReportBlock } from '@/briefing/weather/report-block';
 import { TafLines } from '@/briefing/weather/taf-lines';
@@ -40,7 +41,7 @@ export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): Reac
             describeCoverage(coverage.METAR, now).age,
           ]}
         >
-          {metar && <AppText variant="mono">{metar.raw}</AppText>}
+          {metar && <AppText variant="mono">{keepSignsOnLine(metar.raw)}</AppText>}
         </ReportBlock>
         <ReportBlock
           title={`Forecast for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}

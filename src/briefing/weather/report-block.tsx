@@ -26,7 +26,7 @@ export function ReportBlock({ title, judgement, ages, children }: ReportBlockPro
         <Banner
           tone="caution"
           icon="sliders"
-          message="By your override. Company minima give a worse colour."
+          message="By your lower minima. The company’s give a worse colour."
         />
       )}
       {children}

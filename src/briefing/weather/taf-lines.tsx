@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Forecast } from '@/aviation/weather/forecast';
 import { COLOUR_TONES } from '@/briefing/colour-tones';
+import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { WASH_CLASSES, type Tone } from '@/theme/tones';
@@ -25,7 +26,7 @@ export function TafLines({ forecast }: { forecast: Forecast }): ReactNode {
         }
         return (
           <AppText key={position} variant="mono" className="px-2">
-            {text}
+            {keepSignsOnLine(text)}
           </AppText>
         );
       })}
@@ -36,7 +37,7 @@ export function TafLines({ forecast }: { forecast: Forecast }): ReactNode {
 function MarkedLine({ text, tone, note }: { text: string; tone: Tone; note: string }): ReactNode {
   return (
     <View accessible aria-label={`${note}: ${text}`} className={`rounded-lg px-2 py-1 ${WASH_CLASSES[tone]}`}>
-      <AppText variant="mono">{text}</AppText>
+      <AppText variant="mono">{keepSignsOnLine(text)}</AppText>
       <View className="flex-row items-center gap-1">
         <Icon name="corner-left-up" tone={tone} size={12} />
         <AppText variant="caption" tone={tone}>

@@ -35,7 +35,7 @@ export function WeatherPage(): ReactNode {
         data={airfields}
         keyExtractor={({ airfield, roleLabel }) => `${roleLabel} ${airfield.icao}`}
         initialScrollIndex={spotlit > 0 ? spotlit : undefined}
-        contentContainerStyle={padding}
+        contentContainerStyle={{ ...padding, paddingTop: 0 }}
         renderItem={({ item, index }) => (
           <View className="pb-3">
             {byRole[item.roleLabel]?.[0] === item && (

@@ -1,8 +1,13 @@
 import { mapValues } from 'es-toolkit';
 
-import { fuelBreakdown, type FuelLine } from '@/aviation/briefing/plan-wording';
+import {
+  fuelBreakdown,
+  plannedDistance,
+  plannedLevels,
+  type FuelLine,
+} from '@/aviation/briefing/plan-wording';
 import type { EntryOf } from '@/aviation/entries/entry-schema';
-import { formatDifference, formatFigure, formatKg } from '@/aviation/figures/format';
+import { formatDifference, formatKg } from '@/aviation/figures/format';
 import { plannedFigures, savedRecalcs, TRIP_FUEL_CAVEAT } from '@/aviation/fuel/recalculate';
 import { checkLimits, limitWarnings, type LimitCheck } from '@/aviation/fuel/recalculate-limits';
 import type { FlightPlan } from '@/aviation/plan/plan-schema';
@@ -46,11 +51,8 @@ export function planSection({ revision: { plan } }: BriefingPaper): Markup {
     plan.isReroute &&
       paragraph('This plan was made in flight. It starts en route, with the fuel on board there.'),
     labelled('Route', plan.route),
-    labelled(
-      'Levels',
-      plan.cruiseLevels.map((level) => `FL${String(level).padStart(3, '0')}`).join(' ') || null,
-    ),
-    labelled('Distance', plan.distanceNm === null ? null : `${formatFigure(Math.round(plan.distanceNm))} NM`),
+    labelled('Levels', plannedLevels(plan)),
+    labelled('Distance', plannedDistance(plan)),
     plan.remarks.map((remark) => labelled('Remark', remark)),
     markup`<div class="pair">
       ${table(figureColumns('Fuel', 'Planned'), fuelBreakdown(plan).map(fuelRow))}

@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describePartAge } from '@/aviation/briefing/part-age';
 import { formatFigure } from '@/aviation/figures/format';
 import { companyMinimaFor } from '@/aviation/weather/colour';
 import type { Minima } from '@/aviation/weather/minima-schema';
 import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { RowsCard } from '@/components/card';
 import { FootBar } from '@/components/foot-bar';
@@ -16,6 +18,8 @@ import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { isBelow, placeName } from '@/settings/minima/minima-rules';
+import { usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { useNow } from '@/store/hooks/use-phone';
 import { useMinima } from '@/store/hooks/use-pilot';
 
 export function MinimaPage(): ReactNode {
@@ -51,6 +55,7 @@ export function MinimaPage(): ReactNode {
           ))}
         </RowsCard>
         <SectionLabel>Company</SectionLabel>
+        <CompanyAgeBanner />
         <RowsCard>
           {company.map((entry) => (
             <ListRow key={entry.icao} title={placeName(entry.icao)}>
@@ -68,6 +73,15 @@ export function MinimaPage(): ReactNode {
       </FootBar>
     </PageFrame>
   );
+}
+
+function CompanyAgeBanner(): ReactNode {
+  const { company } = usePilotStores();
+  const { state, text } = describePartAge(useWatched(company.changes, company.status).minima, useNow());
+  if (state === 'fresh') return null;
+
+  const message = state === 'missing' ? 'Not received, so these are the app’s defaults.' : text;
+  return <Banner tone="caution" icon="clock" message={message} />;
 }
 
 function ThresholdLines({ minima }: { minima: Minima }): ReactNode {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { mapValues } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { formatFigure } from '@/aviation/figures/format';
@@ -44,6 +44,7 @@ export function OverrideForm(): ReactNode {
     defaultValues: { icao: editedIcao ?? '', thresholds: mapValues(thresholdsSchema.parse(start), String) },
   });
   const [typedIcao, typedThresholds] = useWatch({ control: form.control, name: ['icao', 'thresholds'] });
+  const { isSubmitted } = useFormState({ control: form.control });
   const company = companyMinimaFor(typedIcao.trim().toUpperCase(), minima);
   const own = typedThresholdsSchema.safeParse(typedThresholds).data;
 
@@ -88,6 +89,8 @@ export function OverrideForm(): ReactNode {
                 hint={`Company ${formatFigure(company[name])} ${unit}`}
                 isFigure
                 selectTextOnFocus
+                // Lowering red can mend the error under amber.
+                onChangeText={isSubmitted ? () => void form.trigger() : undefined}
               />
             </View>
           ))}

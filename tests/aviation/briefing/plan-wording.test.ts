@@ -1,4 +1,4 @@
-import { fuelBreakdown, planHeadline } from '@/aviation/briefing/plan-wording';
+import { fuelBreakdown, planHeadline, planName } from '@/aviation/briefing/plan-wording';
 import { readPlan } from '@/aviation/plan/read-plan';
 
 import { planXml } from '../../../dev/demo/plan-xml';
@@ -7,6 +7,10 @@ const planWith = (overrides = {}) => readPlan(planXml(overrides)).plan;
 
 test('a plan is summed up by its number, air time and block fuel', () => {
   expect(planHeadline(planWith())).toBe('OFP 1 · 3 h 00 · block 12,000 kg');
+});
+
+test('a number that starts with OFP does not say it twice', () => {
+  expect(planName(planWith({ ofpNumber: 'OFP3/1' }))).toBe('OFP 3/1');
 });
 
 test('a block fuel that the plan lacks is not shown as 0', () => {
