@@ -7,7 +7,7 @@ import { Refusal } from '@/aviation/refusal';
 import { loadDemoDay } from '../demo/load-demo-day';
 import { startEmulators } from '../emulators';
 import { startMetro, type Metro } from '../metro';
-import { tourBriefing } from './briefing';
+import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';
 import { tourAfterFlight, tourBeforeFlight } from './flights';
 import { tourScratchPad } from './scratch-pad';
@@ -21,6 +21,7 @@ const STEPS: ((tour: Tour) => Promise<void>)[] = [
   tourChartsAndPdf,
   tourScratchPad,
   tourTrip,
+  tourMinima,
   tourAfterFlight,
 ];
 

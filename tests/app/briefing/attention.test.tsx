@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { reviewBriefing } from '@/aviation/review/review-briefing';
+
+import { press, see } from '../../support/app';
+import {
+  metar,
+  notam,
+  openUpdatedBriefing,
+  publish,
+  publishFineDay,
+  runwayClosure,
+} from '../../support/briefed-flight';
+import { publishText } from '../../support/ground';
+
+jest.mock('@/aviation/review/review-briefing', () => ({
+  reviewBriefing: jest.fn(jest.requireActual('@/aviation/review/review-briefing').reviewBriefing),
+}));
+
+const AIRFIELDS = ['EGPH', 'LPFR', 'LEZL'];
+
+const listed = () =>
+  screen.queryAllByLabelText(/^(Warning|Caution|Not known), /).map(({ props }) => props.accessibilityLabel);
+
+let flightId: string;
+
+beforeEach(async () => {
+  flightId = await publishFineDay();
+  await publishText('', { kinds: ['NOTAM', 'SNOWTAM'], places: AIRFIELDS });
+  await publishText('', { kinds: ['FIR_NOTAM', 'ASHTAM', 'SIGMET'], places: ['EGPX', 'LPPC'] });
+});
+
+test('among 2,000 NOTAMs, the destination runway closed at arrival is the first thing on Briefing', async () => {
+  const cranes = range(1, 1998).map((serial) =>
+    notam(serial, `CRANE ${serial} ERECTED`, { place: AIRFIELDS[serial % 3], code: 'QOBCE' }),
+  );
+  await publish(
+    ...AIRFIELDS.map((icao) => metar(icao, '0200 FG VV001')),
+    ...cranes,
+    runwayClosure(1998, { place: 'EGPH' }),
+    runwayClosure(1999, { place: 'LEZL' }),
+    runwayClosure(2000, { from: '2701151300', to: '2701151400' }),
+  );
+
+  await openUpdatedBriefing(flightId);
+
+  expect(listed()[0]).toMatch('Warning, LPFR runway 10/28 closed');
+}, 180_000);
+
+test('a closure is one tap from its NOTAM', async () => {
+  await publish(runwayClosure(7));
+  await openUpdatedBriefing(flightId);
+
+  await press(/^Warning, LPFR runway 10\/28 closed/);
+
+  await see(/^A0007\/27 NOTAMN/);
+});
+
+test('with nothing to list it still sends the pilot to the briefing', async () => {
+  await openUpdatedBriefing(flightId);
+
+  await see('Nothing flagged. Read the whole briefing before you sign.');
+});
+
+describe('a long list', () => {
+  beforeEach(async () => {
+    await publish(
+      ...AIRFIELDS.flatMap((place, index) => [
+        metar(place, '0200 FG VV001'),
+        runwayClosure(index + 1, { place }),
+      ]),
+    );
+    await openUpdatedBriefing(flightId);
+  });
+
+  test('is capped on the checklist', () => {
+    expect(listed()).toHaveLength(3);
+  });
+
+  test('counts the warnings left out, and opens whole', async () => {
+    await press('See all 6 · 3 more warnings');
+
+    expect(listed()).toHaveLength(6);
+  });
+});
+
+test('the briefing is not judged again for a clock tick, another page or an entry', async () => {
+  const app = await openUpdatedBriefing(flightId);
+  jest.mocked(reviewBriefing).mockClear();
+
+  await app.passTimeTo('08:01');
+  await press('Weather');
+  await app.back();
+  await press('Recalculate');
+  await press('Save recalculation');
+
+  expect(reviewBriefing).not.toHaveBeenCalled();
+});

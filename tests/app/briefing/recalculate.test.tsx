@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+
+import { planXml } from '../../../dev/demo/plan-xml';
+import { press, see, type, updateData } from '../../support/app';
+import { at, openBriefing, publishFineDay } from '../../support/briefed-flight';
+import { publishPlan } from '../../support/ground';
+
+let app;
+
+beforeEach(async () => {
+  const plan = { zfwKg: 58_000, taxiKg: 150, tripKg: 8000, extraKg: 0 };
+  app = await openBriefing(await publishFineDay(plan));
+  await press('Recalculate');
+});
+
+async function typeLoad(zfw: string, block: string, taxi: string) {
+  await type('Zero fuel weight', zfw);
+  await type('Block fuel', block);
+  await type('Taxi fuel', taxi);
+}
+
+test('acceptance 5: offline, the load gives TOW 71800, LW 63800 and margin 1300', async () => {
+  await app.setOnline(false);
+
+  await typeLoad('60000', '12000', '200');
+
+  expect(screen.getByLabelText(/^Takeoff weight, 71,800 kg/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Landing weight, 63,800 kg/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Fuel margin, 1,300 kg/)).toBeOnTheScreen();
+});
+
+test('a figure with decimals is refused under its field', async () => {
+  await type('Zero fuel weight', '60.5');
+
+  await see('Enter whole kg, with no decimals');
+});
+
+test('no result stays beside a figure that cannot be read', async () => {
+  await type('Zero fuel weight', '60.5');
+
+  expect(screen.queryByLabelText(/^Takeoff weight/)).toBeNull();
+});
+
+test('lowering block fuel to the taxi fuel is refused', async () => {
+  await type('Block fuel', '150');
+
+  await see('Taxi fuel must be less than block fuel');
+});
+
+test('an exceeded limit warns as it is typed', async () => {
+  await typeLoad('62 400', '12,000', '200');
+
+  await see('Landing weight is 200 kg above MLW');
+});
+
+test('a saved excess leads Needs attention', async () => {
+  await typeLoad('62400', '12000', '200');
+  await press('Save recalculation');
+
+  await app.back();
+
+  expect(screen.getByLabelText(/^Warning, Landing weight is 200 kg above MLW/)).toBeOnTheScreen();
+});
+
+test('saved recalculations are listed newest first', async () => {
+  await press('Save recalculation');
+  await type('Zero fuel weight', '59000');
+  await press('Save recalculation');
+
+  const weights = screen.getAllByLabelText(/^ZFW, /).map(({ props }) => props['aria-label']);
+  expect(weights).toEqual(['ZFW, 59,000 kg', 'ZFW, 58,000 kg']);
+});
+
+test('leaving with unsaved figures asks first', async () => {
+  await type('Zero fuel weight', '59000');
+
+  await app.back();
+
+  await see('Discard your changes?');
+});
+
+test('a save that the phone cannot store is not shown as saved', async () => {
+  app.device.beforeWrite = () => {
+    throw new Error('No space left on device');
+  };
+
+  await press('Save recalculation');
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  expect(screen.queryByText('Saved for this plan')).toBeNull();
+});
+
+test('a new plan starts without the old plan’s recalculation', async () => {
+  await press('Save recalculation');
+  await app.back();
+  await app.passTimeTo('08:30');
+  await publishPlan(planXml({ ofpNumber: '2', computedUtc: at('08:20') }));
+
+  await updateData();
+
+  await see('Margin 1,300 kg · as planned');
+});
