@@ -1,6 +1,6 @@
 import { DELAY_CODE_GROUPS } from '@/aviation/trip/delay-code-list';
 
-export type DelayCode = { code: string; letters: string; meaning: string; group: string };
+type DelayCode = { code: string; letters: string; meaning: string; group: string };
 
 const DELAY_CODES: DelayCode[] = Object.entries(DELAY_CODE_GROUPS).flatMap(([group, codes]) =>
   codes.map(([code, letters, meaning]) => ({ code, letters, meaning, group })),

@@ -2,7 +2,7 @@ import { minus } from '@/aviation/figures/minus';
 import { minutesBetween, type Instant } from '@/aviation/time/instant';
 import type { LogFuel, LogTimes } from '@/aviation/trip/trip-log';
 
-export type LogFigures = {
+type LogFigures = {
   blockMinutes: number | null;
   airMinutes: number | null;
   // Takeoff less landing fuel

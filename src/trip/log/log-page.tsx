@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
+import { checkFuel, fuelTargets } from '@/aviation/fuel/fuel-check';
 import { logPoints } from '@/aviation/trip/trip-points';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
@@ -15,10 +16,11 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 const ROOM_ABOVE_DUE_CARD = 40;
 
 export function LogPage(): ReactNode {
-  const { offBlockPlan, entries, log, isClosed } = useOpenTrip();
+  const { offBlockPlan, revision, entries, log, isClosed } = useOpenTrip();
   const padding = useListPadding();
   const scroller = useRef<ScrollView>(null);
   const points = logPoints(offBlockPlan, entries);
+  const fuelChecks = logPoints(revision, entries).map((point) => checkFuel(point, fuelTargets(revision)));
   const dueIndex = isClosed ? null : points.findLastIndex(({ actualUtc }) => actualUtc) + 1;
   // The page moves only as it opens. Moving after a stamp would put the next button under a second tap.
   const indexToShow = useRef(dueIndex);
@@ -36,7 +38,12 @@ export function LogPage(): ReactNode {
     <ScrollView ref={scroller} className="flex-1" contentContainerStyle={{ ...padding, gap: 12 }}>
       {points.map((point, index) => (
         <View key={point.key} onLayout={(event) => showIfDue(index, event)}>
-          <TimeCard point={point} isDue={index === dueIndex} isReadOnly={isClosed} />
+          <TimeCard
+            point={point}
+            fuelCheck={fuelChecks[index]}
+            isDue={index === dueIndex}
+            isReadOnly={isClosed}
+          />
         </View>
       ))}
       <LogTotals log={log} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDifference, formatKg } from '@/aviation/figures/format';
+import type { FuelCheck } from '@/aviation/fuel/fuel-check';
 import { formatDay, formatTime } from '@/aviation/time/format';
 import { minutesLate } from '@/aviation/trip/minutes-late';
 import type { TripPoint } from '@/aviation/trip/trip-points';
@@ -11,11 +12,12 @@ import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { LogValue } from '@/trip/log/log-value';
 import { StampButton } from '@/trip/log/stamp-button';
+import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
-type TimeCardProps = { point: TripPoint; isDue: boolean; isReadOnly: boolean };
+type TimeCardProps = { point: TripPoint; fuelCheck?: FuelCheck | null; isDue: boolean; isReadOnly: boolean };
 
-export function TimeCard({ point, isDue, isReadOnly }: TimeCardProps): ReactNode {
+export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps): ReactNode {
   const { editPoint } = useTripRoutes();
   const { key, label, plannedUtc, plannedKg, actualUtc, actualKg } = point;
   const lateMinutes = minutesLate(plannedUtc, actualUtc);
@@ -48,6 +50,7 @@ export function TimeCard({ point, isDue, isReadOnly }: TimeCardProps): ReactNode
           onPress={isReadOnly ? undefined : () => editPoint(key, 'fuel')}
         />
       </View>
+      {fuelCheck?.shortOf && <ShortfallPill limit={fuelCheck.shortOf} />}
       {!isReadOnly && <StampButton point={point} isDue={isDue} />}
     </Card>
   );

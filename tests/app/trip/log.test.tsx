@@ -93,6 +93,14 @@ describe('typing', () => {
     expect(await report()).toMatchObject({ state: 'assigned', fuel: { offBlockKg: { actual: 12100 } } });
   });
 
+  it('cautions at once when off-block fuel would not leave the reserves', async () => {
+    await openTrip('log');
+
+    await enter(/^Off-block fuel/, { fuel: '10200' });
+
+    expect(screen.getByText('Below alternate plus final reserve (2,100 kg)')).toBeOnTheScreen();
+  });
+
   it('flags a typed fuel used that differs from the gauges', async () => {
     await openTrip('log');
     await enter(/^Off-block fuel/, { fuel: '12100' });
