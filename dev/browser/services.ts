@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 // Metro would fetch this at the first PDF, which fails offline. A phone has it in its one bundle.
@@ -19,6 +19,9 @@ import { PdfView } from './pdf-view';
 import { pickPlanFile } from './plan-picker';
 import { printToPdf, sharePdf } from './printing';
 import { browserShelves } from './shelves';
+
+// The browser's Firestore logs a cut call as an error, which would cover the preview. The app handles it.
+setLogLevel('silent');
 
 // Follows the browser, so Offline in its developer tools is the preview's airplane mode.
 const network: Network = {

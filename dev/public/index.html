@@ -33,6 +33,11 @@
         outline: none;
       }
 
+      /* The browser's switch turns its thumb teal. A phone's keeps our colour. */
+      div:has(+ [role='switch']:checked) {
+        background-color: white !important;
+      }
+
       /* The browser's tabs float over the title. A phone's sit along the bottom. */
       #root [role='tablist'][aria-label='Main'] {
         position: static;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
 import { ListRow } from '@/components/list-row';
-import { useColours } from '@/theme/scheme';
+import { useColours, useScheme } from '@/theme/scheme';
 
 type ToggleProps = {
   label: string;
@@ -14,6 +14,7 @@ type ToggleProps = {
 
 export function Toggle({ label, detail, isOn, onChange, spokenLabel }: ToggleProps): ReactNode {
   const colours = useColours();
+  const scheme = useScheme();
 
   return (
     <ListRow
@@ -26,7 +27,7 @@ export function Toggle({ label, detail, isOn, onChange, spokenLabel }: TogglePro
           onValueChange={onChange}
           trackColor={{ false: colours.outline, true: colours.action }}
           ios_backgroundColor={colours.outline}
-          thumbColor={colours.card}
+          thumbColor={scheme === 'dark' ? colours.plain : colours.card}
         />
       }
     />

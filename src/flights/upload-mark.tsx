@@ -11,7 +11,7 @@ export function UploadMark({ upload }: { upload: UploadStatus }): ReactNode {
   const hasFailed = upload === 'failed';
 
   return (
-    <View className="flex-row items-center gap-1 px-2">
+    <View className="flex-row items-center gap-1 pr-2">
       <Icon
         name={hasFailed ? 'alert-octagon' : 'upload-cloud'}
         tone={hasFailed ? 'warning' : 'quiet'}

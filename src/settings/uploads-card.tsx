@@ -70,7 +70,9 @@ function QueueSummary({ failed, pending }: { failed: SyncJob[]; pending: SyncJob
       title={counts.filter(Boolean).join(', ')}
       detail={isOnline ? 'Safe on this phone.' : 'Offline. Safe on this phone.'}
       trailing={
-        isOnline && <Button isCompact variant="soft" label="Retry" isBusy={isRetrying} onPress={retryAll} />
+        (isOnline || failed.length > 0) && (
+          <Button isCompact variant="soft" label="Retry" isBusy={isRetrying} onPress={retryAll} />
+        )
       }
     />
   );

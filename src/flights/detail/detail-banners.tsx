@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { isOld, oldestFetch } from '@/aviation/briefing/parts';
+import { planName } from '@/aviation/briefing/plan-wording';
 import { formatCount } from '@/aviation/figures/format';
 import { formatAge } from '@/aviation/time/format';
 import {
@@ -47,7 +48,7 @@ export function DetailBanners(): ReactNode {
 function NewPlanBanner(): ReactNode {
   const { flight, revision } = useOpenFlight();
   const { isNew, dismiss } = useNewPlanNotice();
-  const { ofpNumber } = revision.plan;
+  const { plan } = revision;
 
   function review(): void {
     router.navigate(`/flights/${flight.id}/plan`);
@@ -59,7 +60,7 @@ function NewPlanBanner(): ReactNode {
     <Banner
       tone="caution"
       icon="file-text"
-      message={`New flight plan${ofpNumber ? `: OFP ${ofpNumber}` : ''}`}
+      message={plan.ofpNumber ? `New flight plan: ${planName(plan)}` : 'New flight plan'}
       onPress={review}
     />
   );

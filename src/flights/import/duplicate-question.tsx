@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { planName } from '@/aviation/briefing/plan-wording';
 import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import type { FlightHeader, FlightPlan, PlanDocument } from '@/aviation/plan/plan-schema';
 import { formatDay, formatDayAndTime } from '@/aviation/time/format';
@@ -27,8 +28,13 @@ export function DuplicateQuestion({
   const { flight, header, revision, state, isSameRoute } = duplicate;
   const name = `${header.flightNumber} on ${formatDay(header.etdUtc)}`;
   const isClosed = state === 'closed';
-  const replace: ButtonProps = { label: 'Replace', onPress: () => onImport(flight.id) };
-  const keepBoth: ButtonProps = { label: 'Keep both', variant: 'soft', onPress: () => onImport(null) };
+  const replace: ButtonProps = {
+    label: 'Replace',
+    variant: isSameRoute ? 'filled' : 'soft',
+    onPress: () => onImport(flight.id),
+  };
+  // Other airports usually mean another leg, so this leads.
+  const keepBoth: ButtonProps = { label: 'Keep both', onPress: () => onImport(null) };
 
   return (
     <QuestionSheet
@@ -36,9 +42,9 @@ export function DuplicateQuestion({
       detail={
         isClosed
           ? 'A closed flight can’t be replaced.'
-          : 'You already have this flight. Replacing its plan keeps all your entries.'
+          : 'You already have a flight with this number and date. Replacing its plan keeps all your entries.'
       }
-      answers={[...(isClosed ? [] : [replace]), ...(isSameRoute ? [] : [keepBoth])]}
+      answers={[...(isSameRoute ? [] : [keepBoth]), ...(isClosed ? [] : [replace])]}
       onClose={onClose}
     >
       <View className="flex-row gap-2">
@@ -65,7 +71,7 @@ function PlanFacts({
       </AppText>
       <AppText variant="figure">{describeRoute(header)}</AppText>
       <AppText variant="caption" tone="quiet" className="pt-1">
-        {plan?.ofpNumber ? `OFP ${plan.ofpNumber}, made` : 'Plan made'}
+        {plan?.ofpNumber ? `${planName(plan)}, made` : 'Plan made'}
       </AppText>
       <AppText variant="mono">
         {plan?.computedUtc ? formatDayAndTime(plan.computedUtc) : NOT_AVAILABLE}

@@ -13,7 +13,7 @@ import { haptic } from '@/utils/haptics';
 
 type PlanImport = { importButton: ButtonProps; importQuestion: ReactNode };
 
-export function usePlanImport(onImported: () => void): PlanImport {
+export function usePlanImport(onImported: (flightId: string) => void): PlanImport {
   const { pickPlanFile } = useServices();
   const { findDuplicate, importPlan } = useSync();
   const [isReading, setIsReading] = useState(false);
@@ -22,9 +22,8 @@ export function usePlanImport(onImported: () => void): PlanImport {
 
   function save(plan: PlanToImport, replacedFlightId: string | null): void {
     const { document } = plan;
-    importPlan(plan, replacedFlightId);
+    onImported(importPlan(plan, replacedFlightId));
     haptic('done');
-    onImported();
     if (document.plan.sumFaults.length > 0) setFaulty(document);
     else showToast(`${document.flight.flightNumber} ${replacedFlightId ? 'has its new plan' : 'imported'}`);
   }

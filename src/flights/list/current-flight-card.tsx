@@ -9,6 +9,7 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { KeyWeather } from '@/flights/list/key-weather';
+import { dayOf } from '@/flights/list/roster';
 import { openingSection, sectionLink, type Section } from '@/flights/sections';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
@@ -61,6 +62,12 @@ function RouteAndTimes({ standing: { header, state } }: { standing: FlightStandi
         {header.staUtc && (
           <AppText variant="figure" tone="quiet">
             STA {formatTime(header.staUtc)}
+            {dayOf(header.staUtc) > dayOf(header.etdUtc) && (
+              <AppText variant="caption" tone="quiet">
+                {' '}
+                +1
+              </AppText>
+            )}
           </AppText>
         )}
       </View>

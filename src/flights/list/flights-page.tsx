@@ -17,7 +17,11 @@ export function FlightsPage(): ReactNode {
   const { isRefreshing } = useActivity();
   const { refreshFlights } = useSync();
   const [filter, setFilter] = useState<Filter>('all');
-  const { importButton, importQuestion } = usePlanImport(() => setFilter('all'));
+  const [importedId, setImportedId] = useState<string | null>(null);
+  const { importButton, importQuestion } = usePlanImport((flightId) => {
+    setFilter('all');
+    setImportedId(flightId);
+  });
   const isBlank = standings.length === 0 && !isRefreshing;
 
   async function refresh(): Promise<void> {
@@ -38,6 +42,7 @@ export function FlightsPage(): ReactNode {
       <RosterList
         standings={standings}
         filter={filter}
+        revealedId={importedId}
         onFilter={setFilter}
         onRefresh={refresh}
         withNoFlights={

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { formatDay } from '@/aviation/time/format';
@@ -27,9 +27,14 @@ import type { FlightStanding } from '@/store/flight-standing';
 import { useNow } from '@/store/hooks/use-phone';
 import { useColours } from '@/theme/scheme';
 
+// Time for a new row, and the toast under the list, to take their room
+const LAYOUT_MS = 300;
+
 type RosterListProps = {
   standings: FlightStanding[];
   filter: Filter;
+  // Scrolled to when it changes, since an imported flight can land far down the list
+  revealedId: string | null;
   onFilter: (filter: Filter) => void;
   onRefresh: () => Promise<void>;
   withNoFlights: ReactElement;
@@ -38,6 +43,7 @@ type RosterListProps = {
 export function RosterList({
   standings,
   filter,
+  revealedId,
   onFilter,
   onRefresh,
   withNoFlights,
@@ -57,6 +63,16 @@ export function RosterList({
     today,
   );
 
+  const list = useRef<FlashListRef<RosterItem>>(null);
+  const reveal = useEffectEvent((flightId: string | null) => {
+    const index = items.findIndex(({ key }) => key === flightId);
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => reveal(revealedId), LAYOUT_MS);
+    return () => clearTimeout(timer);
+  }, [revealedId]);
+
   async function pull(): Promise<void> {
     setIsPulled(true);
     await onRefresh();
@@ -65,6 +81,7 @@ export function RosterList({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
