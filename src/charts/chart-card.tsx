@@ -25,7 +25,10 @@ export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
 
   return (
     <Card className="flex-row items-center gap-3 p-2.5" onPress={open}>
-      <View className="h-[72px] w-24 items-center justify-center gap-1 overflow-hidden rounded-input border border-rule bg-well">
+      <View
+        aria-hidden
+        className="h-[72px] w-24 items-center justify-center gap-1 overflow-hidden rounded-input border border-rule bg-well"
+      >
         {isOnPhone && isPicture(chart) && !isDamaged ? (
           <Image
             source={{ uri: chartFiles.uriOf(chart) }}

@@ -57,7 +57,7 @@ export function PdfPage(verdicts: Verdicts): ReactNode {
   const [attached, setAttached] = useState<AttachedChart[]>([]);
   const { isMaking, share } = usePdfSharing(() => {
     setAttached([]);
-    return makeBriefingPdf({ ...paper, now: services.now() }, services, setAttached);
+    return makeBriefingPdf(paper, services, setAttached);
   });
 
   const { flightNumber, depIcao, destIcao } = paper.revision.flight;
