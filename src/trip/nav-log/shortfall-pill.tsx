@@ -5,6 +5,7 @@ import { Pill } from '@/components/pill';
 
 export function ShortfallPill({ limit }: { limit: ReserveLimit }): ReactNode {
   const icon = limit.level === 'warning' ? 'alert-octagon' : 'alert-triangle';
-  const label = describeShortfall(limit);
+  // A no-break space keeps the figure with its unit when the pill wraps.
+  const label = describeShortfall(limit).replace(' kg', '\u00a0kg');
   return <Pill tone={limit.level} icon={icon} label={label} spokenLabel={`Fuel ${limit.level}: ${label}`} />;
 }
