@@ -11,7 +11,6 @@ const VARIANTS = {
   label: 'font-semibold text-small',
   small: 'font-regular text-small',
   caption: 'font-medium text-caption',
-  figureDisplay: 'font-figure text-display tracking-tight',
   figureTitle: 'font-figure text-title tracking-tight',
   figure: 'font-figure text-body',
   mono: 'font-mono text-small',
@@ -21,7 +20,6 @@ export type TextVariant = keyof typeof VARIANTS;
 // Large type is legible already, so it follows the phone's text size only this far.
 const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
-  figureDisplay: 1.2,
   title: 1.4,
   figureTitle: 1.4,
 };

@@ -14,7 +14,6 @@ type CardProps = AccessibilityProps & {
   // Flat and grey: finished with
   isGrey?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 };
 
 export function Card({
@@ -22,7 +21,6 @@ export function Card({
   isHighlighted,
   isGrey,
   onPress,
-  onLongPress,
   ...props
 }: CardProps): ReactNode {
   const scheme = useScheme();
@@ -36,7 +34,7 @@ export function Card({
       className={classes}
       style={style}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
+
       {...props}
     />
   );

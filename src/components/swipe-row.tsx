@@ -15,18 +15,18 @@ type SwipeRowProps = {
   children: (deleteAction: AccessibilityProps) => ReactNode;
 };
 
-// Swiping right uncovers Delete.
+// Swiping left uncovers Delete. The library lays its right-hand panel over the left one, which then gets no taps.
 export function SwipeRow({ deleteLabel, onDelete, children }: SwipeRowProps): ReactNode {
   return (
     <Swipeable
       overshootLeft={false}
       containerStyle={{ overflow: 'visible' }}
       onSwipeableWillOpen={() => haptic('danger')}
-      renderLeftActions={(_progress, _offset, row) => (
+      renderRightActions={(_progress, _offset, row) => (
         <Pressable
           role="button"
           aria-label={deleteLabel}
-          className="mr-2 w-24 items-center justify-center gap-1 rounded-card bg-warning active:opacity-70"
+          className="ml-2 w-24 items-center justify-center gap-1 rounded-card bg-warning active:opacity-70"
           onPress={() => {
             row.close();
             void attempt(onDelete);

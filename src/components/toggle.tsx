@@ -9,10 +9,9 @@ type ToggleProps = {
   detail?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  spokenLabel?: string;
 };
 
-export function Toggle({ label, detail, isOn, onChange, spokenLabel }: ToggleProps): ReactNode {
+export function Toggle({ label, detail, isOn, onChange }: ToggleProps): ReactNode {
   const colours = useColours();
   const scheme = useScheme();
 
@@ -22,7 +21,7 @@ export function Toggle({ label, detail, isOn, onChange, spokenLabel }: TogglePro
       detail={detail}
       trailing={
         <Switch
-          aria-label={spokenLabel ?? label}
+          aria-label={label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colours.outline, true: colours.action }}

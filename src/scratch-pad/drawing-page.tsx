@@ -17,7 +17,7 @@ export function DrawingPage(): ReactNode {
       <PageFrame title="Drawing">
         <FailedState
           title="This drawing is damaged"
-          detail="Go back, and swipe it to the right to delete it."
+          detail="Go back, and swipe it to the left to delete it."
         />
       </PageFrame>
     );

@@ -14,7 +14,8 @@ export function UpdateDayButton({ flights }: { flights: FlightStanding[] }): Rea
   // One at a time, so on a slow link the first departure is complete first.
   async function updateAll(): Promise<void> {
     const faults: string[] = [];
-    for (const [index, { flight, header }] of flights.entries()) {
+    const numbered = flights.entries();
+    for (const [index, { flight, header }] of numbered) {
       setProgress(`Updating ${header.flightNumber}, ${index + 1} of ${flights.length}`);
       const fault = describeUpdateFault(await updateData(flight.id));
       if (fault) faults.push(`${header.flightNumber}: ${fault}`);
