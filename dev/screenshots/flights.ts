@@ -20,12 +20,20 @@ export async function tourBeforeFlight({ shoot, press, see, signIn }: Tour): Pro
   await see('Ready offline');
 }
 
-export async function tourAfterFlight(tour: Tour): Promise<void> {
+// From the closed flight to Settings › Minima.
+export async function tourAfterFlight({ shoot, press }: Tour): Promise<void> {
+  await press('Back');
+  await shoot('flights-after-close');
+  await press('Settings');
+  await press(/^Minima/);
+}
+
+export async function tourImportAndSignOut(tour: Tour): Promise<void> {
   const { page, shoot, press, see, signIn } = tour;
   const sparePlan = planXml(demoFlights(new Date().toISOString()).spare);
 
   await press('Back');
-  await shoot('flights-after-close');
+  await press('Flights');
   await page.context().setOffline(true);
   await importFile(tour, sparePlan);
   await see('Not sent yet');

@@ -9,20 +9,22 @@ import { startEmulators } from '../emulators';
 import { startMetro, type Metro } from '../metro';
 import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';
-import { tourAfterFlight, tourBeforeFlight } from './flights';
+import { tourAfterFlight, tourBeforeFlight, tourImportAndSignOut } from './flights';
 import { tourScratchPad } from './scratch-pad';
 import { findChromium, openTour, type Tour } from './tour';
 import { tourTrip } from './trip';
 
 // One flight from sign-in to sign-out. Each step starts where the one before it ended.
+// No step reloads the page: under Playwright's clock, a freshly loaded date library gives local times.
 const STEPS: ((tour: Tour) => Promise<void>)[] = [
   tourBeforeFlight,
   tourBriefing,
   tourChartsAndPdf,
   tourScratchPad,
   tourTrip,
-  tourMinima,
   tourAfterFlight,
+  tourMinima,
+  tourImportAndSignOut,
 ];
 
 async function flyTour(address: string, isSmall: boolean): Promise<void> {
