@@ -11,7 +11,7 @@ import { formatAge } from '@/aviation/time/format';
 import type { Instant } from '@/aviation/time/instant';
 
 // Stale means that the last attempt failed. Old means over an hour since the last one that worked.
-export type PartAge = { state: 'fresh' | 'old' | 'stale' | 'missing'; text: string };
+type PartAge = { state: 'fresh' | 'old' | 'stale' | 'missing'; text: string };
 
 export function describePartAge({ fetchedUtc, isStale }: PartStatus, now: Instant): PartAge {
   if (fetchedUtc === null) return { state: 'missing', text: 'Not received' };

@@ -10,7 +10,7 @@ const POINT_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
 
 const FRACTION = /^\d[\d\s,]*[.,]\d*$|^[.,]\d+$/;
 
-export type TypedFigureSchema = z.ZodType<number, string>;
+type TypedFigureSchema = z.ZodType<number, string>;
 
 function faultIn(text: string, unit: string, max: number): string {
   if (POINT_BEFORE_THREE_DIGITS.test(text)) return 'Leave out the point: it could mean decimals or thousands';

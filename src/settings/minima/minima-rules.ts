@@ -19,8 +19,8 @@ export const typedThresholdsSchema = z
   .object({ redVisM: typedMetres, redCeilFt: typedFeet, amberVisM: typedMetres, amberCeilFt: typedFeet })
   .pipe(thresholdsSchema);
 
-export type TypedOverride = { icao: string; thresholds: z.input<typeof typedThresholdsSchema> };
-export type Override = { icao: string; thresholds: Thresholds };
+type TypedOverride = { icao: string; thresholds: z.input<typeof typedThresholdsSchema> };
+type Override = { icao: string; thresholds: Thresholds };
 
 // A second override for one place would replace the first unseen, so it is refused.
 export function overrideFormSchema(takenPlaces: string[]): z.ZodType<Override, TypedOverride> {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { press, see, type, updateData } from '../../support/app';
 import {
+  at,
   metar,
   openBriefing,
   openUpdatedBriefing,
@@ -11,6 +12,7 @@ import {
   signOff,
 } from '../../support/briefed-flight';
 import { addChart, damageWeather, publishOpsNotice } from '../../support/ground';
+import { printedSections } from '../../support/pdfs';
 import { givePicturesSize } from '../../support/pictures';
 
 let flightId: string;
@@ -59,13 +61,23 @@ test('an update with no network marks every part of the checklist stale', async 
   expect(screen.getAllByText('Stale · updated 25 min ago')).toHaveLength(4);
 });
 
-test('the old data banner appears by itself after 60 minutes, and not at 60', async () => {
+test('data that is exactly 60 minutes old has no banner', async () => {
   const app = await openUpdatedBriefing(flightId);
 
   await app.passTimeTo('09:00');
+
+  expect(screen.queryByText(/^Old data/)).toBeNull();
+});
+
+test('the old data banner appears on the app’s own timer, with no tap', async () => {
+  const app = await openUpdatedBriefing(flightId);
+  // The next minute, and so the timer, is then 100 ms away.
+  app.device.now = '2027-01-15T08:59:59.900Z';
+  await app.returnToApp();
   expect(screen.queryByText(/^Old data/)).toBeNull();
 
-  await app.passTimeTo('09:01');
+  app.device.now = at('09:01');
+
   await see(/^Old data.*1 h 01 ago/);
 });
 
@@ -129,7 +141,7 @@ test('a briefing updated once is read, recalculated, printed and signed after a 
   await press('PDF');
   await press('Share PDF');
   await waitFor(() => expect(app.shared).toHaveLength(1));
-  expect(app.printed[0]).toContain('72,800 kg');
+  expect(printedSections(app.printed.at(-1)).Recalculations).toContain('72,800 kg');
   await app.back();
 
   await signOff();
