@@ -75,8 +75,7 @@ export async function tourBriefing(tour: Tour): Promise<void> {
   await signOff(tour);
 }
 
-export async function tourMinima({ page, shoot, press, type }: Tour): Promise<void> {
-  await page.goto('/minima');
+export async function tourMinima({ shoot, press, type }: Tour): Promise<void> {
   await press('Add override');
   await type('Airfield', 'ENGM');
   await type('Amber visibility', '1000');
