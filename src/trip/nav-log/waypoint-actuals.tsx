@@ -27,13 +27,14 @@ function ActualLine({ label, value, difference, unit }: ActualLineProps): ReactN
 export function WaypointActuals({ row }: { row: NavLogRow }): ReactNode {
   const { actualUtc, actualKg, differenceMinutes, fuelCheck, timeEntry, fuelEntry } = row;
   const { differenceKg = null, expectedLandingKg = null, shortOf } = fuelCheck ?? {};
+  const hasOneAuthor = timeEntry?.ownerId === fuelEntry?.ownerId;
 
   return (
     <View className="mt-1.5 gap-0.5 border-t border-rule pt-1.5">
       {actualUtc && (
         <ActualLine label="ATA" value={formatTime(actualUtc)} difference={differenceMinutes} unit="min" />
       )}
-      {timeEntry?.ownerId !== fuelEntry?.ownerId && <RecordedBy entry={timeEntry} />}
+      {!hasOneAuthor && <RecordedBy entry={timeEntry} />}
       {actualKg !== null && (
         <ActualLine label="FOB" value={formatKg(actualKg)} difference={differenceKg} unit="kg" />
       )}
