@@ -9,6 +9,9 @@ import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';
 import { createStoredValue } from '@/store/stored-value';
 
+// Following someone else's sequence up to the limit would leave this phone none to give.
+const BEYOND_ANY_CLOCK = Date.UTC(10_000, 0);
+
 export type EntriesStore = {
   changes: StoreApi<number>;
   // A flight's or the pilot's entries, sent and unsent. Gives the same array until one is added.
@@ -20,7 +23,7 @@ export type EntriesStore = {
   settle: (entries: Entry[]) => void;
 };
 
-export function createEntriesStore(storage: Storage, outbox: OutboxStore): EntriesStore {
+export function createEntriesStore(storage: Storage, outbox: OutboxStore, pilotId: string): EntriesStore {
   const settled = createRecords(storage, 'entries', 'entry', entrySchema);
   const indexes = createRecords(storage, 'entries', 'index', z.array(z.string()));
   const highestSettled = createStoredValue(storage, 'device', 'highest-sequence', z.int(), 0);
@@ -73,7 +76,10 @@ export function createEntriesStore(storage: Storage, outbox: OutboxStore): Entri
       show(entityIdOf(entry), [entry]);
     },
     settle(entries) {
-      const highest = Math.max(...entries.map(({ sequence }) => sequence));
+      const followed = entries.filter(
+        ({ ownerId, sequence }) => ownerId === pilotId || sequence < BEYOND_ANY_CLOCK,
+      );
+      const highest = Math.max(...followed.map(({ sequence }) => sequence));
       if (highest > highestSettled.get()) highestSettled.set(highest);
       for (const [entityId, arrivals] of Object.entries(groupBy(entries, entityIdOf)))
         keep(entityId, arrivals);

@@ -1,5 +1,4 @@
 import { isEqual, uniq } from 'es-toolkit';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { entriesOfKind } from '@/aviation/entries/merge';

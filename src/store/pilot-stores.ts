@@ -44,7 +44,7 @@ export function createPilotStores(storage: Storage, pilot: User): PilotStores {
   return {
     pilot,
     outbox,
-    entries: createEntriesStore(storage, outbox),
+    entries: createEntriesStore(storage, outbox, pilot.id),
     flights: createFlightsStore(storage, outbox),
     plans: createPlansStore(storage, pilot.id),
     briefings: createBriefingsStore(storage),

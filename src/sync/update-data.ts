@@ -23,14 +23,14 @@ export type UpdateOutcome = {
 type FlightPartName = keyof UpdateStatus['parts'];
 
 // The ground gathers for the plan that it knows, so an import has to get there first.
-async function sendImports({ stores }: Link, queue: UploadQueue, flightId: string): Promise<Flight> {
-  const unsentIds = (): string[] =>
-    stores.outbox
-      .jobs()
-      .flatMap(({ id, entry }) => (entry.kind === 'import' && entry.flightId === flightId ? id : []));
-  if (unsentIds().length > 0) await queue.retry(unsentIds());
+async function sendImport({ stores }: Link, queue: UploadQueue, flightId: string): Promise<Flight> {
+  const shown = stores.flights.get(flightId);
+  // An import's job has the id of the revision that it makes.
+  const revisionId = shown ? currentRevision(shown, stores.pilot.id).revisionId : '';
+  const isUnsent = (): boolean => stores.outbox.jobs().some(({ id }) => id === revisionId);
+  if (isUnsent()) await queue.retry([revisionId]);
   const flight = stores.flights.groundCopy(flightId);
-  if (flight && unsentIds().length === 0) return flight;
+  if (flight && !isUnsent()) return flight;
   throw new CallFailure('unreachable', 'The imported plan has not reached the ground yet.');
 }
 
@@ -115,7 +115,7 @@ export async function updateData(
   const { flights, briefings, company } = link.stores;
   try {
     requireOpen(link);
-    const flight = await sendImports(link, queue, flightId);
+    const flight = await sendImport(link, queue, flightId);
     const data = await fetchTripData(link, flight);
     keepEarlierSnapshot(link.stores, flight, data);
     storeReports(link, flightId, data);

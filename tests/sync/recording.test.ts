@@ -127,3 +127,12 @@ describe('a correction wins', () => {
     expect(tripLogOf(firstOfficer.entries()).upliftKg).toBe(4300);
   });
 });
+
+test('the highest possible sequence from the other pilot does not stop this one recording', async () => {
+  const captain = await signedInCockpit();
+  const entry = captain.recordUplift();
+  captain.ground.uploads.set(entry.id, { ...entry, sequence: 1e15 });
+  const firstOfficer = await signedInCockpit(FIRST_OFFICER, captain.ground);
+  const note = firstOfficer.recordNote('Stand 12');
+  expect(firstOfficer.entries()).toContainEqual(note);
+});

@@ -79,6 +79,15 @@ describe('a damaged record', () => {
     expect(app.entries()).toEqual([note]);
   });
 
+  test('of an imported file does not hold up the plan that replaces it', async () => {
+    const app = await signedInCockpit();
+    app.sync.importPlan(PLAN, FLIGHT_ID);
+    damage(app, 'imports', `xml/${app.standing().revisionId}`);
+    app.sync.importPlan(PLAN, FLIGHT_ID);
+    await app.sync.updateData(FLIGHT_ID);
+    expect(app.standing().state).toBe('briefed');
+  });
+
   test('of a briefing part is fetched whole at the next update', async () => {
     const app = await signedInCockpit();
     await app.sync.updateData(FLIGHT_ID);

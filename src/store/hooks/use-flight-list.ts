@@ -43,7 +43,7 @@ function useStandingsReader(): StandingsReader {
 }
 
 // Earliest departure first. A list that is out of sight does not listen, so history adds nothing to a tap.
-export function useFlightStandings(isInSight: boolean = true): FlightStanding[] {
+export function useFlightStandings(isInSight: boolean): FlightStanding[] {
   const reader = useStandingsReader();
   return useWatched(isInSight ? reader.changes : NO_CHANGES, reader.all);
 }
