@@ -1,0 +1,98 @@
+import { minimaInUse, opsNoticesInForce } from '@/aviation/entries/personal';
+import { signOffBy } from '@/aviation/flight/flight-state';
+import { readDrawing } from '@/aviation/notes/drawing';
+import { notesOf } from '@/aviation/notes/notes';
+import { flightReport } from '@/aviation/report/flight-report';
+import { readSnapshot } from '@/aviation/review/snapshot';
+import { draftNotes } from '@/scratch-pad/drafts';
+
+import { cockpit, FLIGHT_ID } from '../support/cockpit';
+import { CAPTAIN } from '../support/people';
+import stored from './format-1.json';
+
+// A phone's storage as format 1 wrote it, with every kind of record. Every later version must open it whole.
+function openStoredPhone() {
+  const app = cockpit();
+  for (const [shelf, records] of Object.entries(stored))
+    app.device.shelves[shelf] = new Map(Object.entries(records));
+  app.launch();
+  return Object.assign(app, { revision: app.stores.plans.get(FLIGHT_ID, app.standing().revisionId) });
+}
+
+test('the session and the preferences open', () => {
+  const { stores, phone } = openStoredPhone();
+  expect([stores.pilot.id, phone.stores.preferences.get().appearance]).toEqual([CAPTAIN.id, 'dark']);
+});
+
+test('the flight opens with its plan and its log, sent and unsent', () => {
+  const app = openStoredPhone();
+  expect(
+    flightReport({ flight: app.standing().flight, revisions: [app.revision], entries: app.entries() }),
+  ).toMatchObject({
+    state: 'closed',
+    blockMinutes: { actual: 175 },
+    fuel: { offBlockKg: { planned: 12000, actual: 12050 } },
+    delays: [{ code: '93', minutes: 25, remark: 'Late inbound' }],
+    navLog: expect.arrayContaining([
+      expect.objectContaining({ ident: 'ALDER', ataUtc: '2027-01-15T11:21:00.000Z', fobKg: 9750 }),
+    ]),
+    journey: { arrivalIcao: 'LEZL', remarks: 'Diverted for fog' },
+  });
+});
+
+test('the sign-off opens with what was signed', () => {
+  const app = openStoredPhone();
+  const { recalcId, itemsJson } = signOffBy(app.entries(), CAPTAIN.id, app.revision.revisionId);
+  expect(app.entries().find(({ id }) => id === recalcId).towKg).toBe(72300);
+  expect(readSnapshot(itemsJson).items).toContainEqual(
+    expect.objectContaining({ label: 'runway 10/28 closed' }),
+  );
+});
+
+test('the briefing opens', () => {
+  const app = openStoredPhone();
+  expect(app.stores.briefings.briefingOf(app.revision)).toMatchObject({
+    weather: [{ type: 'METAR', visibilityM: 1200 }, { type: 'TAF' }],
+    notices: [{ number: 'A0001/27' }, { number: 'A0002/27' }],
+    sigmets: [{ fir: 'LPPC' }],
+    charts: [{ title: 'Wind FL340' }],
+    coverage: [{ place: 'LPFR', isComplete: true }],
+  });
+});
+
+test('the age of the briefing opens', () => {
+  const { parts } = openStoredPhone().stores.briefings.statusOf(FLIGHT_ID);
+  expect(parts.weather.fetchedUtc).toBe('2027-01-15T08:00:00.000Z');
+});
+
+test('ops notices open with their read marks', () => {
+  const app = openStoredPhone();
+  const notices = opsNoticesInForce(app.stores.company.opsNotices(), app.entries(CAPTAIN.id), app.device.now);
+  expect(notices).toMatchObject([{ title: 'De-icing', isRead: true }]);
+});
+
+test('minima open', () => {
+  const app = openStoredPhone();
+  expect(minimaInUse(app.stores.company.minima(), app.entries(CAPTAIN.id))).toMatchObject([
+    { scope: 'company', redVisM: 600 },
+    { scope: 'user', redVisM: 900 },
+  ]);
+});
+
+test('notes open', () => {
+  const notes = notesOf(openStoredPhone().entries());
+  expect(notes.map((note) => note.text ?? readDrawing(note.strokesJson).strokes)).toEqual([
+    [{ tool: 'pen', points: [10, 20, 30, 40] }],
+    'Stand 12',
+  ]);
+});
+
+test('a draft opens', () => {
+  expect(draftNotes(openStoredPhone().stores.drafts, FLIGHT_ID)).toMatchObject([{ text: 'Hotel bus at' }]);
+});
+
+test('all the unsent work can be sent, an imported plan included', async () => {
+  const app = openStoredPhone();
+  await app.sync.retry(app.jobs().map(({ id }) => id));
+  expect(app.ground.uploads.size).toBe(Object.keys(stored.outbox).length);
+});
