@@ -38,6 +38,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/ground-connections.ts'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
       transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|encoding-sniffer)/)'],
@@ -54,7 +55,10 @@ module.exports = {
           'react-native-gesture-handler/src/components/ReanimatedSwipeable',
         '^@/(.*)$': '<rootDir>/src/$1',
       },
-      setupFilesAfterEnv: ['<rootDir>/tests/support/native-modules.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/ground-connections.ts',
+        '<rootDir>/tests/support/native-modules.ts',
+      ],
       transform: {
         '/(node_modules|tests)/.*\\.m?[jt]sx?$': asMetroDoes({ supportsReactCompiler: false }),
         // With the React Compiler, so that tests run the code that ships

@@ -31,7 +31,7 @@ export async function tokenOf({ email, password }: Login): Promise<string> {
 }
 
 // A login, a token from an earlier sign-in, or null for a stranger
-export type Caller = Login | string | null;
+type Caller = Login | string | null;
 
 async function headersFor(caller: Caller): Promise<Record<string, string>> {
   if (caller === null) return {};

@@ -1,5 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
 import type { ChartKind } from '@/aviation/briefing/briefing-schema';
 import type { Instant } from '@/aviation/time/instant';
 
@@ -38,8 +36,6 @@ export function setGroundTime(now: Instant | null) {
 // An empty server with the fixture people, its clock held at `now`
 export async function resetGround(now: Instant | null = null) {
   await session?.close();
-  // Lets Node drop the connections that the emulators closed while Jest was busy compiling.
-  await pause(10);
   await clearEmulators(emulators());
   await Promise.all(EVERYONE.map((person) => addAccount(emulators(), person)));
   setGroundTime(now);
