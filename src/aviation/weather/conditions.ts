@@ -10,12 +10,12 @@ export const UNKNOWN_SKY: Sky = { ceilingFt: null, sky: 'unknown' };
 const METRES_IN_MILE = 1609.344;
 const TEN_KM = 10_000;
 
-// 0800, 0700SW, 0300NDV, or a visibility in fog that has run into the next group (0300FG).
+// 0800, 0700SW, 0300NDV, 1200M, or one that has run into the group before or after (00000KT0600, 0300FG).
 // Not the first half of a broken wind group, as in 2400 5KT.
 const METRES =
-  / (M?)(?:(\d{4})(?:NDV|[NSEW]{1,2}|\/\/)?(?= |$)(?! [\dG]*(?:KT|MPS))|(0\d{3})(?:[-+]|F[GZ]|M\b))/;
+  /(?: |KT)(M?)(\d{4})(?:(?:NDV|[NSEW]{1,2}|M|\/\/)?(?= |$)(?! [\dG]*(?:KT|MPS))|[-+]|F[GZU]|BR|HZ|DZ|RA|SN)/;
 // 10SM, M1/4SM, 1 1/2SM, 11/2SM or 16KM
-const MILES_OR_KM = / ([MP]?)(?:(\d) )?(\d{1,3})(?:\/(2|4|8|16) ?)?(SM|KM)\b/;
+const MILES_OR_KM = / ([MP]?)(?:(\d) )?(\d{1,3})(?:\/(2|4|8|16))? ?(SM|KM)(?:NDV)?\b/;
 
 // Not tied to spaces, since layers arrive run together (SCT021BKN120) and with O typed for 0.
 const CEILING_LAYER = /(?:BKN|[O0]VC|VV) ?([\dO]{3})(?!\d)/g;
@@ -30,7 +30,7 @@ export function readVisibility(groups: string): Visibility | null {
   const distance = MILES_OR_KM.exec(groups);
   const metres = METRES.exec(distance ? groups.slice(0, distance.index) : groups);
   if (metres) {
-    const visibilityM = metres[2] === '9999' ? TEN_KM : Number(metres[2] ?? metres[3]);
+    const visibilityM = metres[2] === '9999' ? TEN_KM : Number(metres[2]);
     return { visibilityM, isVisibilityLessThan: metres[1] === 'M' };
   }
   if (distance) {

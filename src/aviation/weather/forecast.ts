@@ -29,11 +29,14 @@ export type Forecast = Judgement & {
 type Element = { group: TafGroup; isPrevailing: boolean; conditions: Conditions };
 type Finding = { judgement: Judgement; isPrevailing: boolean; group?: TafGroup; conditions?: Conditions };
 
+// Straight after the time or the validity. Canada writes FCST CNCLD.
+const NO_FORECAST = /(?:Z|\/\d{4}) (?:NIL|CNL|FCST CNCLD)\b/;
+
 const CLEAR: Conditions = { visibilityM: 10_000, isVisibilityLessThan: false, ceilingFt: null, sky: 'none' };
 
 export function forecastFor(report: WeatherReport | null, window: TimeWindow, minima: Minima[]): Forecast {
   if (!report) return noForecast('TAF not received', []);
-  if (/(?:Z|\/\d{4}) (?:NIL|CNL)\b/.test(report.raw)) {
+  if (NO_FORECAST.test(report.raw)) {
     return noForecast('TAF cancelled or not issued', [
       { text: report.raw, isDeciding: false, isUnreadable: false },
     ]);

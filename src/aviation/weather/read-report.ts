@@ -14,6 +14,7 @@ type ReportParts = {
   groups: string;
 };
 
+// METAR COR ESSA 101220Z AUTO: keywords may stand before the station, after it, or after the time.
 const HEADING =
   /^((?:(?:METAR|SPECI|TAF|AMD|COR|RTD|CC[A-Z]) )*)([A-Z][A-Z0-9]{3})((?: (?:TAF|AMD|COR))*)(?: (\d{6})(?:Z|\b)|(?= |$))((?: (?:AUTO|AMD|COR|RTD|CC[A-Z])\b)*)/;
 const CORRECTION = /COR|AMD|CC[A-Z]/;

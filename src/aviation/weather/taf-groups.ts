@@ -1,7 +1,13 @@
 import { readDayTime } from '@/aviation/feeds/message-time';
 import { minutesBetween, type Instant } from '@/aviation/time/instant';
 import { touches, type TimeWindow } from '@/aviation/time/time-window';
-import { readSky, readVisibility, type Sky, type Visibility } from '@/aviation/weather/conditions';
+import {
+  readSky,
+  readVisibility,
+  UNKNOWN_VISIBILITY,
+  type Sky,
+  type Visibility,
+} from '@/aviation/weather/conditions';
 import { isKnownGroup } from '@/aviation/weather/known-groups';
 import { splitReport } from '@/aviation/weather/read-report';
 import type { WeatherReport } from '@/aviation/weather/weather-schema';
@@ -26,10 +32,15 @@ export type Taf = { validity: TimeWindow | null; groups: TafGroup[]; remarks: st
 // A TAF runs 30 hours at most, and is issued a little ahead.
 const MAX_HOURS_FROM_ISSUE = 48;
 
+// RMK, or the notes that US, Canadian and Australian forecasts add without it
 const REMARKS = / (?:RMK|AMD (?:NOT|LTD|\d)|COR \d|LAST NO|LIMITED MET|AUTOMATED|NXT|BY [A-Z]{4}$|T M?\d\d )/;
+// The space before a change group. PROB30 TEMPO is one group.
 const NEXT_CHANGE = / (?=FM ?\d|BECMG|PROB)|(?<!PROB ?\d\d) (?=TEMPO|INTER)/;
+// Captures a change group's keywords and its times, even from a damaged one.
 const CHANGE = /^(FM|BECMG|(?:PROB ?\d{0,2})? ?(?:TEMPO|INTER)?)[A-Z]? ?(\d{4}\/\d{4}|\d{6}(?:Z|\b))?/;
 const WELL_FORMED_CHANGE = /^(?:FM\d{6}Z?|(?:BECMG|PROB\d\d|(?:PROB\d\d )?(?:TEMPO|INTER)) \d{4}\/\d{4}) /;
+// Fog at the airfield itself, and not shallow, in patches or nearby
+const FOG = / (?:FZ)?FG\b/;
 
 export function readTaf({ raw, obsTimeUtc }: WeatherReport): Taf {
   const afterHeading = splitReport(raw)?.groups ?? raw;
@@ -61,8 +72,10 @@ function readChange(text: string, issued: Instant, validity: TimeWindow | null):
   const [head = '', keywords = '', times = ''] = CHANGE.exec(text) ?? [];
   const change = changeNamed(keywords);
   const stated = change === 'FM' ? readFrom(times, issued, validity) : readPeriod(times, issued);
-  // Times outside the forecast are a slip, and nobody knows what was meant.
-  const period = stated && validity && touches(validity, stated.fromUtc, stated.toUtc) ? stated : null;
+  // Times outside the forecast or a spell of no length are a slip, and nobody knows what was meant.
+  const isInForecast = stated && validity && touches(validity, stated.fromUtc, stated.toUtc);
+  const isEmptySpell = (change === 'TEMPO' || change === 'PROB') && stated?.fromUtc === stated?.toUtc;
+  const period = isInForecast && !isEmptySpell ? stated : null;
   const isUnreadable = period === null || !WELL_FORMED_CHANGE.test(text);
   return withConditions(text.slice(head.length), {
     change,
@@ -87,7 +100,8 @@ function withConditions(rest: string, group: Omit<TafGroup, 'visibility' | 'sky'
     .split(' ');
   return {
     ...group,
-    visibility: readVisibility(conditions),
+    // Fog with no figure can't leave a good visibility as it was.
+    visibility: readVisibility(conditions) ?? (FOG.test(conditions) ? UNKNOWN_VISIBILITY : null),
     sky: readSky(conditions),
     isUnreadable: group.isUnreadable || !words.every(isKnownGroup) || statesTwoVisibilities(words),
   };

@@ -44,7 +44,9 @@ function handOver(prevailing: TafPeriod[]): void {
     }
     const endOfChange = period.toUtc;
     period.toUtc = previous.toUtc;
-    previous.toUtc = endOfChange;
+    // Where two changes overlap, the first may still come after the second.
+    const endOfLastChange = previous.group.change === 'BECMG' ? previous.group.period?.toUtc : undefined;
+    previous.toUtc = endOfLastChange && endOfLastChange > endOfChange ? endOfLastChange : endOfChange;
     if (!period.group.visibility) period.visibilityFrom = previous.visibilityFrom;
     if (!period.group.sky) period.skyFrom = previous.skyFrom;
   });

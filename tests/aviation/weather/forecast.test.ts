@@ -37,6 +37,15 @@ describe('BECMG', () => {
     expect(forecast(`9999 BKN001 OVC003 BECMG 1014/1016 ${sky}`, '10 18:00').colour).toBe('green');
   });
 
+  it('for the worse may still come after a shorter one inside it', () => {
+    expect(forecast('CAVOK BECMG 1012/1016 0400 FG BECMG 1013/1014 8000', '10 15:00').colour).toBe('red');
+  });
+
+  it('at the very start of the forecast still counts from its end when better', () => {
+    const groups = '0600 FG NSC BECMG 1012/1013 5000';
+    expect(['10 12:59', '10 13:00'].map((time) => forecast(groups, time).colour)).toEqual(['red', 'green']);
+  });
+
   it('follows the order of time, not of the text', () => {
     expect(forecast('CAVOK BECMG 1020/1022 0600 FG BECMG 1014/1016 5000', '10 23:00').colour).toBe('red');
   });
@@ -67,6 +76,14 @@ describe('TEMPO and PROB', () => {
       colour: 'red',
       label: `Green, ${name} red`,
     });
+  });
+
+  it('with fog and no visibility are not green', () => {
+    expect(forecast('CAVOK TEMPO 1014/1016 FZFG', '10 15:00').label).toBe('Green, TEMPO grey');
+  });
+
+  it('with a period of no length may come at any time', () => {
+    expect(forecast('CAVOK TEMPO 1018/1018 0300 FG', '10 15:00').colour).toBe('red');
   });
 
   it('never improve the forecast', () => {
