@@ -2,6 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
 import type { ChartFormat } from '@/aviation/briefing/briefing-schema';
+import { Refusal } from '@/aviation/refusal';
 
 type BinaryFormat = Exclude<ChartFormat, 'txt'> | 'zip';
 
@@ -19,7 +20,10 @@ export function binaryFormatOf(bytes: Uint8Array): BinaryFormat | null {
 }
 
 export function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
+  const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8' });
+  // The Encoding Standard's name for those that it has retired, such as ISO-2022-KR
+  if (encoding === 'replacement') throw new Refusal("The file's encoding cannot be read. Save it as UTF-8.");
+  return new TextDecoder(encoding).decode(bytes);
 }
 
 // No text holds a zero character, and nearly every binary file does.

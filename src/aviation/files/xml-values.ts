@@ -3,11 +3,16 @@ import { Refusal } from '@/aviation/refusal';
 import { instantSchema, type Instant } from '@/aviation/time/instant';
 
 const NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-const DATE_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:\.\d+)?(Z|[+-]\d\d:\d\d)?$/;
+// Captures the date, the time, its seconds and its zone.
+const DATE_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?$/;
+// -P1DT3H4M54S, with any part left out
 const DURATION =
   /^(-)?P(?:0+Y)?(?:0+M)?(?:(\d{1,2})D)?(?:T(?:(\d{1,3})H)?(?:(\d{1,5})M)?(?:(\d{1,7}(?:\.\d+)?)S)?)?$/;
 
-const KG_IN = new Map(Object.entries({ kg: 1, t: 1000, lb: 0.45359237, hlb: 45.359237 }));
+const POUND_KG = 0.45359237;
+const KG_IN = new Map(
+  Object.entries({ kg: 1, kgs: 1, t: 1000, lb: POUND_KG, lbs: POUND_KG, hlb: 100 * POUND_KG }),
+);
 const FEET_IN = new Map(
   Object.entries({ ft: 1, 'ft/100': 100, 'ft/1000': 1000, m: 3.28084, 'm/10': 32.8084, 'm/100': 328.084 }),
 );
@@ -55,7 +60,8 @@ export function wholeOrNull(value: number | null): number | null {
 export function instantOf(text: string | null): Instant | null {
   if (text === null) return null;
   const [, date, time, seconds = ':00', zone = 'Z'] = DATE_TIME.exec(text) ?? [];
-  const parsed = new Date(`${date}T${time}${seconds}${zone}`);
+  const zoneWithColon = zone.replace(/:?(\d\d)$/, ':$1');
+  const parsed = new Date(`${date}T${time}${seconds}${zoneWithColon}`);
   // Date would also roll 30 February over into March.
   const isRealDay = instantSchema.safeParse(`${date}T00:00:00.000Z`).success;
   if (!isRealDay || Number.isNaN(parsed.getTime()))

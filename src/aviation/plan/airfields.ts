@@ -31,24 +31,25 @@ export function icaoOf(airport: MaybeElement): string | null {
   return placeCodeOf(textAt(airport, 'AirportICAOCode'));
 }
 
-function roleOf(airportFunction: string): Airfield['role'] {
+function roleOf(airportFunction: string): Airfield['role'] | null {
   if (airportFunction === 'DepartureAirport') return 'dep';
   if (airportFunction === 'ArrivalAirport') return 'dest';
-  return [...DESTINATION_ALTERNATES, ...TAKEOFF_ALTERNATES].includes(airportFunction) ? 'alt' : 'enroute';
+  if ([...DESTINATION_ALTERNATES, ...TAKEOFF_ALTERNATES].includes(airportFunction)) return 'alt';
+  return /EnRoute|ETOPS|Escape|ContingencySaving/i.test(airportFunction) ? 'enroute' : null;
 }
 
-// Empty when the element has no ICAO code.
-export function airfieldOf(airport: MaybeElement, unstatedRole: Airfield['role'] = 'enroute'): Airfield[] {
+// Empty when the element has no ICAO code. `usualRole` is for a function that is missing or not known.
+export function airfieldOf(airport: MaybeElement, usualRole: Airfield['role'] = 'enroute'): Airfield[] {
   const icao = icaoOf(airport);
   if (!icao) return [];
-  const airportFunction = attribute(airport, 'airportFunction');
+  const airportFunction = attribute(airport, 'airportFunction') ?? '';
   return [
     {
       icao,
       iata: textAt(airport, 'AirportIATACode')?.toUpperCase() ?? null,
       name: attribute(airport, 'airportName'),
-      role: airportFunction ? roleOf(airportFunction) : unstatedRole,
-      isTakeoffAlternate: TAKEOFF_ALTERNATES.includes(airportFunction ?? ''),
+      role: roleOf(airportFunction) ?? usualRole,
+      isTakeoffAlternate: TAKEOFF_ALTERNATES.includes(airportFunction),
       diversionMinutes: null,
     },
   ];

@@ -1,4 +1,4 @@
-import { isNotNil, maxBy, sum } from 'es-toolkit';
+import { isNotNil, maxBy, omit, sum } from 'es-toolkit';
 
 import { all, attribute, first, textAt, type MaybeElement } from '@/aviation/files/xml-paths';
 import type { XmlElement } from '@/aviation/files/xml-tree';
@@ -82,22 +82,23 @@ export function readMasses(plan: XmlElement): PlanMasses {
 
   // A reserve with a part missing would give a comfortable, false margin.
   const lacksPart = reserveParts.finalReserveKg === null || (alternate && reserveParts.alternateKg === null);
-  const rounded = roundMasses(
-    lacksPart && !isAllFuelExplained(exact) ? { ...exact, reserveFuelKg: null } : exact,
-  );
+  const rounded = roundMasses(exact);
+  const reserveFuelKg = lacksPart && !isAllFuelExplained(exact) ? null : rounded.reserveFuelKg;
   return {
-    ...rounded,
+    ...omit(rounded, ['takeoffFuelKg']),
+    reserveFuelKg,
     mzfwKg: limitOf(zeroFuel),
     mtowKg: limitOf(takeoff),
     mlwKg: limitOf(landing),
     tankCapacityKg:
       wholeOrNull(kgOf(first(fuel, 'PossibleExtraFuel/MaximumFuelWeight/Weight/Value'))) || null,
     reserveParts: {
-      ...roundReserveParts(reserveParts, rounded.reserveFuelKg),
+      ...roundReserveParts(reserveParts, reserveFuelKg),
       contingencyPolicy: attribute(first(fuel, 'ContingencyFuel/ContingencyPolicy'), 'policyName'),
       alternateIcao: icaoOf(first(alternate, 'Airport')),
       finalReserveMinutes: minutesOf(textAt(finalReserve, 'Duration/Value')),
     },
-    sumFaults: sumFaultsOf(exact),
+    // From whole kilograms, so that the crew get the same sum from the figures on screen
+    sumFaults: sumFaultsOf(rounded),
   };
 }

@@ -1,14 +1,13 @@
-import { mapValues, maxBy, omit, sumBy } from 'es-toolkit';
+import { mapValues, maxBy, sumBy } from 'es-toolkit';
 
 import { minus } from '@/aviation/figures/minus';
 import { wholeOrNull } from '@/aviation/files/xml-values';
 import { plus, type Mass, type Masses } from '@/aviation/plan/sums';
 
-type RoundedMasses = Omit<Masses, 'takeoffFuelKg'>;
-
-// In this order, because the reserve is worked out from the other two.
-const FORMULAS: [keyof RoundedMasses, (masses: RoundedMasses) => Mass][] = [
+// In this order, because the later ones are worked out from the earlier.
+const FORMULAS: [keyof Masses, (masses: Masses) => Mass][] = [
   ['blockFuelKg', ({ towKg, taxiFuelKg, zfwKg }) => minus(plus(towKg, taxiFuelKg), zfwKg)],
+  ['takeoffFuelKg', ({ blockFuelKg, taxiFuelKg }) => minus(blockFuelKg, taxiFuelKg)],
   ['tripFuelKg', ({ towKg, lwKg }) => minus(towKg, lwKg)],
   [
     'reserveFuelKg',
@@ -18,10 +17,10 @@ const FORMULAS: [keyof RoundedMasses, (masses: RoundedMasses) => Mass][] = [
 ];
 
 // Rounded one by one, a plan in pounds that is exactly at a limit can come out 1 kg over it.
-// So three figures follow from the rounded others, keeping any whole kilograms by which the plan's
+// So four figures follow from the rounded others, keeping any whole kilograms by which the plan's
 // own sum is out. A plan in whole kilograms comes through unchanged.
-export function roundMasses(exact: Masses): RoundedMasses {
-  const rounded = mapValues(omit(exact, ['takeoffFuelKg']), wholeOrNull);
+export function roundMasses(exact: Masses): Masses {
+  const rounded = mapValues(exact, wholeOrNull);
   for (const [name, formula] of FORMULAS) {
     const gapKg = minus(exact[name], formula(exact));
     const workedKg = formula(rounded);

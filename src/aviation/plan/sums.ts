@@ -40,7 +40,7 @@ export function isAllFuelExplained(masses: Masses): boolean {
 
 function faultOf(name: string, stated: Mass, formula: string, worked: Mass): string[] {
   if (stated === null || worked === null || Math.abs(stated - worked) <= TOLERANCE_KG) return [];
-  return [`${name} is ${formatKg(Math.round(stated))}, but ${formula} is ${formatKg(Math.round(worked))}.`];
+  return [`${name} is ${formatKg(stated)}, but ${formula} is ${formatKg(worked)}.`];
 }
 
 // These hold in any sound plan, so a failure is the best sign of a producer that is being misread.

@@ -85,3 +85,9 @@ test('a second plan in an envelope is listed as skipped', () => {
 test('an empty file is listed as skipped', () => {
   expect(contentOf('\n')).toMatchObject({ skipped: ['The file is empty'], problems: [] });
 });
+
+test('an encoding that cannot be read is a problem that says what to do', () => {
+  expect(contentOf('<?xml version="1.0" encoding="ISO-2022-KR"?><FlightPlan/>').problems).toEqual([
+    "The file's encoding cannot be read. Save it as UTF-8.",
+  ]);
+});

@@ -114,3 +114,7 @@ test.each(
 )('a file is refused with its cause: $cause', ({ xml, cause }) => {
   expect(() => readPlan(xml)).toThrow(new Error(`Invalid flight plan file\n${cause}`));
 });
+
+test('a zone may be written without its colon', () => {
+  expect(readPlan(planXml().replace(/(T[\d:.]+)Z/g, '$1+0000'))).toEqual(readPlan(planXml()));
+});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { formatKg } from '@/aviation/figures/format';
 import { readPlan } from '@/aviation/plan/read-plan';
 
 import { planXml } from '../../../dev/demo/plan-xml';
@@ -200,4 +201,22 @@ describe('a plan in whole pounds, exactly at its limits with no extra fuel', () 
       expect(parts.contingencyKg + parts.alternateKg + parts.finalReserveKg).toBe(reserveFuelKg),
     );
   });
+});
+
+test('an alternate with a function that we do not know still counts in the reserve', () => {
+  expect(partsWith(alternate('LEZL', 'Destination', 1400))).toMatchObject({
+    alternateIcao: 'LEZL',
+    alternateKg: 1400,
+  });
+});
+
+test('pounds may be written LBS', () => {
+  const xml = planXml({ unit: 'lb' });
+  expect(readPlan(edited(xml, [/unit="lb"/g, 'unit="LBS"']))).toEqual(readPlan(xml));
+});
+
+test('a sum that fails in pounds is worded from the kilograms that the crew see', () => {
+  const plan = planOf([/unit="kg"/g, 'unit="lb"'], ['>60000<', '>60601<']);
+  const workedKg = plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg;
+  expect(plan.sumFaults).toEqual([expect.stringContaining(`takeoff fuel is ${formatKg(workedKg)}`)]);
 });
