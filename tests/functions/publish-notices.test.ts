@@ -74,6 +74,7 @@ describe('where a notice goes', () => {
 describe('when a notice ends', () => {
   const replacement = notam({ number: 'A0101/27', action: 'NOTAMR A0100/27' });
   const cancellation = notam({ number: 'A0102/27', action: 'NOTAMC A0100/27' });
+  const twoParts = `${notam()} PART 1 OF 2\n\n${notam()} PART 2 OF 2`;
 
   test.each([
     ['a NOTAMR after', [notam(), replacement], ['EGPH A0101/27']],
@@ -84,6 +85,15 @@ describe('when a notice ends', () => {
   ])('%s its target takes effect', async (_, texts, expected) => {
     for (const text of texts) await publishText(text);
     expect(await airfieldNotices()).toEqual(expected);
+  });
+
+  test.each([
+    ['after', [twoParts, cancellation]],
+    ['before', [cancellation, twoParts]],
+    ['in one file with', [`${twoParts}\n\n${cancellation}`]],
+  ])('a NOTAMC %s a NOTAM in parts withdraws every part', async (_, texts) => {
+    for (const text of texts) await publishText(text);
+    expect(await airfieldNotices()).toEqual([]);
   });
 
   test("a cancellation leaves another state's notice with the same number", async () => {
@@ -110,6 +120,32 @@ describe('when a notice ends', () => {
     await publishText(snowtam('0013', '0745'));
     await publishText(snowtam('0012', '0530'));
     expect((await tripData(flightId)).notices!.items).toMatchObject([{ validFrom: at('07:45') }]);
+  });
+});
+
+test('a NOTAM with immediate effect is unchanged when its feed runs again', async () => {
+  const text = notam().replace(/B\) \d+/, 'B) WIE');
+  await publishText(text);
+  setGroundTime(at('09:00'));
+  expect((await publishText(text)).tallies.NOTAM).toMatchObject({ published: 0, unchanged: 1 });
+});
+
+describe('two SIGMETs with one number and end', () => {
+  const sigmet = (number: number, words: string) =>
+    `EGPX SIGMET ${number} VALID 150800/151200 EGRR- EGPX SCOTTISH FIR ${words}=`;
+
+  beforeEach(async () => {
+    await publishText(sigmet(1, 'VA CLD OBS'));
+    await publishText(sigmet(1, 'SEV TURB FCST'));
+  });
+
+  test('both reach the pilot', async () => {
+    expect((await tripData(flightId)).sigmets!.items).toHaveLength(2);
+  });
+
+  test('both go with a cancellation of that number', async () => {
+    await publishText(sigmet(2, 'CNL SIGMET 1 150800/151200'));
+    expect((await tripData(flightId)).sigmets!.items).toEqual([]);
   });
 });
 

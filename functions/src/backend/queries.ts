@@ -17,9 +17,12 @@ export async function whereIn<Data>(
   query: Query<Data>,
   field: string,
   values: string[],
+  transaction?: Transaction,
 ): Promise<QueryDocumentSnapshot<Data>[]> {
-  const groups = chunk(uniq(values), MAX_VALUES_PER_FILTER);
-  const answers = await Promise.all(groups.map((group) => query.where(field, 'in', group).get()));
+  const queries = chunk(uniq(values), MAX_VALUES_PER_FILTER).map((group) => query.where(field, 'in', group));
+  const answers = await Promise.all(
+    queries.map((part) => (transaction ? transaction.get(part) : part.get())),
+  );
   return answers.flatMap((answer) => answer.docs);
 }
 

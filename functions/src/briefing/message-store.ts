@@ -12,6 +12,8 @@ export const NEVER: Instant = '9999-12-31T23:59:59.999Z';
 export type StoredMessage = {
   place: string;
   filedKind: FiledKind;
+  // The id that a cancellation names, where several messages share it
+  quotedId: string | null;
   // Null marks a withdrawal. It stays, so that a late copy of its target is not taken in.
   item: unknown;
   endsUtc: Instant | null;

@@ -1,12 +1,14 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { uniqBy } from 'es-toolkit';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { quotedIdOf } from '@/aviation/notices/ids';
 import type { MessageOutcome } from '@/aviation/protocol/ops-answers';
-import { filingOf, type FiledKind } from '@/aviation/protocol/ops-messages';
+import { filingOf, type FiledKind, type Message } from '@/aviation/protocol/ops-messages';
 import type { OpsRequest } from '@/aviation/protocol/ops-requests';
 import type { Instant } from '@/aviation/time/instant';
 
 import type { Backend } from '../backend/backend';
-import { readEach } from '../backend/queries';
+import { readEach, whereIn } from '../backend/queries';
 import { COLLECTION_OF, messagesIn } from '../briefing/message-store';
 import { placeReference, type PlaceRecord } from '../briefing/place-store';
 import { settleMessage } from './settle-message';
@@ -27,6 +29,20 @@ function recordHeard(
   }
 }
 
+// A withdrawal takes the place of one document. These are the others that share its number.
+async function sharingWithdrawnNumbers(
+  db: Firestore,
+  transaction: Transaction,
+  messages: Message[],
+): Promise<DocumentReference[]> {
+  const withdrawals = messages.filter(({ kind }) => kind === 'withdrawal').map(filingOf);
+  const searches = (['notices', 'sigmets'] as const).map((name) => {
+    const ids = withdrawals.filter(({ filedKind }) => COLLECTION_OF[filedKind] === name).map(({ id }) => id);
+    return whereIn(messagesIn(db, name), 'quotedId', ids, transaction);
+  });
+  return (await Promise.all(searches)).flat().map(({ ref }) => ref);
+}
+
 export function publishMessages(
   backend: Backend,
   { messages }: OpsRequest<'publishMessages'>,
@@ -35,30 +51,40 @@ export function publishMessages(
   const now = backend.now();
   const filings = messages.map((message) => {
     const filing = filingOf(message);
-    return { ...filing, message, reference: messagesIn(db, COLLECTION_OF[filing.filedKind]).doc(filing.id) };
+    const collection = messagesIn(db, COLLECTION_OF[filing.filedKind]);
+    return {
+      ...filing,
+      message,
+      own: collection.doc(filing.id),
+      quoted: collection.doc(quotedIdOf(filing.id)),
+    };
   });
+  const references = uniqBy(
+    filings.flatMap(({ own, quoted }) => [own, quoted]),
+    ({ path }) => path,
+  );
+  const withdrawnNow = new Set(
+    filings.filter(({ message }) => message.kind === 'withdrawal').map(({ own }) => own.path),
+  );
 
   return db.runTransaction(async (transaction) => {
-    const stored = await readEach(
-      transaction,
-      filings.map(({ reference }) => reference),
-    );
+    const stored = await readEach(transaction, references);
     const held = new Map(stored.map((document) => [document.ref.path, document.data()]));
+    for (const sharing of await sharingWithdrawnNumbers(db, transaction, messages))
+      transaction.delete(sharing);
 
-    const outcomes = filings.map(({ message, reference }) => {
-      const { outcome, replacement } = settleMessage(message, held.get(reference.path), now);
+    const outcomes = filings.map(({ message, own, quoted }): MessageOutcome => {
+      const isWithdrawn = withdrawnNow.has(quoted.path) || held.get(quoted.path)?.item === null;
+      if (isWithdrawn && message.kind !== 'withdrawal') return 'withdrawn';
+      const { outcome, replacement } = settleMessage(message, held.get(own.path), now);
       if (replacement) {
-        held.set(reference.path, replacement);
-        transaction.set(reference, replacement);
+        held.set(own.path, replacement);
+        transaction.set(own, replacement);
       }
       return outcome;
     });
-    recordHeard(
-      db,
-      transaction,
-      filings.filter((_, index) => outcomes[index] !== 'postdated'),
-      now,
-    );
+    const heard = filings.filter((_, index) => outcomes[index] !== 'postdated');
+    recordHeard(db, transaction, heard, now);
     return outcomes;
   });
 }

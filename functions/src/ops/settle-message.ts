@@ -1,5 +1,8 @@
 import { isEqual } from 'es-toolkit';
 
+import { quotedIdOf } from '@/aviation/notices/ids';
+import { startsOnReceipt } from '@/aviation/notices/notam-period';
+import { noticeSchema } from '@/aviation/notices/notice-schema';
 import { firmEndOf } from '@/aviation/notices/validity';
 import type { MessageOutcome } from '@/aviation/protocol/ops-answers';
 import { filingOf, type Message } from '@/aviation/protocol/ops-messages';
@@ -23,24 +26,32 @@ function endOf({ kind, item }: Message): Instant | null {
 }
 
 function documentOf(message: Message, now: Instant): StoredMessage {
-  const { place, filedKind } = filingOf(message);
+  const { id, place, filedKind } = filingOf(message);
   const endsUtc = endOf(message);
   const deleteAfter = endsUtc === NEVER ? null : new Date(minutesAfter(endsUtc ?? now, KEPT_MINUTES));
   return {
     place,
     filedKind,
+    quotedId: quotedIdOf(id) === id ? null : quotedIdOf(id),
     item: message.kind === 'withdrawal' ? null : message.item,
     endsUtc,
     deleteAfter,
   };
 }
 
+// A notice that starts when it is received must not start again with each run of its feed.
+function isReceivedAgain({ kind, item }: Message, held: StoredMessage | undefined): boolean {
+  if (kind !== 'notice' || !startsOnReceipt(item.text)) return false;
+  const validFrom = noticeSchema.safeParse(held?.item).data?.validFrom;
+  return isEqual(held?.item, { ...item, validFrom });
+}
+
 // Decides between a message and what is held in its place, whichever of the two arrived first.
 export function settleMessage(message: Message, held: StoredMessage | undefined, now: Instant): Settlement {
   const replacement = documentOf(message, now);
   const hasEnded = replacement.endsUtc !== null && replacement.endsUtc <= now;
-  if (isEqual(held?.item, replacement.item)) return { outcome: hasEnded ? 'ended' : 'unchanged' };
-  if (held?.item === null) return { outcome: 'withdrawn' };
+  const isSame = isEqual(held?.item, replacement.item) || isReceivedAgain(message, held);
+  if (isSame) return { outcome: hasEnded ? 'ended' : 'unchanged' };
   // An end that was brought forward still has to end the copy that is held.
   if (hasEnded) return { outcome: 'ended', replacement: held && replacement };
 

@@ -5,20 +5,32 @@ export type MessageKind = 'report' | 'notam' | 'faaNotam' | 'snowtam' | 'ashtam'
 // Matched against a line with the next joined on, since a heading may be wrapped. They accept damaged
 // headings too, so that a damaged message is reported and not taken for the tail of the one before.
 const STARTS: [MessageKind, RegExp][] = [
+  // TAF AMD ESSA 101100Z
   [
     'report',
     /^(?:(?:METAR|SPECI|TAF|AMD|COR) ){1,4}(?!AUTO)[A-Z][A-Z0-9]{3} (?:TAF |AMD |COR )*(?:\d{4}|NIL\b)/,
   ],
+  // ESSA 101220Z 24005KT, but not a wrapped line that opens with another four-letter word
   [
     'report',
     /^(?!AUTO|FROM|WIND|PROB|FM\d)[A-Z][A-Z0-9]{3} (?:TAF )?\d{4,7}Z? (?:(?:AUTO|AMD|COR|CC[A-Z]) )*(?:\S{4,9}(?:KT|MPS)|\d{4}\/\d{4}|NIL)\b/,
   ],
-  ['notam', /^\(? ?[A-Z]?\d{1,5}\/\d{2,4} (?:NOTAM[NRC]\b|(?:NOTAM )?Q\))/],
+  // (A1234/27 NOTAMN, LFFA-A1234/27 NOTAM R, A1234/27B02 NOTAMN, A1234/27 Q)
+  [
+    'notam',
+    /^\(? ?(?:[A-Z]{4}-)?(?:[A-Z] ?)?\d{1,5}\/\d{2,4}(?:[A-Z]\d\d)? (?:NOTAM ?[NRC]\b|(?:NOTAM )?(?:Q\)|A\) ?\w{4} B\)))/,
+  ],
+  // A NOTAM that has lost its heading
   ['notam', /^(?:Q\) ?[A-Z]{3,4} ?\/|A\) ?[A-Z0-9]{3,4} B\) ?\d{10})/],
-  ['faaNotam', /^! ?[A-Z0-9]{3,4} \d/],
+  // !JFK 01/023
+  ['faaNotam', /^! ?[A-Z0-9]{3,4} C?\d/],
+  // SWES0042 ESSA 01100530, (SNOWTAM 0042
   ['snowtam', /^(?:SW[A-Z]{2} ?\d{4} [A-Z]{4} \d|\(SNOWTAM \d|SNOWTAM \d{1,4} (?:A\)|[A-Z]{4} \d))/],
+  // VALI0007 LIRR 01100600, ASHTAM 0007 A)
   ['ashtam', /^(?:VA[A-Z]{2} ?\d{4} [A-Z]{4} \d|\(?ASHTAM (?:[\d/]{1,8} )?A\))/],
+  // ESAA SIGMET A2 VALID
   ['sigmet', /^(?!CNCL)(?:[A-Z]{4} ){1,6}SIGMET .{1,20}? (?:VALID|\d{6}\/)/],
+  // Kinds that share a feed with ours
   ['unknown', /^(?:(?:[A-Z]{4} ){1,6}(?:AIRMET|GAMET) |CONVECTIVE SIGMET|(?:VA|TC|SWX) ADVISORY DTG)/],
 ];
 
@@ -30,6 +42,8 @@ const DAMAGED_STARTS: [MessageKind, RegExp][] = [
     /^(?!AUTO|FROM|WIND|NEXT|FCST|STNR|FM\d)[A-Z][A-Z0-9]{3} (?:\d{5,7}Z|\S{5,8}(?:KT|MPS)\b|NIL\b)/,
   ],
   ['sigmet', /^(?!CNCL)(?:[A-Z]{4} ){1,6}SIGMET \S*\d/],
+  // Without its exclamation mark
+  ['faaNotam', /^(?!RWY|TWY)[A-Z0-9]{3} \d\d?\/\d{3,4} [A-Z0-9]{3,4} /],
 ];
 
 // SAUK31 EGRR 101220 CCA: captures the time and any mark of a correction
@@ -47,6 +61,10 @@ const FRAMING =
 const KIND_TITLE =
   /^(?:(?:METAR|SPECI|TAF|NOTAM|SNOWTAM|ASHTAM|SIGMET)S?(?: AMD| COR| AND |[ ,/]{1,2})?){1,7}(?: ?FOR .*)?:?$/;
 
+// What no title has: a time, a period, a wind, a lettered item, cloud, or a NOTAM's own words
+const CODED_GROUP =
+  /\d{6}Z|\d{10}|\d{4}\/\d{3}|\dKT\b|\b[A-G]\) |(?:BKN|OVC|VV|FM)\d|\bNOTAM ?[NRC]\b|\bCLSD\b|^!/;
+
 export function startOf(twoLines: string, isInFreeText: boolean): MessageKind | null {
   const matches = ([, pattern]: [MessageKind, RegExp]): boolean => pattern.test(twoLines);
   return (STARTS.find(matches) ?? (isInFreeText ? null : DAMAGED_STARTS.find(matches)))?.[0] ?? null;
@@ -56,9 +74,6 @@ export function isFramingOrTitle(line: string): boolean {
   return FRAMING.test(line) || KIND_TITLE.test(line);
 }
 
-// Has a group that no title has.
 export function hasCode(line: string): boolean {
-  return /\d{6}Z|\d{10}|\d{4}\/\d{3}|\dKT\b|\b[A-G]\) |(?:BKN|OVC|VV|FM)\d|\bNOTAM[NRC]\b|\bCLSD\b|^!/.test(
-    line,
-  );
+  return CODED_GROUP.test(line);
 }

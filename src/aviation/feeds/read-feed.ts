@@ -44,13 +44,13 @@ function readMessage(message: Message, now: Instant): Partial<Feed> {
     case 'report':
       return { weather: [readReportInBulletin(message, now)] };
     case 'notam':
-      return readNotam(text);
+      return readNotam(text, now);
     case 'faaNotam':
-      return { notices: [readFaaNotam(text)] };
+      return readFaaNotam(text, now);
     case 'snowtam':
       return { notices: [readSnowtam(text, now)] };
     case 'ashtam':
-      return { notices: [readAshtam(text, now)] };
+      return { notices: readAshtam(text, now) };
     case 'sigmet':
       return readSigmet(text, now);
   }

@@ -8,6 +8,7 @@ import {
   startOf,
   type MessageKind,
 } from '@/aviation/feeds/line-kinds';
+import { readLines, type Line } from '@/aviation/feeds/read-lines';
 import { isKnownGroup } from '@/aviation/weather/known-groups';
 
 export type Message = {
@@ -20,14 +21,9 @@ export type Message = {
   bulletin: string | null;
 };
 
-type Line = { number: number; text: string; upper: string; followsBlank: boolean };
 type Draft = Pick<Message, 'kind' | 'dateLine' | 'bulletin'> & { lines: [Line, ...Line[]] };
 
-// Bulletins end their lines with two carriage returns, and some SNOWTAMs with one and no line feed.
-const LINE_END = /\r\r\n|\r\n|[\r\n\f\u0085\u2028]/;
-// Where the next message starts on the same line
-const MID_LINE_START =
-  /(?<==) ?(?=(?:[A-Z]{3,5} ){0,2}\w{4} (?:\d{6}Z|NIL|SIGMET))|(?<!TAF|AMD|COR) (?=(?:METAR|SPECI|TAF) (?:AMD |COR )?\w{4} \d{6}Z|\(?[A-Z]\d{4}\/\d\d NOTAM[NRC](?: \S{8})?(?: Q\)|$)|!\w{3,4} \d+\/\d)/i;
+// A closing bracket, or an FAA notice's period
 const END_OF_NOTICE = /(?:\)|-\d{10}(?:EST)?|-PERM)$/;
 const NOTICE_KINDS: MessageKind[] = ['notam', 'faaNotam', 'snowtam', 'ashtam'];
 
@@ -56,24 +52,6 @@ export function splitMessages(text: string): Message[] {
     }
   }
   return drafts.filter((draft, index) => !isTitle(draft, index === 0 && drafts.length > 1)).map(finish);
-}
-
-function readLines(text: string): Line[] {
-  const lines: Line[] = [];
-  let followsBlank = false;
-  text.split(LINE_END).forEach((written, index) => {
-    // Control characters frame a telex bulletin, and colour codes come with text saved from a terminal.
-    const plain = written
-      .replace(/\u001b\[[\d;]*[mK]|[^!-~\u00a1-\uffff]|\s/g, ' ')
-      .replace(/ {2,}/g, ' ')
-      .trim();
-    const heading = BULLETIN_HEADING.exec(plain)?.[0] ?? '';
-    for (const piece of [heading.trim(), ...plain.slice(heading.length).split(MID_LINE_START)]) {
-      if (piece) lines.push({ number: index + 1, text: piece, upper: piece.toUpperCase(), followsBlank });
-    }
-    followsBlank = plain === '';
-  });
-  return lines;
 }
 
 function kindStartedBy(line: Line, next: Line | undefined, open: Draft | null): MessageKind | null {
@@ -107,6 +85,7 @@ function continues(open: Draft, line: Line): boolean {
   if (NOTICE_KINDS.includes(kind)) return true;
   if (lastLineOf(open).endsWith('=') || isFramingOrTitle(line.upper)) return false;
   if (kind === 'unknown' || hasCode(line.upper)) return true;
+  // A word in mixed case or a closing colon marks a title.
   if (/^[A-Z][a-z]{2}|:$/.test(line.text)) return false;
   const isCoded = /\d|=$/.test(line.upper) || line.upper.split(' ').some(isKnownGroup);
   const isInRemarks = !line.followsBlank && lines.slice(-3).some(({ upper }) => upper.includes('RMK'));

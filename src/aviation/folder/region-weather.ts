@@ -23,7 +23,7 @@ function readBulletin(bulletin: XmlElement, sentTime: string | null): ContentPar
 
   // A whole standard message says its own FIRs and times, and whether it cancels another.
   const { sigmets: inText, withdrawals } = readFeed(text, start);
-  if (withdrawals.length > 0) return { withdrawals };
+  if (withdrawals.length > 0 && inText.length === 0) return { withdrawals };
   const validFrom = inText[0]?.validFrom ?? start;
   const validTo =
     inText[0]?.validTo ??
@@ -36,7 +36,8 @@ function readBulletin(bulletin: XmlElement, sentTime: string | null): ContentPar
   if (firs.length === 0) throw new Refusal('it names no FIR');
 
   const message = { hazard: hazardOf(text), text, validFrom, validTo };
-  return { firs, sigmets: firs.map((fir) => ({ id: sigmetId({ fir, text, validTo }), fir, ...message })) };
+  const sigmets = firs.map((fir) => ({ id: sigmetId({ fir, text, validTo }), fir, ...message }));
+  return { firs, sigmets, withdrawals };
 }
 
 export function readRegionWeather(document: XmlElement): ContentPart {

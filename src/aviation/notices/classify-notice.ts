@@ -4,8 +4,9 @@ import { foldText } from '@/aviation/feeds/message-text';
 import { AERODROME_CLOSED, closureIn, runwayNamedIn } from '@/aviation/notices/closures';
 import { letteredItems } from '@/aviation/notices/lettered-items';
 import type { Notice } from '@/aviation/notices/notice-schema';
+import { FAA_HEADING } from '@/aviation/notices/read-faa-notam';
 import { runwayCodeColour, runwayCodesOf, type RunwayCodes } from '@/aviation/notices/runway-codes';
-import { SUBJECTS, type Rank, type Subject } from '@/aviation/notices/subjects';
+import { NO_FUEL, SUBJECTS, type Rank, type Subject } from '@/aviation/notices/subjects';
 
 export type Classification = {
   rank: Rank;
@@ -19,12 +20,12 @@ export type Classification = {
 // By the Q-code's last two letters, or failing that by the words
 const STATES: { code: RegExp; words?: RegExp; state: string }[] = [
   { code: /LC$/, words: /\bCLSD|\bCLOSED/, state: 'closed' },
-  { code: /AS$/, words: /\bU\/S\W*$|\bU\/S DUE/, state: 'unserviceable' },
-  { code: /AU$/, words: /\bNOT AVBL/, state: 'not available' },
-  { code: /A[CW]$/, state: 'withdrawn' },
+  { code: /AS$/, words: /\bU\/S\W*$|\bU\/S DUE|\bUNSERVICEABLE|\bINOP/, state: 'unserviceable' },
+  { code: /AU$/, words: /\bNOT (?:AV|US)|\bSUSPENDED|\bSWITCHED OFF/, state: 'not available' },
+  { code: /A[CW]$/, words: /\bWITHDRAWN/, state: 'withdrawn' },
   { code: /L[^C]$|AP$/, state: 'limited' },
   { code: /AH$/, state: 'hours' },
-  { code: /CG$/, state: 'downgraded' },
+  { code: /CG$/, words: /\bDOWNGRADED/, state: 'downgraded' },
   { code: /CH$/, state: 'changed' },
   { code: /CT$/, words: /\bON TEST/, state: 'on test' },
   { code: /HW$/, words: /\bWIP\b/, state: 'works' },
@@ -43,20 +44,22 @@ export function classifyNotice(notice: Notice): Classification {
 function classify(notice: Notice): Classification {
   const folded = foldText(notice.text);
   if (notice.type === 'ASHTAM') return plain(1, describeAsh(folded));
-  // A SNOWTAM in the older form has no codes, and may still tell of ice.
-  if (notice.type === 'SNOWTAM') return byRunwayCodes(notice) ?? plain(2, 'Runway state, see text', 0);
   // A cancellation may repeat the old text, CLSD included.
   if (/^\S+ NOTAMC\b/.test(folded) || /(?:CN|AK)$/.test(notice.qCode ?? '')) return plain(4, 'Cancellation');
 
   const body = bodyOf(folded);
-  const closure = closureIn(body);
+  // A three-letter code may also be a word.
+  const isAirfield = notice.type !== 'FIR_NOTAM' && notice.location.length === 4;
+  const closure = closureIn(body, isAirfield ? notice.location : null);
+  if (notice.type === 'SNOWTAM') return classifySnowtam(notice, closure);
   if (closure && notice.qCode !== 'QFALC') return plain(1, closure, closure === AERODROME_CLOSED ? 0 : 1);
 
   const subject = subjectOf(notice.qCode, body);
-  const byCodes = subject?.rank !== 1 && /\d\/\d\/\d/.test(body) ? byRunwayCodes(notice) : null;
-  if (byCodes) return byCodes;
+  const byCodes = /\d\/\d\/\d/.test(body) ? byRunwayCodes(notice) : null;
+  if (byCodes && (!subject || byCodes.rank <= subject.rank)) return byCodes;
   // What is not recognised may matter, so it stands above the obstacles.
   if (!subject) return plain(3, 'Other');
+  if (subject.label === NO_FUEL && isOnlyAvgas(body)) return plain(3, 'Avgas not available');
   return plain(subject.rank, fillLabel(subject, notice.qCode, body), SUBJECTS.indexOf(subject));
 }
 
@@ -64,9 +67,9 @@ function plain(rank: Rank, label: string, order = SUBJECTS.length): Classificati
   return { rank, order, label, runwayCode: null };
 }
 
-// Item E, or what follows an FAA heading. A notice from a flight folder is only its body.
+// Item E, or what lies between an FAA heading and period. A notice from a flight folder is only its body.
 function bodyOf(folded: string): string {
-  if (folded.startsWith('!')) return folded.replace(/^! ?\S+ \S+ \S+ | \d{10} ?-.{1,15}$/g, '');
+  if (FAA_HEADING.test(folded)) return folded.replace(FAA_HEADING, '').replace(/ \d{10} ?-.{1,15}$/, '');
   const itemE = folded.indexOf('E)');
   return itemE >= 0 && /B\) ?\d\d/.test(folded.slice(0, itemE)) ? folded.slice(itemE + 2).trim() : folded;
 }
@@ -75,9 +78,13 @@ function bodyOf(folded: string): string {
 function subjectOf(qCode: string | null, body: string): Subject | undefined {
   // A trigger only points to the AIP, whatever its subject.
   const letters = qCode?.slice(1).replace(/^..TT/, '--TT');
-  const byCode = letters ? SUBJECTS.find(({ code }) => code.test(letters)) : undefined;
+  const byCode = letters ? SUBJECTS.find(({ code }) => code?.test(letters)) : undefined;
   const canOverrule = (rank: Rank): boolean => !byCode || (rank <= 2 && rank < byCode.rank);
   return SUBJECTS.find(({ rank, words }) => canOverrule(rank) && words?.test(body)) ?? byCode;
+}
+
+function isOnlyAvgas(body: string): boolean {
+  return /AVGAS|100 ?LL/.test(body) && !/JET|\bA-?1\b|\bALL\b/.test(body);
 }
 
 function fillLabel({ label }: Subject, qCode: string | null, body: string): string {
@@ -99,6 +106,12 @@ function stateOf(qCode: string, body: string): string {
 function describeAsh(folded: string): string {
   const alert = /RED|ORANGE|YELLOW|GREEN/.exec(letteredItems(folded).E ?? '')?.[0];
   return alert ? `Volcano, ${alert.toLowerCase()} alert` : 'Volcanic ash';
+}
+
+function classifySnowtam(notice: Notice, closure: string | null): Classification {
+  // The older form has no codes, and may still tell of ice.
+  const byCodes = byRunwayCodes(notice) ?? plain(2, 'Runway state, see text', 0);
+  return closure ? { ...byCodes, rank: 1, label: `${closure}. ${byCodes.label}` } : byCodes;
 }
 
 function byRunwayCodes(notice: Notice): Classification | null {

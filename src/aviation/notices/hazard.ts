@@ -1,7 +1,7 @@
 import { foldText } from '@/aviation/feeds/message-text';
 
 const WORST_HAZARDS: [RegExp, string][] = [
-  [/\bVA (?:ERUPTION|CLD|OBS|FCST|MT)\b|\b(?:FIR|UIR|CTA) VA\b|\bVOLCAN/, 'Volcanic ash'],
+  [/\bVA (?:ERUPTION|CLD|OBS|FCST|MT|\w+ PSN)\b|\b(?:FIR|UIR|CTA) VA\b|\bVOLCAN/, 'Volcanic ash'],
   [/\bRDOACT\b/, 'Radioactive cloud'],
   [/\bTC\b|\bCYCLONE/, 'Tropical cyclone'],
 ];

@@ -8,22 +8,28 @@ import { letteredItems } from '@/aviation/notices/lettered-items';
 import { readNotamPeriod } from '@/aviation/notices/notam-period';
 import type { Notice, Withdrawal } from '@/aviation/notices/notice-schema';
 import { Refusal } from '@/aviation/refusal';
+import type { Instant } from '@/aviation/time/instant';
 
 type QLine = Pick<Notice, 'fir' | 'qCode'> & { isEnRoute: boolean };
 
-// A1234/27 NOTAMR A1200/27. The FAA also uses this form with its own numbers, such as 01/023.
-const HEADING =
-  /^\(? ?([A-Z]?\d{1,5}\/\d{2,4}) NOTAM([NRC])?(?: ([A-Z]?\d{1,5}\/\d{2,4}))?|^\(?([A-Z]\d{4}\/\d\d)/;
+// A1234/27. The FAA also uses this form with its own numbers, such as 01/023.
+const NUMBER = /\b(?:[A-Z] ?)?\d{1,5}\/\d{2,4}/;
+const ACTION = /NOTAM ?([NRC])\b/;
+const FIRST_ITEM = /[QA]\)/;
+// What item A may hold besides codes: "EGLL (HEATHROW)", "EGTT AND EGPX FIR", "PART 1 OF 2"
+const NOT_A_PLACE = /\([^()]*\)| (?:AND|FIR|UIR)\b|\bPART \d.*/g;
 
 const MAX_PLACES = 100;
 
 // A NOTAM in ICAO form. Throws a Refusal when its place or its times can't be read.
-export function readNotam(text: string): Pick<Feed, 'notices' | 'withdrawals'> {
+export function readNotam(text: string, now: Instant): Pick<Feed, 'notices' | 'withdrawals'> {
   const folded = foldText(text);
-  const [, headed, action, target, bare] = HEADING.exec(folded) ?? [];
-  const number = standardNumber(headed ?? bare);
-  const replaced = action === 'N' ? null : standardNumber(target);
-  const items = letteredItems(folded.split('E)', 1)[0] ?? '');
+  // A1234/27 NOTAMR A1200/27
+  const [heading = ''] = folded.split(FIRST_ITEM, 1);
+  const [beforeAction = '', action, afterAction = ''] = heading.split(ACTION);
+  const number = numberIn(beforeAction);
+  const replaced = action === 'N' ? null : numberIn(afterAction);
+  const items = letteredItems(folded, 'E');
   const locations = readLocations(items.A ?? '');
 
   // A cancellation may repeat the old text, so it is never a notice itself.
@@ -33,7 +39,7 @@ export function readNotam(text: string): Pick<Feed, 'notices' | 'withdrawals'> {
   }
 
   const { fir, qCode, isEnRoute } = readQLine(items.Q ?? '');
-  const period = readNotamPeriod(items.B ?? '', items.C ?? '');
+  const period = readNotamPeriod(items.B ?? '', items.C ?? '', now);
   if (!/E\) ?\S/.test(folded)) throw new Refusal('it has no text (item E), so it may have been cut short');
 
   // An airfield's own notice may have an en-route scope too, as for a mast nearby.
@@ -46,13 +52,14 @@ export function readNotam(text: string): Pick<Feed, 'notices' | 'withdrawals'> {
   return { notices, withdrawals: replaced && replaced !== number ? withdrawalsOf(replaced, locations) : [] };
 }
 
-function standardNumber(written: string | undefined): string | null {
+function numberIn(words: string): string | null {
+  const written = NUMBER.exec(words)?.[0].replace(' ', '');
   const [, series, serial, year] = /^([A-Z])(\d+)\/(\d+)$/.exec(written ?? '') ?? [];
   return series && serial && year ? notamNumber(series, serial, year) : (written ?? null);
 }
 
 function readLocations(itemA: string): string[] {
-  const codes = itemA.replace(/\bPART \d.*/, '').match(/[A-Z0-9]+/g) ?? [];
+  const codes = itemA.replace(NOT_A_PLACE, ' ').match(/[A-Z0-9]+/g) ?? [];
   if (codes.length === 0 || codes.some((code) => code.length < 3 || code.length > 4)) {
     throw new Refusal('its place (item A) is missing or is not a location code');
   }

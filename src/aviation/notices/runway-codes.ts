@@ -19,8 +19,10 @@ export const BRAKING_WORDS = [
   'Dry',
 ];
 
-// The older SNOWTAM's "F) 5/5/5" is a kind of snow and no code, so the time and runway must come first.
-const SNOWTAM_LINE = /\b\d{8} (\d\d[LCR]?) ((?:[0-6]|NR) ?\/ ?(?:[0-6]|NR) ?\/ ?(?:[0-6]|NR))\b/g;
+// "09L 5/3/2" or "C) 09L D) 5/3/2". A runway must come first, and not the last of three other figures,
+// because depths and the older SNOWTAM's "F) 5/5/5" look like codes too.
+const SNOWTAM_LINE =
+  /(?:[^/] |C\)|RWY)([0-3]\d[LCR]?) (?:D\) ?)?((?:[0-6]|NR) ?\/ ?(?:[0-6]|NR) ?\/ ?(?:[0-6]|NR))\b/g;
 // The United States issue "RWY 09 FICON 5/3/2" as a NOTAM, and Canada "RSC 09 5/3/2".
 const NOTAM_LINE = /\b(?:RWY|RSC) (\d\d[LCR]?) (?:FICON |RWYCC )?([0-6]\/[0-6]\/[0-6])\b/g;
 

@@ -1,26 +1,25 @@
-import { invert } from 'es-toolkit';
-
 import { foldText } from '@/aviation/feeds/message-text';
 import type { RankedNotice } from '@/aviation/notices/rank-notices';
 
-const ABBREVIATIONS = {
-  AERODROME: 'AD',
-  APPROACH: 'APCH',
-  APRON: 'APN',
-  AVAILABLE: 'AVBL',
-  CLOSED: 'CLSD',
-  FREQUENCY: 'FREQ',
-  GNSS: 'GPS',
-  LIGHT: 'LGT',
-  LIGHTS: 'LGT',
-  OBSTACLE: 'OBST',
-  RUNWAY: 'RWY',
-  TAXIWAY: 'TWY',
-  THRESHOLD: 'THR',
-  TOWER: 'TWR',
-  UNSERVICEABLE: 'U/S',
-};
-const OTHER_SPELLINGS: Partial<Record<string, string>> = { ...ABBREVIATIONS, ...invert(ABBREVIATIONS) };
+// A search for any word of a row finds them all.
+const SYNONYMS = [
+  ['AD', 'AERODROME', 'AIRPORT', 'AIRFIELD'],
+  ['APCH', 'APPROACH'],
+  ['APN', 'APRON'],
+  ['AVBL', 'AVAILABLE'],
+  ['CLSD', 'CLOSED'],
+  ['FREQ', 'FREQUENCY'],
+  ['GNSS', 'GPS'],
+  ['GP', 'GLIDE', 'GLIDEPATH', 'GLIDESLOPE'],
+  ['LGT', 'LIGHT', 'LIGHTS'],
+  ['LOC', 'LLZ', 'LOCALIZER', 'LOCALISER'],
+  ['OBST', 'OBSTACLE'],
+  ['RWY', 'RUNWAY'],
+  ['THR', 'THRESHOLD'],
+  ['TWR', 'TOWER'],
+  ['TWY', 'TAXIWAY'],
+  ['U/S', 'UNSERVICEABLE'],
+];
 
 // Keeps the order, so the worst match is still first.
 export function searchNotices(notices: RankedNotice[], query: string): RankedNotice[] {
@@ -35,8 +34,15 @@ export function matchesQuery(text: string, query: string): boolean {
   const upper = text.toUpperCase();
   return foldText(query)
     .split(' ')
-    .every((word) => {
-      const other = OTHER_SPELLINGS[word];
-      return upper.includes(word) || (other !== undefined && new RegExp(`\\b${other}\\b`).test(upper));
-    });
+    .every((word) => upper.includes(word) || otherWordsFor(word).some((other) => hasWord(upper, other)));
+}
+
+function otherWordsFor(word: string): string[] {
+  // A notice about half of an ILS need not name the whole.
+  if (word === 'ILS') return [...otherWordsFor('LOC'), ...otherWordsFor('GP')];
+  return SYNONYMS.find((row) => row.includes(word)) ?? [];
+}
+
+function hasWord(text: string, word: string): boolean {
+  return text.includes(word) && new RegExp(`\\b${word}\\b`).test(text);
 }

@@ -8,16 +8,26 @@ export type Subject = {
   // {runway} and {state} are filled in from the notice where it gives them.
   label: string;
   // Matched against the Q-code's four letters: two of subject, two of condition
-  code: RegExp;
+  code?: RegExp;
   // For the many notices whose Q-code is missing or says only "see text"
   words?: RegExp;
 };
 
 export const VOLCANIC_ACTIVITY = 'Volcanic activity';
+export const NO_FUEL = 'Fuel not available';
+export const POOR_BRAKING = 'Poor braking';
+export const FIR_CLOSED = 'Airspace closed';
 
-const FAULT =
-  '[^.]{0,40}\\b(?:U/S|UNSERVICEABLE|OTS|NOT AV|UNAV|UNUSABLE|UNREL|NOT AUTH|ON TEST|OUT OF S|NA\\b)';
-const faulty = (names: string): RegExp => new RegExp(`\\b(?:${names})\\b${FAULT}`);
+const FAULTS = [
+  'U/S|UNSERVICEABLE|OTS|OUT OF S|INOP|SWITCHED OFF|WITHDRAWN|SUSPENDED',
+  'NOT AV|UNAV|UNUSABLE|NOT USABLE|NOT USE|NOT AUTH|NA\\b',
+  'UNREL|ON TEST|DOWNGRADED',
+].join('|');
+
+// One of the names, then a fault in the same sentence. The point in a frequency ends no sentence.
+function faulty(names: string): RegExp {
+  return new RegExp(`\\b(?:${names})\\b(?:[^.]|\\.\\d){0,40}\\b(?:${FAULTS})`);
+}
 
 // In order of consequence. The words for a closure take more than a pattern, and are in closures.ts.
 export const SUBJECTS: Subject[] = [
@@ -25,13 +35,24 @@ export const SUBJECTS: Subject[] = [
   { rank: 1, label: 'Runway {runway} closed', code: /MRLC/ },
   {
     rank: 1,
-    label: 'Fuel not available',
+    label: NO_FUEL,
     code: /FU(?:AU|AS|LC)/,
     words:
-      /\b(?:(?:RE)?FUEL(?:L?ING)?|JET ?A-?1?)(?: SER| SERVICES?| SUPPLY| IS| TEMPO)* (?:NOT AV|UNAV|U\/S)|\bNO (?:JET )?(?:FUEL|A-?1)(?: AV| DUE|[.)]|$)/,
+      /\b(?:(?:RE)?FUEL(?:L?ING)?|JET ?A-?1?)(?: SER| SERVICES?| SUPPLY| IS| TEMPO)* (?:NOT AV|UNAV|U\/S)|\bNO (?:JET )?(?:FUEL|REFUELL?ING|A-?1)(?: AV| DUE|[.)]|$)/,
   },
-  { rank: 1, label: VOLCANIC_ACTIVITY, code: /^WW/, words: /VOLCANIC (?:ASH|ERUPTION|ACT)|\bASH CL(?:OU)?D/ },
+  {
+    rank: 1,
+    label: VOLCANIC_ACTIVITY,
+    code: /^WW/,
+    words: /VOLCANIC (?:ASH|ACT)|\bERUPTION|\b(?:ASH|VA) CL(?:OU)?D/,
+  },
 
+  { rank: 2, label: FIR_CLOSED, code: /A[FU]LC/, words: /\bFIR(?: \(\w+\))?(?: IS)? (?:CLSD|CLOSED)/ },
+  {
+    rank: 2,
+    label: POOR_BRAKING,
+    words: /^(?:\w+ )?RWY\b.{0,200}\b(?:BA|BRAKING ACTION) (?:MEDIUM TO )?(?:POOR|NIL)/,
+  },
   { rank: 2, label: 'Approach {runway} {state}', code: /^P[IU]/, words: /^IAP\b/ },
   {
     rank: 2,
@@ -50,10 +71,16 @@ export const SUBJECTS: Subject[] = [
   { rank: 2, label: 'ILS {runway} {state}', code: /^I/, words: faulty('ILS') },
   {
     rank: 2,
+    label: 'Approach {runway} {state}',
+    words: faulty('(?:RNP|RNAV|VOR|NDB)(?: \\(\\w+\\))?(?: [A-Z])? (?:APCH|APPROACH|RWY)'),
+  },
+  { rank: 2, label: 'Low visibility procedures {state}', words: faulty('LVP|LOW VIS\\w* (?:PROC|OP)\\w*') },
+  {
+    rank: 2,
     label: 'GNSS',
     code: /^G[AW]/,
     words:
-      /\b(?:GNSS|GPS)\b[^.]{0,80}(?:JAMM|SPOOF|INTERFER|UNREL|OUTAGE|NOT BE AV)|\b(?:GNSS|GPS|RAIM|EGNOS|WAAS)(?: SIGNAL| IS)? (?:U\/S|NOT AV|UNAV)/,
+      /\b(?:GNSS|GPS)\b[^.]{0,80}(?:JAMM|SPOOF|INTERFER|UNREL|OUTAGE|DEGRAD|NOT BE AV)|\b(?:JAMMING|SPOOFING|LOSS) OF (?:GNSS|GPS)|\b(?:GNSS|GPS|RAIM|EGNOS|WAAS)(?: SIGNAL| IS)? (?:U\/S|NOT AV|UNAV)/,
   },
   { rank: 2, label: 'Approach minima {runway}', code: /^P[MO]/, words: /\b(?:OC[AH]|MDA|IAP)\b/ },
   {
@@ -63,6 +90,7 @@ export const SUBJECTS: Subject[] = [
     words: /\b(?:AD|AERODROME|AIRPORT)(?: IS)? NOT AV/,
   },
   { rank: 2, label: 'Runway {runway} {state}', code: /MR(?:L.|A[HSUW])/ },
+  { rank: 2, label: 'Runway {runway} slippery when wet', words: /^RWY\b[^.]{0,80}SLIPPERY/ },
   { rank: 2, label: 'Threshold {runway} displaced', code: /MTCM/, words: /\bTHR\b[^.]{0,20}\bDISPLACED/ },
   { rank: 2, label: 'Declared distances {runway}', code: /^MD/, words: /\b(?:DECLARED DIST|TORA\b)/ },
   {

@@ -3,7 +3,7 @@ import { countBy, uniqBy } from 'es-toolkit';
 import { isWorstHazard } from '@/aviation/notices/hazard';
 import type { Sigmet } from '@/aviation/notices/notice-schema';
 import type { RankedNotice } from '@/aviation/notices/rank-notices';
-import { VOLCANIC_ACTIVITY } from '@/aviation/notices/subjects';
+import { FIR_CLOSED, POOR_BRAKING, VOLCANIC_ACTIVITY } from '@/aviation/notices/subjects';
 import { describeValidity } from '@/aviation/notices/validity';
 import type { AirfieldReview, Finding, FirReview } from '@/aviation/review/review-types';
 import { alertOfNotice, midSentence } from '@/aviation/review/wording';
@@ -15,23 +15,24 @@ export function noticeFindings(airfields: AirfieldReview[], firs: FirReview[]): 
   const atAirfields = airfields.flatMap(({ airfield, roleLabel, notices }) =>
     findingsAt(
       { code: airfield.icao, label: roleLabel, concerns: airfield.role },
-      notices.inForce.filter(isSerious),
+      notices.inForce.filter(isSeriousAtAirfield),
     ),
   );
-  // A closure listed under a FIR is some other airfield's.
   const inFirs = firs.flatMap(({ fir, notices, sigmets }) => [
-    ...findingsAt({ code: fir, label: 'FIR', concerns: 'area' }, notices.inForce.filter(isAboutAsh)),
+    ...findingsAt({ code: fir, label: 'FIR', concerns: 'area' }, notices.inForce.filter(isSeriousInFir)),
     ...sigmets.filter(({ isInForce }) => isInForce).map(({ sigmet }) => sigmetFinding(sigmet)),
   ]);
   return [...atAirfields, ...inFirs];
 }
 
-function isSerious({ rank, runwayCode, notice }: RankedNotice): boolean {
-  return rank === 1 || (rank === 2 && (runwayCode !== null || notice.type === 'SNOWTAM'));
+function isSeriousAtAirfield({ rank, label, runwayCode, notice }: RankedNotice): boolean {
+  const isRunwayState = runwayCode !== null || notice.type === 'SNOWTAM' || label === POOR_BRAKING;
+  return rank === 1 || (rank === 2 && isRunwayState);
 }
 
-function isAboutAsh({ notice, label }: RankedNotice): boolean {
-  return notice.type === 'ASHTAM' || label === VOLCANIC_ACTIVITY;
+// A closed runway listed under a FIR is some other airfield's.
+function isSeriousInFir({ notice, label }: RankedNotice): boolean {
+  return notice.type === 'ASHTAM' || label === VOLCANIC_ACTIVITY || label === FIR_CLOSED;
 }
 
 // Notices that say the same make one line.

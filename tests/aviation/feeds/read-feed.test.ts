@@ -66,6 +66,7 @@ describe('bulletins', () => {
 
   it.each([
     'SAZZ31 ZZZM 101220 ZZZA 101220Z CAVOK= ZZZB 101220Z 0400 FG=',
+    'ZZZA 101220Z 24005KT CAVOK Q1010 ZZZB 101220Z 24005KT 0400 FG',
     'METAR ZZZA 101220Z CAVOK METAR ZZZB 101220Z 0400 FG',
   ])('may be all on one line: %s', (text) => {
     expect(stations(text)).toEqual(['ZZZA', 'ZZZB']);

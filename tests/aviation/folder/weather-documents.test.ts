@@ -1,3 +1,5 @@
+import { quotedIdOf } from '@/aviation/notices/ids';
+
 import {
   airport,
   areaBulletin,
@@ -77,7 +79,7 @@ describe('area weather', () => {
       'LPPC SIGMET 3 VALID 150900/151200 LPPT- LPPC LISBON FIR CNL SIGMET 2 150800/151200=';
     expect(areaContentOf(cancellation, ['LPPC'])).toMatchObject({
       sigmets: [],
-      withdrawals: [{ targetId: areaContentOf(STANDARD, ['LPPC']).sigmets[0].id }],
+      withdrawals: [{ targetId: quotedIdOf(areaContentOf(STANDARD, ['LPPC']).sigmets[0].id) }],
     });
   });
 

@@ -1,6 +1,6 @@
 import { classifyNotice } from '@/aviation/notices/classify-notice';
 import { rankNotices } from '@/aviation/notices/rank-notices';
-import { searchNotices } from '@/aviation/notices/search';
+import { matchesQuery, searchNotices } from '@/aviation/notices/search';
 
 import { ASHTAM, between, FAA_NOTAM, NOTAM, notam, noticeFrom, SNOWTAM } from '../feeds/messages';
 
@@ -15,6 +15,17 @@ describe('by its words alone', () => {
     ['DUE TO STRIKE THE AIRPORT WILL BE CLOSED', 'Aerodrome closed'],
     ['TWR AND AD CLSD', 'Aerodrome closed'],
     ['DUE TO WORK ON THE APRON AD CLSD', 'Aerodrome closed'],
+    ['ZZZA CLSD', 'Aerodrome closed'],
+    ['AD CLOSURE DUE TO SNOW', 'Aerodrome closed'],
+    ['AD NOT AVBL DUE WIP', 'Aerodrome closed'],
+    ['ALL FLT OPS SUSPENDED', 'Aerodrome closed'],
+    ['RWY 09/27 DUE TO WIP CLSD', 'Runway 09/27 closed'],
+    ['RWY NR 09/27 SHALL BE FULLY CLSD', 'Runway 09/27 closed'],
+    ['CLSD RWY 09/27', 'Runway 09/27 closed'],
+    ['TEMPORARY CLOSURE OF RWY 09/27', 'Runway 09/27 closed'],
+    ['DUE WIP RWY 09/27 NOT AVBL FOR OPS', 'Runway 09/27 closed'],
+    ['RWY 09/27 OUT OF SERVICE', 'Runway 09/27 closed'],
+    ['PISTE 09/27 FERMEE', 'Runway 09/27 closed'],
     ['RWY 01/19 CLSD', 'Runway 01/19 closed'],
     ['runway 01L / 19R is temporarily closed', 'Runway 01L/19R closed'],
     ['RWY09 CLSD EXC TAX', 'Runway 09 closed'],
@@ -29,6 +40,9 @@ describe('by its words alone', () => {
     ['RWY 09/27 W 1000FT CLSD', 'Runway 09/27 partly closed'],
     ['FIRST 300M OF RWY 09 CLSD', 'Runway 09 partly closed'],
     ['JET A1 NOT AVBL', 'Fuel not available'],
+    ['NO REFUELLING AVBL', 'Fuel not available'],
+    ['AVGAS AND JET A1 NOT AVBL', 'Fuel not available'],
+    ['VOLCANO EMBER ERUPTION IN PROGRESS', 'Volcanic activity'],
     ['VOLCANIC ASH REPORTED', 'Volcanic activity'],
   ])('"%s" ranks first as "%s"', (text, label) => {
     expect(classify(text)).toMatchObject({ rank: 1, label });
@@ -44,6 +58,11 @@ describe('by its words alone', () => {
     'EXPECT DELAYS WHEN RWY 09/27 CLSD',
     'PPR WHEN AD CLSD',
     'DUE TO WIP TWY A FM TWY B TO RWY 09 CLSD',
+    'TWY A CLSD BTN RWY 09/27 AND TWY B, TWY C CLSD',
+    'TWY A USED FOR PRKG DURING RWY 09/27 CLOSURE',
+    'RWY 09 NOT AVBL FOR LDG AND TKOF OF CODE F ACFT',
+    'RWY 09 LGTD CLOSURE MARKER U/S',
+    'AD AP 100LL FUEL NOT AVBL',
     'SVC TWR CLSD',
     'ROAD TO THE AIRPORT CLOSED',
     'FUEL DUMPING NOT AVBL',
@@ -55,6 +74,15 @@ describe('by its words alone', () => {
   it.each([
     ['NAV ILS RWY 27 U/S', 2, 'ILS 27 unserviceable'],
     ['ILS RWY 27 GP U/S', 2, 'Glide path 27 unserviceable'],
+    ['ILS RWY 27 109.5 MHZ U/S', 2, 'ILS 27 unserviceable'],
+    ['ILS RWY 27 WITHDRAWN FOR MAINT', 2, 'ILS 27 withdrawn'],
+    ['ILS RWY 27 DOWNGRADED TO CAT I', 2, 'ILS 27 downgraded'],
+    ['RNP APCH RWY 27 NOT AVBL', 2, 'Approach 27 not available'],
+    ['LVP NOT AVBL', 2, 'Low visibility procedures not available'],
+    ['LOSS OF GNSS SIGNAL MAY OCCUR', 2, 'GNSS'],
+    ['EXAMPLE FIR CLSD', 2, 'Airspace closed'],
+    ['RWY 27 FICON 5/5/5 10 PCT ICE BA POOR', 2, 'Poor braking'],
+    ['RWY 09/27 SLIPPERY WHEN WET', 2, 'Runway 09/27 slippery when wet'],
     ['GPS SIGNAL JAMMING EXPECTED', 2, 'GNSS'],
     ['AD NOT AVBL AS ALTN', 2, 'Aerodrome not available'],
     ['THR RWY 09 DISPLACED 300M', 2, 'Threshold 09 displaced'],
@@ -93,6 +121,7 @@ it.each([
   ['Runway 02/20 closed', 1, FAA_NOTAM],
   ['Volcano, orange alert', 1, ASHTAM],
   ['Runway 09R codes 5/3/2', 2, SNOWTAM],
+  ['Runway 18 closed. Runway 09R codes 5/3/2', 1, SNOWTAM.replace('ALL TWYS POOR', 'RWY 18 CLSD')],
 ])('labels a notice of another form "%s", with rank %d', (label, rank, text) => {
   expect(classifyNotice(noticeFrom(text))).toMatchObject({ rank, label });
 });
@@ -148,4 +177,12 @@ describe('a list of notices', () => {
   ])('searched for "%s" gives %j', (query, found) => {
     expect(labels(searchNotices(inForce, query))).toEqual(found);
   });
+});
+
+it.each([
+  ['LOCALIZER 27 U/S', true],
+  ['GP 27 ON TEST', true],
+  ['LOCAL FLT ONLY', false],
+])('a search for ILS finds "%s": %s', (text, isFound) => {
+  expect(matchesQuery(text, 'ils')).toBe(isFound);
 });

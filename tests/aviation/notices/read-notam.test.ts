@@ -49,9 +49,29 @@ describe('a NOTAM in ICAO form', () => {
     expect(noticeFrom(NOTAM.replace('/A/', '/E/')).type).toBe('NOTAM');
   });
 
-  it('keeps the parts of a long one apart', () => {
-    const [first, second] = [1, 2].map((part) => noticeFrom(notam({ text: `WIP. PART ${part} OF 2` })));
-    expect(first.id).not.toBe(second.id);
+  it.each([
+    { text: 'WIP. PART 2 OF 2' },
+    { text: 'WIP. PART 2/2' },
+    { number: 'A0001/27B02 NOTAMN', text: 'WIP' },
+  ])('keeps the second part of a long one apart from the first: %j', (second) => {
+    expect(noticeFrom(notam(second)).id).not.toBe(noticeFrom(notam({ text: 'WIP' })).id);
+  });
+
+  it.each([
+    ['2027-01-10 09:00', '10 09:00'],
+    ['WIE', '10 12:30'],
+  ])('that starts "%s" and is received at 12:30 is in force from %s', (start, time) => {
+    expect(noticeFrom(NOTAM.replace('2701101200', start)).validFrom).toBe(at(time));
+  });
+
+  it.each(['ZZZA (EXAMPLE FIELD)', 'ZZZA FIR'])('finds one place in "%s"', (place) => {
+    expect(read(notam({ place, text: 'WIP' })).notices).toMatchObject([{ location: 'ZZZA' }]);
+  });
+
+  it('takes no item letter from the end of a bracket', () => {
+    expect(noticeFrom(NOTAM.replace('0500', '0500 (LOCAL TIME)')).schedule).toBe(
+      'MON-FRI 2200-0500 (LOCAL TIME)',
+    );
   });
 
   it('has the id of the same NOTAM from a flight folder', () => {
@@ -96,6 +116,21 @@ describe('withdrawals', () => {
     });
   });
 
+  it.each(['A1300/27 NOTAM C A1234/27', 'A 1300/27 NOTAMC A 1234/27', 'ZZZN-A1300/27 NOTAMC A1234/27'])(
+    'come from the heading "%s"',
+    (number) => {
+      expect(withdrawnIds(notam({ number, text: 'RWY 09/27 CLSD' }))).toEqual([noticeFrom(NOTAM).id]);
+    },
+  );
+
+  it.each([
+    ['!OGG C01/023', FAA_NOTAM],
+    ['!OGG 01/030 OGG CANCEL 01/023', FAA_NOTAM],
+    ['!FDC 7/1300 FDC CANCEL 7/1234 OGG', FAA_NOTAM.replace('OGG 01/023', 'FDC 7/1234')],
+  ])('come from "%s" in FAA form', (text, target) => {
+    expect(withdrawnIds(text)).toEqual([noticeFrom(target).id]);
+  });
+
   it('spare the same number at another place', () => {
     expect(withdrawnIds(cancellation('YYYA'))).not.toContain(noticeFrom(NOTAM).id);
   });
@@ -119,6 +154,15 @@ describe('a NOTAM in FAA form', () => {
     });
   });
 
+  it('without its exclamation mark is not taken for the end of the one before', () => {
+    const { notices } = read(`${FAA_NOTAM}\nHNL 01/024 HNL RWY 08L CLSD 2701100900-2701101500`);
+    expect(notices).toMatchObject([{ text: FAA_NOTAM }, { location: 'HNL' }]);
+  });
+
+  it('may give its part before its place', () => {
+    expect(noticeFrom(FAA_NOTAM.replace('023', '023 PART 1 OF 2')).location).toBe('OGG');
+  });
+
   it.each([
     ['ZNY', 'KZNY'],
     ['ZAN', 'PAZA'],
@@ -132,9 +176,12 @@ describe('a NOTAM in FAA form', () => {
     });
   });
 
-  it.each(['EXC DLY', 'MON 0100-0200 AND TUE'])('takes no schedule from "%s 0900-1500"', (days) => {
-    expect(noticeFrom(FAA_NOTAM.replace('DLY', days)).schedule).toBeNull();
-  });
+  it.each(['EXC DLY', 'MON 0100-0200 AND TUE', 'MON THRU FRI', 'MON - FRI', 'SAT H24 SUN'])(
+    'takes no schedule from "%s 0900-1500"',
+    (days) => {
+      expect(noticeFrom(FAA_NOTAM.replace('DLY', days)).schedule).toBeNull();
+    },
+  );
 });
 
 describe('the end of a notice', () => {
@@ -149,9 +196,12 @@ describe('the end of a notice', () => {
     expect(hasEnded(ending('2701101200'), at(time))).toBe(isEnded);
   });
 
-  it.each(['2701101200EST', '2701101200 EST', 'PERM', 'UFN'])('never comes with %s', (end) => {
-    expect(hasEnded(ending(end), at('31 00:00'))).toBe(false);
-  });
+  it.each(['2701101200EST', '2701101200 EST', 'APRX 2701101200', 'PERM', 'UFN'])(
+    'never comes with %s',
+    (end) => {
+      expect(hasEnded(ending(end), at('31 00:00'))).toBe(false);
+    },
+  );
 
   it.each([
     ['2701101200EST', '9 Jan 00:00Z to 10 Jan 12:00Z (estimated)'],

@@ -1,5 +1,5 @@
 import { hazardOf } from '@/aviation/notices/hazard';
-import { sigmetId } from '@/aviation/notices/ids';
+import { quotedIdOf, sigmetId } from '@/aviation/notices/ids';
 
 import { at, read, SIGMET } from '../feeds/messages';
 
@@ -27,6 +27,17 @@ it.each([
   expect(sigmets.map(({ fir }) => fir)).toEqual(firs);
 });
 
+it('does not take a weather office without its dash for the FIR', () => {
+  expect(read(SIGMET.replace('ZZZM-', 'ZZZM')).sigmets).toMatchObject([{ fir: 'ZZZF' }]);
+});
+
+it('stays a warning when it also cancels the last', () => {
+  expect(read(`${SIGMET}. CNL SIGMET A1`)).toMatchObject({
+    sigmets: [{ hazard: 'Severe turbulence' }],
+    withdrawals: [{ kind: 'sigmet' }],
+  });
+});
+
 it('ends in the next month', () => {
   const { sigmets } = read(SIGMET.replace('101200/101600', '312345/010245'), at('31 23:40'));
   expect(sigmets[0].validTo).toBe('2027-02-01T02:45:00.000Z');
@@ -39,24 +50,30 @@ it('lists a SIGMET with a damaged period as a problem', () => {
   });
 });
 
-it.each(['A2 101200/101600', 'A02 101400/101600', 'A2'])('is withdrawn by CNL SIGMET %s', (target) => {
-  expect(cancelling(target)).toMatchObject({
-    sigmets: [],
-    withdrawals: [{ kind: 'sigmet', targetId: sigmet.id, location: 'ZZZF' }],
-  });
-});
+it.each(['A2 101200/101600', 'A02 101400/101600', 'A2', 'NR A2'])(
+  'is withdrawn by CNL SIGMET %s',
+  (target) => {
+    expect(cancelling(target)).toMatchObject({
+      sigmets: [],
+      withdrawals: [{ kind: 'sigmet', targetId: quotedIdOf(sigmet.id), location: 'ZZZF' }],
+    });
+  },
+);
 
 it("is not withdrawn with yesterday's of the same number", () => {
-  expect(cancelling('A2 091200/091600').withdrawals[0].targetId).not.toBe(sigmet.id);
+  expect(cancelling('A2 091200/091600').withdrawals[0].targetId).not.toBe(quotedIdOf(sigmet.id));
 });
 
 it('has the id of the same SIGMET from a flight folder', () => {
-  expect(sigmetId(sigmet)).toBe(sigmet.id);
+  expect(sigmetId({ ...sigmet, text: `WSZZ31 ZZZM 101150 ${SIGMET.replace('-\n', ' - ')}=` })).toBe(
+    sigmet.id,
+  );
 });
 
 it.each([
   ['FIR VA ERUPTION MT EMBER', 'Volcanic ash'],
   ['FIR VA EMBER PSN N5000 E00100', 'Volcanic ash'],
+  ['FIR/SRR VA EMBER PSN N5000 E00100', 'Volcanic ash'],
   ['FIR TC ANNA OBS. FRQ TS TOP FL500', 'Tropical cyclone'],
   ['FIR EMBD TS OBS', 'Embedded thunderstorms'],
   ['FIR SEV ICE (FZRA) FCST', 'Severe icing'],

@@ -52,6 +52,16 @@ describe('runway codes', () => {
     expect(runwayCodesOf(noticeFrom(notam({ text })))).toEqual([{ runway: '27', codes: [3, 2, 1] }]);
   });
 
+  it.each([
+    ['with item letters', 'A) ZZZA B) 01100530 C) 09R D) 1/1/2 E) 100/100/100'],
+    ['with the word RWY', 'ZZZA 01100530 RWY 09R 1/1/2 100/100/100'],
+    ['with one time for two runways', 'ZZZA 01100530 09L 5/5/5 100/100/25 NR/NR/NR WET/WET/WET\n09R 1/1/2'],
+    ['before spaced figures', 'ZZZA 01100530 09R 1/1/2 100 / 100 / 25 3 / 3 / 3'],
+  ])('are read from a SNOWTAM %s', (_, lines) => {
+    const runways = runwayCodesOf(noticeFrom(`(SNOWTAM 0042\n${lines})`));
+    expect(runways.at(-1)).toEqual({ runway: '09R', codes: [1, 1, 2] });
+  });
+
   it('are not read from the older SNOWTAM, whose digits mean other things', () => {
     expect(
       runwayCodesOf(noticeFrom('(SNOWTAM 0042\nA) ZZZA\nB) 01100530 C) 09\nF) 5/5/5 H) 1/1/1)')),
@@ -88,8 +98,17 @@ describe('an ASHTAM', () => {
     expect(noticeFrom(text)).toMatchObject({ location: 'ZZZG', validFrom: at('10 04:15') });
   });
 
-  it('that only names its FIR is a problem, and goes to no made-up code', () => {
-    expect(read(withoutHeading.replace('EXAMPLE', 'ROMA')).problems).toEqual([
+  it.each([
+    ['ROMA FIR', ['LIRR']],
+    ['EXAMPLE FIR (ZZZF)', ['ZZZF']],
+    ['ZZZF ZZZG', ['ZZZF', 'ZZZG']],
+  ])('for "%s" reaches %j', (itemA, firs) => {
+    const { notices } = read(withoutHeading.replace('EXAMPLE FIR', itemA));
+    expect(notices.map(({ location }) => location)).toEqual(firs);
+  });
+
+  it('that gives only a name we do not know is a problem, and goes to no made-up code', () => {
+    expect(read(withoutHeading.replace('EXAMPLE', 'OSLO')).problems).toEqual([
       expect.stringContaining('code of its FIR'),
     ]);
   });

@@ -28,6 +28,8 @@ it.each([
   ['warning', 'LPFR runway 10/28 closed', CLOSURE],
   ['warning', 'LPFR runway 10 codes 5/1/3', snowtam('5/1/3')],
   ['caution', 'LPFR runway 10 codes 5/3/3', snowtam('5/3/3')],
+  ['caution', 'LPFR poor braking', notam({ place: 'LPFR', text: 'RWY 10 FICON BA NIL' })],
+  ['caution', 'EGPX airspace closed', notam({ place: 'EGPX', text: 'SCOTTISH FIR CLSD' })],
   ['warning', 'EGPX volcano, orange alert', ASHTAM.replace('ZZZF 0110', 'EGPX 0115')],
   ['warning', 'EGPX volcanic activity', notam({ place: 'EGPX', code: 'QWWLW', text: 'ERUPTION' })],
   ['warning', 'EGPX SIGMET: volcanic ash', sigmet('VA CLD')],
