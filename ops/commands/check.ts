@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 
 import { formatCount, formatKg } from '@/aviation/figures/format';
 import type { FileContent } from '@/aviation/files/file-content';
+import { classifyNotice } from '@/aviation/notices/classify-notice';
 import { describeValidity, hasEnded } from '@/aviation/notices/validity';
 import { describeFlightKey } from '@/aviation/plan/flight-key';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
@@ -47,8 +48,11 @@ function describePlan({ flight, plan, waypoints }: PlanDocument): string {
 }
 
 function detailOf({ kind, item }: Message, now: Instant): string {
-  if (kind === 'withdrawal') return item.location;
-  if (kind !== 'weather') return `${describeValidity(item)}${hasEnded(item, now) ? ', ended' : ''}`;
+  if (kind === 'withdrawal') return `withdraws that ${item.kind === 'sigmet' ? 'SIGMET' : 'NOTAM'}`;
+  if (kind !== 'weather') {
+    const subject = kind === 'sigmet' ? item.hazard : classifyNotice(item).label;
+    return `${subject}. ${describeValidity(item)}${hasEnded(item, now) ? ', ended' : ''}`;
+  }
   // A forecast has a colour only for a given time.
   if (item.type === 'TAF') return 'forecast';
   const { colour, reason } = judgeConditions(item, [DEFAULT_MINIMA]);

@@ -41,6 +41,15 @@ function completeSetOf(paths: string[], { complete: kinds, for: places }: Option
   return { kinds, places };
 }
 
+// A download that failed may leave its folder empty, and crews would be told that nothing is in force.
+async function refuseEmptyFolders(paths: string[]): Promise<void> {
+  for (const path of paths) {
+    if ((await sourcesAt([path])).length === 0) {
+      throw new Refusal(`${path} holds no files. To say that none are in force, leave the path out.`);
+    }
+  }
+}
+
 function describeOutcome({ plans, tallies, completed, warnings, skipped }: PublishOutcome): string {
   const rows = Object.entries(tallies).map(([kind, counts]) => [
     kind,
@@ -81,6 +90,7 @@ export function addPublishCommand(program: Command): void {
     .action(async (paths: string[], options: Options) => {
       const { crew = [], fir: firs = [] } = options;
       const complete = completeSetOf(paths, options);
+      if (complete) await refuseEmptyFolders(paths);
       const sources = await sourcesAt(paths);
       const now = new Date().toISOString();
       const { failures } = await runSignedIn(

@@ -36,7 +36,7 @@ function statusRow(status: FlightStatus): Cell[] {
   return [
     stacked(flightId, `STD ${formatDayAndTime(etdUtc)}`),
     stateCell(status),
-    perPilot(({ name }) => name),
+    perPilot(({ name, canSignIn }) => (canSignIn ? name : `${name} (can't sign in)`)),
     perPilot(briefingCell),
     perPilot(({ unreadNotices }) =>
       unreadNotices.length > 0 ? `${unreadNotices.length} unread` : 'all read',

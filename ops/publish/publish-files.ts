@@ -45,6 +45,11 @@ export async function publishFiles(
     }
   }
 
+  const hasNoPlan = loosePapers.length === sources.length;
+  if (hasNoPlan && crew.length + options.firs.length > 0) {
+    outcome.warnings.push('--crew and --fir did nothing, since no plan was read.');
+  }
+
   // After the plans, since a flight's other documents may come before its plan in a folder.
   for (const papers of loosePapers) {
     await attempt(outcome, papers.file, () => publishLoosePapers(ops, papers, outcome));

@@ -39,6 +39,11 @@ export async function publishPlanFile(
   const receipt = await ops.call('publishPlan', { xml: plan.xml, crew, airfields, firs });
   const { flightId } = receipt;
   outcome.plans.push({ ...receipt, file });
+  for (const copy of receipt.importedCopies) {
+    outcome.warnings.push(
+      `${file}: ${copy.crew.join(', ') || 'a pilot'} also imported this flight, so there are two. To drop theirs: cancel ${copy.flightId}`,
+    );
+  }
   if (receipt.outcome === 'superseded') {
     const subject = charts.length > 0 ? 'the plan and its charts' : 'the plan';
     outcome.skipped.push(`${file}: ${subject}: ${flightId} already has a newer plan`);

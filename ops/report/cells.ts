@@ -1,7 +1,7 @@
 import { formatDifference, formatFigure } from '@/aviation/figures/format';
 import { STATE_LABELS } from '@/aviation/flight/flight-state';
 import type { FlightReport } from '@/aviation/report/flight-report';
-import { formatMinutes, formatTime } from '@/aviation/time/format';
+import { formatLateness, formatMinutes, formatTime } from '@/aviation/time/format';
 import type { Instant } from '@/aviation/time/instant';
 
 // Throughout, null stays null, which a table shows as a dash.
@@ -23,5 +23,6 @@ export function minutesCell(minutes: number | null): string | null {
 }
 
 export function differenceCell(value: number | null, unit: 'min' | 'kg'): string | null {
-  return value === null ? null : formatDifference(value, unit);
+  if (value === null) return null;
+  return unit === 'min' ? formatLateness(value) : formatDifference(value, unit);
 }

@@ -1,55 +1,88 @@
 import { stringify } from 'csv-stringify/sync';
-import { mapValues, pick } from 'es-toolkit';
 
 import type { FlightReport } from '@/aviation/report/flight-report';
+import type { ReportedWaypoint } from '@/aviation/report/reported-waypoints';
 import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
+import type { Delay } from '@/aviation/trip/delays';
 
 import { printable } from '../output/terminal';
 import { describeDelay, describeSignOff, flagsOf } from './remarks';
 
-type Row = Record<string, string | number | boolean | null>;
+// A column's heading, and how to get its cell
+type Columns<Row> = Record<string, (row: Row) => string | number | boolean | null>;
+type Sheet = { headings: string[]; rowsOf: (report: FlightReport) => unknown[][] };
 
-function flightRow(report: FlightReport): Row {
-  const { fuel, blockMinutes, airMinutes, delays } = report;
-  const heading = pick(report, ['registration', 'ofpNumber', 'state', 'isCancelled', 'etdUtc', 'staUtc']);
+const FLIGHT_KEY = ['flightId', 'flightNumber', 'date', 'depIcao', 'destIcao'] as const;
+
+const FLIGHT_COLUMNS: Columns<FlightReport> = {
+  registration: (report) => report.registration,
+  ofpNumber: (report) => report.ofpNumber,
+  state: (report) => report.state,
+  isCancelled: (report) => report.isCancelled,
+  etdUtc: (report) => report.etdUtc,
+  staUtc: (report) => report.staUtc,
+  offBlockUtc: ({ times }) => times.offBlockUtc.actual,
+  takeoffUtc: ({ times }) => times.takeoffUtc.actual,
+  landingUtc: ({ times }) => times.landingUtc.actual,
+  onBlockUtc: ({ times }) => times.onBlockUtc.actual,
+  departureLateMinutes: (report) => report.departureLateMinutes,
+  arrivalLateMinutes: (report) => report.arrivalLateMinutes,
+  plannedBlockMinutes: ({ blockMinutes }) => blockMinutes.planned,
+  blockMinutes: ({ blockMinutes }) => blockMinutes.actual,
+  plannedAirMinutes: ({ airMinutes }) => airMinutes.planned,
+  airMinutes: ({ airMinutes }) => airMinutes.actual,
+  plannedBlockFuelKg: ({ fuel }) => fuel.offBlockKg.planned,
+  fobOffBlockKg: ({ fuel }) => fuel.offBlockKg.actual,
+  fobTakeoffKg: ({ fuel }) => fuel.takeoffKg.actual,
+  fobLandingKg: ({ fuel }) => fuel.landingKg.actual,
+  fobOnBlockKg: ({ fuel }) => fuel.onBlockKg.actual,
+  plannedTripFuelKg: ({ fuel }) => fuel.tripKg.planned,
+  tripFuelKg: ({ fuel }) => fuel.tripKg.actual,
+  plannedFuelUsedKg: ({ fuel }) => fuel.usedKg.planned,
+  fuelUsedKg: ({ fuel }) => fuel.usedKg.actual,
+  upliftKg: ({ fuel }) => fuel.upliftKg,
+  delays: ({ delays }) => delays.map(describeDelay).join(' | '),
+  signOffs: ({ signOffs }) => signOffs.map(describeSignOff).join(' | '),
+  arrivalIcao: ({ journey }) => journey.arrivalIcao,
+  extraFuelReason: ({ journey }) => journey.extraFuelReason,
+  remarks: ({ journey }) => journey.remarks,
+  isDiverted: ({ journey }) => journey.isDiverted,
+  receivedUtc: (report) => report.receivedUtc,
+  flags: (report) => flagsOf(report).join(' | '),
+};
+
+const DELAY_COLUMNS: Columns<Delay> = {
+  code: (delay) => delay.code,
+  meaning: (delay) => delayCodeMeaning(delay.code),
+  minutes: (delay) => delay.minutes,
+  remark: (delay) => delay.remark,
+  recordedBy: (delay) => delay.ownerName,
+};
+
+const WAYPOINT_COLUMNS: Columns<ReportedWaypoint> = {
+  ident: (point) => point.ident,
+  status: (point) => point.status,
+  etoUtc: (point) => point.etoUtc,
+  ataUtc: (point) => point.ataUtc,
+  differenceMinutes: (point) => point.differenceMinutes,
+  plannedFobKg: (point) => point.plannedFobKg,
+  fobKg: (point) => point.fobKg,
+  differenceKg: (point) => point.differenceKg,
+  expectedLandingKg: (point) => point.expectedLandingKg,
+  shortfall: (point) => point.shortfall,
+};
+
+function sheetOf<Row>(columns: Columns<Row>, rowsIn: (report: FlightReport) => Row[]): Sheet {
   return {
-    ...heading,
-    ...mapValues(report.times, ({ actual }) => actual),
-    departureLateMinutes: report.departureLateMinutes,
-    arrivalLateMinutes: report.arrivalLateMinutes,
-    plannedBlockMinutes: blockMinutes.planned,
-    blockMinutes: blockMinutes.actual,
-    plannedAirMinutes: airMinutes.planned,
-    airMinutes: airMinutes.actual,
-    plannedBlockFuelKg: fuel.offBlockKg.planned,
-    fobOffBlockKg: fuel.offBlockKg.actual,
-    fobTakeoffKg: fuel.takeoffKg.actual,
-    fobLandingKg: fuel.landingKg.actual,
-    fobOnBlockKg: fuel.onBlockKg.actual,
-    plannedTripFuelKg: fuel.tripKg.planned,
-    tripFuelKg: fuel.tripKg.actual,
-    plannedFuelUsedKg: fuel.usedKg.planned,
-    fuelUsedKg: fuel.usedKg.actual,
-    upliftKg: fuel.upliftKg,
-    delays: delays.map(describeDelay).join(' | '),
-    signOffs: report.signOffs.map(describeSignOff).join(' | '),
-    ...report.journey,
-    receivedUtc: report.receivedUtc,
-    flags: flagsOf(report).join(' | '),
+    headings: Object.keys(columns),
+    rowsOf: (report) => rowsIn(report).map((row) => Object.values(columns).map((cellOf) => cellOf(row))),
   };
 }
 
 export const CSV_SHEETS = {
-  flights: (report: FlightReport): Row[] => [flightRow(report)],
-  delays: ({ delays }: FlightReport): Row[] =>
-    delays.map(({ code, minutes, remark, ownerName }) => ({
-      code,
-      meaning: delayCodeMeaning(code),
-      minutes,
-      remark,
-      recordedBy: ownerName,
-    })),
-  navlog: ({ navLog }: FlightReport): Row[] => navLog,
+  flights: sheetOf(FLIGHT_COLUMNS, (report) => [report]),
+  delays: sheetOf(DELAY_COLUMNS, ({ delays }) => delays),
+  navlog: sheetOf(WAYPOINT_COLUMNS, ({ navLog }) => navLog),
 };
 
 export type CsvSheet = keyof typeof CSV_SHEETS;
@@ -62,11 +95,15 @@ function plainText(text: string): string {
 }
 
 export function reportCsv(reports: FlightReport[], sheet: CsvSheet): string {
-  const rows = reports.flatMap((report) => {
-    const flight = pick(report, ['flightId', 'flightNumber', 'date', 'depIcao', 'destIcao']);
-    return CSV_SHEETS[sheet](report).map((row) => ({ ...flight, ...row }));
+  const { headings, rowsOf } = CSV_SHEETS[sheet];
+  const rows = reports.flatMap((report) =>
+    rowsOf(report).map((cells) => [...FLIGHT_KEY.map((name) => report[name]), ...cells]),
+  );
+  return stringify([[...FLIGHT_KEY, ...headings], ...rows], {
+    // Without the byte order mark, Excel misreads names with accents.
+    bom: true,
+    escape_formulas: true,
+    eof: false,
+    cast: { boolean: String, string: plainText },
   });
-  // Without the byte order mark, Excel misreads names with accents.
-  const options = { header: true, bom: true, escape_formulas: true, eof: false };
-  return stringify(rows, { ...options, cast: { boolean: String, string: plainText } });
 }

@@ -1,3 +1,4 @@
+import { planName } from '@/aviation/briefing/plan-wording';
 import { FUEL_LABELS, JOURNEY_LABELS, TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
 import { formatKg } from '@/aviation/figures/format';
 import { describeFlightKey } from '@/aviation/plan/flight-key';
@@ -59,12 +60,7 @@ function navLogTable({ navLog }: FlightReport): string {
 
 export function describeFlightInFull(report: FlightReport): string {
   const { registration, ofpNumber, journey, closed, receivedUtc } = report;
-  const heading = [
-    describeFlightKey(report),
-    registration,
-    ofpNumber && `OFP ${ofpNumber}`,
-    stateCell(report),
-  ];
+  const heading = [describeFlightKey(report), registration, ofpNumber && planName(report), stateCell(report)];
   return lines(
     heading.filter(Boolean).join(' · '),
     figuresTable(report),

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { PART_LABELS } from '@/aviation/briefing/parts';
+import { planName } from '@/aviation/briefing/plan-wording';
 import { formatKg } from '@/aviation/figures/format';
 import type { FlightReport } from '@/aviation/report/flight-report';
 import type { ReportedSignOff } from '@/aviation/report/sign-offs';
@@ -33,7 +34,7 @@ export function flagsOf(report: FlightReport): string[] {
     ...report.navLog.map(({ ident, shortfall }) => shortfall && `Fuel check at ${ident}: ${shortfall}`),
     ...report.ownRevisions.map(
       ({ pilotName, ofpNumber }) =>
-        `${pilotName} imported their own plan${ofpNumber ? `, OFP ${ofpNumber}` : ''}`,
+        `${pilotName} imported their own plan${ofpNumber ? `, ${planName({ ofpNumber })}` : ''}`,
     ),
     ...report.disagreements.map(({ subject, values }) => {
       const versions = values.map(({ pilotName, text }) => `${text} (${pilotName})`);

@@ -31,7 +31,7 @@ test('prints one line of JSON for each file, with no login', async () => {
 
 test('shows a notice that has ended, and says so', async () => {
   const { stdout } = await check(saveFile('old.txt', notam({ end: '2701140900' })));
-  expect(stdout).toContain('NOTAM EGPH A0100/27: 1 Jan 06:00Z to 14 Jan 09:00Z, ended');
+  expect(stdout).toContain('NOTAM EGPH A0100/27: Runway 06/24 closed. 1 Jan 06:00Z to 14 Jan 09:00Z, ended');
 });
 
 test('names what is wrong with each file, and fails', async () => {

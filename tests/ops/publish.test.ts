@@ -1,7 +1,14 @@
 import { planXml } from '../../dev/demo/plan-xml';
-import { ONE_PIXEL_PNG, publishPlan, publishText, resetGround, storedDocuments } from '../support/ground';
+import {
+  callAs,
+  ONE_PIXEL_PNG,
+  publishPlan,
+  publishText,
+  resetGround,
+  storedDocuments,
+} from '../support/ground';
 import { ops, opsWith, saveFile } from '../support/ground-cli';
-import { notam, NOW, tripData } from '../support/ground-trip';
+import { importRequest, notam, NOW, tripData } from '../support/ground-trip';
 import { CAPTAIN } from '../support/people';
 
 const FLIGHT_ID = 'CK101_2027-01-15_EGPH_LPFR';
@@ -37,6 +44,25 @@ test('a folder typed after --for is not taken for a place and an empty set', asy
   saveFile('feed/notams.txt', notam());
   const run = await ops('publish', '--complete', 'NOTAM', '--for', 'EGPH', 'feed');
   expect(run).toMatchObject({ exitCode: 1, stderr: 'Put the path feed before --for.\n' });
+});
+
+test('a folder left empty by a failed download is not taken for an empty set', async () => {
+  saveFile('download/.keep', '');
+  const run = await ops('publish', 'download', '--complete', 'NOTAM', '--for', 'EGPH');
+  expect(run).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('download holds no files') });
+});
+
+test('--fir with no plan says that it did nothing', async () => {
+  const { stdout } = await ops('publish', saveFile('notams.txt', notam()), '--fir', 'LECM');
+  expect(stdout).toContain('Warning: --crew and --fir did nothing');
+});
+
+test('a flight that its pilot has already imported is named as a second one', async () => {
+  await callAs(CAPTAIN, 'importPlan', importRequest(CAPTAIN, 'own-copy', planXml()));
+  const { stdout } = await ops('publish', saveFile('plan.xml', planXml()));
+  expect(stdout).toContain(
+    `${CAPTAIN.email} also imported this flight, so there are two. To drop theirs: cancel own-copy`,
+  );
 });
 
 test.each([

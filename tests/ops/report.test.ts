@@ -61,6 +61,13 @@ test('CSV has a heading and a row for each flight', async () => {
   expect(rows.map((row) => row[column])).toEqual(['fuelUsedKg', '7950', '']);
 });
 
+test('CSV with no rows still has its heading', async () => {
+  const { stdout } = await ops('report', '--date', '2020-01-01', '--csv', 'delays');
+  expect(stdout.trim()).toBe(
+    'flightId,flightNumber,date,depIcao,destIcao,code,meaning,minutes,remark,recordedBy',
+  );
+});
+
 test('a remark never becomes a spreadsheet formula', async () => {
   const { stdout } = await ops('report', '--csv', 'delays');
   expect(stdout).toContain(`,"'=HYPERLINK(""x"")",`);

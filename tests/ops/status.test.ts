@@ -102,3 +102,12 @@ describe('with no dates given', () => {
     expect(await asOps('findFlights', {})).toEqual([flightId]);
   });
 });
+
+test('marks a pilot whose account has been disabled', async () => {
+  await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
+  expect((await ops('status')).stdout).toContain(`${CAPTAIN.name} (can't sign in)`);
+});
+
+test('finds a flight by its id in lower case', async () => {
+  expect(await asOps('findFlights', { flight: flightId.toLowerCase() })).toEqual([flightId]);
+});

@@ -18,6 +18,10 @@ export function accountOf(user: UserRecord): Account {
   };
 }
 
+export function isActiveCrew(account: Account | undefined): boolean {
+  return account?.role === 'crew' && !account.isDisabled;
+}
+
 export async function accountByEmail(auth: Auth, email: string): Promise<Account> {
   const [user] = (await auth.getUsers([{ email }])).users;
   if (!user) throw new HttpsError('not-found', `There is no account for ${email}.`);

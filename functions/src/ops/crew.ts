@@ -6,13 +6,13 @@ import type { Flight } from '@/aviation/flight/flight-record';
 import type { FlightReceipt } from '@/aviation/protocol/ops-answers';
 import type { OpsRequest } from '@/aviation/protocol/ops-requests';
 
-import { accountByEmail, accountsById } from '../backend/accounts';
+import { accountByEmail, accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';
 import { flightsIn, refuseIfClosed, requireFlight, saveFlight } from '../flights/flight-store';
 
 export async function pilotIdsOf(auth: Auth, emails: string[]): Promise<string[]> {
   const accounts = await Promise.all(emails.map((email) => accountByEmail(auth, email)));
-  const unfit = accounts.find(({ role, isDisabled }) => role !== 'crew' || isDisabled);
+  const unfit = accounts.find((account) => !isActiveCrew(account));
   if (unfit) throw new HttpsError('failed-precondition', `${unfit.email} is not an active crew account.`);
   return accounts.map(({ id }) => id);
 }

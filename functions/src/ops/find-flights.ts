@@ -20,7 +20,7 @@ function queriesFor(backend: Backend, { flight, from, to }: OpsRequest<'findFlig
   if (flight) {
     const flightNumber = flight.replace(/\s/g, '').toUpperCase();
     return [
-      flights.where('id', '==', flight),
+      flights.where('id', 'in', uniq([flight, flight.toUpperCase()])),
       dated(flights.where('flightNumber', '==', flightNumber), from, to),
     ];
   }

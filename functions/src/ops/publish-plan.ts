@@ -5,7 +5,7 @@ import type { Flight } from '@/aviation/flight/flight-record';
 import { currentRevision, withRevision } from '@/aviation/flight/revisions';
 import type { Airfield } from '@/aviation/plan/plan-schema';
 import { readPlan } from '@/aviation/plan/read-plan';
-import type { PlanOutcome, PlanReceipt } from '@/aviation/protocol/ops-answers';
+import type { FlightReceipt, PlanOutcome, PlanReceipt } from '@/aviation/protocol/ops-answers';
 import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
 import type { OpsRequest } from '@/aviation/protocol/ops-requests';
 import type { Instant } from '@/aviation/time/instant';
@@ -63,6 +63,17 @@ function rememberFaaCodes(db: Firestore, transaction: Transaction, airfields: Ai
   }
 }
 
+async function importedCopiesOf({ db, auth }: Backend, flight: Flight): Promise<FlightReceipt[]> {
+  const { docs } = await flightsIn(db)
+    .where('flightNumber', '==', flight.flightNumber)
+    .where('date', '==', flight.date)
+    .get();
+  const copies = docs
+    .map((stored) => stored.data())
+    .filter((other) => other.id !== flight.id && opsFlightId(other) === flight.id && !other.isCancelled);
+  return Promise.all(copies.map((copy) => receiptFor(auth, copy)));
+}
+
 export async function publishPlan(
   backend: Backend,
   { xml, crew, ...named }: OpsRequest<'publishPlan'>,
@@ -93,6 +104,7 @@ export async function publishPlan(
     ...(await receiptFor(auth, flight)),
     outcome,
     revisionId: currentRevision(flight, null).revisionId,
+    importedCopies: await importedCopiesOf(backend, flight),
   };
 }
 

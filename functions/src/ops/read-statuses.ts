@@ -9,7 +9,7 @@ import type { FlightStatus, PilotStatus } from '@/aviation/protocol/ops-answers'
 import type { OpsRequest } from '@/aviation/protocol/ops-requests';
 import type { Instant } from '@/aviation/time/instant';
 
-import { accountsById } from '../backend/accounts';
+import { accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';
 import { whereIn } from '../backend/queries';
 import { currentOpsNotices } from '../briefing/ops-notice-store';
@@ -74,6 +74,7 @@ export async function readStatuses(
         id,
         email: accounts.get(id)?.email ?? '',
         name: accounts.get(id)?.name ?? id,
+        canSignIn: isActiveCrew(accounts.get(id)),
         unreadNotices: unreadBy(id, notices, marks, now),
         ...progressOf(id, reported),
       })),

@@ -14,11 +14,18 @@ export type FlightReceipt = { flightId: string; crew: string[]; isCancelled: boo
 
 // superseded: the flight already has a newer plan, which stays.
 export type PlanOutcome = 'created' | 'revised' | 'unchanged' | 'superseded';
-export type PlanReceipt = FlightReceipt & { outcome: PlanOutcome; revisionId: string };
+export type PlanReceipt = FlightReceipt & {
+  outcome: PlanOutcome;
+  revisionId: string;
+  // The same flight as pilots imported it for themselves, unless cancelled
+  importedCopies: FlightReceipt[];
+};
 
 export type MessageOutcome = 'published' | 'unchanged' | 'superseded' | 'withdrawn' | 'ended' | 'postdated';
 
 export type PilotStatus = Pick<User, 'id' | 'email' | 'name'> & {
+  // False once the account is disabled or is no longer crew
+  canSignIn: boolean;
   // The last Update data, and what it could not give
   briefing: { gatheredUtc: Instant; isForCurrentPlan: boolean; failedParts: PartName[] } | null;
   unreadNotices: Pick<OpsNotice, 'id' | 'title'>[];
