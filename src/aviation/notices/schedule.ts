@@ -27,7 +27,7 @@ export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
   // An exception with hours of its own may add hours as well as take them away.
   if (!rules?.every(({ hours }) => hours.length > 0) || /\d{4}|H24|S[RS]\b/.test(exceptions.join()))
     return true;
-  const exceptedDays = readRules(exceptions.join(' EXC '))?.[0]?.days ?? [];
+  const exceptedDays = readExceptedDays(exceptions.join(' EXC '));
 
   const [from, to] = [Date.parse(window.fromUtc), Date.parse(window.toUtc)];
   // From the day before, whose hours may run over midnight
@@ -42,6 +42,15 @@ export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
   return false;
 }
 
+// "EXC TUE JAN 19" may spare one Tuesday or all of them, so it spares none.
+function readExceptedDays(text: string): DayTest[] {
+  return namesWeekday(text) && /\d/.test(text) ? [] : (readRules(text)?.[0]?.days ?? []);
+}
+
+function namesWeekday(text: string): boolean {
+  return WEEKDAYS.some((name) => text.includes(name));
+}
+
 // Each rule is some days and then their hours. Null when any word is not understood.
 function readRules(text: string): Rule[] | null {
   let rule: Rule = { days: [], hours: [] };
@@ -50,6 +59,8 @@ function readRules(text: string): Rule[] | null {
   for (const word of wordsOf(text)) {
     const hours = readHours(word);
     if (hours) {
+      // In "MON 2200-2359 0000-0500", the second spell may be Tuesday's.
+      if (rule.days.length > 0 && rule.hours.some(({ start }) => start > hours.start)) return null;
       rule.hours.push(hours);
       continue;
     }
@@ -67,8 +78,8 @@ function readRules(text: string): Rule[] | null {
 
 // "JAN 30 - FEB 02, 0730 TO 1500" -> JAN30-FEB02, 0730-1500
 function wordsOf(text: string): string[] {
-  return text
-    .replace(/ (?:DAILY|DLY) ?$/, '')
+  // After weekdays, a closing DAILY says that the last hours are not theirs alone.
+  return (namesWeekday(text) ? text : text.replace(/ (?:DAILY|DLY) ?$/, ''))
     .replace(/ ?- ?| (?:TO|TIL) /g, '-')
     .replace(MONTH_BEFORE_DAY, '$1')
     .split(/[ ,.]/)

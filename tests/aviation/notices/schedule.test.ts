@@ -39,6 +39,9 @@ it.each([
   '2500-2600',
   'DAILY 0100-0200 EXC TUE 0100-2300',
   'JAN, FEB 03 0100-0200',
+  'SAT 0800-1000, 1100-1300 DAILY',
+  'MON 2200-2359 0000-1300',
+  'DAILY 1100-1300 EXC TUE JAN 19',
   'EXC SUN',
   '',
 ])('counts "%s", which it cannot be sure of, as in force', (schedule) => {
