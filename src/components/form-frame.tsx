@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
 import { DeleteInPlace, type Deletion } from '@/components/delete-in-place';
@@ -66,9 +65,8 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
 
   function saveOrAsk(values: Parsed): void {
     const sentence = doubt?.(values);
-    if (!sentence) return void finishWith(() => onSave(values));
-    Keyboard.dismiss();
-    setDoubted({ sentence, values });
+    if (sentence) setDoubted({ sentence, values });
+    else void finishWith(() => onSave(values));
   }
 
   function save(): void {
@@ -89,6 +87,7 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
       </FormBody>
       {doubted && (
         <QuestionSheet
+          leadsWithCancel
           title="Check this figure"
           detail={doubted.sentence}
           answers={[{ label: 'Save anyway', onPress: () => finishWith(() => onSave(doubted.values)) }]}

@@ -4,12 +4,18 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/button';
 import { Sheet, type SheetProps } from '@/components/sheet';
 
-type QuestionSheetProps = SheetProps & { answers: ButtonProps[]; cancelLabel?: string };
+type QuestionSheetProps = SheetProps & {
+  answers: ButtonProps[];
+  cancelLabel?: string;
+  // For a question about a likely slip, where a hurried tap should change nothing
+  leadsWithCancel?: boolean;
+};
 
 // Any answer closes the sheet, and so does cancelling.
 export function QuestionSheet({
   answers,
   cancelLabel = 'Cancel',
+  leadsWithCancel,
   children,
   ...sheet
 }: QuestionSheetProps): ReactNode {
@@ -20,6 +26,7 @@ export function QuestionSheet({
         {answers.map((answer) => (
           <Button
             key={answer.label}
+            variant={leadsWithCancel ? 'outlined' : 'filled'}
             {...answer}
             onPress={() => {
               sheet.onClose();
@@ -27,7 +34,11 @@ export function QuestionSheet({
             }}
           />
         ))}
-        <Button variant="outlined" label={cancelLabel} onPress={sheet.onClose} />
+        <Button
+          variant={leadsWithCancel ? 'filled' : 'outlined'}
+          label={cancelLabel}
+          onPress={sheet.onClose}
+        />
       </View>
     </Sheet>
   );

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { Easing, SlideInDown } from 'react-native-reanimated';
+import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
+import { TopLayer } from '@/components/top-layer';
 import { SchemeScope, useScheme } from '@/theme/scheme';
 
-const RISE = SlideInDown.duration(240).easing(Easing.out(Easing.quad));
+// A slide would end where the sheet was first laid out, before the safe area and the keyboard moved it.
+const RISE = FadeInDown.duration(240).easing(Easing.out(Easing.quad));
 
 export type SheetProps = { title: string; detail?: string; onClose: () => void; children?: ReactNode };
 
@@ -15,9 +17,12 @@ export type SheetProps = { title: string; detail?: string; onClose: () => void; 
 export function Sheet({ title, detail, onClose, children }: SheetProps): ReactNode {
   const scheme = useScheme();
 
+  // Or typing would go on in a field that the sheet hides.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    // A modal is a window of its own, with its own colours and safe area.
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    // A window of its own, with its own colours and safe area
+    <TopLayer onBack={onClose}>
       <SchemeScope scheme={scheme}>
         <SafeAreaProvider>
           <View className="absolute inset-0 bg-scrim" />
@@ -45,6 +50,6 @@ export function Sheet({ title, detail, onClose, children }: SheetProps): ReactNo
           </KeyboardAvoidingView>
         </SafeAreaProvider>
       </SchemeScope>
-    </Modal>
+    </TopLayer>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { QuestionSheet } from '@/components/question-sheet';
 import { goBack } from '@/utils/go-back';
@@ -20,9 +19,8 @@ export function useDiscardGuard(hasUnsavedWork: boolean, onDiscard?: () => void)
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedWork, ({ data }) => {
-    if (isSaved.current) return navigation.dispatch(data.action);
-    Keyboard.dismiss();
-    setHeldAction(data.action);
+    if (isSaved.current) navigation.dispatch(data.action);
+    else setHeldAction(data.action);
   });
 
   function leave(): void {
@@ -32,8 +30,7 @@ export function useDiscardGuard(hasUnsavedWork: boolean, onDiscard?: () => void)
 
   function discard(action: NavigationAction): void {
     onDiscard?.();
-    // iOS can't close the form until the sheet over it has gone.
-    requestAnimationFrame(() => navigation.dispatch(action));
+    navigation.dispatch(action);
   }
 
   const discardQuestion = heldAction && (
