@@ -17,13 +17,8 @@ export default {
   corePlugins: { fontWeight: false },
   theme: {
     colors: { transparent: 'transparent', ...mapValues(COLOURS.light, (_value, name) => `var(--${name})`) },
-    fontSize: {
-      display: ['30px', '36px'],
-      title: ['20px', '26px'],
-      body: ['16px', '23px'],
-      small: ['14px', '20px'],
-      caption: ['12px', '16px'],
-    },
+    fontSize: { display: '30px', title: '20px', body: '16px', small: '14px', caption: '12px' },
+    lineHeight: { display: '36px', title: '26px', body: '23px', small: '20px', caption: '16px' },
     extend: {
       fontFamily: FONT_FAMILIES,
       letterSpacing: { tight: '-0.4px' },

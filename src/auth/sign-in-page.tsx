@@ -53,7 +53,9 @@ export function SignInPage(): ReactNode {
           <AppText role="heading" variant="display" className="pt-4">
             Chocks
           </AppText>
-          <AppText tone="quiet">Flight briefing and trip log</AppText>
+          <AppText tone="quiet" className="text-center">
+            Flight briefing and trip log
+          </AppText>
         </View>
         {lapsed && <Banner tone="caution" message={REASONS[lapsed.reason]} />}
         {!isOnline && <Banner tone="quiet" icon="wifi-off" message="Offline. Connect to sign in." />}

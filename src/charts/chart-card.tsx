@@ -47,7 +47,9 @@ export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
         )}
       </View>
       <View className="flex-1 gap-0.5">
-        <AppText variant="strong">{chart.title}</AppText>
+        <AppText variant="strong" maxFontSizeMultiplier={1.5}>
+          {chart.title}
+        </AppText>
         <AppText variant="small" tone="quiet">
           {describePublishing(chart)}
         </AppText>

@@ -1,21 +1,22 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { MaxTextScale } from '@/components/pinned';
 import { TEXT_CLASSES, type TextTone } from '@/theme/tones';
 
 const VARIANTS = {
-  display: 'font-semibold text-display tracking-tight',
-  title: 'font-semibold text-title tracking-tight',
-  strong: 'font-semibold text-body',
-  body: 'font-regular text-body',
-  label: 'font-semibold text-small',
-  small: 'font-regular text-small',
-  caption: 'font-medium text-caption',
-  figureTitle: 'font-figure text-title tracking-tight',
-  figure: 'font-figure text-body',
-  mono: 'font-mono text-small',
+  display: { type: 'font-semibold text-display tracking-tight', leading: 'leading-display' },
+  title: { type: 'font-semibold text-title tracking-tight', leading: 'leading-title' },
+  strong: { type: 'font-semibold text-body', leading: 'leading-body' },
+  body: { type: 'font-regular text-body', leading: 'leading-body' },
+  label: { type: 'font-semibold text-small', leading: 'leading-small' },
+  small: { type: 'font-regular text-small', leading: 'leading-small' },
+  caption: { type: 'font-medium text-caption', leading: 'leading-caption' },
+  figureTitle: { type: 'font-figure text-title tracking-tight', leading: 'leading-title' },
+  figure: { type: 'font-figure text-body', leading: 'leading-body' },
+  mono: { type: 'font-mono text-small', leading: 'leading-small' },
 };
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 // Large type is legible already, so it follows the phone's text size only this far.
 const MAX_SCALES: Partial<Record<TextVariant, number>> = {
@@ -31,12 +32,18 @@ export function AppText({
   variant = 'body',
   tone = 'plain',
   className = '',
+  maxFontSizeMultiplier,
   ...props
 }: AppTextProps): ReactNode {
+  const { type, leading } = VARIANTS[variant];
+  const maxScale = Math.min(use(MaxTextScale), maxFontSizeMultiplier ?? MAX_SCALES[variant] ?? Infinity);
+  // With a set line height, iOS can shrink text that already fits down to a speck.
+  const lineHeight = props.adjustsFontSizeToFit ? '' : leading;
+
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
-      className={`${VARIANTS[variant]} ${TEXT_CLASSES[tone]} ${className}`}
+      maxFontSizeMultiplier={maxScale}
+      className={`${type} ${lineHeight} ${TEXT_CLASSES[tone]} ${className}`}
       {...props}
     />
   );

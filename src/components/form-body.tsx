@@ -11,6 +11,7 @@ import { Button, type ButtonProps } from '@/components/button';
 import { FailureNote } from '@/components/failure-note';
 import { FootBar } from '@/components/foot-bar';
 import { IconButton } from '@/components/icon-button';
+import { Pinned } from '@/components/pinned';
 import { SIZES } from '@/theme/sizes';
 
 // The button's bar, the rest of the field below the caret, and its error line
@@ -32,9 +33,9 @@ export function FormBody({ children, submit, failure, underSubmit }: FormBodyPro
   return (
     <View className="flex-1">
       {failure ? (
-        <View className="px-gutter py-2">
+        <Pinned className="px-gutter py-2">
           <FailureNote message={failure} />
-        </View>
+        </Pinned>
       ) : null}
       <KeyboardAwareScrollView
         bottomOffset={ROOM_UNDER_CARET}

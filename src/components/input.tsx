@@ -5,6 +5,9 @@ import { AppText } from '@/components/app-text';
 import { FieldNote } from '@/components/field-note';
 import { useColours, useScheme } from '@/theme/scheme';
 
+// Any larger, and a half-width field would hide a figure's last digit.
+const MAX_FIGURE_SCALE = 1.3;
+
 export type InputProps = Omit<TextInputProps, 'className' | 'style'> & {
   label: string;
   hint?: string;
@@ -49,7 +52,7 @@ export function Input({
           className={`min-w-0 flex-1 px-3 text-plain ${font} ${height}`}
           keyboardType={isFigure ? 'number-pad' : 'default'}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={isFigure ? MAX_FIGURE_SCALE : 2}
           placeholderTextColor={colours.quiet}
           cursorColor={colours.action}
           textAlignVertical={props.multiline ? 'top' : 'center'}
@@ -64,7 +67,7 @@ export function Input({
           {...props}
         />
         {unit ? (
-          <AppText tone="quiet" className="pr-3">
+          <AppText tone="quiet" maxFontSizeMultiplier={MAX_FIGURE_SCALE} className="pr-3">
             {unit}
           </AppText>
         ) : null}

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Backdrop } from '@/components/backdrop';
 import { FailsAlone } from '@/components/fails-alone';
+import { Pinned } from '@/components/pinned';
 
 type TabFrameProps = { title: string; actions?: ReactNode; children: ReactNode };
 
 export function TabFrame({ title, actions, children }: TabFrameProps): ReactNode {
   return (
     <Backdrop>
-      <View className="min-h-16 flex-row flex-wrap items-center gap-2 px-gutter pb-1 pt-4">
+      <Pinned className="min-h-16 flex-row flex-wrap items-center gap-2 px-gutter pb-1 pt-4">
         <AppText role="heading" variant="display" className="grow py-1">
           {title}
         </AppText>
         {actions}
-      </View>
+      </Pinned>
       <FailsAlone>{children}</FailsAlone>
     </Backdrop>
   );

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
+import { Pinned } from '@/components/pinned';
 import { goBack } from '@/utils/go-back';
 
 export type TitleBarProps = { title: string; subtitle?: string; trailing?: ReactNode; isModal?: boolean };
 
 export function TitleBar({ title, subtitle, trailing, isModal }: TitleBarProps): ReactNode {
   return (
-    <View className={`flex-row items-center gap-3 px-gutter pb-2 ${isModal ? 'pt-4' : 'pt-2'}`}>
+    <Pinned className={`flex-row items-center gap-3 px-gutter pb-2 ${isModal ? 'pt-4' : 'pt-2'}`}>
       <IconButton icon={isModal ? 'x' : 'chevron-left'} label={isModal ? 'Close' : 'Back'} onPress={goBack} />
       <View className="flex-1">
         <AppText role="heading" variant="title" numberOfLines={2}>
@@ -22,6 +23,6 @@ export function TitleBar({ title, subtitle, trailing, isModal }: TitleBarProps):
         ) : null}
       </View>
       {trailing}
-    </View>
+    </Pinned>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatDayAndTime, formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Pill } from '@/components/pill';
+import { Pinned } from '@/components/pinned';
 import { TitleBar } from '@/components/title-bar';
 import { UpdateDataButton } from '@/flights/detail/update-data-button';
 import { StatePill } from '@/flights/state-pill';
@@ -19,7 +20,7 @@ export function DetailHeader(): ReactNode {
   const isClosed = state === 'closed';
 
   return (
-    <View>
+    <Pinned>
       <TitleBar
         title={header.flightNumber}
         subtitle={describeRoute(header)}
@@ -32,7 +33,7 @@ export function DetailHeader(): ReactNode {
         </View>
         <UtcClock />
       </View>
-    </View>
+    </Pinned>
   );
 }
 
@@ -45,10 +46,10 @@ function Receipt(): ReactNode {
   if (!receivedUtc) return null;
   return (
     <View accessible className="min-h-control justify-center rounded-button bg-good-wash px-3">
-      <AppText variant="label" tone="good" maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" tone="good">
         Ground received
       </AppText>
-      <AppText variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" tone="quiet">
         {formatDayAndTime(receivedUtc)}
       </AppText>
     </View>

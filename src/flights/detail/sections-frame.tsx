@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Banner } from '@/components/banner';
 import { FailsAlone } from '@/components/fails-alone';
+import { Pinned } from '@/components/pinned';
 import { ScrollBody } from '@/components/scroll-body';
 import { Segments } from '@/components/segments';
 import { FailedState } from '@/components/states';
@@ -30,7 +31,7 @@ export function SectionsFrame(): ReactNode {
   return (
     <Backdrop>
       <DetailHeader />
-      <View className="gap-1 px-gutter">
+      <Pinned className="gap-1 px-gutter">
         <Segments
           kind="tabs"
           label="Flight sections"
@@ -41,7 +42,7 @@ export function SectionsFrame(): ReactNode {
         <FailsAlone frame={() => <Banner tone="caution" message="Data could not be checked for changes" />}>
           <DetailBanners />
         </FailsAlone>
-      </View>
+      </Pinned>
       <View className="flex-1">
         <Slot unstable_screenErrorBoundary={FailedSection} />
       </View>

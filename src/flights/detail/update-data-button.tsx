@@ -52,10 +52,10 @@ export function UpdateDataButton(): ReactNode {
         )}
       </View>
       <View>
-        <AppText variant="label" tone="action" maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" tone="action">
           Update data
         </AppText>
-        <AppText variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+        <AppText variant="caption" tone="quiet">
           {status}
         </AppText>
       </View>
