@@ -15,6 +15,9 @@ import { messageOf } from '@/utils/error-message';
 
 const routes = require.context('./app');
 
+// An Android phone set to Arabic or Hebrew would mirror every row, and so show each route backwards.
+const LEFT_TO_RIGHT = { flex: 1, direction: 'ltr' } as const;
+
 void SplashScreen.preventAutoHideAsync();
 
 function openPhone(services: Services): { phone: Phone } | { failure: string } {
@@ -40,7 +43,7 @@ export function Root({ services }: { services: Services }): ReactNode {
     return <StorageFailure reason={opened.failure} onRetry={() => setOpened(openPhone(services))} />;
   }
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={LEFT_TO_RIGHT}>
       <KeyboardProvider preload={false}>
         <PhoneProvider phone={opened.phone}>
           <ExpoRoot context={routes} />

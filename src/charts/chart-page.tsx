@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
 import { describePublishing } from '@/charts/chart-docs';
@@ -33,7 +34,13 @@ function ChartViewer({ chart, notReceived }: { chart: ChartDoc; notReceived: Rea
     );
   }
   if (chart.format === 'txt') return <TextViewer chart={chart} onError={fail} />;
-  if (chart.format === 'pdf') return <PdfView uri={chartFiles.uriOf(chart)} onError={fail} />;
+  if (chart.format === 'pdf') {
+    return (
+      <SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
+        <PdfView uri={chartFiles.uriOf(chart)} onError={fail} />
+      </SafeAreaView>
+    );
+  }
   return <PictureViewer uri={chartFiles.uriOf(chart)} title={chart.title} onError={fail} />;
 }
 

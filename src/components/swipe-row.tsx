@@ -19,7 +19,7 @@ type SwipeRowProps = {
 export function SwipeRow({ deleteLabel, onDelete, children }: SwipeRowProps): ReactNode {
   return (
     <Swipeable
-      overshootLeft={false}
+      overshootRight={false}
       containerStyle={{ overflow: 'visible' }}
       onSwipeableWillOpen={() => haptic('danger')}
       renderRightActions={(_progress, _offset, row) => (

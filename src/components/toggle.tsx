@@ -21,7 +21,8 @@ export function Toggle({ label, detail, isOn, onChange }: ToggleProps): ReactNod
       detail={detail}
       trailing={
         <Switch
-          aria-label={label}
+          // A phone's switch ignores aria-label.
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colours.outline, true: colours.action }}

@@ -48,7 +48,7 @@ export function MinimaPage(): ReactNode {
                 isBelow(own, companyMinimaFor(own.icao, minima)) ? 'Below the company’s minima' : undefined
               }
               detailTone="caution"
-              onPress={() => router.push({ pathname: '/forms/minima', params: { icao: own.icao } })}
+              onPress={() => router.navigate({ pathname: '/forms/minima', params: { icao: own.icao } })}
             >
               <ThresholdLines minima={own} />
             </ListRow>
@@ -69,7 +69,7 @@ export function MinimaPage(): ReactNode {
         </Footnote>
       </ScrollBody>
       <FootBar>
-        <Button icon="plus" label="Add override" onPress={() => router.push('/forms/minima')} />
+        <Button icon="plus" label="Add override" onPress={() => router.navigate('/forms/minima')} />
       </FootBar>
     </PageFrame>
   );
