@@ -1,7 +1,7 @@
 const STORE = 'values';
 const THIS_RUN = `chocks-${process.env.EXPO_PUBLIC_RUN_ID}`;
 
-export type KeptMap<Value> = {
+type KeptMap<Value> = {
   get: (key: string) => Value | undefined;
   set: (key: string, value: Value) => void;
   remove: (key: string) => void;

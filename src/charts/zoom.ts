@@ -1,7 +1,7 @@
 import type { Point, Size } from '@/aviation/route/geometry';
 
 // How large the picture is drawn, and where its middle is from the middle of the frame
-export type Zoom = Point & { scale: number };
+type Zoom = Point & { scale: number };
 
 // The picture's size is the one it has at a scale of 1.
 export type Stage = { frame: Size; picture: Size };

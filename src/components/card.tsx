@@ -29,15 +29,7 @@ export function Card({
   const classes = `rounded-card border-[1.5px] ${border} ${isGrey ? 'bg-well' : 'bg-card'} ${className}`;
 
   if (!onPress) return <View className={classes} style={style} {...props} />;
-  return (
-    <Tappable
-      className={classes}
-      style={style}
-      onPress={() => onPress()}
-
-      {...props}
-    />
-  );
+  return <Tappable className={classes} style={style} onPress={() => onPress()} {...props} />;
 }
 
 // A card of rows with a line between them.

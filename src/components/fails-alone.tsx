@@ -5,7 +5,6 @@ import { FailedState } from '@/components/states';
 
 type FailsAloneProps = {
   children: ReactNode;
-  title?: string;
   // Puts the message in a frame of its own, where there is none around it
   frame?: (message: ReactNode) => ReactNode;
 };
@@ -19,12 +18,12 @@ export class FailsAlone extends Component<FailsAloneProps, { hasFailed: boolean 
   }
 
   override render(): ReactNode {
-    const { children, title = 'This page could not be shown', frame } = this.props;
+    const { children, frame } = this.props;
     if (!this.state.hasFailed) return children;
 
     const message = (
       <FailedState
-        title={title}
+        title="This page could not be shown"
         detail="Everything you saved is safe, and the rest of the app still works."
         onRetry={() => this.setState({ hasFailed: false })}
       />

@@ -18,7 +18,6 @@ export function IconButton({ icon, label, onPress, isLarge, isDisabled }: IconBu
   return (
     <Tappable
       aria-label={label}
-
       disabled={isDisabled}
       className={`items-center justify-center rounded-full bg-well ${size} ${isDisabled ? 'opacity-40' : ''}`}
       onPress={() => onPress()}

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 const SPRING = { duration: 180, dampingRatio: 0.8 };
 const HELD_SCALE = 0.97;
 
-export type TappableProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
+type TappableProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
   // Takes an equal share of its row. A flex class can't, because classes style the inner view.
   grows?: boolean;
   style?: ViewStyle;

@@ -1,11 +1,8 @@
 import { PART_LABELS } from '@/aviation/briefing/parts';
-import { formatCount } from '@/aviation/figures/format';
 import type { FlightHeader } from '@/aviation/plan/plan-schema';
-import { formatAge, formatMinutes } from '@/aviation/time/format';
+import { formatAge, formatSpan } from '@/aviation/time/format';
 import { cutToMinute, minutesBetween, type Instant } from '@/aviation/time/instant';
 import type { UpdateOutcome } from '@/sync/update-data';
-
-const MINUTES_IN_DAY = 1440;
 
 export function describeRoute({ depIcao, destIcao }: FlightHeader): string {
   return `${depIcao} → ${destIcao}`;
@@ -15,9 +12,7 @@ export function describeRoute({ depIcao, destIcao }: FlightHeader): string {
 export function describeTimeToGo(stdUtc: Instant, now: Instant): string {
   const minutes = minutesBetween(cutToMinute(now), stdUtc);
   if (minutes === 0) return 'now';
-  if (minutes < 0) return formatAge(stdUtc, now);
-  if (minutes < 2 * MINUTES_IN_DAY) return `in ${formatMinutes(minutes)}`;
-  return `in ${formatCount(Math.floor(minutes / MINUTES_IN_DAY), 'day')}`;
+  return minutes < 0 ? formatAge(stdUtc, now) : `in ${formatSpan(minutes)}`;
 }
 
 // Null when every part came

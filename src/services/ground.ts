@@ -32,6 +32,9 @@ import type { Ground } from '@/services/types';
 // Drawings and sign-offs are large, and a page has to arrive within one call's time.
 const ENTRIES_PER_PAGE = 100;
 
+// How the rules and the functions refuse a disabled account, which is no fault of the entry or the link
+const MAY_BE_THE_ACCOUNT = ['permission-denied', 'functions/unauthenticated'];
+
 export async function callFunction(
   clients: FirebaseClients,
   name: string,
@@ -49,8 +52,7 @@ export function createGround(firebase: () => FirebaseClients, userId: string): G
       try {
         return await work(firebase());
       } catch (error) {
-        // The rules also refuse a disabled account, which is no fault of the entry or the flight.
-        if (error instanceof FirebaseError && error.code === 'permission-denied')
+        if (error instanceof FirebaseError && MAY_BE_THE_ACCOUNT.includes(error.code))
           await crewMember(auth, account);
         throw error;
       }

@@ -6,7 +6,7 @@ import type { OpenShelf, Services, Shelf } from '@/services/types';
 
 export type ConnectFirebase = (tokens: Shelf) => FirebaseClients;
 
-export type ServerServices = Pick<Services, 'accounts' | 'groundFor' | 'sendDiagnostics'>;
+type ServerServices = Pick<Services, 'accounts' | 'groundFor' | 'sendDiagnostics'>;
 
 export function serverServices(connect: ConnectFirebase, openShelf: OpenShelf): ServerServices {
   let clients: FirebaseClients | undefined;

@@ -4,7 +4,7 @@ import { graticuleOf, type GridLine } from '@/aviation/route/graticule';
 import { placeLabels, type Fix, type Label } from '@/aviation/route/labels';
 import { fitProjection, type Place } from '@/aviation/route/projection';
 
-export type Sketch = { fixes: Fix[]; start: Fix; finish: Fix; grid: GridLine[]; labels: Label[] };
+type Sketch = { fixes: Fix[]; start: Fix; finish: Fix; grid: GridLine[]; labels: Label[] };
 
 export type PlacedWaypoint = Place & { ident: string };
 

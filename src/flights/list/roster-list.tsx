@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
-import { formatDay } from '@/aviation/time/format';
+import { formatDayFrom } from '@/aviation/time/format';
 import type { Instant } from '@/aviation/time/instant';
 import { RowEntrance } from '@/components/row-entrance';
 import { useListPadding } from '@/components/scroll-body';
@@ -131,7 +131,6 @@ function RosterEntry({ item, index, today }: { item: RosterItem; index: number; 
 }
 
 function describeDay(dayUtc: Instant, today: Instant): string {
-  if (dayUtc === today) return `Today · ${formatDay(dayUtc)}`;
-  const year = dayUtc.slice(0, 4);
-  return today.startsWith(year) ? formatDay(dayUtc) : `${formatDay(dayUtc)} ${year}`;
+  const day = formatDayFrom(dayUtc, today);
+  return dayUtc === today ? `Today · ${day}` : day;
 }

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { groupBy, partition } from 'es-toolkit';
 
 import { minutesAfter, type Instant } from '@/aviation/time/instant';
@@ -5,7 +6,6 @@ import type { FlightStanding } from '@/store/flight-standing';
 
 // A flight this far past its STD that never left is no longer taken for the next one.
 const LONGEST_DELAY_MINUTES = 6 * 60;
-const DAY_MINUTES = 24 * 60;
 
 export const FILTERS = [
   { value: 'all', label: 'All' },
@@ -37,7 +37,7 @@ export function currentFlight(standings: FlightStanding[], now: Instant): Flight
 // A duty can cross midnight UTC, so the day runs on for 24 hours from now.
 export function openFlightsOfDay(standings: FlightStanding[], now: Instant): FlightStanding[] {
   const from = dayOf(minutesAfter(now, -LONGEST_DELAY_MINUTES));
-  const until = minutesAfter(now, DAY_MINUTES);
+  const until = minutesAfter(now, minutesInDay);
   return standings
     .filter(isToFly)
     .filter(

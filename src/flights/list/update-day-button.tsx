@@ -14,8 +14,7 @@ export function UpdateDayButton({ flights }: { flights: FlightStanding[] }): Rea
   // One at a time, so on a slow link the first departure is complete first.
   async function updateAll(): Promise<void> {
     const faults: string[] = [];
-    const numbered = flights.entries();
-    for (const [index, { flight, header }] of numbered) {
+    for (const [index, { flight, header }] of flights.entries()) {
       setProgress(`Updating ${header.flightNumber}, ${index + 1} of ${flights.length}`);
       const fault = describeUpdateFault(await updateData(flight.id));
       if (fault) faults.push(`${header.flightNumber}: ${fault}`);

@@ -2,7 +2,7 @@ import { FUEL_LABELS, TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-b
 import { formatDifference, formatKg, NOT_AVAILABLE } from '@/aviation/figures/format';
 import type { FlightReport } from '@/aviation/report/flight-report';
 import type { ReportedWaypoint } from '@/aviation/report/reported-waypoints';
-import { formatDayAndTime, formatMinutes, formatTime } from '@/aviation/time/format';
+import { formatDayAndTime, formatLateness, formatMinutes, formatTime } from '@/aviation/time/format';
 import type { Compared } from '@/aviation/trip/trip-comparison';
 import { caution, figureColumns, flag, section, table } from '@/pdf/blocks';
 import { markup, type Content, type Markup } from '@/pdf/markup';
@@ -15,7 +15,8 @@ function textOr<Value>(blank: string, value: Value | null, format: (value: Value
 }
 
 function differenceText(difference: number | null, unit: 'min' | 'kg'): string {
-  return difference === null ? BLANK : formatDifference(difference, unit);
+  if (difference === null) return BLANK;
+  return unit === 'min' ? formatLateness(difference) : formatDifference(difference, unit);
 }
 
 function comparedRow<Value>(

@@ -1,3 +1,4 @@
+import { planName } from '@/aviation/briefing/plan-wording';
 import { JOURNEY_LABELS } from '@/aviation/entries/trip-bodies';
 import { formatCount } from '@/aviation/figures/format';
 import type { FlightReport } from '@/aviation/report/flight-report';
@@ -28,7 +29,7 @@ function flightFacts(report: FlightReport): Markup {
     [JOURNEY_LABELS.arrivalIcao]: journey.isDiverted
       ? `${journey.arrivalIcao}, diverted from ${destIcao}`
       : destIcao,
-    OFP: report.ofpNumber,
+    'Flight plan': planName(report),
   });
 }
 
