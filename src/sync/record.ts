@@ -1,16 +1,20 @@
+import { without } from 'es-toolkit';
+
 import { entryFault } from '@/aviation/entries/entry-fault';
 import { entrySchema, type Entry, type EntryBody } from '@/aviation/entries/entry-schema';
 import { opsNoticesInForce } from '@/aviation/entries/personal';
 import { Refusal } from '@/aviation/refusal';
 import { standingOf } from '@/store/flight-standing';
+import { entityIdOf } from '@/store/outbox-store';
 import type { Link } from '@/sync/link';
 
-function checkRules({ services, stores }: Link, flightId: string | null, body: EntryBody): void {
+// Entries that are saved together are checked together, so several times can change date at once.
+function checkRules({ services, stores }: Link, entry: Entry, savedWith: Entry[]): void {
   const { pilot, flights, entries, company } = stores;
-  const flight = flightId ? flights.get(flightId) : null;
-  const fault = entryFault(body, {
+  const flight = entry.flightId ? flights.get(entry.flightId) : null;
+  const fault = entryFault(entry, {
     pilotId: pilot.id,
-    entries: entries.of(flightId ?? pilot.id),
+    entries: [...entries.of(entityIdOf(entry)), ...savedWith],
     isClosed: flight !== null && standingOf(stores, flight).state === 'closed',
     countUnreadNotices: () =>
       opsNoticesInForce(company.opsNotices(), entries.of(pilot.id), services.now()).filter(
@@ -26,18 +30,17 @@ export function makeEntries(link: Link, flightId: string | null, bodies: EntryBo
   const madeUtc = services.now();
   // The clock alone is not enough: it can be set back, and the other pilot's can be ahead.
   const firstSequence = Math.max(Date.parse(madeUtc), stores.entries.highestSequence() + 1);
-  return bodies.map((body, position) => {
-    checkRules(link, flightId, body);
-    return entrySchema.parse({
-      ...body,
-      id: services.newId(),
-      ownerId: stores.pilot.id,
-      ownerName: stores.pilot.name,
-      flightId,
-      madeUtc,
-      sequence: firstSequence + position,
-    });
-  });
+  const entries = bodies.map((body, position) => ({
+    ...body,
+    id: services.newId(),
+    ownerId: stores.pilot.id,
+    ownerName: stores.pilot.name,
+    flightId,
+    madeUtc,
+    sequence: firstSequence + position,
+  }));
+  for (const entry of entries) checkRules(link, entry, without(entries, entry));
+  return entries.map((entry) => entrySchema.parse(entry));
 }
 
 // Once this returns, the entries are on the phone and queued. Otherwise it throws a Refusal.

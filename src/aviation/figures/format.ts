@@ -16,7 +16,7 @@ export function formatKg(kg: number | null): string {
 }
 
 // (-4, 'min') -> "−4 min", (120, 'kg') -> "+120 kg"
-export function formatDifference(value: number, unit: 'min' | 'kg'): string {
+export function formatDifference(value: number, unit: 'min' | 'days' | 'kg'): string {
   return `${value > 0 ? '+' : ''}${formatFigure(value)} ${unit}`;
 }
 

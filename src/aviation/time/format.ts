@@ -1,9 +1,12 @@
 import { utc } from '@date-fns/utc';
+import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
+import { formatDifference, formatFigure } from '@/aviation/figures/format';
 import { minutesBetween, type Instant } from '@/aviation/time/instant';
 
-const MINUTES_IN_DAY = 1440;
+const COUNTED_IN_DAYS_FROM = 2 * minutesInDay;
 
 // 10:15Z
 export function formatTime(instant: Instant): string {
@@ -13,6 +16,13 @@ export function formatTime(instant: Instant): string {
 // Thu 7 Jan
 export function formatDay(instant: Instant): string {
   return format(instant, 'EEE d MMM', { in: utc });
+}
+
+// Thu 7 Jan, or Thu 15 Jul 2021 when that is another year
+export function formatDayFrom(instant: Instant, now: Instant): string {
+  return isSameYear(instant, now, { in: utc })
+    ? formatDay(instant)
+    : format(instant, 'EEE d MMM yyyy', { in: utc });
 }
 
 // 7 Jan 10:15Z
@@ -31,10 +41,20 @@ export function formatMinutes(minutes: number): string {
   return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
 }
 
+// "12 min", "3 h 05", "2 days"
+export function formatSpan(minutes: number): string {
+  if (minutes < COUNTED_IN_DAYS_FROM) return formatMinutes(minutes);
+  return `${formatFigure(Math.floor(minutes / minutesInDay))} days`;
+}
+
+// "−4 min", "+960 min", "+3 days"
+export function formatLateness(minutes: number): string {
+  if (Math.abs(minutes) < COUNTED_IN_DAYS_FROM) return formatDifference(minutes, 'min');
+  return formatDifference(Math.trunc(minutes / minutesInDay), 'days');
+}
+
 // "just now", "12 min ago", "3 h 05 ago", "2 days ago"
 export function formatAge(then: Instant, now: Instant): string {
   const minutes = minutesBetween(then, now);
-  if (minutes < 1) return 'just now';
-  if (minutes < 2 * MINUTES_IN_DAY) return `${formatMinutes(minutes)} ago`;
-  return `${Math.floor(minutes / MINUTES_IN_DAY)} days ago`;
+  return minutes < 1 ? 'just now' : `${formatSpan(minutes)} ago`;
 }

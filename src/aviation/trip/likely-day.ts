@@ -7,7 +7,7 @@ import type { TripPoint } from '@/aviation/trip/trip-points';
 const HALF_A_DAY_MINUTES = 12 * 60;
 
 // A flight can leave most of a day late, but only a little early.
-const MOST_MINUTES_EARLY = 3 * 60;
+export const MOST_MINUTES_EARLY = 3 * 60;
 
 // The point's planned time, shifted by how late the closest recorded time was
 function expectedTime(points: readonly TripPoint[], { plannedUtc }: TripPoint): Instant | null {

@@ -1,5 +1,6 @@
 import { minus } from '@/aviation/figures/minus';
 import { minutesBetween, type Instant } from '@/aviation/time/instant';
+import { areADayApart } from '@/aviation/trip/time-order';
 import type { LogFuel, LogTimes } from '@/aviation/trip/trip-log';
 
 type LogFigures = {
@@ -14,8 +15,10 @@ type LogFigures = {
   usedDiffersFromGauges: boolean;
 };
 
+// Times from two phones can contradict each other, and then give no duration.
 function elapsedMinutes(from: Instant | null, to: Instant | null): number | null {
-  return from === null || to === null || to < from ? null : minutesBetween(from, to);
+  if (from === null || to === null) return null;
+  return to < from || areADayApart(from, to) ? null : minutesBetween(from, to);
 }
 
 // Fuel that rose gives no burn: a negative one would flatter every total that it joined.

@@ -7,6 +7,7 @@ import { optionalTypedKgSchema } from '@/aviation/figures/typed-kg';
 import { minutesAfter, type Instant } from '@/aviation/time/instant';
 import { nextTimeOfDay, typedClockSchema } from '@/aviation/time/typed-time';
 import type { OpenedPoint } from '@/aviation/trip/opened-point';
+import { redatingsFor, type Redating } from '@/aviation/trip/redating';
 import { timeOrderFault } from '@/aviation/trip/time-order';
 import type { TripPoint } from '@/aviation/trip/trip-points';
 
@@ -29,14 +30,27 @@ export function pointFormSchema(opened: OpenedPoint): z.ZodType<PointActuals, Ty
     }));
 }
 
+export function redatingsOnSave(
+  opened: TripPoint,
+  { actualUtc }: PointActuals,
+  points: readonly TripPoint[],
+): Redating[] {
+  return actualUtc === null || actualUtc === opened.actualUtc
+    ? []
+    : redatingsFor(points, opened.key, actualUtc);
+}
+
 // Puts the reason under the time field when one of the log's four times is changed to run out of order.
 export function inTimeOrder(
   opened: TripPoint,
+  points: readonly TripPoint[],
   entries: readonly Entry[],
 ): (saved: PointActuals, context: z.RefinementCtx) => void {
-  return ({ actualUtc }, context) => {
-    if (typeof opened.place !== 'string' || actualUtc === opened.actualUtc) return;
-    const message = timeOrderFault(entries, opened.place, actualUtc);
+  return (saved, context) => {
+    if (typeof opened.place !== 'string' || saved.actualUtc === opened.actualUtc) return;
+    // Times that change date together are checked together, as they are saved.
+    if (redatingsOnSave(opened, saved, points).length > 0) return;
+    const message = timeOrderFault(entries, opened.place, saved.actualUtc);
     if (message) context.addIssue({ code: 'custom', path: ['time'], message });
   };
 }
@@ -44,6 +58,10 @@ export function inTimeOrder(
 export function timeBody({ place }: TripPoint, value: Instant | null, revisionId: string): EntryBody {
   if (typeof place === 'string') return { kind: 'time', field: place, value, revisionId };
   return { kind: 'waypointTime', ...place, value };
+}
+
+export function redatingBodies(redatings: readonly Redating[], revisionId: string): EntryBody[] {
+  return redatings.map(({ point, toUtc }) => timeBody(point, toUtc, revisionId));
 }
 
 function fuelBody({ place }: TripPoint, value: number | null): EntryBody {

@@ -1,16 +1,27 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import type { Entry } from '@/aviation/entries/entry-schema';
 import { TIME_FIELDS, TIME_LABELS, type TimeFieldName } from '@/aviation/entries/trip-bodies';
-import { formatDayAndTime } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
+import { formatDayAndTime, formatFullInstant } from '@/aviation/time/format';
+import { minutesBetween, type Instant } from '@/aviation/time/instant';
 import { tripLogOf, type LogTimes } from '@/aviation/trip/trip-log';
+
+// No flight lasts a day, so one of two such times has the wrong date.
+export function areADayApart(first: Instant, second: Instant): boolean {
+  return Math.abs(minutesBetween(first, second)) >= minutesInDay;
+}
 
 function faultAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): string | null {
   for (const other of TIME_FIELDS) {
     const otherUtc = times[other];
     if (other === field || otherUtc === null || value === null) continue;
+    const otherName = TIME_LABELS[other].toLowerCase();
+    if (areADayApart(value, otherUtc)) {
+      return `${TIME_LABELS[field]} can't be a day or more from ${otherName} (${formatFullInstant(otherUtc)})`;
+    }
     const comesFirst = TIME_FIELDS.indexOf(other) < TIME_FIELDS.indexOf(field);
     if (comesFirst ? value < otherUtc : value > otherUtc) {
-      const limit = `${TIME_LABELS[other].toLowerCase()} (${formatDayAndTime(otherUtc)})`;
+      const limit = `${otherName} (${formatDayAndTime(otherUtc)})`;
       return `${TIME_LABELS[field]} can't be ${comesFirst ? 'before' : 'after'} ${limit}`;
     }
   }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatFigure } from '@/aviation/figures/format';
-import { formatMinutes, formatTime } from '@/aviation/time/format';
+import { formatSpan, formatTime } from '@/aviation/time/format';
 import type { Instant } from '@/aviation/time/instant';
 import { delayAccount, type Delay, type DelayAccount } from '@/aviation/trip/delays';
 import { AppText } from '@/components/app-text';
@@ -12,7 +12,7 @@ import { Pill } from '@/components/pill';
 function headline(lateMinutes: number | null): string {
   if (lateMinutes === null) return 'No off-block time';
   if (lateMinutes === 0) return 'Left on time';
-  return `Left ${formatMinutes(Math.abs(lateMinutes))} ${lateMinutes > 0 ? 'late' : 'early'}`;
+  return `Left ${formatSpan(Math.abs(lateMinutes))} ${lateMinutes > 0 ? 'late' : 'early'}`;
 }
 
 function Balance({ lateMinutes, explainedMinutes, unexplainedMinutes }: DelayAccount): ReactNode {

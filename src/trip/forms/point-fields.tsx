@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { formatDifference, formatKg } from '@/aviation/figures/format';
 import { minus } from '@/aviation/figures/minus';
-import { formatTime } from '@/aviation/time/format';
+import { formatLateness, formatTime } from '@/aviation/time/format';
 import { minutesLate } from '@/aviation/trip/minutes-late';
 import type { PointActuals, TypedPoint } from '@/aviation/trip/point-form';
 import type { TripPoint } from '@/aviation/trip/trip-points';
@@ -20,9 +20,9 @@ type PointFieldsProps = {
 };
 
 // "Plan 11:00Z · −4 min"
-function planHint(planned: string | null, difference: number | null, unit: 'min' | 'kg'): string | undefined {
+function planHint(planned: string | null, difference: string | null): string | undefined {
   if (planned === null) return undefined;
-  return difference === null ? `Plan ${planned}` : `Plan ${planned} · ${formatDifference(difference, unit)}`;
+  return difference === null ? `Plan ${planned}` : `Plan ${planned} · ${difference}`;
 }
 
 export function PointFields({ point, form, schema, focus }: PointFieldsProps): ReactNode {
@@ -32,6 +32,8 @@ export function PointFields({ point, form, schema, focus }: PointFieldsProps): R
   // Each is read alone, so a half-typed one does not take the other's difference away.
   const typedUtc = schema.safeParse({ time, dayShift, fuel: '' }).data?.actualUtc ?? null;
   const typedKg = schema.safeParse({ time: '', dayShift, fuel }).data?.actualKg ?? null;
+  const lateMinutes = minutesLate(plannedUtc, typedUtc);
+  const overPlanKg = minus(typedKg, plannedKg);
 
   function stepDay(days: number): void {
     setValue('dayShift', dayShift + days, { shouldDirty: true });
@@ -48,7 +50,10 @@ export function PointFields({ point, form, schema, focus }: PointFieldsProps): R
         isFigure
         selectTextOnFocus
         autoFocus={focus === 'time'}
-        hint={planHint(plannedUtc && formatTime(plannedUtc), minutesLate(plannedUtc, typedUtc), 'min')}
+        hint={planHint(
+          plannedUtc && formatTime(plannedUtc),
+          lateMinutes === null ? null : formatLateness(lateMinutes),
+        )}
         trailing={typedUtc && <DayStepper day={typedUtc} onStep={stepDay} />}
       />
       <FormInput
@@ -59,7 +64,10 @@ export function PointFields({ point, form, schema, focus }: PointFieldsProps): R
         isFigure
         selectTextOnFocus
         autoFocus={focus === 'fuel'}
-        hint={planHint(plannedKg === null ? null : formatKg(plannedKg), minus(typedKg, plannedKg), 'kg')}
+        hint={planHint(
+          plannedKg === null ? null : formatKg(plannedKg),
+          overPlanKg === null ? null : formatDifference(overPlanKg, 'kg'),
+        )}
       />
     </>
   );

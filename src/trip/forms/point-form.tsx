@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { compact } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,7 +8,15 @@ import { kgAsTyped } from '@/aviation/figures/typed-kg';
 import { fuelOnBoardSlip } from '@/aviation/fuel/fuel-slips';
 import { clockAsTyped } from '@/aviation/time/typed-time';
 import { openPoint, type OpenedPoint } from '@/aviation/trip/opened-point';
-import { inTimeOrder, pointChanges, pointFormSchema, type PointActuals } from '@/aviation/trip/point-form';
+import {
+  inTimeOrder,
+  pointChanges,
+  pointFormSchema,
+  redatingBodies,
+  redatingsOnSave,
+  type PointActuals,
+} from '@/aviation/trip/point-form';
+import { describeRedatings } from '@/aviation/trip/redating';
 import { tripPoints } from '@/aviation/trip/trip-points';
 import { FormFrame } from '@/components/form-frame';
 import { useServices } from '@/store/hooks/use-phone';
@@ -17,24 +26,31 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 import type { PointField } from '@/trip/use-trip-routes';
 
 function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointField }): ReactNode {
-  const { header, offBlockPlan, revision, entries, record } = useOpenTrip();
+  const { header, offBlockPlan, revision, revisionId, entries, record } = useOpenTrip();
   const { point, startingUtc } = opened;
+  const points = tripPoints(revision, entries);
   const schema = pointFormSchema(opened);
   const form = useForm({
-    resolver: zodResolver(schema.superRefine(inTimeOrder(point, entries))),
+    resolver: zodResolver(schema.superRefine(inTimeOrder(point, points, entries))),
     defaultValues: { time: clockAsTyped(startingUtc), dayShift: 0, fuel: kgAsTyped(point.actualKg) },
   });
 
   function save(actuals: PointActuals): void {
-    record(...pointChanges(point, actuals, revision.revisionId));
+    const redatings = redatingsOnSave(point, actuals, points);
+    record(...pointChanges(point, actuals, revisionId), ...redatingBodies(redatings, revisionId));
   }
 
   function slipIn({ actualKg }: PointActuals): string | null {
     if (actualKg === null || actualKg === point.actualKg) return null;
     // A plan that was made in flight knows nothing of the departure.
     const isDeparture = point.place === 'offBlockUtc' || point.place === 'takeoffUtc';
-    const points = tripPoints(isDeparture ? offBlockPlan : revision, entries);
-    return fuelOnBoardSlip(points, point.key, actualKg, revision.plan.tankCapacityKg);
+    const planned = isDeparture ? tripPoints(offBlockPlan, entries) : points;
+    return fuelOnBoardSlip(planned, point.key, actualKg, revision.plan.tankCapacityKg);
+  }
+
+  function doubtsAbout(actuals: PointActuals): string | null {
+    const redating = describeRedatings(redatingsOnSave(point, actuals, points));
+    return compact([redating, slipIn(actuals)]).join('\n\n') || null;
   }
 
   const clearing = {
@@ -50,7 +66,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
       subtitle={header.flightNumber}
       form={form}
       saveLabel="Save"
-      doubt={slipIn}
+      doubt={doubtsAbout}
       onSave={save}
       deletion={point.timeEntry || point.fuelEntry ? clearing : undefined}
     >

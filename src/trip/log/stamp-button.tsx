@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { formatTime } from '@/aviation/time/format';
-import { cutToMinute, type Instant } from '@/aviation/time/instant';
-import { timeBody } from '@/aviation/trip/point-form';
-import type { TripPoint } from '@/aviation/trip/trip-points';
+import { cutToMinute } from '@/aviation/time/instant';
+import { redatingBodies, timeBody } from '@/aviation/trip/point-form';
+import { redatingsFor } from '@/aviation/trip/redating';
+import { stampQuestion, type Stamp } from '@/aviation/trip/stamp-question';
+import { tripPoints, type TripPoint } from '@/aviation/trip/trip-points';
 import { Button } from '@/components/button';
 import { QuestionSheet } from '@/components/question-sheet';
 import { attempt } from '@/components/toast';
@@ -13,42 +14,45 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 import { haptic } from '@/utils/haptics';
 
 export function StampButton({ point, isDue }: { point: TripPoint; isDue: boolean }): ReactNode {
-  const { revisionId, record } = useOpenTrip();
+  const { revision, revisionId, entries, record } = useOpenTrip();
   const services = useServices();
   const pilot = usePilot();
-  // The time of the press, which is the one to record however long the question stays open
-  const [pressedUtc, setPressedUtc] = useState<Instant | null>(null);
-  const { actualUtc, timeEntry } = point;
-  const name = point.label.toLowerCase();
-  const restingVariant = actualUtc ? 'text' : 'soft';
-  const author = timeEntry?.ownerId === pilot.id ? 'You' : timeEntry?.ownerName;
+  // Holds the time of the press, which is the one to record however long the question stays open
+  const [asked, setAsked] = useState<Stamp | null>(null);
+  const question = asked && stampQuestion(asked, pilot.id);
+  const restingVariant = point.actualUtc ? 'text' : 'soft';
 
-  async function stamp(instant: Instant): Promise<void> {
-    if (await attempt(() => record(timeBody(point, instant, revisionId)))) haptic('done');
+  async function save({ pressedUtc, redatings }: Stamp): Promise<void> {
+    const bodies = [timeBody(point, pressedUtc, revisionId), ...redatingBodies(redatings, revisionId)];
+    if (await attempt(() => record(...bodies))) haptic('done');
   }
 
   function press(): void {
-    const now = cutToMinute(services.now());
-    if (actualUtc === null) void stamp(now);
-    else if (actualUtc !== now) setPressedUtc(now);
+    const pressedUtc = cutToMinute(services.now());
+    if (pressedUtc === point.actualUtc) return;
+    const redatings = redatingsFor(tripPoints(revision, entries), point.key, pressedUtc);
+    const stamp = { point, pressedUtc, redatings };
+    if (stampQuestion(stamp, pilot.id)) setAsked(stamp);
+    else void save(stamp);
   }
 
   return (
     <>
       <Button
         label="Set current time"
-        spokenLabel={`Set current time for ${name}`}
+        spokenLabel={`Set current time for ${point.label.toLowerCase()}`}
         icon="clock"
         variant={isDue ? 'filled' : restingVariant}
         onPress={press}
       />
-      {pressedUtc && actualUtc && (
+      {question && (
         <QuestionSheet
-          title={`Replace the ${name} time?`}
-          detail={`${author} recorded ${formatTime(actualUtc)}.`}
-          answers={[{ label: `Replace with ${formatTime(pressedUtc)}`, onPress: () => stamp(pressedUtc) }]}
-          cancelLabel={`Keep ${formatTime(actualUtc)}`}
-          onClose={() => setPressedUtc(null)}
+          leadsWithCancel
+          title={question.title}
+          detail={question.detail}
+          answers={[{ label: question.stampLabel, onPress: () => save(asked) }]}
+          cancelLabel={question.cancelLabel}
+          onClose={() => setAsked(null)}
         />
       )}
     </>

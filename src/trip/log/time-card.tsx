@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDifference, formatKg } from '@/aviation/figures/format';
+import { formatKg } from '@/aviation/figures/format';
 import type { FuelCheck } from '@/aviation/fuel/fuel-check';
-import { formatDay, formatTime } from '@/aviation/time/format';
+import { formatDayFrom, formatLateness, formatTime } from '@/aviation/time/format';
 import { minutesLate } from '@/aviation/trip/minutes-late';
 import type { TripPoint } from '@/aviation/trip/trip-points';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import { useNow } from '@/store/hooks/use-phone';
 import { LogValue } from '@/trip/log/log-value';
 import { StampButton } from '@/trip/log/stamp-button';
 import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
@@ -19,6 +20,7 @@ type TimeCardProps = { point: TripPoint; fuelCheck?: FuelCheck | null; isDue: bo
 
 export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps): ReactNode {
   const { editPoint } = useTripRoutes();
+  const now = useNow();
   const { key, label, plannedUtc, plannedKg, actualUtc, actualKg } = point;
   const lateMinutes = minutesLate(plannedUtc, actualUtc);
 
@@ -30,14 +32,14 @@ export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps)
           {label}
         </AppText>
         {isDue && <Pill label="Next" spokenLabel={`${label} is next`} tone="action" />}
-        {lateMinutes !== null && <Pill label={formatDifference(lateMinutes, 'min')} />}
+        {lateMinutes !== null && <Pill label={formatLateness(lateMinutes)} />}
       </View>
       <View className="flex-row gap-2">
         <LogValue
           name={`${label} time`}
           prompt="Type time"
           value={actualUtc && formatTime(actualUtc)}
-          detail={actualUtc ? formatDay(actualUtc) : plannedUtc && `Plan ${formatTime(plannedUtc)}`}
+          detail={actualUtc ? formatDayFrom(actualUtc, now) : plannedUtc && `Plan ${formatTime(plannedUtc)}`}
           entry={point.timeEntry}
           onPress={isReadOnly ? undefined : () => editPoint(key, 'time')}
         />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatDifference, formatFigure } from '@/aviation/figures/format';
-import { formatMinutes, formatTime } from '@/aviation/time/format';
+import { formatFigure } from '@/aviation/figures/format';
+import { formatLateness, formatMinutes, formatTime } from '@/aviation/time/format';
 import { compareTrip, type Compared } from '@/aviation/trip/trip-comparison';
 import { orBlank } from '@/trip/format-recorded';
 import { FigureTable, type TableRow } from '@/trip/summary/figure-table';
@@ -11,7 +11,7 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 const COLUMNS = ['Plan', 'Actual', 'Difference'];
 
 function timeRow<Value>(label: string, time: Compared<Value>, format: (value: Value) => string): TableRow {
-  const difference = orBlank(time.difference, (minutes) => formatDifference(minutes, 'min'));
+  const difference = orBlank(time.difference, formatLateness);
   return tableRow(label, orBlank(time.planned, format), orBlank(time.actual, format), difference);
 }
 

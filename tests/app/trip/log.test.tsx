@@ -73,6 +73,39 @@ describe('the order of the times', () => {
   });
 });
 
+describe('a plan that is flown days after its date', () => {
+  it('moves the typed times to the day of a stamp', async () => {
+    const { stamp, report } = await openTrip('log');
+    await enter(/^Off-block time/, { time: '1005' });
+    await enter(/^On-block time/, { time: '1325' });
+
+    await stamp('takeoff', at('10:20', 18));
+    await press('Move and save');
+
+    expect((await report()).times).toMatchObject({
+      offBlockUtc: { actual: at('10:05', 18) },
+      takeoffUtc: { actual: at('10:20', 18) },
+      onBlockUtc: { actual: at('13:25', 18) },
+    });
+  });
+
+  it('moves them with a time whose date is changed', async () => {
+    const { report } = await openTrip('log');
+    await enter(/^Off-block time/, { time: '1005' });
+    await press(/^On-block time/);
+    await type('Actual time (UTC)', '1325');
+
+    await press('A day later');
+    await press('Save');
+    await press('Save anyway');
+
+    expect(await report()).toMatchObject({
+      times: { offBlockUtc: { actual: at('10:05', 16) } },
+      blockMinutes: { actual: 200 },
+    });
+  });
+});
+
 describe('typing', () => {
   it('lets the date of a time be changed', async () => {
     const { report } = await openTrip('log');

@@ -1,3 +1,4 @@
+import { logFigures } from '@/aviation/trip/log-figures';
 import { mergedOrderFault, timeOrderFault } from '@/aviation/trip/time-order';
 import { tripLogOf } from '@/aviation/trip/trip-log';
 
@@ -43,4 +44,23 @@ it('finds times from two phones that are out of order together', () => {
   const entries = recorded(time('offBlockUtc', at('10:20')), byFirstOfficer(time('takeoffUtc', at('10:15'))));
 
   expect(mergedOrderFault(tripLogOf(entries))).toBe("Off-block can't be after takeoff (15 Jan 10:15Z)");
+});
+
+it('accepts a flight of just under a day', () => {
+  expect(timeOrderFault(offBlock, 'onBlockUtc', at('10:04', 16))).toBeNull();
+});
+
+it('refuses a time that is a whole day from another', () => {
+  expect(timeOrderFault(offBlock, 'onBlockUtc', at('10:05', 16))).toBe(
+    "On-block can't be a day or more from off-block (15 Jan 2027 10:05Z)",
+  );
+});
+
+it('gives no block time for times from two phones that are days apart', () => {
+  const entries = recorded(
+    time('offBlockUtc', at('10:00')),
+    byFirstOfficer(time('onBlockUtc', at('13:20', 18))),
+  );
+
+  expect(logFigures(tripLogOf(entries)).blockMinutes).toBeNull();
 });
