@@ -1,13 +1,25 @@
-import { checkFuel, type FuelCheck, type FuelTargets } from '@/aviation/fuel/fuel-check';
+import type { Entry } from '@/aviation/entries/entry-schema';
+import { checkFuel, fuelTargets, type FuelCheck } from '@/aviation/fuel/fuel-check';
+import type { PlanDocument } from '@/aviation/plan/plan-schema';
 import type { Instant } from '@/aviation/time/instant';
-import type { TripPoint } from '@/aviation/trip/trip-points';
+import { tripPoints, unmatchedPoints, type TripPoint } from '@/aviation/trip/trip-points';
 
 export type LatestFuelCheck = FuelCheck & { point: TripPoint; checkedUtc: Instant };
 
+function readingTime({ actualUtc, fuelEntry }: TripPoint): Instant | null {
+  return fuelEntry && (actualUtc ?? fuelEntry.madeUtc);
+}
+
 // The check that is furthest along the route, so correcting an earlier one does not make it look fresh.
-export function latestFuelCheck(points: readonly TripPoint[], targets: FuelTargets): LatestFuelCheck | null {
-  const point = points.findLast((candidate) => checkFuel(candidate, targets));
+export function latestFuelCheck(document: PlanDocument, entries: readonly Entry[]): LatestFuelCheck | null {
+  const targets = fuelTargets(document);
+  const point = tripPoints(document, entries).findLast((candidate) => checkFuel(candidate, targets));
   const check = point && checkFuel(point, targets);
-  const checkedUtc = point?.actualUtc ?? point?.fuelEntry?.madeUtc;
-  return check && checkedUtc ? { ...check, point, checkedUtc } : null;
+  const checkedUtc = point && readingTime(point);
+  if (!check || !checkedUtc) return null;
+
+  // A later reading, at a waypoint that this plan dropped, may have shown far less fuel.
+  const droppedReadings = unmatchedPoints(document, entries).flatMap((dropped) => readingTime(dropped) ?? []);
+  const isOvertaken = point.place !== 'landingUtc' && droppedReadings.some((readUtc) => readUtc > checkedUtc);
+  return isOvertaken ? null : { ...check, point, checkedUtc };
 }

@@ -1,7 +1,4 @@
-import { differenceBy, uniqBy } from 'es-toolkit';
-
 import type { Entry } from '@/aviation/entries/entry-schema';
-import { compareEntries, entriesOfKind } from '@/aviation/entries/merge';
 import { checkFuel, fuelTargets, type FuelCheck } from '@/aviation/fuel/fuel-check';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
 import { minutesAfter, type Instant } from '@/aviation/time/instant';
@@ -11,8 +8,7 @@ import {
   hasActual,
   isLogPoint,
   tripPoints,
-  waypointKey,
-  waypointPoints,
+  unmatchedPoints,
   type TripPoint,
 } from '@/aviation/trip/trip-points';
 
@@ -45,10 +41,18 @@ function filledFromLog(waypoint: TripPoint, neighbours: (TripPoint | undefined)[
   };
 }
 
-function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
+function filledPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
   const points = tripPoints(document, entries);
-  const targets = fuelTargets(document);
   const landedElsewhere = isDiverted(tripLogOf(entries), document.flight.destIcao);
+  return points.map((point, index) => {
+    const neighbours = [points[index - 1], landedElsewhere ? undefined : points[index + 1]];
+    return isLogPoint(point) ? point : filledFromLog(point, neighbours);
+  });
+}
+
+function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
+  const points = filledPoints(document, entries);
+  const targets = fuelTargets(document);
   const takeoffIndex = points.findIndex(({ place }) => place === 'takeoffUtc');
   const reachedIndex = points.findLastIndex(hasActual);
   const nextIndex = points.findIndex((point, index) => index > reachedIndex && !isLogPoint(point));
@@ -63,16 +67,12 @@ function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogR
   let runningLateMinutes: number | null = null;
   for (const [index, point] of points.entries()) {
     if (!isLogPoint(point)) {
-      const shown = filledFromLog(point, [
-        points[index - 1],
-        landedElsewhere ? undefined : points[index + 1],
-      ]);
       rows.push({
-        ...shown,
-        status: statusOf(shown, index),
-        differenceMinutes: minutesLate(shown.plannedUtc, shown.actualUtc),
+        ...point,
+        status: statusOf(point, index),
+        differenceMinutes: minutesLate(point.plannedUtc, point.actualUtc),
         runningLateMinutes,
-        fuelCheck: checkFuel(shown, targets),
+        fuelCheck: checkFuel(point, targets),
       });
     }
     // A time on the ground says little about the time over a waypoint.
@@ -84,20 +84,13 @@ function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogR
 }
 
 function unmatchedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
-  const records = [...entriesOfKind(entries, 'waypointTime'), ...entriesOfKind(entries, 'waypointFuel')];
-  const places = uniqBy(
-    differenceBy(records, document.waypoints, waypointKey).sort(compareEntries),
-    waypointKey,
-  );
-  return waypointPoints(places, entries)
-    .filter(hasActual)
-    .map((point) => ({
-      ...point,
-      status: 'unmatched',
-      differenceMinutes: null,
-      runningLateMinutes: null,
-      fuelCheck: null,
-    }));
+  return unmatchedPoints(document, entries).map((point) => ({
+    ...point,
+    status: 'unmatched',
+    differenceMinutes: null,
+    runningLateMinutes: null,
+    fuelCheck: null,
+  }));
 }
 
 // Unmatched actuals come first, since they were flown before this plan came.

@@ -1,9 +1,12 @@
+import { differenceBy, uniqBy } from 'es-toolkit';
+
 import type { Entry, EntryOf } from '@/aviation/entries/entry-schema';
-import { latestEntries } from '@/aviation/entries/merge';
+import { compareEntries, latestEntries } from '@/aviation/entries/merge';
 import { FUEL_FIELD_AT, TIME_FIELDS, TIME_LABELS, type TimeFieldName } from '@/aviation/entries/trip-bodies';
 import type { PlanDocument } from '@/aviation/plan/plan-schema';
 import type { Instant } from '@/aviation/time/instant';
 import { plannedLog } from '@/aviation/trip/planned-log';
+import { waypointRecords, waypointsAsFlown } from '@/aviation/trip/waypoints-as-flown';
 
 type WaypointPlace = { ident: string; occurrence: number };
 
@@ -23,7 +26,7 @@ export type TripPoint = {
 
 type Actuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'timeEntry' | 'fuelEntry'>;
 
-export function waypointKey({ ident, occurrence }: WaypointPlace): string {
+function waypointKey({ ident, occurrence }: WaypointPlace): string {
   return `${occurrence}-${ident}`;
 }
 
@@ -68,10 +71,7 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
 
 type PlannedWaypoint = WaypointPlace & { etoUtc?: Instant | null; plannedFobKg?: number | null };
 
-export function waypointPoints(
-  waypoints: readonly PlannedWaypoint[],
-  entries: readonly Entry[],
-): TripPoint[] {
+function waypointPoints(waypoints: readonly PlannedWaypoint[], entries: readonly Entry[]): TripPoint[] {
   const times = latestEntries(entries, 'waypointTime', waypointKey);
   const fuel = latestEntries(entries, 'waypointFuel', waypointKey);
   return waypoints.map(({ ident, occurrence, etoUtc = null, plannedFobKg = null }) => {
@@ -95,11 +95,18 @@ function isPlannedBefore(first: TripPoint | undefined, second: TripPoint | undef
 // Every point in flying order. Some plans start and end at the gate, outside takeoff and landing.
 export function tripPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
   const [offBlock, takeoff, landing, onBlock] = logPoints(document, entries);
-  const route = waypointPoints(document.waypoints, entries);
+  const route = waypointPoints(waypointsAsFlown(document, entries), entries);
   const taxiOut = route.slice(0, 1).filter((point) => isPlannedBefore(point, takeoff));
   const taxiIn = route.slice(-1).filter((point) => isPlannedBefore(landing, point));
   const airborne = route.slice(taxiOut.length, route.length - taxiIn.length);
   return [offBlock, ...taxiOut, takeoff, ...airborne, landing, ...taxiIn, onBlock].filter(
     (point) => point !== undefined,
   );
+}
+
+// Waypoints with an actual that the plan no longer has, in the order that they were recorded
+export function unmatchedPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
+  const route = waypointsAsFlown(document, entries);
+  const unmatched = differenceBy(waypointRecords(entries), route, waypointKey).sort(compareEntries);
+  return waypointPoints(uniqBy(unmatched, waypointKey), entries).filter(hasActual);
 }

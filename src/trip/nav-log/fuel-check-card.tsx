@@ -7,10 +7,11 @@ import { fuelProfile } from '@/aviation/fuel/fuel-profile';
 import { latestFuelCheck } from '@/aviation/fuel/latest-fuel-check';
 import { formatAge, formatTime } from '@/aviation/time/format';
 import type { Instant } from '@/aviation/time/instant';
-import { tripPoints } from '@/aviation/trip/trip-points';
+import { tripPoints, unmatchedPoints } from '@/aviation/trip/trip-points';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
+import { Pill } from '@/components/pill';
 import { useNow } from '@/store/hooks/use-phone';
 import { FuelCheckSheet } from '@/trip/nav-log/fuel-check-sheet';
 import { FuelPlot } from '@/trip/nav-log/fuel-plot';
@@ -30,8 +31,9 @@ export function FuelCheckCard(): ReactNode {
     return <Banner tone="quiet" message="Fuel not checked: the plan gives none." />;
 
   const points = tripPoints(revision, entries);
-  const check = latestFuelCheck(points, targets);
+  const check = latestFuelCheck(revision, entries);
   const hasLanded = (log.landingUtc ?? log.onBlockUtc) !== null;
+  const needsNewCheck = !check && !hasLanded && unmatchedPoints(revision, entries).length > 0;
   const heading = log.fobLandingKg === null ? `Expected at ${revision.flight.destIcao}` : 'Landed with';
 
   return (
@@ -53,7 +55,7 @@ export function FuelCheckCard(): ReactNode {
               {check && <AppText variant="mono">{formatDifference(check.differenceKg, 'kg')}</AppText>}
             </View>
             <AppText variant="caption" tone="quiet">
-              {!check && 'No fuel check recorded'}
+              {!check && 'No fuel check on this plan yet'}
               {check &&
                 (hasLanded ? (
                   `Last check ${formatTime(check.checkedUtc)}`
@@ -68,6 +70,9 @@ export function FuelCheckCard(): ReactNode {
           </View>
         </View>
         {check?.shortOf && <ShortfallPill limit={check.shortOf} />}
+        {needsNewCheck && (
+          <Pill tone="caution" icon="alert-triangle" label="Check the fuel against the new plan" />
+        )}
       </Card>
       {isOpen && (
         <FuelCheckSheet points={points} targets={targets} check={check} onClose={() => setIsOpen(false)} />

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { navLogOf, type NavLogRow } from '@/aviation/trip/nav-log';
+import { Pinned } from '@/components/pinned';
 import { useListPadding } from '@/components/scroll-body';
 import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
 import { WaypointRow } from '@/trip/nav-log/waypoint-row';
@@ -44,9 +44,9 @@ export function NavLogPage(): ReactNode {
 
   return (
     <>
-      <View className="px-gutter py-2">
+      <Pinned className="px-gutter py-2">
         <FuelCheckCard />
-      </View>
+      </Pinned>
       <FlashList
         ref={list}
         data={rows}

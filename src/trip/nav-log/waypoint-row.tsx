@@ -49,7 +49,7 @@ function TimelineRow({ row, isLast, onEdit }: WaypointRowProps): ReactNode {
           className="min-h-control gap-0.5 p-3"
           onPress={onEdit && (() => onEdit(row.key, isSkipped ? 'time' : 'fuel'))}
         >
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <AppText variant="strong" tone={isSkipped ? 'quiet' : 'plain'} className="shrink">
               {row.label}
             </AppText>

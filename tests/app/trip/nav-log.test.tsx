@@ -4,7 +4,7 @@ import { planXml } from '../../../dev/demo/plan-xml';
 import { press, type, updateData } from '../../support/app';
 import { publishPlan, setGroundTime } from '../../support/ground';
 import { enter, openTrip } from '../../support/trip-app';
-import { at } from '../../support/trip-entries';
+import { at, fuelOver } from '../../support/trip-entries';
 
 function waypoint(ident) {
   return screen.getByRole('button', { name: new RegExp(`^${ident}`) });
@@ -101,6 +101,15 @@ describe('fuel checks', () => {
     expect(waypoint('ALDER')).toHaveTextContent(
       /−1,800 kg.*At landing 2,000 kg.*Below alternate plus final reserve \(2,100 kg\)/,
     );
+  });
+
+  it('ask for a new one when the plan no longer has the waypoint of the last', async () => {
+    const { firstOfficerSends } = await openTrip('navlog');
+    await firstOfficerSends(fuelOver('OAKEN', 5000));
+
+    await updateData();
+
+    expect(screen.getByText('Check the fuel against the new plan')).toBeOnTheScreen();
   });
 
   it('show the time since the last one', async () => {

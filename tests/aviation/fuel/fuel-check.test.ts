@@ -1,6 +1,4 @@
-import { fuelTargets } from '@/aviation/fuel/fuel-check';
 import { latestFuelCheck } from '@/aviation/fuel/latest-fuel-check';
-import { tripPoints } from '@/aviation/trip/trip-points';
 
 import { at, fuel, fuelOver, madeAt, ofp, recorded, reroute, timeOver } from '../../support/trip-entries';
 
@@ -8,7 +6,7 @@ import { at, fuel, fuelOver, madeAt, ofp, recorded, reroute, timeOver } from '..
 const plan = ofp(1);
 
 function latest(revision, ...bodies) {
-  return latestFuelCheck(tripPoints(revision, recorded(...bodies)), fuelTargets(revision));
+  return latestFuelCheck(revision, recorded(...bodies));
 }
 
 function levelLandingWith(kg, revision = plan) {
@@ -87,5 +85,21 @@ describe('the time of the last check', () => {
 
   it('is when the fuel was typed if the waypoint has no time', () => {
     expect(latest(plan, madeAt(at('11:47'), fuelOver('BIRCH', 7700))).checkedUtc).toBe(at('11:47'));
+  });
+});
+
+describe('after a new plan drops a waypoint that was checked', () => {
+  const lowOverDropped = [timeOver('OAKEN', at('11:20')), fuelOver('OAKEN', 5000)];
+
+  it('does not fall back on an older, better reading', () => {
+    expect(
+      latest(plan, timeOver('ALDER', at('11:00')), fuelOver('ALDER', 9800), ...lowOverDropped),
+    ).toBeNull();
+  });
+
+  it('uses the next reading', () => {
+    const check = latest(plan, ...lowOverDropped, timeOver('BIRCH', at('11:45')), fuelOver('BIRCH', 4500));
+
+    expect(check.expectedLandingKg).toBe(500);
   });
 });

@@ -43,6 +43,10 @@ describe('progress along the route', () => {
     expect(statusesOf(plan)).toEqual(['next', 'ahead', 'ahead', 'ahead', 'ahead']);
   });
 
+  it('moves on from the departure airport at takeoff', () => {
+    expect(rowsOf(plan, time('takeoffUtc', at('10:15'))).ALDER.status).toBe('next');
+  });
+
   it('shows waypoints passed without an entry as skipped', () => {
     expect(statusesOf(plan, fuelOver('BIRCH', 7700))).toEqual([
       'skipped',
