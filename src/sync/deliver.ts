@@ -1,8 +1,10 @@
+import { attemptAsync } from 'es-toolkit';
+
 import type { Entry, EntryOf } from '@/aviation/entries/entry-schema';
 import { CallFailure } from '@/aviation/protocol/call-failure';
 import { entityIdOf } from '@/store/outbox-store';
 import type { Link } from '@/sync/link';
-import { receiveFlight } from '@/sync/receive';
+import { fetchCrewUpdates, receiveFlight } from '@/sync/receive';
 
 async function deliverImport(link: Link, entry: EntryOf<'import'>): Promise<void> {
   const { pilot, plans, flights, entries } = link.stores;
@@ -21,8 +23,8 @@ async function deliverImport(link: Link, entry: EntryOf<'import'>): Promise<void
 }
 
 // The close carries the pilot's other entries, so the report is whole even if their own jobs failed.
-async function deliverClose({ ground, stores }: Link, close: EntryOf<'close'>): Promise<void> {
-  const { flights, entries } = stores;
+async function deliverClose(link: Link, close: EntryOf<'close'>): Promise<void> {
+  const { flights, entries, outbox } = link.stores;
   const flightId = entityIdOf(close);
   const carried = entries
     .of(flightId)
@@ -30,10 +32,13 @@ async function deliverClose({ ground, stores }: Link, close: EntryOf<'close'>): 
       ({ id, ownerId, kind }) =>
         ownerId === close.ownerId && id !== close.id && kind !== 'note' && kind !== 'import',
     );
-  const receivedUtc = await ground.sendClose(close, carried);
+  const receivedUtc = await link.ground.sendClose(close, carried);
   const flight = flights.groundCopy(flightId);
   if (flight) flights.save({ ...flight, receivedUtc });
   entries.settle([close]);
+  // A job leaves the outbox only once the ground shows its entry. If asking fails, the next refresh asks.
+  const hasJobsLeft = outbox.jobs().some(({ entityId }) => entityId === flightId);
+  if (flight && hasJobsLeft) await attemptAsync(() => fetchCrewUpdates(link, [flight]));
 }
 
 // Sends one entry and takes it out of the outbox. Safe to repeat.

@@ -1,6 +1,7 @@
 import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
 import type { Flight } from '@/aviation/flight/flight-record';
 import { revisionsFor } from '@/aviation/flight/revisions';
+import { CallFailure } from '@/aviation/protocol/call-failure';
 import type { CrewEntries } from '@/aviation/protocol/crew-calls';
 import type { PilotStores } from '@/store/pilot-stores';
 import { asCallFailure, type Link } from '@/sync/link';
@@ -20,6 +21,18 @@ export function receiveCrewEntries(stores: PilotStores, flightId: string, crew: 
   if (!crew.entries) return;
   receiveEntries(stores, crew.entries);
   stores.marks.crewEntries.write(flightId, crew.version);
+}
+
+// The ops notices, the company's minima, and the crew's entries for these flights
+export async function fetchCrewUpdates({ ground, stores, services }: Link, flights: Flight[]): Promise<void> {
+  const updates = await ground.fetchCrewUpdates({
+    known: stores.company.known(),
+    flights: flights.map(({ id }) => ({ flightId: id, knownEntries: stores.marks.crewEntries.read(id) })),
+  });
+  stores.company.accept(updates, services.now());
+  for (const [flightId, crew] of Object.entries(updates.crewEntries))
+    receiveCrewEntries(stores, flightId, crew);
+  if (!updates.opsNotices) throw new CallFailure('unreachable', 'The ops notices did not arrive. Try again.');
 }
 
 // The plans come first, so the list never shows a flight that can't be opened.

@@ -1,27 +1,14 @@
 import { chunk, orderBy } from 'es-toolkit';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { CallFailure } from '@/aviation/protocol/call-failure';
 import { minutesAfter } from '@/aviation/time/instant';
 import { requireOpen, type Link } from '@/sync/link';
-import { receiveCrewEntries, receiveEntries, receiveFlight, rereadFlight } from '@/sync/receive';
+import { fetchCrewUpdates, receiveEntries, receiveFlight, rereadFlight } from '@/sync/receive';
 
 // A closed flight is asked about for a week, because the other pilot's entries can come late.
 const RECENT_MINUTES = 7 * 24 * 60;
 
 // Small enough that a new phone's first refresh answers each call well inside the time limit.
 const FLIGHTS_PER_CALL = 10;
-
-async function fetchCrewUpdates({ ground, stores, services }: Link, flights: Flight[]): Promise<void> {
-  const updates = await ground.fetchCrewUpdates({
-    known: stores.company.known(),
-    flights: flights.map(({ id }) => ({ flightId: id, knownEntries: stores.marks.crewEntries.read(id) })),
-  });
-  stores.company.accept(updates, services.now());
-  for (const [flightId, crew] of Object.entries(updates.crewEntries))
-    receiveCrewEntries(stores, flightId, crew);
-  if (!updates.opsNotices) throw new CallFailure('unreachable', 'The ops notices did not arrive. Try again.');
-}
 
 // Notes, read marks and minima, which no other call brings.
 async function fetchOwnEntries({ ground, stores }: Link): Promise<void> {

@@ -112,6 +112,16 @@ test('the close carries an entry whose own job failed', async () => {
   expect(app.ground.uploads.get(uplift.id)).toEqual(uplift);
 });
 
+test('a flight shows no failed upload once its close has carried the entry', async () => {
+  const app = await signedInCockpit();
+  app.recordUplift();
+  await failAttempts(app, 10);
+  app.link = workingLink;
+  app.close();
+  await app.sync.drain();
+  expect(app.standing().upload).toBe('sent');
+});
+
 test('the close carries no note', async () => {
   const app = await signedInCockpit();
   const note = app.recordNote('Private');

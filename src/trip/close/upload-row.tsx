@@ -5,13 +5,21 @@ import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useIsOnline } from '@/store/hooks/use-phone';
-import { useSyncJobs } from '@/store/hooks/use-pilot';
+import { useSessionWarning, useSyncJobs } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';
+
+function whenItGoes(isOnline: boolean, needsSignIn: boolean): string {
+  if (needsSignIn) return 'Saved on this phone. It goes when you sign in again.';
+  return isOnline
+    ? 'Saved on this phone, and being sent.'
+    : 'Saved on this phone. It goes when you are back online.';
+}
 
 export function UploadRow(): ReactNode {
   const { flight, upload } = useOpenFlight();
   const { retry } = useSync();
   const isOnline = useIsOnline();
+  const needsSignIn = useSessionWarning()?.kind === 'rejected';
   const failedJobs = useSyncJobs().filter(
     ({ entityId, status }) => entityId === flight.id && status === 'failed',
   );
@@ -36,10 +44,7 @@ export function UploadRow(): ReactNode {
     );
   }
   if (upload === 'pending') {
-    const detail = isOnline
-      ? 'Saved on this phone, and being sent.'
-      : 'Saved on this phone. It goes when you are back online.';
-    return <ListRow icon="upload-cloud" title="Upload pending" detail={detail} />;
+    return <ListRow icon="upload-cloud" title="Upload pending" detail={whenItGoes(isOnline, needsSignIn)} />;
   }
   return (
     <ListRow

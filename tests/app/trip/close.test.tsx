@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { press, see, type } from '../../support/app';
-import { setGroundTime } from '../../support/ground';
+import { asOps, setGroundTime } from '../../support/ground';
+import { CAPTAIN } from '../../support/people';
 import { closeFlight, enter, openTrip } from '../../support/trip-app';
 import { at } from '../../support/trip-entries';
 
@@ -57,6 +58,15 @@ it('says when the ground received the flight', async () => {
 
   await see('Received by the ground');
   expect(screen.getByText('It arrived on 15 Jan 13:31Z.')).toBeOnTheScreen();
+});
+
+it('does not say that the log is being sent once the account is disabled', async () => {
+  await onBlocks();
+  await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
+
+  await closeFlight();
+
+  await see('Saved on this phone. It goes when you sign in again.');
 });
 
 it('sends a failed upload again on Retry', async () => {
