@@ -1,7 +1,7 @@
 import { Navigator } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Pinned } from '@/components/pinned';
 import { Segments } from '@/components/segments';
 import { TRIP_CHOICES, useTripRoutes } from '@/trip/use-trip-routes';
 
@@ -12,7 +12,7 @@ function ChoiceRow(): ReactNode {
   const chosen = TRIP_CHOICES.find(({ value }) => value === state.routes[state.index]?.name);
 
   return (
-    <View className="px-gutter">
+    <Pinned className="px-gutter">
       <Segments
         kind="subtabs"
         label="Trip"
@@ -20,7 +20,7 @@ function ChoiceRow(): ReactNode {
         value={chosen?.value ?? null}
         onChange={show}
       />
-    </View>
+    </Pinned>
   );
 }
 

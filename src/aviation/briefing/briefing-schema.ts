@@ -9,7 +9,7 @@ import type { WeatherReport } from '@/aviation/weather/weather-schema';
 export const chartKindSchema = z.enum(['upperWind', 'sigWx', 'document']);
 export type ChartKind = z.infer<typeof chartKindSchema>;
 
-export const chartFormatSchema = z.enum(['png', 'jpeg', 'gif', 'pdf', 'txt']);
+const chartFormatSchema = z.enum(['png', 'jpeg', 'gif', 'pdf', 'txt']);
 export type ChartFormat = z.infer<typeof chartFormatSchema>;
 
 // No file address is stored, because an app update moves the app's folder.

@@ -13,8 +13,8 @@ export type FuelLine = {
 };
 
 // "OFP 2". Some planning systems put the letters in the number itself.
-export function planName({ ofpNumber }: FlightPlan): string {
-  return ofpNumber ? `OFP ${ofpNumber.replace(/^OFP\s*/i, '')}` : 'OFP with no number';
+export function planName({ ofpNumber }: Pick<FlightPlan, 'ofpNumber'>): string {
+  return ofpNumber ? `OFP ${ofpNumber.replace(/^OFP[\s_-]*/i, '')}` : 'OFP with no number';
 }
 
 // "FL090 FL350"
@@ -34,9 +34,9 @@ export function plannedAirTime({ estimated: { takeoffUtc, landingUtc } }: Flight
 
 // "OFP 2 · 3 h 05 · block 10,220 kg"
 export function planHeadline(plan: FlightPlan): string {
-  return [planName(plan), plannedAirTime(plan), `block ${formatKg(plan.blockFuelKg)}`]
-    .filter(Boolean)
-    .join(' · ');
+  const fuel = formatKg(plan.blockFuelKg);
+  if (plan.isReroute) return `${planName(plan)} · made in flight with ${fuel}`;
+  return [planName(plan), plannedAirTime(plan), `block ${fuel}`].filter(Boolean).join(' · ');
 }
 
 // Most flights need no ETOPS or additional fuel, so those lines show only when it is carried.

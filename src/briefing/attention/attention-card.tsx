@@ -22,7 +22,7 @@ export function AttentionCard(): ReactNode {
 
   return (
     <View>
-      <View className="min-h-target flex-row items-center justify-between gap-2 pl-1">
+      <View className="min-h-target flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
         <AppText role="heading" variant="label" tone="quiet" className="shrink">
           Needs attention
         </AppText>

@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
@@ -33,10 +34,12 @@ export function ChangesPage(): ReactNode {
   const { markSeen } = useEarlierSnapshot();
   const shown = since === 'signOff' && sinceSignOff ? 'signOff' : 'update';
   const changes = shown === 'signOff' ? sinceSignOff : fromUpdate;
+  const showsWholeUpdate =
+    differenceBy(fromUpdate?.items ?? [], changes?.items ?? [], ({ key }) => key).length === 0;
 
   useEffect(() => {
-    if (shown === 'update') void attempt(markSeen);
-  }, [shown, markSeen]);
+    if (showsWholeUpdate) void attempt(markSeen);
+  }, [showsWholeUpdate, markSeen]);
 
   return (
     <PageFrame isBare title="What changed" subtitle={changes ? countChanges(changes) : undefined}>

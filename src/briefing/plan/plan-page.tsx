@@ -6,6 +6,7 @@ import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import { plannedFigures } from '@/aviation/fuel/recalculate';
 import type { Airfield, FlightPlan } from '@/aviation/plan/plan-schema';
 import { formatDayAndTime, formatMinutes, formatTime } from '@/aviation/time/format';
+import { plannedLog } from '@/aviation/trip/planned-log';
 import { FuelCard } from '@/briefing/plan/fuel-card';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { RouteSketch } from '@/charts/route-sketch';
@@ -18,7 +19,9 @@ import { SectionLabel } from '@/components/section-label';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function PlanPage(): ReactNode {
-  const { plan, waypoints, airfields } = useOpenFlight().revision;
+  const { revision } = useOpenFlight();
+  const { plan, waypoints, airfields } = revision;
+  const estimated = plannedLog(revision);
   const made = plan.computedUtc ? ` · ${formatDayAndTime(plan.computedUtc)}` : '';
 
   return (
@@ -41,7 +44,7 @@ export function PlanPage(): ReactNode {
       <SectionLabel>Estimated times</SectionLabel>
       <Card className="gap-2 p-4">
         {TIME_FIELDS.map((field) => {
-          const time = plan.estimated[field];
+          const time = estimated[field];
           return (
             <FigureRow
               key={field}

@@ -30,6 +30,7 @@ export function LimitBars({ figures, plan }: { figures: LoadFigures; plan: Fligh
 function captionOf({ name, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): string {
   if (spareKg === null) return `Not checked against ${limitLabel}`;
   if (name === 'margin') return `${formatKg(valueKg)} at takeoff · ${formatKg(limitKg)} needed`;
+  if (spareKg === 0) return `At ${limitLabel} of ${formatKg(limitKg)}`;
   return `${formatKg(Math.abs(spareKg))} ${spareKg < 0 ? 'above' : 'below'} ${limitLabel} of ${formatKg(limitKg)}`;
 }
 

@@ -14,6 +14,7 @@ import {
   type LoadFigures,
   type TypedLoad,
 } from '@/aviation/fuel/recalculate';
+import { recalcCautions } from '@/aviation/fuel/recalculate-cautions';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { SavedRecalculations } from '@/briefing/recalculate/saved-recalculations';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
@@ -40,6 +41,7 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
   const form = useForm({ resolver: zodResolver(loadFormSchema), defaultValues: asTyped(figures) });
   const typed = useWatch({ control: form.control });
   const load = loadFormSchema.safeParse(typed).data;
+  const cautions = load ? recalcCautions(load, revision) : [];
   const isChanged = !isEqual(load ? asTyped(load) : typed, asTyped(figures));
   const isSaved = !isChanged && saved.length > 0;
   const { leave, discardQuestion } = useDiscardGuard(isChanged);
@@ -85,6 +87,9 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
         </View>
       </View>
       <View className="gap-2">
+        {cautions.map((caution) => (
+          <Banner key={caution} tone="caution" message={caution} />
+        ))}
         {load ? (
           <LoadResult figures={recalculate(load, revision.plan)} plan={revision.plan} />
         ) : (

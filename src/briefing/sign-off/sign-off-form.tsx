@@ -10,11 +10,12 @@ import { BasisCard } from '@/briefing/sign-off/basis-card';
 import { LastLookCard } from '@/briefing/sign-off/last-look-card';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { AppText } from '@/components/app-text';
-import { Banner } from '@/components/banner';
+import { RowsCard } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
 import { FieldNote } from '@/components/field-note';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
+import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
 import { Segments } from '@/components/segments';
 import { showToast } from '@/components/toast';
@@ -56,12 +57,14 @@ export function SignOffForm(): ReactNode {
       onSave={sign}
     >
       {unread > 0 && (
-        <Banner
-          tone="caution"
-          icon="mail"
-          message={`Read ${formatCount(unread, 'ops notice')} first`}
-          onPress={() => openPage('ops-notices')}
-        />
+        <RowsCard>
+          <ListRow
+            icon="mail"
+            iconTone="caution"
+            title={`Read ${formatCount(unread, 'ops notice')} first`}
+            onPress={() => openPage('ops-notices')}
+          />
+        </RowsCard>
       )}
       <FormInput control={form.control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
       <View className="gap-0.5">

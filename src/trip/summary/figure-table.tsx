@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import type { Tone } from '@/theme/tones';
 
-const LABEL_COLUMN = 'min-w-[70px] flex-1';
+const LABEL_COLUMN = 'flex-[1.05]';
 
 export type Cell = { text: string; tone?: Tone };
 export type TableRow = { label: string; cells: Cell[] };
@@ -16,9 +16,9 @@ function TableText(props: ComponentProps<typeof AppText>): ReactNode {
   return <AppText maxFontSizeMultiplier={1.15} {...props} />;
 }
 
-// The last column has room for "+1,095 min".
-function figureColumn(index: number, count: number): string {
-  return index === count - 1 ? 'min-w-[88px] flex-1 text-right' : 'flex-1 text-right';
+// A third column holds differences, and has room for "+1,095 min".
+function figureColumn(index: number): string {
+  return index === 2 ? 'flex-[1.3] text-right' : 'flex-1 text-right';
 }
 
 function FigureLine({ row: { label, cells }, columns }: { row: TableRow; columns: string[] }): ReactNode {
@@ -36,7 +36,7 @@ function FigureLine({ row: { label, cells }, columns }: { row: TableRow; columns
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit
-          className={figureColumn(index, columns.length)}
+          className={figureColumn(index)}
         >
           {text}
         </TableText>
@@ -55,13 +55,7 @@ export function FigureTable({ title, columns, rows, children }: FigureTableProps
           {title}
         </TableText>
         {columns.map((column, index) => (
-          <TableText
-            key={column}
-            aria-hidden
-            variant="caption"
-            tone="quiet"
-            className={figureColumn(index, columns.length)}
-          >
+          <TableText key={column} aria-hidden variant="caption" tone="quiet" className={figureColumn(index)}>
             {column}
           </TableText>
         ))}

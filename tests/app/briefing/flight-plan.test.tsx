@@ -35,3 +35,11 @@ test('a plan whose sums are off says so on the checklist, and names the sum on i
 
   await see(/^Takeoff weight is 71,500 kg, but .* 71,800 kg/);
 });
+
+test('a reroute’s starting time is not shown as the takeoff', async () => {
+  await openFlightWith(planXml().replace('category="normal"', 'category="reroute"'));
+
+  await press('Flight plan');
+
+  expect(screen.getByLabelText('Takeoff, not available')).toBeOnTheScreen();
+});

@@ -53,6 +53,12 @@ test('an exceeded limit warns as it is typed', async () => {
   await see('Landing weight is 200 kg above MLW');
 });
 
+test('a zero fuel weight with a digit missing is cautioned, although it is inside every limit', async () => {
+  await type('Zero fuel weight', '5850');
+
+  await see('Zero fuel weight: 5,850 kg is far from the planned 58,000 kg. Is a digit missing?');
+});
+
 test('a saved excess leads Needs attention', async () => {
   await typeLoad('62400', '12000', '200');
   await press('Save recalculation');

@@ -89,6 +89,15 @@ describe('after sign-off', () => {
     expect(screen.queryByText(CHANGED)).toBeNull();
   });
 
+  test('an update that was seen behind the flag is not announced again', async () => {
+    await updateWith(runwayClosure(2));
+    await press(CHANGED);
+
+    await app.back();
+
+    expect(screen.queryByText(/^The last update changed/)).toBeNull();
+  });
+
   test('the flag stays once the changes have been seen', async () => {
     await updateWith(runwayClosure(2));
     await press(CHANGED);

@@ -13,6 +13,10 @@ test('a number that starts with OFP does not say it twice', () => {
   expect(planName(planWith({ ofpNumber: 'OFP3/1' }))).toBe('OFP 3/1');
 });
 
+test('the fuel that a reroute starts with is not called block fuel', () => {
+  expect(planHeadline({ ...planWith(), isReroute: true })).toBe('OFP 1 · made in flight with 12,000 kg');
+});
+
 test('a block fuel that the plan lacks is not shown as 0', () => {
   expect(planHeadline({ ...planWith(), blockFuelKg: null })).toMatch('block not available');
 });
