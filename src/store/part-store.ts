@@ -13,7 +13,7 @@ import { createRecords, type Records } from '@/store/records';
 import type { Storage } from '@/store/storage';
 
 // The versions are stored with what they describe, so a lost part is never claimed as known.
-export type StoredPart<Item> = { versions: PartVersions; items: Item[]; coverage: Coverage[] };
+type StoredPart<Item> = { versions: PartVersions; items: Item[]; coverage: Coverage[] };
 
 export type PartStore<Item> = Records<StoredPart<Item>> & {
   // False when the part failed, which leaves the earlier copy.

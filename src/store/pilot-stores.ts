@@ -34,7 +34,7 @@ export type PilotStores = {
   marks: SyncMarks;
   // By flight, the newest revision that has been announced to the pilot
   seenRevisions: Records<string>;
-  // Notes that are being written. They are unsent work, and outlast sign-out.
+  // Notes being written, under "<flight id>/…". They are unsent work, and outlast sign-out.
   drafts: Records<string>;
   activity: StoreApi<Activity>;
 };

@@ -13,7 +13,7 @@ const sessionSchema = z.object({
   // The server has said that the account is disabled, is no longer crew, or has a new password.
   isRejected: z.boolean(),
 });
-export type Session = z.infer<typeof sessionSchema>;
+type Session = z.infer<typeof sessionSchema>;
 
 export type SessionStore = StoredValue<Session | null>;
 

@@ -51,6 +51,12 @@ export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): P
     return refreshUnderWay;
   }
 
+  // A refresh that began before the pilot asked may have read the list before the change they want.
+  async function refreshAfresh(): Promise<string | null> {
+    const earlierFailure = await refreshUnderWay;
+    return earlierFailure ?? refreshOnce();
+  }
+
   function updateOnce(flightId: string): Promise<UpdateOutcome> {
     const underWay = updatesUnderWay.get(flightId);
     if (underWay) return underWay;
@@ -80,8 +86,7 @@ export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): P
     record: (flightId, ...bodies) => record(link, flightId, bodies),
     findDuplicate: (header) => findDuplicate(stores, header),
     importPlan: (plan, replacedFlightId) => importPlan(link, plan, replacedFlightId),
-    // A refresh that began before the pilot asked may have read the list before the change they want.
-    refreshFlights: async () => (await refreshUnderWay) ?? refreshOnce(),
+    refreshFlights: refreshAfresh,
     updateData: updateOnce,
     keepInStep,
   };

@@ -7,7 +7,7 @@ const KEEP_REASSIGNED_MINUTES = 24 * 60;
 
 // Frees space that only downloads take up. A flight with unsent work is never touched.
 export function tidy({ stores, services }: Link): void {
-  const { pilot, flights, plans, briefings, entries } = stores;
+  const { pilot, flights, plans, briefings, entries, drafts } = stores;
   const now = services.now();
 
   function removeBriefing(flightId: string): void {
@@ -23,7 +23,8 @@ export function tidy({ stores, services }: Link): void {
   // A flight that went to someone else leaves the list the day after, unless the pilot recorded on it.
   for (const flight of flights.all().filter(({ crewIds }) => !crewIds.includes(pilot.id))) {
     const hasOwnEntries = entries.of(flight.id).some(({ ownerId }) => ownerId === pilot.id);
-    if (hasOwnEntries || now < minutesAfter(flight.etdUtc, KEEP_REASSIGNED_MINUTES)) continue;
+    const hasDraft = drafts.ids().some((id) => id.startsWith(`${flight.id}/`));
+    if (hasOwnEntries || hasDraft || now < minutesAfter(flight.etdUtc, KEEP_REASSIGNED_MINUTES)) continue;
     flights.remove(flight.id);
     removeBriefing(flight.id);
     for (const { revisionId } of flight.revisions) plans.remove(flight.id, revisionId);

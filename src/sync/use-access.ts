@@ -9,7 +9,7 @@ import type { Duty } from '@/sync/duty';
 import type { Phone } from '@/sync/phone';
 import { PhoneContext } from '@/sync/providers';
 
-export type Access = Pick<Phone, 'signIn' | 'signOut' | 'checkSession'> & {
+type Access = Pick<Phone, 'signIn' | 'signOut' | 'checkSession'> & {
   isSignedIn: boolean;
   // Who was using the phone, and why they are asked to sign in again
   lapsed: { email: string; reason: SignInReason } | null;

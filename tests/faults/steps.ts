@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { FUEL_FIELDS, TIME_FIELDS } from '@/aviation/entries/trip-bodies';
+import { TIME_FIELDS } from '@/aviation/entries/trip-bodies';
 import { minutesAfter } from '@/aviation/time/instant';
 
 import { FATES } from './faulty-phone';
@@ -21,7 +21,7 @@ const entryBody = fc.oneof(
     value: time,
     revisionId: fc.constant('revision-1'),
   }),
-  body('fuel', { field: fc.constantFrom(...FUEL_FIELDS.slice(0, 2)), value: kg }),
+  body('fuel', { field: fc.constantFrom('fobOffBlockKg', 'fobTakeoffKg'), value: kg }),
   body('waypointTime', { ...waypoint, value: fc.option(time) }),
   body('waypointFuel', { ...waypoint, value: kg }),
   body('delay', { delayId: fc.constantFrom('first', 'second'), value: fc.option(delay) }),

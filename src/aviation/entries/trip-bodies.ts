@@ -14,7 +14,7 @@ export const TIME_LABELS: Record<TimeFieldName, string> = {
   onBlockUtc: 'On-block',
 };
 
-export const FUEL_FIELDS = [
+const FUEL_FIELDS = [
   'fobOffBlockKg',
   'fobTakeoffKg',
   'fobLandingKg',

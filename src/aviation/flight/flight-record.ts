@@ -4,7 +4,7 @@ import { idSchema } from '@/aviation/figures/common-schemas';
 import { flightHeaderSchema } from '@/aviation/plan/plan-schema';
 import { instantSchema } from '@/aviation/time/instant';
 
-export const revisionStampSchema = z.object({
+const revisionStampSchema = z.object({
   revisionId: idSchema,
   issuedUtc: instantSchema,
   // Set when a pilot replaced the plan of a flight that is not theirs: only they fly this revision.

@@ -8,7 +8,7 @@ import { usePilotStores, useWatched } from '@/store/hooks/contexts';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useServices } from '@/store/hooks/use-phone';
 
-export type BriefingStatus = Omit<UpdateStatus, 'parts'> & { parts: PartStatuses };
+type BriefingStatus = Omit<UpdateStatus, 'parts'> & { parts: PartStatuses };
 
 // Before the first update its lists are empty and nothing is covered.
 export function useBriefing(): Briefing {

@@ -20,7 +20,7 @@ export function usePilot(): User {
   return usePilotStores().pilot;
 }
 
-export type SessionWarning = { kind: 'rejected' } | { kind: 'ending'; endUtc: Instant };
+type SessionWarning = { kind: 'rejected' } | { kind: 'ending'; endUtc: Instant };
 
 export function useSessionWarning(): SessionWarning | null {
   const { session } = usePhoneStores();

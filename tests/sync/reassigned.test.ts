@@ -1,0 +1,30 @@
+import { draftPrefix } from '@/scratch-pad/drafts';
+
+import { FLIGHT_ID, signedInCockpit } from '../support/cockpit';
+import { FIRST_OFFICER } from '../support/people';
+
+const TWO_DAYS = 2 * 24 * 60;
+
+async function isListedTwoDaysAfterReassignment(app) {
+  app.ground.change(FLIGHT_ID, { crewIds: [FIRST_OFFICER.id] });
+  app.device.passMinutes(TWO_DAYS);
+  await app.sync.refreshFlights();
+  return app.stores.flights.get(FLIGHT_ID) !== null;
+}
+
+test('a flight that went to someone else leaves the list', async () => {
+  const app = await signedInCockpit();
+  expect(await isListedTwoDaysAfterReassignment(app)).toBe(false);
+});
+
+test('it stays when the pilot recorded on it', async () => {
+  const app = await signedInCockpit();
+  app.recordUplift();
+  expect(await isListedTwoDaysAfterReassignment(app)).toBe(true);
+});
+
+test('it stays while it has an unsaved note', async () => {
+  const app = await signedInCockpit();
+  app.stores.drafts.write(`${draftPrefix(FLIGHT_ID, 'text')}note-1`, 'Half a thought');
+  expect(await isListedTwoDaysAfterReassignment(app)).toBe(true);
+});
