@@ -6,6 +6,7 @@ import { Refusal } from '@/aviation/refusal';
 
 import { loadDemoDay } from '../demo/load-demo-day';
 import { startEmulators } from '../emulators';
+import type { EmulatorAddresses } from '../emulators-addresses';
 import { startMetro, type Metro } from '../metro';
 import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';
@@ -16,7 +17,7 @@ import { tourTrip } from './trip';
 
 // One flight from sign-in to sign-out. Each step starts where the one before it ended.
 // No step reloads the page: under Playwright's clock, a freshly loaded date library gives local times.
-const STEPS: ((tour: Tour) => Promise<void>)[] = [
+const STEPS: ((tour: Tour, emulators: EmulatorAddresses) => Promise<void>)[] = [
   tourBeforeFlight,
   tourBriefing,
   tourChartsAndPdf,
@@ -27,12 +28,12 @@ const STEPS: ((tour: Tour) => Promise<void>)[] = [
   tourImportAndSignOut,
 ];
 
-async function flyTour(address: string, isSmall: boolean): Promise<void> {
+async function flyTour(address: string, emulators: EmulatorAddresses, isSmall: boolean): Promise<void> {
   const folder = path.join(__dirname, '../../screenshots', isSmall ? '360x640' : '390x844');
   await rm(folder, { recursive: true, force: true });
   const tour = await openTour({ address, folder, isSmall });
   try {
-    for (const step of STEPS) await step(tour);
+    for (const step of STEPS) await step(tour, emulators);
   } catch (error) {
     await tour.shoot('stopped-here');
     throw error;
@@ -52,7 +53,7 @@ async function takeScreenshots(): Promise<void> {
   try {
     await loadDemoDay(addresses, new Date().toISOString());
     metro = await startMetro(addresses, { isInteractive: false });
-    await flyTour(metro.address, values.small);
+    await flyTour(metro.address, addresses, values.small);
   } finally {
     metro?.process.kill();
     await stop();

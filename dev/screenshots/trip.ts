@@ -4,10 +4,14 @@ import { tripPoints } from '@/aviation/trip/trip-points';
 
 import { demoFlights } from '../demo/flights';
 import { planXml } from '../demo/plan-xml';
+import type { EmulatorAddresses } from '../emulators-addresses';
+import { setServerTime } from '../emulators-admin';
 import type { Tour } from './tour';
 
 // The NavLog moves on to the next waypoint by itself.
 const SCROLL_MS = 600;
+
+const RECONNECTED_LATE_MINUTES = 14;
 
 const PLANNED = tripPoints(readPlan(planXml(demoFlights(new Date().toISOString()).next)), []);
 
@@ -121,8 +125,8 @@ async function arrive(tour: Tour): Promise<void> {
   await shoot('trip-closed-offline');
 }
 
-// Flies the open flight offline from off-block to the close, with the browser's clock moved along the plan.
-export async function tourTrip(tour: Tour): Promise<void> {
+// Flies the open flight offline from off-block to the close, with the clocks moved along the plan.
+export async function tourTrip(tour: Tour, emulators: EmulatorAddresses): Promise<void> {
   const { page, shoot, press, see } = tour;
   await page.context().setOffline(true);
   await depart(tour);
@@ -130,7 +134,8 @@ export async function tourTrip(tour: Tour): Promise<void> {
   await cruise(tour);
   await arrive(tour);
 
-  await page.clock.setSystemTime(new Date());
+  await flyTo(tour, 'On-block', RECONNECTED_LATE_MINUTES);
+  setServerTime(emulators, minutesAfter(plannedAt('On-block').plannedUtc, RECONNECTED_LATE_MINUTES));
   await page.context().setOffline(false);
   await see('Received by the ground');
   await press('Log');
