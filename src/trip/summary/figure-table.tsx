@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import type { Tone } from '@/theme/tones';
 
-const LABEL_COLUMN = 'flex-[1.05]';
+const LABEL_COLUMN = 'flex-[1.12]';
 
 export type Cell = { text: string; tone?: Tone };
 export type TableRow = { label: string; cells: Cell[] };
@@ -18,7 +18,7 @@ function TableText(props: ComponentProps<typeof AppText>): ReactNode {
 
 // A third column holds differences, and has room for "+1,095 min".
 function figureColumn(index: number): string {
-  return index === 2 ? 'flex-[1.3] text-right' : 'flex-1 text-right';
+  return index === 2 ? 'flex-[1.38] text-right' : 'flex-1 text-right';
 }
 
 function FigureLine({ row: { label, cells }, columns }: { row: TableRow; columns: string[] }): ReactNode {
