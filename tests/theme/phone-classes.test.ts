@@ -15,9 +15,12 @@ const css = execFileSync(
 );
 const { rules = {} } = cssToReactNativeRuntime(css.toString(), { inlineRem: 16 });
 
-const writtenClasses = readdirSync('src', { recursive: true, encoding: 'utf8' })
+const screens = readdirSync('src', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx'))
-  .flatMap((file) => [...readFileSync(`src/${file}`, 'utf8').matchAll(/className=(?:"|\{`)([^"`]*)/gi)])
+  .map((file) => readFileSync(`src/${file}`, 'utf8'));
+
+const writtenClasses = screens
+  .flatMap((source) => [...source.matchAll(/className=(?:"|\{`)([^"`]*)/gi)])
   .flatMap(([, classes]) => classes.replace(/\$\{.*?(\}|$)/gs, '').match(/\S+/g) ?? []);
 
 test('every class written in a screen has a style on a phone', () => {
@@ -27,4 +30,10 @@ test('every class written in a screen has a style on a phone', () => {
 
 test('no class remounts its view on a phone when it is added', () => {
   expect(writtenClasses.filter((name) => rules[name]?.variables || rules[name]?.animation)).toEqual([]);
+});
+
+test('no equal share has a minimum width, which a phone would add to it', () => {
+  const shares = screens.flatMap((source) => source.match(/[^'"`]*\bflex-1\b[^'"`]*/g) ?? []);
+
+  expect(shares.filter((classes) => /min-w-(?!0)/.test(classes))).toEqual([]);
 });
