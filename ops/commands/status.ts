@@ -31,10 +31,10 @@ function latestTimes({ times, lastWaypoint: point }: FlightStatus): string {
 }
 
 function statusRow(status: FlightStatus): Cell[] {
-  const { flightId, etdUtc, crew } = status;
+  const { flightId, flightNumber, depIcao, destIcao, etdUtc, crew } = status;
   const perPilot = (cellOf: (pilot: PilotStatus) => string): Cell => stacked(...crew.map(cellOf));
   return [
-    stacked(flightId, `STD ${formatDayAndTime(etdUtc)}`),
+    stacked(`${flightNumber} ${depIcao}-${destIcao}`, `STD ${formatDayAndTime(etdUtc)}`, flightId),
     stateCell(status),
     perPilot(({ name, canSignIn }) => (canSignIn ? name : `${name} (can't sign in)`)),
     perPilot(briefingCell),

@@ -3,6 +3,7 @@ import type { EntryBody } from '@/aviation/entries/entry-schema';
 import { planXml } from '../../dev/demo/plan-xml';
 import {
   asOps,
+  callAs,
   publishOpsNotice,
   publishPlan,
   resetGround,
@@ -10,7 +11,7 @@ import {
   storeDocument,
 } from '../support/ground';
 import { ops } from '../support/ground-cli';
-import { closeAs, entryBy, NOW, storedFlight, tripData } from '../support/ground-trip';
+import { closeAs, entryBy, importRequest, NOW, storedFlight, tripData } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { at, fuelOver, time, timeOver } from '../support/trip-entries';
 
@@ -110,4 +111,9 @@ test('marks a pilot whose account has been disabled', async () => {
 
 test('finds a flight by its id in lower case', async () => {
   expect(await asOps('findFlights', { flight: flightId.toLowerCase() })).toEqual([flightId]);
+});
+
+test('names an imported flight, whose id says nothing', async () => {
+  await callAs(CAPTAIN, 'importPlan', importRequest(CAPTAIN, 'imported', planXml({ flightNumber: 'CK555' })));
+  expect((await ops('status')).stdout).toContain('CK555 EGPH-LPFR');
 });

@@ -1,4 +1,4 @@
-import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import { groupBy, orderBy, sum, sumBy } from 'es-toolkit';
 
 import type { FlightReport } from '@/aviation/report/flight-report';
 import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
@@ -21,8 +21,8 @@ export type ReportTotals = {
   cancelled: number;
   diverted: number;
   leftUnsigned: number;
-  blockMinutes: number;
-  airMinutes: number;
+  blockMinutes: number | null;
+  airMinutes: number | null;
   departures: Punctuality;
   arrivals: Punctuality;
   // Most minutes first
@@ -30,8 +30,14 @@ export type ReportTotals = {
   unexplainedMinutes: number;
   fuelUsed: FuelTotal;
   tripFuel: FuelTotal;
-  upliftKg: number;
+  upliftKg: number | null;
 };
+
+// Null when no flight has the figure, which is not the same as a total of 0.
+function totalOf(figures: (number | null)[]): number | null {
+  const known = figures.filter((figure) => figure !== null);
+  return known.length === 0 ? null : sum(known);
+}
 
 function punctuality(lateMinutes: (number | null)[]): Punctuality {
   const known = lateMinutes.filter((minutes) => minutes !== null);
@@ -65,14 +71,14 @@ export function reportTotals(reports: readonly FlightReport[]): ReportTotals {
     cancelled: reports.filter(({ isCancelled }) => isCancelled).length,
     diverted: reports.filter(({ journey }) => journey.isDiverted).length,
     leftUnsigned: reports.filter(({ leftUnsigned }) => leftUnsigned).length,
-    blockMinutes: sumBy(reports, ({ blockMinutes }) => blockMinutes.actual ?? 0),
-    airMinutes: sumBy(reports, ({ airMinutes }) => airMinutes.actual ?? 0),
+    blockMinutes: totalOf(reports.map(({ blockMinutes }) => blockMinutes.actual)),
+    airMinutes: totalOf(reports.map(({ airMinutes }) => airMinutes.actual)),
     departures: punctuality(reports.map(({ departureLateMinutes }) => departureLateMinutes)),
     arrivals: punctuality(reports.map(({ arrivalLateMinutes }) => arrivalLateMinutes)),
     delaysByCode: delaysByCode(reports),
     unexplainedMinutes: sumBy(reports, ({ unexplainedMinutes }) => unexplainedMinutes),
     fuelUsed: fuelTotal(reports.map(({ fuel }) => fuel.usedKg)),
     tripFuel: fuelTotal(reports.map(({ fuel }) => fuel.tripKg)),
-    upliftKg: sumBy(reports, ({ fuel }) => fuel.upliftKg ?? 0),
+    upliftKg: totalOf(reports.map(({ fuel }) => fuel.upliftKg)),
   };
 }

@@ -19,6 +19,10 @@ it('gives no percentage when no flight has left', () => {
   expect(totalsOf([]).departures).toEqual({ flights: 0, onTime: 0, onTimePercent: null });
 });
 
+it('gives no total, rather than 0, for a figure that no flight has', () => {
+  expect(totalsOf([])).toMatchObject({ blockMinutes: null, airMinutes: null, upliftKg: null });
+});
+
 it('adds up delay minutes by code, the worst first', () => {
   const totals = totalsOf([delay('a', '81', 30), delay('b', '93', 25)], [delay('c', '93', 10)]);
 
