@@ -18,7 +18,7 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const START_LIMIT_MS = 300_000;
 const KEPT_OUTPUT_CHARACTERS = 8000;
 
-export type Emulators = { addresses: EmulatorAddresses; stop: () => Promise<void> };
+type Emulators = { addresses: EmulatorAddresses; stop: () => Promise<void> };
 
 type Cli = ChildProcessByStdio<null, Readable, Readable>;
 

@@ -6,7 +6,7 @@ import { readFile } from '@/aviation/files/read-file';
 import { planSpec } from '../../dev/demo/plan-spec';
 import { headersXml } from '../../dev/demo/plan-xml';
 
-export const READ_AT = '2027-01-15T09:00:00.000Z';
+const READ_AT = '2027-01-15T09:00:00.000Z';
 
 export const GIF = strToU8('GIF89a\0\0');
 export const PDF = strToU8('%PDF-1.7\n');

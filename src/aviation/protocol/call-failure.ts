@@ -2,7 +2,7 @@ export const CALL_TIMEOUT_MS = 15_000;
 
 // unreachable: worth another try. refused: the server said no, and will again.
 // signedOut: the server no longer accepts the session, so nothing can be sent until the next sign-in.
-export type FailureKind = 'unreachable' | 'refused' | 'signedOut';
+type FailureKind = 'unreachable' | 'refused' | 'signedOut';
 
 // Why a call to the server gave no answer. The message is written for a pilot.
 export class CallFailure extends Error {

@@ -11,7 +11,7 @@ import { weatherReportSchema } from '@/aviation/weather/weather-schema';
 
 // The requests and answers of the functions that the phone calls.
 
-export const MAX_FLIGHTS_PER_CALL = 50;
+const MAX_FLIGHTS_PER_CALL = 50;
 
 // The id of a document in `plans`
 export function planDocumentId(flightId: string, revisionId: string): string {
