@@ -1,8 +1,9 @@
 import { signInWithEmailAndPassword, signOut, type Auth, type User as FirebaseUser } from 'firebase/auth';
 
 import type { User } from '@/aviation/flight/user-schema';
+import { sessionEnded } from '@/aviation/protocol/call-failure';
 import type { FirebaseClients } from '@/services/firebase';
-import { sessionEnded, timedCall } from '@/services/timed-call';
+import { timedCall } from '@/services/timed-call';
 import type { Accounts, OpenShelf } from '@/services/types';
 
 // A write with no user is refused like a forbidden one, so nothing is sent before this check.

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 
-import { CALL_TIMEOUT_MS, CallFailure } from '@/aviation/protocol/call-failure';
+import { CALL_TIMEOUT_MS, CallFailure, sessionEnded } from '@/aviation/protocol/call-failure';
 
 const REFUSALS = [
   'permission-denied',
@@ -16,10 +16,6 @@ const ENDED_SESSIONS = [
   'invalid-user-token',
   'invalid-refresh-token',
 ];
-
-export function sessionEnded(): CallFailure {
-  return new CallFailure('signedOut', 'Sign in again to reach the ground.');
-}
 
 // Whatever is not known to be final is worth another try.
 function failureOf(error: unknown): CallFailure {

@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Instant } from '@/aviation/time/instant';
 import type { Services, Unsubscribe } from '@/services/types';
-
-const MINUTE_MS = 60_000;
 
 // Moves the clock as each minute turns, and on return, since timers sleep in the background.
 export function keepTime(clock: StoreApi<Instant>, services: Services): Unsubscribe {
@@ -13,7 +12,7 @@ export function keepTime(clock: StoreApi<Instant>, services: Services): Unsubscr
     const now = services.now();
     clock.setState(now);
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_MS - (Date.parse(now) % MINUTE_MS));
+    timer = setTimeout(tick, millisecondsInMinute - (Date.parse(now) % millisecondsInMinute));
   }
 
   tick();

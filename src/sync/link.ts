@@ -1,4 +1,4 @@
-import { CallFailure } from '@/aviation/protocol/call-failure';
+import { CallFailure, sessionEnded } from '@/aviation/protocol/call-failure';
 import { Refusal } from '@/aviation/refusal';
 import type { Ground, Services } from '@/services/types';
 import type { PilotStores } from '@/store/pilot-stores';
@@ -20,7 +20,7 @@ export type Link = {
 export function requireOpen(link: Link): void {
   if (link.isOpen()) return;
   throw link.services.network.isOnline()
-    ? new CallFailure('signedOut', 'Sign in again to reach the ground.')
+    ? sessionEnded()
     : new CallFailure('unreachable', 'You are offline.');
 }
 

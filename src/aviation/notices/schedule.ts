@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
 import { foldText } from '@/aviation/feeds/message-text';
 import type { TimeWindow } from '@/aviation/time/time-window';
 
@@ -7,9 +9,6 @@ type Hours = { start: number; end: number };
 // With no days, a rule holds every day.
 type Rule = { days: DayTest[]; hours: Hours[] };
 
-const MINUTE_MS = 60_000;
-const DAY_MINUTES = 1440;
-const DAY_MS = DAY_MINUTES * MINUTE_MS;
 const WEEKDAYS = ['SUN', 'MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT'];
 const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
 
@@ -31,10 +30,14 @@ export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
 
   const [from, to] = [Date.parse(window.fromUtc), Date.parse(window.toUtc)];
   // From the day before, whose hours may run over midnight
-  for (let midnight = from - (from % DAY_MS) - DAY_MS; midnight <= to; midnight += DAY_MS) {
+  for (
+    let midnight = from - (from % millisecondsInDay) - millisecondsInDay;
+    midnight <= to;
+    midnight += millisecondsInDay
+  ) {
     const isToday = (test: DayTest): boolean => test(new Date(midnight));
     const isInWindow = ({ start, end }: Hours): boolean =>
-      midnight + start * MINUTE_MS <= to && midnight + end * MINUTE_MS > from;
+      midnight + start * millisecondsInMinute <= to && midnight + end * millisecondsInMinute > from;
     const applies = ({ days, hours }: Rule): boolean =>
       (days.length === 0 || days.some(isToday)) && hours.some(isInWindow);
     if (!exceptedDays.some(isToday) && rules.some(applies)) return true;
@@ -87,12 +90,12 @@ function wordsOf(text: string): string[] {
 }
 
 function readHours(word: string): Hours | null {
-  if (word === 'H24') return { start: 0, end: DAY_MINUTES };
+  if (word === 'H24') return { start: 0, end: minutesInDay };
   const match = HOURS.exec(word);
   if (!match) return null;
   const start = Number(match[1]) * 60 + Number(match[2]);
   const end = Number(match[3]) * 60 + Number(match[4]);
-  return { start, end: end > start ? end : end + DAY_MINUTES };
+  return { start, end: end > start ? end : end + minutesInDay };
 }
 
 function readWeekdays(word: string): DayTest | null {

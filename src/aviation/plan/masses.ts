@@ -1,5 +1,6 @@
-import { isNotNil, maxBy, omit, sum } from 'es-toolkit';
+import { maxBy, omit } from 'es-toolkit';
 
+import { totalOf } from '@/aviation/figures/total';
 import { all, attribute, first, textAt, type MaybeElement } from '@/aviation/files/xml-paths';
 import type { XmlElement } from '@/aviation/files/xml-tree';
 import { kgOf, minutesOf, wholeOrNull } from '@/aviation/files/xml-values';
@@ -21,11 +22,6 @@ const EXTRA_FUEL_PATHS = [
 
 export function estimatedKg(line: MaybeElement): number | null {
   return kgOf(first(line, 'EstimatedWeight/Value'));
-}
-
-function totalOf(masses: (number | null)[]): number | null {
-  const stated = masses.filter(isNotNil);
-  return stated.length > 0 ? sum(stated) : null;
 }
 
 // Either limit can be the lower one. A limit of zero is a placeholder.

@@ -14,3 +14,7 @@ export class CallFailure extends Error {
     this.kind = kind;
   }
 }
+
+export function sessionEnded(): CallFailure {
+  return new CallFailure('signedOut', 'Sign in again to reach the ground.');
+}

@@ -1,5 +1,6 @@
-import { groupBy, orderBy, sum, sumBy } from 'es-toolkit';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
 
+import { totalOf } from '@/aviation/figures/total';
 import type { FlightReport } from '@/aviation/report/flight-report';
 import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
 import type { Compared } from '@/aviation/trip/trip-comparison';
@@ -32,12 +33,6 @@ export type ReportTotals = {
   tripFuel: FuelTotal;
   upliftKg: number | null;
 };
-
-// Null when no flight has the figure, which is not the same as a total of 0.
-function totalOf(figures: (number | null)[]): number | null {
-  const known = figures.filter((figure) => figure !== null);
-  return known.length === 0 ? null : sum(known);
-}
 
 function punctuality(lateMinutes: (number | null)[]): Punctuality {
   const known = lateMinutes.filter((minutes) => minutes !== null);

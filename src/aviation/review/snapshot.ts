@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -12,8 +13,6 @@ import { weatherReportSchema, type WeatherReport } from '@/aviation/weather/weat
 
 // Reports are kept whole, so that the old and the new can be judged by the same minima and times.
 type Snapshot = { weather: WeatherReport[]; items: SnapshotItem[] };
-
-const MINUTE_MS = 60_000;
 
 // Rows and not objects, and ends in minutes, because thousands of them must fit in one sign-off.
 const rowSchema = z.tuple([
@@ -36,7 +35,7 @@ export function snapshotOf(data: Published): string {
   for (const { kind, place, id, version, level, label, endUtc, lineage } of snapshotItems(data)) {
     const group = groups.get(kind + place) ?? { kind, place, rows: [] };
     groups.set(kind + place, group);
-    const end = endUtc === null ? null : Math.floor(Date.parse(endUtc) / MINUTE_MS);
+    const end = endUtc === null ? null : Math.floor(Date.parse(endUtc) / millisecondsInMinute);
     group.rows.push([id, version, CHANGE_LEVELS.indexOf(level), label, end, lineage]);
   }
   return JSON.stringify({ weather: data.briefing.weather, groups: [...groups.values()] } satisfies Stored);
@@ -53,7 +52,7 @@ export function readSnapshot(json: string): Snapshot {
       version,
       level: CHANGE_LEVELS[level] ?? 'info',
       label,
-      endUtc: end === null ? null : new Date(end * MINUTE_MS).toISOString(),
+      endUtc: end === null ? null : new Date(end * millisecondsInMinute).toISOString(),
       lineage,
     })),
   );
