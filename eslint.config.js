@@ -1,20 +1,54 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+// In both lists a folder imports only those before it, so no two import each other.
+const CORE = [
+  'aviation',
+  'aviation/plan',
+  'aviation/weather',
+  'aviation/notices',
+  'aviation/fuel',
+  'aviation/route',
+  'aviation/briefing',
+  'readers/files',
+  'readers/plan',
+  'readers/messages',
+  'readers/folder',
+  'records/entries',
+  'records/trip',
+  'records/flight',
+  'records/report',
+  'review',
+  'api',
+  'documents',
+  'documents/briefing',
+  'documents/journey-log',
+];
+const SUBJECTS = ['auth', 'charts', 'pdf', 'briefing', 'scratch-pad', 'trip', 'flights', 'settings'];
+
 const KIT = ['components', 'theme', 'utils'];
-const SUBJECTS = ['auth', 'briefing', 'charts', 'flights', 'pdf', 'scratch-pad', 'settings', 'trip'];
 const SERVICE_TYPES = 'services/types.ts';
-const FOR_SCREENS = ['aviation', SERVICE_TYPES, 'store', 'sync', ...KIT, ...SUBJECTS];
+const FOR_SCREENS = ['core', SERVICE_TYPES, 'store', 'sync', ...KIT];
 
 // What each folder may import from src/
 const IMPORT_TABLE = [
-  { folders: ['src/aviation', 'functions', 'ops'], may: ['aviation'] },
-  { folders: ['src/services'], may: ['aviation', 'services'] },
-  { folders: ['src/store'], may: ['aviation', SERVICE_TYPES, 'store'] },
-  { folders: ['src/sync'], may: ['aviation', SERVICE_TYPES, 'store', 'sync'] },
+  { folders: ['src/core', 'functions', 'ops'], may: ['core'] },
+  { folders: ['src/services'], may: ['core', 'services'] },
+  { folders: ['src/store'], may: ['core', SERVICE_TYPES, 'store'] },
+  { folders: ['src/sync'], may: ['core', SERVICE_TYPES, 'store', 'sync'] },
   { folders: KIT.map((name) => `src/${name}`), may: KIT },
-  { folders: [...SUBJECTS, 'app'].map((name) => `src/${name}`), may: FOR_SCREENS },
+  ...SUBJECTS.map((name, index) => ({
+    folders: [`src/${name}`],
+    may: [...FOR_SCREENS, ...SUBJECTS.slice(0, index + 1)],
+  })),
+  { folders: ['src/app'], may: [...FOR_SCREENS, ...SUBJECTS] },
 ];
+
+const CORE_ZONES = CORE.map((folder, index) => ({
+  target: `src/core/${folder}/*.ts`,
+  from: 'src/core/**',
+  except: CORE.slice(0, index + 1).map((allowed) => `**/src/core/${allowed}/*.ts`),
+}));
 
 // Only src/services touches these.
 const OUTSIDE_WORLD = [
@@ -47,6 +81,7 @@ module.exports = defineConfig([
           basePath: __dirname,
           zones: [
             ...IMPORT_TABLE.map(({ folders, may }) => ({ target: folders, from: 'src', except: may })),
+            ...CORE_ZONES,
             { target: ['index.ts', 'src', 'functions', 'ops'], from: ['dev', 'tests', 'bench'] },
           ],
         },
@@ -68,7 +103,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: OUTSIDE_WORLD.map((name) => `/${name}`) }] },
   },
   {
-    files: ['src/aviation/**/*.ts'],
+    files: ['src/core/**/*.ts'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|firebase|zustand|node:)' }] }],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: NO_CLOCK }],

@@ -6,7 +6,7 @@ import { Root } from '@/root';
 import { runInBackground } from '@/services/background-task';
 import { openFirebase } from '@/services/firebase';
 import { phoneServices } from '@/services/phone-services';
-import { sendInBackground } from '@/sync/phone';
+import { sendInBackground } from '@/sync/app-runtime';
 
 const setting = z.string('This build lacks a setting from .env.example').min(1);
 

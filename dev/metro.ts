@@ -5,9 +5,9 @@ import type { AddressInfo } from 'node:net';
 
 import { delay } from 'es-toolkit';
 
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
 
-import type { EmulatorAddresses } from './emulators-addresses';
+import type { EmulatorAddresses } from './emulators/addresses';
 import { holdPort } from './hold-port';
 
 const USUAL_PORT = 8081;

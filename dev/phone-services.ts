@@ -4,9 +4,9 @@ import { runInBackground } from '@/services/background-task';
 import { openFirebase } from '@/services/firebase';
 import { phoneServices } from '@/services/phone-services';
 import type { Services } from '@/services/types';
-import { sendInBackground } from '@/sync/phone';
+import { sendInBackground } from '@/sync/app-runtime';
 
-import { emulatorSettings, onEmulators } from './app-emulators';
+import { emulatorSettings, onEmulators } from './emulators/app-settings';
 
 // The phone's real services, with the emulators for a server.
 export async function devServices(): Promise<Services> {

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
 
 import { loadDemoDay } from './demo/load-demo-day';
 import { DEMO_LOGINS } from './demo/logins';
-import { startEmulators } from './emulators';
-import type { EmulatorAddresses } from './emulators-addresses';
-import { opsEnv } from './emulators-admin';
+import type { EmulatorAddresses } from './emulators/addresses';
+import { opsEnv } from './emulators/admin';
+import { startEmulators } from './emulators/start';
 import { startMetro } from './metro';
 
 const USUAL_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };

@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 
 import manifest from './package.json';
 
-// A deploy uploads one folder, so src/aviation and its libraries go inside the bundle.
+// A deploy uploads one folder, so src/core and its libraries go inside the bundle.
 export async function bundleFunctions(entryFile: string, packageFolder: string): Promise<void> {
   await build({
     entryPoints: [entryFile],

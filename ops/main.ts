@@ -1,6 +1,6 @@
 import { program } from 'commander';
 
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
 
 import { addChartCommands } from './commands/chart';
 import { addCheckCommand } from './commands/check';

@@ -10,9 +10,9 @@ import {
 } from 'firebase/auth';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
-import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
-import type { OpsAction, OpsRequest } from '@/aviation/protocol/ops-requests';
-import { Refusal } from '@/aviation/refusal';
+import type { OpsAnswers } from '@/core/api/ops-answers';
+import type { OpsAction, OpsRequest } from '@/core/api/ops-requests';
+import { Refusal } from '@/core/aviation/refusal';
 
 const REQUIRED_SETTINGS = ['CHOCKS_PROJECT_ID', 'CHOCKS_API_KEY', 'CHOCKS_EMAIL', 'CHOCKS_PASSWORD'];
 const CALL_TIMEOUT_MS = 300_000;

@@ -7,12 +7,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { StorageFailure } from '@/auth/storage-failure';
 import type { Services } from '@/services/types';
-import { phoneOf, type Phone } from '@/sync/phone';
+import { phoneOf, type Phone } from '@/sync/app-runtime';
 import { PhoneProvider } from '@/sync/providers';
 import { FONT_FILES } from '@/theme/fonts';
-import '@/theme/global.css';
 import { messageOf } from '@/utils/error-message';
 
+import '@/theme/global.css';
 const routes = require.context('./app');
 
 // An Android phone set to Arabic or Hebrew would mirror every row, and so show each route backwards.

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import type { ChartDoc, ChartFormat } from '@/aviation/briefing/briefing-schema';
+import type { ChartDoc, ChartFormat } from '@/core/aviation/briefing/briefing-schema';
 import type { ChartFiles } from '@/services/types';
 
 import { openKeptMap } from './kept-map';

@@ -4,22 +4,22 @@ import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
-// Metro would fetch this at the first PDF, which fails offline. A phone has it in its one bundle.
-import '@/pdf/binder';
 import type { FirebaseClients } from '@/services/firebase';
 import { onForeground } from '@/services/foreground';
 import { location } from '@/services/location';
 import { serverServices } from '@/services/server-services';
 import type { Network, Services } from '@/services/types';
 
-import { emulatorSettings, onEmulators } from '../app-emulators';
+import { emulatorSettings, onEmulators } from '../emulators/app-settings';
 import { browserChartFiles } from './chart-files';
 import { forgetEarlierRuns } from './kept-map';
 import { PdfView } from './pdf-view';
 import { pickPlanFile } from './plan-picker';
 import { printToPdf, sharePdf } from './printing';
-import { browserShelves } from './shelves';
+import { browserShelves } from './storage';
 
+// Metro would fetch this at the first PDF, which fails offline. A phone has it in its one bundle.
+import '@/pdf/pdf-merger';
 // The browser's Firestore logs a cut call as an error, which would cover the preview. The app handles it.
 setLogLevel('silent');
 

@@ -1,7 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { format } from 'date-fns';
 
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 // The digits that reports and notices give for a time some hours after another.
 export function digitsAfter(from: Instant, pattern: string): (hours: number) => string {

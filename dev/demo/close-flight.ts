@@ -2,10 +2,10 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
-import type { Entry } from '@/aviation/entries/entry-schema';
+import type { Entry } from '@/core/records/entries/entry-schema';
 
-import type { EmulatorAddresses } from '../emulators-addresses';
-import { functionsUrl, type Login } from '../emulators-admin';
+import type { EmulatorAddresses } from '../emulators/addresses';
+import { functionsUrl, type Login } from '../emulators/admin';
 
 // Sends a flight's entries, the last of which is the close, as the pilot's phone would.
 export async function closeFlight(

@@ -1,7 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { roundToNearestMinutes, startOfDay } from 'date-fns';
 
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import { airMinutesOf, planSpec, type PlanSpec } from './plan-spec';
 import { FROM_OSLO, TO_COPENHAGEN, TO_NEW_YORK, TO_OSLO } from './routes';

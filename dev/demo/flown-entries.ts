@@ -1,7 +1,7 @@
-import type { Entry, EntryBody } from '@/aviation/entries/entry-schema';
-import { FUEL_FIELD_AT, type TimeFieldName } from '@/aviation/entries/trip-bodies';
-import { snapshotOf } from '@/aviation/review/snapshot';
-import { minutesAfter } from '@/aviation/time/instant';
+import { minutesAfter } from '@/core/aviation/time';
+import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
+import { FUEL_FIELD_AT, type TimeFieldName } from '@/core/records/entries/trip-bodies';
+import { snapshotOf } from '@/core/review/snapshot';
 
 import { DEMO_LOGINS } from './logins';
 import { airMinutesOf, fuelOnBoardAt, takeoffFuelOf, type PlanSpec } from './plan-spec';

@@ -1,17 +1,17 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { PlanReceipt } from '@/aviation/protocol/ops-answers';
-import type { Instant } from '@/aviation/time/instant';
-import { ANY_AIRFIELD, DEFAULT_MINIMA } from '@/aviation/weather/minima-schema';
+import type { PlanReceipt } from '@/core/api/ops-answers';
+import type { Instant } from '@/core/aviation/time';
+import { ANY_AIRFIELD, DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
 
 import type { PublishOutcome } from '../../ops/publish/outcome';
 import { publishChart } from '../../ops/publish/publish-chart';
 import type { CompleteSet } from '../../ops/publish/publish-feed';
 import { publishFiles } from '../../ops/publish/publish-files';
 import { openOpsSession, type OpsSession } from '../../ops/session';
-import type { EmulatorAddresses } from '../emulators-addresses';
-import { addAccount, opsEnv, setServerTime } from '../emulators-admin';
+import type { EmulatorAddresses } from '../emulators/addresses';
+import { addAccount, opsEnv, setServerTime } from '../emulators/admin';
 import { chartsFor } from './charts/flight-charts';
 import { closeFlight } from './close-flight';
 import { demoFlights, type DemoFlights } from './flights';

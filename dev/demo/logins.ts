@@ -1,4 +1,4 @@
-import type { TestAccount } from '../emulators-admin';
+import type { TestAccount } from '../emulators/admin';
 
 const password = 'chocks-away';
 

@@ -1,7 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { roundToNearestMinutes } from 'date-fns';
 
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
 
 import { digitsAfter } from './clock';
 import { landingOf, type DemoFlights } from './flights';

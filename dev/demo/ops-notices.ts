@@ -1,5 +1,5 @@
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import { DAY } from './flights';
 

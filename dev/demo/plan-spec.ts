@@ -1,4 +1,4 @@
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import { airportOf, type Airport } from './airports';
 

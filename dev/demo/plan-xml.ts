@@ -1,10 +1,17 @@
 import { escape, round } from 'es-toolkit';
 
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import { airportOf, type Airport } from './airports';
-import { airMinutesOf, fuelOnBoardAt, planSpec, takeoffFuelOf } from './plan-spec';
-import type { AlternateSpec, PlanSpec, WaypointSpec } from './plan-spec';
+import {
+  airMinutesOf,
+  fuelOnBoardAt,
+  planSpec,
+  takeoffFuelOf,
+  type AlternateSpec,
+  type PlanSpec,
+  type WaypointSpec,
+} from './plan-spec';
 
 const UNITS_IN_KG = { kg: 1, lb: 2.20462262185 };
 

@@ -1,7 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { roundToNearestMinutes } from 'date-fns';
 
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import { digitsAfter } from './clock';
 import { landingOf, type DemoFlights } from './flights';

@@ -1,5 +1,5 @@
 import { createFunctions } from '../../functions/src/create-functions';
-import { addressesFromEnv } from '../emulators-addresses';
+import { addressesFromEnv } from '../emulators/addresses';
 import { folderStore } from './folder-store';
 import { readServerTime } from './server-time';
 

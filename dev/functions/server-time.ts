@@ -1,7 +1,7 @@
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
 
 // A file, because each emulated function runs in a process of its own.
 const TIME_FILE = 'server-time.txt';

@@ -2,11 +2,11 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
 
 import { loadDemoDay } from '../demo/load-demo-day';
-import { startEmulators } from '../emulators';
-import type { EmulatorAddresses } from '../emulators-addresses';
+import type { EmulatorAddresses } from '../emulators/addresses';
+import { startEmulators } from '../emulators/start';
 import { startMetro, type Metro } from '../metro';
 import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { chromium, type Page } from 'playwright-core';
 import which from 'which';
 
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
 
-import type { Login } from '../emulators-admin';
+import type { Login } from '../emulators/admin';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const USUAL_PHONE = { width: 390, height: 844 };

@@ -1,11 +1,11 @@
-import { readPlan } from '@/aviation/plan/read-plan';
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
-import { tripPoints } from '@/aviation/trip/trip-points';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import { tripPoints } from '@/core/records/trip/trip-points';
 
 import { demoFlights } from '../demo/flights';
 import { planXml } from '../demo/plan-xml';
-import type { EmulatorAddresses } from '../emulators-addresses';
-import { setServerTime } from '../emulators-admin';
+import type { EmulatorAddresses } from '../emulators/addresses';
+import { setServerTime } from '../emulators/admin';
 import type { Tour } from './tour';
 
 // The NavLog moves on to the next waypoint by itself.

@@ -1,8 +1,8 @@
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
-import { instantOf } from '@/aviation/files/xml-values';
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
+import { instantOf } from '@/core/readers/files/xml-values';
 
 type Parser<Value> = (text: string) => Value;
 

@@ -2,16 +2,16 @@ import { parse } from 'node:path';
 
 import { Option, type Command } from 'commander';
 
-import { chartKindSchema, type ChartDoc, type ChartKind } from '@/aviation/briefing/briefing-schema';
-import { formatFigure } from '@/aviation/figures/format';
-import { Refusal } from '@/aviation/refusal';
-import { formatDayAndTime } from '@/aviation/time/format';
+import { chartKindSchema, type ChartDoc, type ChartKind } from '@/core/aviation/briefing/briefing-schema';
+import { formatFigure } from '@/core/aviation/figures';
+import { Refusal } from '@/core/aviation/refusal';
+import { formatDayAndTime } from '@/core/aviation/time-format';
 
+import { readBytes } from '../input-files';
 import { labelled, printFailure, table } from '../output/terminal';
 import { attempt } from '../publish/outcome';
 import { publishChart } from '../publish/publish-chart';
 import type { OpsSession } from '../session';
-import { readBytes } from '../sources';
 import { forOneFlight, oneFlightId, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 

@@ -1,20 +1,22 @@
 import type { Command } from 'commander';
 
-import { formatCount, formatKg } from '@/aviation/figures/format';
-import type { FileContent } from '@/aviation/files/file-content';
-import { classifyNotice } from '@/aviation/notices/classify-notice';
-import { describeValidity, hasEnded } from '@/aviation/notices/validity';
-import { describeFlightKey } from '@/aviation/plan/flight-key';
-import type { PlanDocument } from '@/aviation/plan/plan-schema';
-import type { Message } from '@/aviation/protocol/ops-messages';
-import { formatTime } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
-import { COLOUR_LABELS, judgeConditions } from '@/aviation/weather/colour';
-import { DEFAULT_MINIMA } from '@/aviation/weather/minima-schema';
+import type { Message } from '@/core/api/ops-messages';
+import { formatCount } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import { classifyNotice } from '@/core/aviation/notices/classify-notice';
+import { describeValidity, hasEnded } from '@/core/aviation/notices/validity';
+import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
+import type { Instant } from '@/core/aviation/time';
+import { formatTime } from '@/core/aviation/time-format';
+import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
+import { judgeConditions } from '@/core/aviation/weather/judgement';
+import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
+import type { FileContent } from '@/core/readers/folder/file-content';
 
+import { contentOf, sourcesAt } from '../input-files';
 import { labelled, lines, printJson, printText } from '../output/terminal';
 import { describeMessage, messagesIn } from '../publish/publish-feed';
-import { contentOf, sourcesAt } from '../sources';
 import { parseTime } from './arguments';
 import { examples, wantsJson } from './run';
 

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import { chunk } from 'es-toolkit';
 
-import { MAX_REPORTS_PER_CALL } from '@/aviation/protocol/ops-requests';
-import { Refusal } from '@/aviation/refusal';
+import { MAX_REPORTS_PER_CALL } from '@/core/api/ops-requests';
+import { Refusal } from '@/core/aviation/refusal';
 
 import { progressPrinter } from '../output/progress';
 import type { OpsSession } from '../session';

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 
-import type { FlightReceipt } from '@/aviation/protocol/ops-answers';
+import type { FlightReceipt } from '@/core/api/ops-answers';
 
 import { forOneFlight, oneFlightId, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';

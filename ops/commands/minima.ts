@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import { z } from 'zod';
 
-import { minimaInUse } from '@/aviation/entries/personal';
-import { minimaPlaceSchema, type Minima, type Thresholds } from '@/aviation/weather/minima-schema';
+import { minimaPlaceSchema, type Minima, type Thresholds } from '@/core/aviation/weather/minima';
+import { minimaInUse } from '@/core/records/entries/personal';
 
 import { table } from '../output/terminal';
 import { checkedBy, inCapitals } from './arguments';

@@ -1,13 +1,13 @@
 import { Option, type Command } from 'commander';
 
-import type { OpsNotice } from '@/aviation/briefing/briefing-schema';
-import { binaryFormatOf, decodeText, isText } from '@/aviation/files/bytes';
-import { Refusal } from '@/aviation/refusal';
-import { formatFullInstant } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
+import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import { Refusal } from '@/core/aviation/refusal';
+import type { Instant } from '@/core/aviation/time';
+import { formatFullInstant } from '@/core/aviation/time-format';
+import { binaryFormatOf, decodeText, isText } from '@/core/readers/files/bytes';
 
+import { readBytes } from '../input-files';
 import { table } from '../output/terminal';
-import { readBytes } from '../sources';
 import { parseTime } from './arguments';
 import { examples, runSignedIn } from './run';
 

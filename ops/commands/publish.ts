@@ -2,17 +2,17 @@ import { existsSync } from 'node:fs';
 
 import type { Command } from 'commander';
 
-import { feedKindSchema, type FeedKind } from '@/aviation/briefing/briefing-schema';
-import { icaoSchema } from '@/aviation/figures/common-schemas';
-import { placeSchema } from '@/aviation/protocol/ops-messages';
-import { Refusal } from '@/aviation/refusal';
+import { placeSchema } from '@/core/api/ops-messages';
+import { feedKindSchema, type FeedKind } from '@/core/aviation/briefing/briefing-schema';
+import { icaoSchema } from '@/core/aviation/codes';
+import { Refusal } from '@/core/aviation/refusal';
 
+import { pathAsTyped, sourcesAt } from '../input-files';
 import { progressPrinter } from '../output/progress';
 import { labelled, lines, printFailure, table } from '../output/terminal';
 import type { PublishOutcome } from '../publish/outcome';
 import type { CompleteSet } from '../publish/publish-feed';
 import { publishFiles } from '../publish/publish-files';
-import { pathAsTyped, sourcesAt } from '../sources';
 import { checkedBy, inCapitals, listOf } from './arguments';
 import { describeReceipt } from './flights';
 import { examples, runSignedIn } from './run';

@@ -1,8 +1,8 @@
 import { Option, type Command } from 'commander';
 
-import type { FlightReport } from '@/aviation/report/flight-report';
-import { reportTotals, type ReportTotals } from '@/aviation/report/totals';
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
+import type { FlightReport } from '@/core/records/report/flight-report';
+import { reportTotals, type ReportTotals } from '@/core/records/report/totals';
 
 import { CSV_SHEETS, reportCsv, type CsvSheet } from '../report/csv';
 import { describeFlightInFull } from '../report/detail';

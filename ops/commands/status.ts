@@ -1,10 +1,11 @@
 import type { Command } from 'commander';
 import { compact } from 'es-toolkit';
 
-import { TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatCount, formatKg } from '@/aviation/figures/format';
-import type { FlightStatus, PilotStatus } from '@/aviation/protocol/ops-answers';
-import { formatDayAndTime, formatTime } from '@/aviation/time/format';
+import type { FlightStatus, PilotStatus } from '@/core/api/ops-answers';
+import { formatCount } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
+import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
 
 import { lines, stacked, table, type Cell } from '../output/terminal';
 import { stateCell, timeCell } from '../report/cells';

@@ -1,8 +1,8 @@
 import { Argument, Option, type Command } from 'commander';
 
-import { roleSchema, type Role } from '@/aviation/flight/user-schema';
-import type { Account } from '@/aviation/protocol/ops-answers';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { Account } from '@/core/api/ops-answers';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { roleSchema, type Role } from '@/core/aviation/user';
 
 import { newPassword } from '../new-password';
 import { lines, table } from '../output/terminal';

@@ -1,4 +1,4 @@
-import { formatFigure } from '@/aviation/figures/format';
+import { formatFigure } from '@/core/aviation/figures';
 
 const QUIET_MS = 2000;
 

@@ -1,5 +1,5 @@
-import type { PlanReceipt } from '@/aviation/protocol/ops-answers';
-import { Refusal } from '@/aviation/refusal';
+import type { PlanReceipt } from '@/core/api/ops-answers';
+import { Refusal } from '@/core/aviation/refusal';
 
 type Tally = { published: number; unchanged: number; withdrawn: number };
 

@@ -1,5 +1,5 @@
-import type { ChartKind } from '@/aviation/briefing/briefing-schema';
-import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
+import type { OpsAnswers } from '@/core/api/ops-answers';
+import type { ChartKind } from '@/core/aviation/briefing/briefing-schema';
 
 import type { OpsSession } from '../session';
 

@@ -1,12 +1,12 @@
 import { chunk, sortBy, zip } from 'es-toolkit';
 
-import type { FeedKind } from '@/aviation/briefing/briefing-schema';
-import type { FileContent } from '@/aviation/files/file-content';
-import type { MessageOutcome } from '@/aviation/protocol/ops-answers';
-import { filedKindOf, filingOf, messageSchema, type Message } from '@/aviation/protocol/ops-messages';
-import { MAX_MESSAGES_PER_CALL } from '@/aviation/protocol/ops-requests';
-import { Refusal } from '@/aviation/refusal';
-import { formatDayAndTime } from '@/aviation/time/format';
+import type { MessageOutcome } from '@/core/api/ops-answers';
+import { filedKindOf, filingOf, messageSchema, type Message } from '@/core/api/ops-messages';
+import { MAX_MESSAGES_PER_CALL } from '@/core/api/ops-requests';
+import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
+import { Refusal } from '@/core/aviation/refusal';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import type { FileContent } from '@/core/readers/folder/file-content';
 
 import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';

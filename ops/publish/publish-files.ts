@@ -1,8 +1,8 @@
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
 
+import { contentOf, type Source } from '../input-files';
 import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';
-import { contentOf, type Source } from '../sources';
 import { attempt, emptyOutcome, type PublishOutcome } from './outcome';
 import { markComplete, messagesIn, publishFeed, type CompleteSet, type FileMessage } from './publish-feed';
 import { publishLoosePapers, publishPlanFile, type FlightPapers } from './publish-flight';

@@ -1,8 +1,8 @@
-import type { ChartFile, FileContent } from '@/aviation/files/file-content';
-import { describeFlightKey } from '@/aviation/plan/flight-key';
-import type { PlanFile } from '@/aviation/plan/read-plan-file';
-import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
-import { Refusal } from '@/aviation/refusal';
+import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
+import { Refusal } from '@/core/aviation/refusal';
+import type { ChartFile, FileContent } from '@/core/readers/folder/file-content';
+import type { PlanFile } from '@/core/readers/plan/read-plan-file';
+import { opsFlightId } from '@/core/records/flight/flight-record';
 
 import type { OpsSession } from '../session';
 import { attempt, tally, type PublishOutcome } from './outcome';

@@ -1,8 +1,8 @@
-import { formatDifference, formatFigure } from '@/aviation/figures/format';
-import { STATE_LABELS } from '@/aviation/flight/flight-state';
-import type { FlightReport } from '@/aviation/report/flight-report';
-import { formatLateness, formatMinutes, formatTime } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
+import { formatDifference, formatFigure } from '@/core/aviation/figures';
+import type { Instant } from '@/core/aviation/time';
+import { formatLateness, formatMinutes, formatTime } from '@/core/aviation/time-format';
+import { STATE_LABELS } from '@/core/records/flight/flight-state';
+import type { FlightReport } from '@/core/records/report/flight-report';
 
 // Throughout, null stays null, which a table shows as a dash.
 

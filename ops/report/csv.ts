@@ -1,9 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
 
-import type { FlightReport } from '@/aviation/report/flight-report';
-import type { ReportedWaypoint } from '@/aviation/report/reported-waypoints';
-import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
-import type { Delay } from '@/aviation/trip/delays';
+import type { FlightReport } from '@/core/records/report/flight-report';
+import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
+import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
+import type { Delay } from '@/core/records/trip/delays';
 
 import { printable } from '../output/terminal';
 import { describeDelay, describeSignOff, flagsOf } from './remarks';

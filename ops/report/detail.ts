@@ -1,10 +1,9 @@
-import { planName } from '@/aviation/briefing/plan-wording';
-import { FUEL_LABELS, JOURNEY_LABELS, TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatKg } from '@/aviation/figures/format';
-import { describeFlightKey } from '@/aviation/plan/flight-key';
-import type { FlightReport } from '@/aviation/report/flight-report';
-import { formatDayAndTime, formatMinutes } from '@/aviation/time/format';
-import type { Compared } from '@/aviation/trip/trip-comparison';
+import { formatKg } from '@/core/aviation/mass';
+import { describeFlightKey, planName } from '@/core/aviation/plan/plan-wording';
+import { formatDayAndTime, formatMinutes } from '@/core/aviation/time-format';
+import { FUEL_LABELS, JOURNEY_LABELS, TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
+import type { FlightReport } from '@/core/records/report/flight-report';
+import type { Compared } from '@/core/records/trip/trip-comparison';
 
 import { labelled, lines, table, type Cell } from '../output/terminal';
 import { differenceCell, figureCell, stateCell, timeCell } from './cells';

@@ -1,8 +1,9 @@
-import { formatCount, formatDifference, formatKg } from '@/aviation/figures/format';
-import { describeFlightKey } from '@/aviation/plan/flight-key';
-import type { FlightReport } from '@/aviation/report/flight-report';
-import { ON_TIME_WITHIN_MINUTES, type ReportTotals } from '@/aviation/report/totals';
-import { formatMinutes } from '@/aviation/time/format';
+import { formatCount, formatDifference } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
+import { formatMinutes } from '@/core/aviation/time-format';
+import type { FlightReport } from '@/core/records/report/flight-report';
+import { ON_TIME_WITHIN_MINUTES, type ReportTotals } from '@/core/records/report/totals';
 
 import { labelled, lines, stacked, table, type Cell } from '../output/terminal';
 import { figureCell, minutesCell, stateCell, timeCell } from './cells';

@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit';
 
-import { PART_LABELS } from '@/aviation/briefing/parts';
-import { planName } from '@/aviation/briefing/plan-wording';
-import { formatKg } from '@/aviation/figures/format';
-import type { FlightReport } from '@/aviation/report/flight-report';
-import type { ReportedSignOff } from '@/aviation/report/sign-offs';
-import { formatDayAndTime } from '@/aviation/time/format';
-import type { Delay } from '@/aviation/trip/delays';
+import { PART_LABELS } from '@/core/aviation/briefing/parts';
+import { formatKg } from '@/core/aviation/mass';
+import { planName } from '@/core/aviation/plan/plan-wording';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import type { FlightReport } from '@/core/records/report/flight-report';
+import type { ReportedSignOff } from '@/core/records/report/sign-offs';
+import type { Delay } from '@/core/records/trip/delays';
 
 export function describeDelay({ code, minutes, remark }: Delay): string {
   return compact([`code ${code}`, `${minutes} min`, remark]).join(', ');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { formatDayAndTime } from '@/aviation/time/format';
 import { Banner } from '@/components/banner';
+import { formatDayAndTime } from '@/core/aviation/time-format';
 import { useSessionWarning } from '@/store/hooks/use-pilot';
 import { useAccess } from '@/sync/use-access';
 

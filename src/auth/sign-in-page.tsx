@@ -12,7 +12,7 @@ import { FailureNote } from '@/components/failure-note';
 import { FormBody } from '@/components/form-body';
 import { FormInput } from '@/components/form-input';
 import { useIsOnline } from '@/store/hooks/use-phone';
-import type { SignInReason } from '@/store/session-store';
+import type { SignInReason } from '@/store/sign-in-store';
 import { useAccess } from '@/sync/use-access';
 import { haptic } from '@/utils/haptics';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { formatCount } from '@/aviation/figures/format';
 import { Button } from '@/components/button';
 import { QuestionSheet } from '@/components/question-sheet';
 import { attempt } from '@/components/toast';
+import { formatCount } from '@/core/aviation/figures';
 import { useAccess } from '@/sync/use-access';
 
 const WHAT_GOES = 'Flights and briefings leave this phone, and signing in again needs a connection.';

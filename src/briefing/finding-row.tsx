@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { AttentionItem, Change } from '@/aviation/review/review-types';
 import { LEVEL_LOOKS } from '@/briefing/level-looks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import type { AttentionItem, Change } from '@/core/review/review-types';
 
 export type ListedFinding = AttentionItem | Change;
 

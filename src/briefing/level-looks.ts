@@ -1,5 +1,6 @@
-import type { AttentionItem, Change } from '@/aviation/review/review-types';
 import type { IconName } from '@/components/icon';
+import type { Colour } from '@/core/aviation/weather/weather-schema';
+import type { AttentionItem, Change } from '@/core/review/review-types';
 import type { Tone } from '@/theme/tones';
 
 type Level = (AttentionItem | Change)['level'];
@@ -10,4 +11,11 @@ export const LEVEL_LOOKS: Record<Level, { tone: Tone; icon: IconName; word: stri
   caution: { tone: 'caution', icon: 'alert-triangle', word: 'Caution' },
   unknown: { tone: 'quiet', icon: 'help-circle', word: 'Not known' },
   info: { tone: 'quiet', icon: 'info', word: 'Information' },
+};
+
+export const COLOUR_TONES: Record<Colour, Tone> = {
+  green: 'good',
+  amber: 'caution',
+  red: 'warning',
+  none: 'quiet',
 };

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import type { Source } from '@/aviation/review/review-types';
 import type { ChangesSince } from '@/briefing/changes/use-changes';
+import type { Source } from '@/core/review/review-types';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 type PageName =

@@ -1,7 +1,7 @@
-import { reviewBriefing } from '@/aviation/review/review-briefing';
-import type { Review } from '@/aviation/review/review-types';
-import { tripLogOf } from '@/aviation/trip/trip-log';
 import { useWhatIfDelay } from '@/briefing/late/what-if-delay';
+import { tripLogOf } from '@/core/records/trip/trip-log';
+import { reviewBriefing } from '@/core/review/review-briefing';
+import type { Review } from '@/core/review/review-types';
 import { createDerived } from '@/store/derived';
 import { useBriefing } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';

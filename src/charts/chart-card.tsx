@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import { describePublishing, isPicture } from '@/charts/chart-docs';
 import { PAPER } from '@/charts/picture-viewer';
 import { useIsOnPhone } from '@/charts/use-charts-on-phone';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { describePublishing, isPicture } from '@/core/aviation/briefing/charts';
 import { useServices } from '@/store/hooks/use-phone';
 
 export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {

@@ -3,8 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import { describePublishing } from '@/charts/chart-docs';
 import type { PartStates } from '@/charts/charts-page';
 import { PictureViewer } from '@/charts/picture-viewer';
 import { TextViewer } from '@/charts/text-viewer';
@@ -12,6 +10,8 @@ import { useIsOnPhone } from '@/charts/use-charts-on-phone';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState, FailedState } from '@/components/states';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { describePublishing } from '@/core/aviation/briefing/charts';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useServices } from '@/store/hooks/use-phone';
 

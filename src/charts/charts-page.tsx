@@ -1,13 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { PART_LABELS } from '@/aviation/briefing/parts';
 import { ChartCard } from '@/charts/chart-card';
-import { groupCharts } from '@/charts/chart-docs';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
 import { AppText } from '@/components/app-text';
 import { PageFrame } from '@/components/page-frame';
 import { SectionLabel } from '@/components/section-label';
 import { BlankState } from '@/components/states';
+import { groupCharts } from '@/core/aviation/briefing/charts';
+import { PART_LABELS } from '@/core/aviation/briefing/parts';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 

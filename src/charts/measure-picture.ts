@@ -1,6 +1,6 @@
 import { Image } from 'react-native';
 
-import type { Size } from '@/aviation/route/geometry';
+import type { Size } from '@/core/aviation/route/geometry';
 
 // Rejects when the file is not a picture that the phone can read.
 export function measurePicture(uri: string): Promise<Size> {

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { fitInside, type Size } from '@/aviation/route/geometry';
 import { measurePicture } from '@/charts/measure-picture';
 import { useLoaded } from '@/charts/use-loaded';
 import { Zoomable } from '@/charts/zoomable';
@@ -11,6 +10,7 @@ import { FootBar } from '@/components/foot-bar';
 import { IconButton } from '@/components/icon-button';
 import { Measured } from '@/components/measured';
 import { LoadingState } from '@/components/states';
+import { fitInside, type Size } from '@/core/aviation/route/geometry';
 
 // Charts are drawn for paper, and some leave their background clear.
 export const PAPER = 'white';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 
-import { formatCount } from '@/aviation/figures/format';
-import type { Waypoint } from '@/aviation/plan/plan-schema';
-import type { Point, Size } from '@/aviation/route/geometry';
-import { sketchRoute, withPositions, type PlacedWaypoint } from '@/aviation/route/sketch';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Measured } from '@/components/measured';
+import { formatCount } from '@/core/aviation/figures';
+import type { Waypoint } from '@/core/aviation/plan/plan-schema';
+import type { Point, Size } from '@/core/aviation/route/geometry';
+import { sketchRoute, withPositions, type PlacedWaypoint } from '@/core/aviation/route/sketch';
 import { FONT_FAMILIES } from '@/theme/font-families';
 import { useColours } from '@/theme/scheme';
 

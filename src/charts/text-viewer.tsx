@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import { decodeText } from '@/aviation/files/bytes';
 import { useLoaded } from '@/charts/use-loaded';
 import { AppText } from '@/components/app-text';
 import { useListPadding } from '@/components/scroll-body';
 import { LoadingState } from '@/components/states';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { decodeText } from '@/core/readers/files/bytes';
 import { useServices } from '@/store/hooks/use-phone';
 
 export function TextViewer({ chart, onError }: { chart: ChartDoc; onError: () => void }): ReactNode {

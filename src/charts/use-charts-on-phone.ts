@@ -1,4 +1,4 @@
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';
 import { useServices } from '@/store/hooks/use-phone';
 

@@ -1,4 +1,4 @@
-import type { Point, Size } from '@/aviation/route/geometry';
+import type { Point, Size } from '@/core/aviation/route/geometry';
 
 // How large the picture is drawn, and where its middle is from the middle of the frame
 type Zoom = Point & { scale: number };

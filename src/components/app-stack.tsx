@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { FailsAlone } from '@/components/fails-alone';
+import { FailsAlone } from '@/components/error-boundary';
 import { PageFrame } from '@/components/page-frame';
 import { useColours } from '@/theme/scheme';
 

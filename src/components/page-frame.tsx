@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
-import { FailsAlone } from '@/components/fails-alone';
+import { FailsAlone } from '@/components/error-boundary';
 import { ScrollBody } from '@/components/scroll-body';
 import { TitleBar, type TitleBarProps } from '@/components/title-bar';
 

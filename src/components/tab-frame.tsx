@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Backdrop } from '@/components/backdrop';
-import { FailsAlone } from '@/components/fails-alone';
+import { FailsAlone } from '@/components/error-boundary';
 import { Pinned } from '@/components/pinned';
 
 type TabFrameProps = { title: string; actions?: ReactNode; children: ReactNode };

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import type { FlightState } from '@/aviation/flight/flight-state';
+import type { FlightState } from '@/core/records/flight/flight-state';
 
 export const SECTIONS = [
   { value: 'briefing', label: 'Briefing' },

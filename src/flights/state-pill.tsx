@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { STATE_LABELS, type FlightState } from '@/aviation/flight/flight-state';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
-import type { FlightStanding } from '@/store/flight-standing';
+import { STATE_LABELS, type FlightState } from '@/core/records/flight/flight-state';
+import type { FlightStanding } from '@/store/flight-status';
 import type { Tone } from '@/theme/tones';
 
 const LOOKS: Record<FlightState, { tone: Tone; icon?: IconName }> = {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
-import type { UploadStatus } from '@/store/flight-standing';
+import type { UploadStatus } from '@/store/flight-status';
 
 // Only the icon takes a colour, so a closed flight's row keeps its one font colour.
 export function UploadMark({ upload }: { upload: UploadStatus }): ReactNode {

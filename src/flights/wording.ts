@@ -1,7 +1,7 @@
-import { PART_LABELS } from '@/aviation/briefing/parts';
-import type { FlightHeader } from '@/aviation/plan/plan-schema';
-import { formatAge, formatSpan } from '@/aviation/time/format';
-import { cutToMinute, minutesBetween, type Instant } from '@/aviation/time/instant';
+import { PART_LABELS } from '@/core/aviation/briefing/parts';
+import type { FlightHeader } from '@/core/aviation/plan/plan-schema';
+import { cutToMinute, minutesBetween, type Instant } from '@/core/aviation/time';
+import { formatAge, formatSpan } from '@/core/aviation/time-format';
 import type { UpdateOutcome } from '@/sync/update-data';
 
 export function describeRoute({ depIcao, destIcao }: FlightHeader): string {

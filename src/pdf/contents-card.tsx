@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describePartAge } from '@/aviation/briefing/part-age';
-import { PART_LABELS, type PartName } from '@/aviation/briefing/parts';
-import { planName } from '@/aviation/briefing/plan-wording';
-import { crewSignOffs } from '@/aviation/briefing/sign-off';
-import { formatCount } from '@/aviation/figures/format';
-import { savedRecalcs } from '@/aviation/fuel/recalculate';
-import { formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
-import type { BriefingPaper } from '@/pdf/briefing/paper';
+import { describePartAge, PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
+import { formatCount } from '@/core/aviation/figures';
+import { planName } from '@/core/aviation/plan/plan-wording';
+import { formatTime } from '@/core/aviation/time-format';
+import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import { savedRecalcs } from '@/core/records/flight/recalculations';
+import { crewSignOffs } from '@/core/records/flight/sign-off';
 
 type Line = { label: string; text: string; needsCare?: boolean };
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatCount } from '@/aviation/figures/format';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { RowsCard } from '@/components/card';
@@ -10,10 +9,10 @@ import { ListRow } from '@/components/list-row';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
-import type { AttachedChart } from '@/pdf/briefing/attach-chart';
-import { makeBriefingPdf } from '@/pdf/briefing/make-briefing-pdf';
-import type { BriefingPaper, Verdicts } from '@/pdf/briefing/paper';
+import { formatCount } from '@/core/aviation/figures';
+import type { AttachedChart, BriefingPaper, Verdicts } from '@/core/documents/briefing/briefing-data';
 import { ContentsCard } from '@/pdf/contents-card';
+import { makeBriefingPdf } from '@/pdf/make-pdf';
 import { usePdfSharing } from '@/pdf/use-pdf-sharing';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { flightReport } from '@/aviation/report/flight-report';
 import { Button } from '@/components/button';
-import { makeJourneyLogPdf } from '@/pdf/journey-log/make-journey-log-pdf';
+import { flightReport } from '@/core/records/report/flight-report';
+import { makeJourneyLogPdf } from '@/pdf/make-pdf';
 import { usePdfSharing } from '@/pdf/use-pdf-sharing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useServices } from '@/store/hooks/use-phone';

@@ -5,8 +5,8 @@ import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanima
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { SHEET_WIDTH, type Drawing, type Stroke, type Tool } from '@/aviation/notes/drawing';
-import { fitInside, type Point, type Size } from '@/aviation/route/geometry';
+import { fitInside, type Point, type Size } from '@/core/aviation/route/geometry';
+import { SHEET_WIDTH, type Drawing, type Stroke, type Tool } from '@/scratch-pad/drawing';
 import { Ink, useNib } from '@/scratch-pad/ink';
 import { strokePath } from '@/scratch-pad/stroke-path';
 

@@ -1,8 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { hasInk, roomIn, sheetHeightFor, type Drawing, type Room, type Tool } from '@/aviation/notes/drawing';
-import { canUndo } from '@/aviation/notes/stroke-history';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
@@ -13,7 +11,9 @@ import { Segments } from '@/components/segments';
 import { attempt } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { DeleteDrawingButton } from '@/scratch-pad/delete-drawing-button';
+import { hasInk, roomIn, sheetHeightFor, type Drawing, type Room, type Tool } from '@/scratch-pad/drawing';
 import { DrawingCanvas } from '@/scratch-pad/drawing-canvas';
+import { canUndo } from '@/scratch-pad/stroke-history';
 import { useDrawing } from '@/scratch-pad/use-drawing';
 import type { NoteEditor } from '@/scratch-pad/use-note-editor';
 import { haptic } from '@/utils/haptics';

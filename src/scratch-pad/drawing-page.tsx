@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { readDrawing } from '@/aviation/notes/drawing';
 import { PageFrame } from '@/components/page-frame';
 import { FailedState } from '@/components/states';
+import { readDrawing } from '@/scratch-pad/drawing';
 import { DrawingEditor } from '@/scratch-pad/drawing-editor';
 import { useNoBackSwipe } from '@/scratch-pad/use-no-back-swipe';
 import { useNoteEditor } from '@/scratch-pad/use-note-editor';

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
-import { readDrawing } from '@/aviation/notes/drawing';
-import { inkBounds } from '@/aviation/notes/ink-bounds';
 import { AppText } from '@/components/app-text';
+import { inkBounds, readDrawing } from '@/scratch-pad/drawing';
 import { Ink } from '@/scratch-pad/ink';
 
 const HEIGHT = 150;

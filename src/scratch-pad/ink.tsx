@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Path, type PathProps } from 'react-native-svg';
 
-import type { Stroke, Tool } from '@/aviation/notes/drawing';
+import type { Stroke, Tool } from '@/scratch-pad/drawing';
 import { strokePath } from '@/scratch-pad/stroke-path';
 import { useColours } from '@/theme/scheme';
 

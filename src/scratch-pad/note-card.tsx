@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Note } from '@/aviation/notes/notes';
-import { formatDayAndTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { SwipeRow } from '@/components/swipe-row';
+import { formatDayAndTime } from '@/core/aviation/time-format';
 import { DrawingPreview } from '@/scratch-pad/drawing-preview';
+import type { Note } from '@/scratch-pad/notes';
 import { openNote } from '@/scratch-pad/open-note';
 import { useNoteActions } from '@/scratch-pad/use-note-actions';
 

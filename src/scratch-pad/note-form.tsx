@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { noteFormSchema } from '@/aviation/notes/note-form-schema';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
+import { noteFormSchema } from '@/scratch-pad/notes';
 import { useNoteEditor } from '@/scratch-pad/use-note-editor';
 
 export function NoteForm(): ReactNode {

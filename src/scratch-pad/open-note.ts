@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { NoteKind } from '@/aviation/notes/notes';
+import type { NoteKind } from '@/scratch-pad/notes';
 
 const EDITORS = { text: '/flights/[flightId]/forms/note', drawing: '/flights/[flightId]/drawing' } as const;
 

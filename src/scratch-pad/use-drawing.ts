@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { writeDrawing, type Drawing, type Stroke } from '@/aviation/notes/drawing';
-import { afterClear, afterUndo, withStroke, type StrokeHistory } from '@/aviation/notes/stroke-history';
+import { writeDrawing, type Drawing, type Stroke } from '@/scratch-pad/drawing';
+import { afterClear, afterUndo, withStroke, type StrokeHistory } from '@/scratch-pad/stroke-history';
 
 type DrawingInProgress = {
   history: StrokeHistory;

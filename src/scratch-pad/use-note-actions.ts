@@ -1,5 +1,4 @@
-import { contentOf, type NoteKind } from '@/aviation/notes/notes';
-import { draftPrefix } from '@/scratch-pad/drafts';
+import { contentOf, draftPrefix, type NoteKind } from '@/scratch-pad/notes';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useDrafts } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { notesOf, sourceOf, type Note, type NoteKind } from '@/aviation/notes/notes';
 import { attempt } from '@/components/toast';
-import { draftNotes } from '@/scratch-pad/drafts';
+import { draftNotes, notesOf, sourceOf, type Note, type NoteKind } from '@/scratch-pad/notes';
 import { useNoteActions, type NoteActions } from '@/scratch-pad/use-note-actions';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useServices } from '@/store/hooks/use-phone';

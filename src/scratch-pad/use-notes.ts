@@ -2,8 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { notesOf, type Note } from '@/aviation/notes/notes';
-import { draftNotes } from '@/scratch-pad/drafts';
+import { draftNotes, notesOf, type Note } from '@/scratch-pad/notes';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useDrafts } from '@/store/hooks/use-pilot';
 

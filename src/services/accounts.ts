@@ -1,7 +1,7 @@
 import { signInWithEmailAndPassword, signOut, type Auth, type User as FirebaseUser } from 'firebase/auth';
 
-import type { User } from '@/aviation/flight/user-schema';
-import { sessionEnded } from '@/aviation/protocol/call-failure';
+import { sessionEnded } from '@/core/api/call-failure';
+import type { User } from '@/core/aviation/user';
 import type { FirebaseClients } from '@/services/firebase';
 import { timedCall } from '@/services/timed-call';
 import type { Accounts, OpenShelf } from '@/services/types';

@@ -1,5 +1,5 @@
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import { CallFailure } from '@/aviation/protocol/call-failure';
+import { CallFailure } from '@/core/api/call-failure';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { signedInAs } from '@/services/accounts';
 import type { FirebaseClients } from '@/services/firebase';
 import { timedCall } from '@/services/timed-call';

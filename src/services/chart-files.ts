@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { chartsFolder, removeFolder, sharedFolder } from '@/services/folders';
 import type { ChartFiles } from '@/services/types';
 

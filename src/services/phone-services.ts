@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { chartFiles } from '@/services/chart-files';
-import { openEncryptedShelf } from '@/services/encrypted-shelves';
+import { openEncryptedShelf } from '@/services/encrypted-storage';
 import { onForeground } from '@/services/foreground';
 import { location } from '@/services/location';
 import { watchNetwork } from '@/services/network';

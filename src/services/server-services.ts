@@ -1,6 +1,6 @@
 import { createAccounts } from '@/services/accounts';
+import { callFunction, createGround } from '@/services/api-client';
 import type { FirebaseClients } from '@/services/firebase';
-import { callFunction, createGround } from '@/services/ground';
 import { timedCall } from '@/services/timed-call';
 import type { OpenShelf, Services, Shelf } from '@/services/types';
 

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 
-import { CALL_TIMEOUT_MS, CallFailure, sessionEnded } from '@/aviation/protocol/call-failure';
+import { CALL_TIMEOUT_MS, CallFailure, sessionEnded } from '@/core/api/call-failure';
 
 const REFUSALS = [
   'permission-denied',

@@ -1,18 +1,13 @@
 import type { ComponentType } from 'react';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import type { Entry, EntryOf } from '@/aviation/entries/entry-schema';
-import type { Flight } from '@/aviation/flight/flight-record';
-import type { User } from '@/aviation/flight/user-schema';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import type {
-  CrewUpdates,
-  CrewUpdatesRequest,
-  TripData,
-  TripDataRequest,
-} from '@/aviation/protocol/crew-calls';
-import type { Diagnostics, Position } from '@/aviation/protocol/diagnostics';
-import type { Instant } from '@/aviation/time/instant';
+import type { CrewUpdates, CrewUpdatesRequest, TripData, TripDataRequest } from '@/core/api/crew-calls';
+import type { Diagnostics, Position } from '@/core/api/diagnostics';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import type { User } from '@/core/aviation/user';
+import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
+import type { Flight } from '@/core/records/flight/flight-record';
 
 export type Unsubscribe = () => void;
 

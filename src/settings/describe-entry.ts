@@ -1,5 +1,5 @@
-import type { Entry } from '@/aviation/entries/entry-schema';
-import { statementOf } from '@/aviation/report/disagreements';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { statementOf } from '@/core/records/report/disagreements';
 
 // "Takeoff: 7 Jan 10:15Z", "Briefing sign-off"
 export function describeEntry(entry: Entry): string {

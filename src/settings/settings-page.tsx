@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { SessionBanner } from '@/auth/session-banner';
 import { SignOutButton } from '@/auth/sign-out-button';
-import { formatCount } from '@/aviation/figures/format';
 import { AppText } from '@/components/app-text';
 import { Card, RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -14,6 +13,7 @@ import { Segments } from '@/components/segments';
 import { TabFrame } from '@/components/tab-frame';
 import { attempt } from '@/components/toast';
 import { Toggle } from '@/components/toggle';
+import { formatCount } from '@/core/aviation/figures';
 import { UploadsCard } from '@/settings/uploads-card';
 import { usePreferences, useServices } from '@/store/hooks/use-phone';
 import { useMinima, usePilot } from '@/store/hooks/use-pilot';

@@ -2,13 +2,13 @@ import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatCount } from '@/aviation/figures/format';
-import { formatDayAndTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
+import { formatCount } from '@/core/aviation/figures';
+import { formatDayAndTime } from '@/core/aviation/time-format';
 import { describeEntry } from '@/settings/describe-entry';
 import { useFlightStanding } from '@/store/hooks/use-flight-list';
 import { useIsOnline } from '@/store/hooks/use-phone';

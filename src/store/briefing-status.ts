@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { partStatusSchema, type PartStatus } from '@/aviation/briefing/parts';
-import { instantSchema, type Instant } from '@/aviation/time/instant';
-import { weatherReportSchema } from '@/aviation/weather/weather-schema';
+import { partStatusSchema, type PartStatus } from '@/core/aviation/briefing/parts';
+import { instantSchema, type Instant } from '@/core/aviation/time';
+import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
 
 // Small enough for the flight list to read, which never opens a briefing.
 export const updateStatusSchema = z.object({

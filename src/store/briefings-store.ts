@@ -1,11 +1,11 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
-import { chartDocSchema, type Briefing, type ChartDoc } from '@/aviation/briefing/briefing-schema';
-import { noticeSchema, sigmetSchema, type Notice, type Sigmet } from '@/aviation/notices/notice-schema';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import type { KnownParts } from '@/aviation/protocol/crew-calls';
-import { weatherReportSchema, type WeatherReport } from '@/aviation/weather/weather-schema';
+import type { KnownParts } from '@/core/api/crew-calls';
+import { chartDocSchema, type Briefing, type ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { noticeSchema, sigmetSchema, type Notice, type Sigmet } from '@/core/aviation/notices/notice-schema';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { weatherReportSchema, type WeatherReport } from '@/core/aviation/weather/weather-schema';
 import { NEVER_UPDATED, updateStatusSchema, type UpdateStatus } from '@/store/briefing-status';
 import { createDerived } from '@/store/derived';
 import { createPartStore, knownVersions, type PartStore } from '@/store/part-store';

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
 import type { Services, Unsubscribe } from '@/services/types';
 
 // Moves the clock as each minute turns, and on return, since timers sleep in the background.

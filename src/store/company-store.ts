@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { opsNoticeSchema, type OpsNotice } from '@/aviation/briefing/briefing-schema';
-import { partStatusSchema } from '@/aviation/briefing/parts';
-import type { CrewUpdates, KnownParts } from '@/aviation/protocol/crew-calls';
-import type { Instant } from '@/aviation/time/instant';
-import { minimaSchema, type Minima } from '@/aviation/weather/minima-schema';
+import type { CrewUpdates, KnownParts } from '@/core/api/crew-calls';
+import { opsNoticeSchema, type OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import { partStatusSchema } from '@/core/aviation/briefing/parts';
+import type { Instant } from '@/core/aviation/time';
+import { minimaSchema, type Minima } from '@/core/aviation/weather/minima';
 import { NEVER_FETCHED, statusAfter } from '@/store/briefing-status';
 import { createPartStore, knownVersions } from '@/store/part-store';
 import type { Storage } from '@/store/storage';

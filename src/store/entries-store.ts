@@ -2,8 +2,8 @@ import { groupBy, partition, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
-import { latestEntries } from '@/aviation/entries/merge';
+import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
+import { latestEntries } from '@/core/records/entries/merge';
 import { entityIdOf, type OutboxStore } from '@/store/outbox-store';
 import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';

@@ -1,10 +1,9 @@
 import { isEqual, uniq } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { entriesOfKind } from '@/aviation/entries/merge';
-import type { EntryOf } from '@/aviation/entries/entry-schema';
-import { flightRecordSchema, type Flight } from '@/aviation/flight/flight-record';
-import { withImport } from '@/aviation/flight/revisions';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { entriesOfKind } from '@/core/records/entries/merge';
+import { flightRecordSchema, withImport, type Flight } from '@/core/records/flight/flight-record';
 import type { OutboxStore } from '@/store/outbox-store';
 import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
-import { compareEntries } from '@/aviation/entries/merge';
-import { instantSchema } from '@/aviation/time/instant';
+import { instantSchema } from '@/core/aviation/time';
+import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
+import { compareEntries } from '@/core/records/entries/merge';
 import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { coverageSchema, type Coverage } from '@/aviation/briefing/briefing-schema';
-import type { PartName } from '@/aviation/briefing/parts';
 import {
   partVersionsSchema,
   type KnownParts,
   type PartAnswer,
   type PartVersions,
-} from '@/aviation/protocol/crew-calls';
+} from '@/core/api/crew-calls';
+import { coverageSchema, type Coverage } from '@/core/aviation/briefing/briefing-schema';
+import type { PartName } from '@/core/aviation/briefing/parts';
 import type { ShelfName } from '@/services/types';
 import { createRecords, type Records } from '@/store/records';
 import type { Storage } from '@/store/storage';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { User } from '@/aviation/flight/user-schema';
+import type { User } from '@/core/aviation/user';
 import { createBriefingsStore, type BriefingsStore } from '@/store/briefings-store';
 import { createCompanyStore, type CompanyStore } from '@/store/company-store';
 import { createEntriesStore, type EntriesStore } from '@/store/entries-store';
@@ -10,7 +10,7 @@ import { createOutboxStore, type OutboxStore } from '@/store/outbox-store';
 import { createPlansStore, type PlansStore } from '@/store/plans-store';
 import { createRecords, type Records } from '@/store/records';
 import type { Storage } from '@/store/storage';
-import { createSyncMarks, type SyncMarks } from '@/store/sync-marks';
+import { createSyncMarks, type SyncMarks } from '@/store/sync-cursors';
 
 // Steps done out of those known so far: the answer, then each chart file.
 export type UpdateProgress = { done: number; total: number };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { planRevisionSchema, type PlanRevision } from '@/aviation/plan/plan-schema';
-import { planDocumentId } from '@/aviation/protocol/crew-calls';
+import { planDocumentId } from '@/core/api/crew-calls';
+import { planRevisionSchema, type PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';
 

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
 import type { OpenShelf, Shelf, ShelfName } from '@/services/types';
 import { createDamageStore, type DamageStore } from '@/store/damage-store';
 

@@ -1,10 +1,10 @@
 import { attemptAsync } from 'es-toolkit';
 
-import type { Entry, EntryOf } from '@/aviation/entries/entry-schema';
-import { CallFailure } from '@/aviation/protocol/call-failure';
+import { CallFailure } from '@/core/api/call-failure';
+import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
 import { entityIdOf } from '@/store/outbox-store';
-import type { Link } from '@/sync/link';
 import { fetchCrewUpdates, receiveFlight } from '@/sync/receive';
+import type { Link } from '@/sync/sync-context';
 
 async function deliverImport(link: Link, entry: EntryOf<'import'>): Promise<void> {
   const { pilot, plans, flights, entries } = link.stores;

@@ -1,5 +1,5 @@
+import type { PhoneStores } from '@/store/app-stores';
 import type { SyncJob } from '@/store/outbox-store';
-import type { PhoneStores } from '@/store/phone-stores';
 
 export type DiagnosticsReporter = {
   countFailedAttempt: () => void;

@@ -1,8 +1,8 @@
 import { attemptAsync } from 'es-toolkit';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import type { PartAnswer } from '@/aviation/protocol/crew-calls';
-import type { Link } from '@/sync/link';
+import type { PartAnswer } from '@/core/api/crew-calls';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import type { Link } from '@/sync/sync-context';
 
 // Matches no version of the ground's, so the whole list is sent again at the next update.
 const UNFINISHED = 'unfinished';

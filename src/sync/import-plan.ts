@@ -1,11 +1,10 @@
-import type { Flight } from '@/aviation/flight/flight-record';
-import { currentRevision } from '@/aviation/flight/revisions';
-import type { FlightHeader, PlanDocument, PlanRevision } from '@/aviation/plan/plan-schema';
-import type { Instant } from '@/aviation/time/instant';
-import { standingOf, type FlightStanding } from '@/store/flight-standing';
+import type { FlightHeader, PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import { standingOf, type FlightStanding } from '@/store/flight-status';
 import type { PilotStores } from '@/store/pilot-stores';
-import type { Link } from '@/sync/link';
 import { makeEntries } from '@/sync/record';
+import type { Link } from '@/sync/sync-context';
 
 export type PlanToImport = { xml: string; document: PlanDocument };
 

@@ -1,13 +1,13 @@
-import type { Entry, EntryBody } from '@/aviation/entries/entry-schema';
-import type { FlightHeader } from '@/aviation/plan/plan-schema';
+import type { FlightHeader } from '@/core/aviation/plan/plan-schema';
+import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import type { Unsubscribe } from '@/services/types';
 import type { UpdateProgress } from '@/store/pilot-stores';
 import type { DiagnosticsReporter } from '@/sync/diagnostics';
 import { findDuplicate, importPlan, type Duplicate, type PlanToImport } from '@/sync/import-plan';
-import { asCallFailure, type Link } from '@/sync/link';
+import { tidy } from '@/sync/prune-cache';
 import { record } from '@/sync/record';
 import { refreshFlights } from '@/sync/refresh-flights';
-import { tidy } from '@/sync/tidy';
+import { asCallFailure, type Link } from '@/sync/sync-context';
 import { updateData, type UpdateOutcome } from '@/sync/update-data';
 import { createUploadQueue, type UploadQueue } from '@/sync/upload-queue';
 

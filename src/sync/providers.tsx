@@ -2,7 +2,7 @@ import { createContext, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { PhoneStoresContext, PilotStoresContext, useProvided } from '@/store/hooks/contexts';
-import type { Phone } from '@/sync/phone';
+import type { Phone } from '@/sync/app-runtime';
 import type { PilotSync } from '@/sync/pilot-sync';
 
 export const PhoneContext = createContext<Phone | null>(null);

@@ -1,10 +1,9 @@
-import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
-import type { Flight } from '@/aviation/flight/flight-record';
-import { revisionsFor } from '@/aviation/flight/revisions';
-import { CallFailure } from '@/aviation/protocol/call-failure';
-import type { CrewEntries } from '@/aviation/protocol/crew-calls';
+import { CallFailure } from '@/core/api/call-failure';
+import type { CrewEntries } from '@/core/api/crew-calls';
+import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
+import { revisionsFor, type Flight } from '@/core/records/flight/flight-record';
 import type { PilotStores } from '@/store/pilot-stores';
-import { asCallFailure, type Link } from '@/sync/link';
+import { asCallFailure, type Link } from '@/sync/sync-context';
 
 // An import or a close is finished only by its own answer, which brings the flight up to date.
 function awaitsAnswer({ outbox }: PilotStores, { id, kind }: Entry): boolean {

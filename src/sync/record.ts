@@ -1,12 +1,12 @@
 import { without } from 'es-toolkit';
 
-import { entryFault } from '@/aviation/entries/entry-fault';
-import { entrySchema, type Entry, type EntryBody } from '@/aviation/entries/entry-schema';
-import { opsNoticesInForce } from '@/aviation/entries/personal';
-import { Refusal } from '@/aviation/refusal';
-import { standingOf } from '@/store/flight-standing';
+import { Refusal } from '@/core/aviation/refusal';
+import { entrySchema, type Entry, type EntryBody } from '@/core/records/entries/entry-schema';
+import { opsNoticesInForce } from '@/core/records/entries/personal';
+import { entryFault } from '@/core/records/flight/entry-checks';
+import { standingOf } from '@/store/flight-status';
 import { entityIdOf } from '@/store/outbox-store';
-import type { Link } from '@/sync/link';
+import type { Link } from '@/sync/sync-context';
 
 // Entries that are saved together are checked together, so several times can change date at once.
 function checkRules({ services, stores }: Link, entry: Entry, savedWith: Entry[]): void {

@@ -1,8 +1,8 @@
 import { chunk, orderBy } from 'es-toolkit';
 
-import { minutesAfter } from '@/aviation/time/instant';
-import { requireOpen, type Link } from '@/sync/link';
+import { minutesAfter } from '@/core/aviation/time';
 import { fetchCrewUpdates, receiveEntries, receiveFlight, rereadFlight } from '@/sync/receive';
+import { requireOpen, type Link } from '@/sync/sync-context';
 
 // A closed flight is asked about for a week, because the other pilot's entries can come late.
 const RECENT_MINUTES = 7 * 24 * 60;

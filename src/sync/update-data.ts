@@ -1,17 +1,16 @@
 import { attempt, mapValues } from 'es-toolkit';
 
-import { PART_NAMES, type PartName } from '@/aviation/briefing/parts';
-import { minimaInUse } from '@/aviation/entries/personal';
-import type { Flight } from '@/aviation/flight/flight-record';
-import { currentRevision } from '@/aviation/flight/revisions';
-import { CallFailure } from '@/aviation/protocol/call-failure';
-import type { TripData } from '@/aviation/protocol/crew-calls';
-import { snapshotOf } from '@/aviation/review/snapshot';
+import { CallFailure } from '@/core/api/call-failure';
+import type { TripData } from '@/core/api/crew-calls';
+import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
+import { minimaInUse } from '@/core/records/entries/personal';
+import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import { snapshotOf } from '@/core/review/snapshot';
 import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
 import type { PilotStores, UpdateProgress } from '@/store/pilot-stores';
 import { downloadCharts } from '@/sync/download-charts';
-import { asCallFailure, requireOpen, type Link } from '@/sync/link';
 import { receiveCrewEntries, rereadFlight } from '@/sync/receive';
+import { asCallFailure, requireOpen, type Link } from '@/sync/sync-context';
 import type { UploadQueue } from '@/sync/upload-queue';
 
 export type UpdateOutcome = {

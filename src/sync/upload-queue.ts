@@ -1,11 +1,25 @@
 import { attempt, Mutex } from 'es-toolkit';
 
-import type { CallFailure } from '@/aviation/protocol/call-failure';
+import type { CallFailure } from '@/core/api/call-failure';
+import type { Instant } from '@/core/aviation/time';
 import type { Unsubscribe } from '@/services/types';
 import { NOT_YET_TRIED, type SyncJob } from '@/store/outbox-store';
-import { MAX_ATTEMPTS, msUntilDue } from '@/sync/backoff';
 import { deliver } from '@/sync/deliver';
-import { asCallFailure, type Link } from '@/sync/link';
+import { asCallFailure, type Link } from '@/sync/sync-context';
+
+export const MAX_ATTEMPTS = 10;
+
+// It doubles each time, so ten attempts span about 43 minutes.
+const FIRST_WAIT_MS = 5000;
+
+// Zero when the job is due.
+export function msUntilDue({ attempts, lastAttemptUtc }: SyncJob, now: Instant): number {
+  if (!lastAttemptUtc) return 0;
+  const waitedMs = Date.parse(now) - Date.parse(lastAttemptUtc);
+  // A clock that was set back must not hold the job until it catches up.
+  if (waitedMs < 0) return 0;
+  return Math.max(0, FIRST_WAIT_MS * 2 ** (attempts - 1) - waitedMs);
+}
 
 export type UploadQueue = {
   // Tries each job that is due, oldest first. It never rejects.

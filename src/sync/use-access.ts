@@ -1,12 +1,12 @@
 import { delay } from 'es-toolkit';
 import { useStore } from 'zustand';
 
-import { CALL_TIMEOUT_MS } from '@/aviation/protocol/call-failure';
+import { CALL_TIMEOUT_MS } from '@/core/api/call-failure';
 import { useProvided, useWatched } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-phone';
-import { signInReason, type SignInReason } from '@/store/session-store';
-import type { Duty } from '@/sync/duty';
-import type { Phone } from '@/sync/phone';
+import { signInReason, type SignInReason } from '@/store/sign-in-store';
+import type { Phone } from '@/sync/app-runtime';
+import type { Duty } from '@/sync/pilot-session';
 import { PhoneContext } from '@/sync/providers';
 
 type Access = Pick<Phone, 'signIn' | 'signOut' | 'checkSession'> & {

@@ -1,7 +1,7 @@
-import type { EntryBody } from '@/aviation/entries/entry-schema';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import { offBlockRevision } from '@/aviation/trip/off-block-revision';
-import { tripLogOf, type TripLog } from '@/aviation/trip/trip-log';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { EntryBody } from '@/core/records/entries/entry-schema';
+import { offBlockRevision } from '@/core/records/flight/off-block-revision';
+import { tripLogOf, type TripLog } from '@/core/records/trip/trip-log';
 import { useOpenFlight, type OpenFlight } from '@/store/hooks/use-open-flight';
 import { usePilot } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';

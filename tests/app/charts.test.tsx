@@ -3,10 +3,10 @@ import { Image } from 'react-native';
 
 import { press, see, updateData } from '../support/app';
 import { openBriefing, openUpdatedBriefing, publishFineDay } from '../support/briefed-flight';
-import { blankPdf } from '../support/pdfs';
-import { givePicturesSize } from '../support/pictures';
 import { layOut } from '../support/gestures';
 import { addChart } from '../support/ground';
+import { blankPdf } from '../support/pdfs';
+import { givePicturesSize } from '../support/pictures';
 
 beforeEach(() => givePicturesSize(1600, 1100));
 

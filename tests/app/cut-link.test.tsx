@@ -1,9 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore/lite';
 
-import { minimaInUse } from '@/aviation/entries/personal';
-import { readPlan } from '@/aviation/plan/read-plan';
-import { standingOf } from '@/store/flight-standing';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import { minimaInUse } from '@/core/records/entries/personal';
+import { standingOf } from '@/store/flight-status';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, see, type App } from '../support/app';

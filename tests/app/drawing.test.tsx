@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
-import { writeDrawing } from '@/aviation/notes/drawing';
+import { writeDrawing } from '@/scratch-pad/drawing';
 import { Ink } from '@/scratch-pad/ink';
 
 import { press, see } from '../support/app';

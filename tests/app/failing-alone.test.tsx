@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as review from '@/aviation/review/review-briefing';
+import * as review from '@/core/review/review-briefing';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, press, see } from '../support/app';

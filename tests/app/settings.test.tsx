@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { CallFailure } from '@/aviation/protocol/call-failure';
-import * as groundService from '@/services/ground';
+import { CallFailure } from '@/core/api/call-failure';
+import * as groundService from '@/services/api-client';
 
 import { launchApp, press, see, type App } from '../support/app';
 import { resetGround, storedDocuments } from '../support/ground';

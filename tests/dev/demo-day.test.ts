@@ -1,6 +1,6 @@
-import { readFeed } from '@/aviation/feeds/read-feed';
-import { readPlan } from '@/aviation/plan/read-plan';
-import { reviewBriefing } from '@/aviation/review/review-briefing';
+import { readFeed } from '@/core/readers/messages/read-feed';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import { reviewBriefing } from '@/core/review/review-briefing';
 
 import { demoFlights } from '../../dev/demo/flights';
 import { noticesText } from '../../dev/demo/notices';

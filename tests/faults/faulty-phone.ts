@@ -1,9 +1,9 @@
 import { mapValues } from 'es-toolkit';
 
-import { CallFailure } from '@/aviation/protocol/call-failure';
+import { CallFailure } from '@/core/api/call-failure';
 
-import { cockpit } from '../support/cockpit';
 import type { MemoryGround } from '../support/memory-ground';
+import { cockpit } from '../support/test-app';
 
 export const FATES = ['answered', 'dropped', 'answerLost', 'deliveredLate', 'deliveredTwice'] as const;
 

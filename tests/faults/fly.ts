@@ -1,8 +1,8 @@
-import { Refusal } from '@/aviation/refusal';
-import { tripLogOf } from '@/aviation/trip/trip-log';
+import { Refusal } from '@/core/aviation/refusal';
+import { tripLogOf } from '@/core/records/trip/trip-log';
 
-import { groundWithFlight, PLAN, settle } from '../support/cockpit';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
+import { groundWithFlight, PLAN, settle } from '../support/test-app';
 import { faultyPhone } from './faulty-phone';
 
 const CREW = [CAPTAIN, FIRST_OFFICER];

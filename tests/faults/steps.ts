@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { TIME_FIELDS } from '@/aviation/entries/trip-bodies';
-import { minutesAfter } from '@/aviation/time/instant';
+import { minutesAfter } from '@/core/aviation/time';
+import { TIME_FIELDS } from '@/core/records/entries/trip-bodies';
 
 import { FATES } from './faulty-phone';
 

@@ -1,7 +1,7 @@
 import { omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { flightReport } from '@/aviation/report/flight-report';
+import { flightReport } from '@/core/records/report/flight-report';
 
 import { fly } from './fly';
 import { steps } from './steps';

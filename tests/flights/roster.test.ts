@@ -1,7 +1,7 @@
-import type { FlightState } from '@/aviation/flight/flight-state';
+import type { FlightState } from '@/core/records/flight/flight-state';
 import { currentFlight, dayOf, openFlightsOfDay, rosterItems } from '@/flights/list/roster';
 import { describeTimeToGo } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-standing';
+import type { FlightStanding } from '@/store/flight-status';
 
 // '15T10:00' is 10:00Z on 15 January.
 const at = (time: string) => `2027-01-${time}:00.000Z`;

@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
 
-import { opsRequestSchemas } from '@/aviation/protocol/ops-requests';
+import { opsRequestSchemas } from '@/core/api/ops-requests';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { addChart, asOps, callAs, publishPlan, resetGround } from '../support/ground';

@@ -1,5 +1,5 @@
-import type { Entry } from '@/aviation/entries/entry-schema';
-import { crewUpdatesSchema } from '@/aviation/protocol/crew-calls';
+import { crewUpdatesSchema } from '@/core/api/crew-calls';
+import type { Entry } from '@/core/records/entries/entry-schema';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import {

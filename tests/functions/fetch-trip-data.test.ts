@@ -1,7 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 
-import { PART_NAMES } from '@/aviation/briefing/parts';
-import type { TripData } from '@/aviation/protocol/crew-calls';
+import type { TripData } from '@/core/api/crew-calls';
+import { PART_NAMES } from '@/core/aviation/briefing/parts';
 
 import { readsOfTripData } from '../../bench/document-reads';
 import { planXml } from '../../dev/demo/plan-xml';

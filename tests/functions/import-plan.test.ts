@@ -1,4 +1,4 @@
-import { readPlan } from '@/aviation/plan/read-plan';
+import { readPlan } from '@/core/readers/plan/read-plan';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { asOps, callAs, publishPlan, readReport, resetGround, storedDocuments } from '../support/ground';

@@ -1,6 +1,6 @@
 import { chunk, range } from 'es-toolkit';
 
-import { MAX_REPORTS_PER_CALL } from '@/aviation/protocol/ops-requests';
+import { MAX_REPORTS_PER_CALL } from '@/core/api/ops-requests';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import {
@@ -11,8 +11,8 @@ import {
   readReport,
   resetGround,
   setGroundTime,
-  storeDocument,
   storedDocuments,
+  storeDocument,
 } from '../support/ground';
 import { tokenOf } from '../support/ground-direct';
 import { closeAs, closeRequest, entryBy, NOW } from '../support/ground-trip';

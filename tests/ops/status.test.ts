@@ -1,4 +1,4 @@
-import type { EntryBody } from '@/aviation/entries/entry-schema';
+import type { EntryBody } from '@/core/records/entries/entry-schema';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import {

@@ -1,5 +1,5 @@
-import { startBinder } from '@/pdf/binder';
-import { attachChart } from '@/pdf/briefing/attach-chart';
+import { attachChart } from '@/pdf/attach-chart';
+import { startBinder } from '@/pdf/pdf-merger';
 
 import { memoryDevice } from '../support/memory-device';
 import { blankPdf } from '../support/pdfs';

@@ -7,8 +7,8 @@ import { openFirebase } from '@/services/firebase';
 import { serverServices } from '@/services/server-services';
 import type { Ground, OpenShelf, Shelf } from '@/services/types';
 
-import type { EmulatorAddresses } from '../../dev/emulators-addresses';
-import { functionsUrl } from '../../dev/emulators-admin';
+import type { EmulatorAddresses } from '../../dev/emulators/addresses';
+import { functionsUrl } from '../../dev/emulators/admin';
 
 // A call on a link that a test has cut never ends.
 const LONGEST_CALL_MS = 3000;

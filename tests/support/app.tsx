@@ -8,10 +8,10 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import { hideToast } from '@/components/toast';
 import { Root } from '@/root';
 import type { PickedFile, Services } from '@/services/types';
-import { phoneOf } from '@/sync/phone';
+import { phoneOf } from '@/sync/app-runtime';
 
-import { addressesFromEnv, type EmulatorAddresses } from '../../dev/emulators-addresses';
-import type { Login } from '../../dev/emulators-admin';
+import { addressesFromEnv, type EmulatorAddresses } from '../../dev/emulators/addresses';
+import type { Login } from '../../dev/emulators/admin';
 import { appServer } from './app-server';
 import { memoryDevice, type MemoryDevice } from './memory-device';
 import { CAPTAIN } from './people';

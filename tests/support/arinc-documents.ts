@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
 
-import { readFile } from '@/aviation/files/read-file';
+import { readFile } from '@/core/readers/folder/read-file';
 
 import { planSpec } from '../../dev/demo/plan-spec';
 import { headersXml } from '../../dev/demo/plan-xml';

@@ -1,8 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { addressesFromEnv } from '../../dev/emulators-addresses';
-import { opsEnv } from '../../dev/emulators-admin';
+import { addressesFromEnv } from '../../dev/emulators/addresses';
+import { opsEnv } from '../../dev/emulators/admin';
 import { runOps } from '../../dev/run-ops';
 import { OPS } from './people';
 

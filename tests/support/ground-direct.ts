@@ -8,8 +8,8 @@ import {
   setDoc,
 } from 'firebase/firestore/lite';
 
-import { addressesFromEnv } from '../../dev/emulators-addresses';
-import { functionsUrl, type Login } from '../../dev/emulators-admin';
+import { addressesFromEnv } from '../../dev/emulators/addresses';
+import { functionsUrl, type Login } from '../../dev/emulators/admin';
 
 // Reaches the emulators without the app or the command line in between.
 

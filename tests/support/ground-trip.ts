@@ -1,6 +1,6 @@
-import type { Entry, EntryBody } from '@/aviation/entries/entry-schema';
-import { readPlan } from '@/aviation/plan/read-plan';
-import { tripDataSchema } from '@/aviation/protocol/crew-calls';
+import { tripDataSchema } from '@/core/api/crew-calls';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 
 import { callAs, storedDocuments } from './ground-direct';
 import { CAPTAIN } from './people';

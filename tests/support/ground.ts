@@ -1,8 +1,8 @@
-import type { ChartKind } from '@/aviation/briefing/briefing-schema';
-import type { Instant } from '@/aviation/time/instant';
+import type { ChartKind } from '@/core/aviation/briefing/briefing-schema';
+import type { Instant } from '@/core/aviation/time';
 
-import { addressesFromEnv } from '../../dev/emulators-addresses';
-import { addAccount, clearEmulators, opsEnv, setServerTime } from '../../dev/emulators-admin';
+import { addressesFromEnv } from '../../dev/emulators/addresses';
+import { addAccount, clearEmulators, opsEnv, setServerTime } from '../../dev/emulators/admin';
 import { readServerTime } from '../../dev/functions/server-time';
 import { publishChart } from '../../ops/publish/publish-chart';
 import type { CompleteSet } from '../../ops/publish/publish-feed';

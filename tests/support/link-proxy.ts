@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 
-import type { EmulatorAddresses } from '../../dev/emulators-addresses';
+import type { EmulatorAddresses } from '../../dev/emulators/addresses';
 
 // Stands between the phone and the emulators, on loopback, and misbehaves when told to.
 export async function startLinkProxy(emulators: EmulatorAddresses) {

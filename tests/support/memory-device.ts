@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import type { ChartFiles, Shelf } from '@/services/types';
 
 function listeners() {

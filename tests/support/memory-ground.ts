@@ -1,15 +1,14 @@
 import { isEqual } from 'es-toolkit';
 
-import type { ChartDoc } from '@/aviation/briefing/briefing-schema';
-import { PART_NAMES, type PartName } from '@/aviation/briefing/parts';
-import type { Entry } from '@/aviation/entries/entry-schema';
-import { compareEntries } from '@/aviation/entries/merge';
-import type { Flight } from '@/aviation/flight/flight-record';
-import { withImport, withRevision } from '@/aviation/flight/revisions';
-import type { PlanDocument, PlanRevision } from '@/aviation/plan/plan-schema';
-import { readPlan } from '@/aviation/plan/read-plan';
-import { CallFailure } from '@/aviation/protocol/call-failure';
-import type { KnownParts } from '@/aviation/protocol/crew-calls';
+import { CallFailure } from '@/core/api/call-failure';
+import type { KnownParts } from '@/core/api/crew-calls';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
+import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { compareEntries } from '@/core/records/entries/merge';
+import { withImport, withRevision, type Flight } from '@/core/records/flight/flight-record';
 import type { Ground } from '@/services/types';
 
 // The server in memory, for tests that need thousands of runs or an exact order of events.

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import type { NoteContent } from '@/aviation/entries/note-bodies';
+import type { NoteContent } from '@/core/records/entries/note-bodies';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, type App } from './app';

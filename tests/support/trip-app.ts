@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { EntryBody } from '@/aviation/entries/entry-schema';
+import type { EntryBody } from '@/core/records/entries/entry-schema';
 
 import type { PlanSpec } from '../../dev/demo/plan-spec';
 import { planXml } from '../../dev/demo/plan-xml';

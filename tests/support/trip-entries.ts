@@ -1,8 +1,8 @@
-import type { Entry, EntryBody } from '@/aviation/entries/entry-schema';
-import type { FuelFieldName, TimeFieldName } from '@/aviation/entries/trip-bodies';
-import type { Flight } from '@/aviation/flight/flight-record';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import { readPlan } from '@/aviation/plan/read-plan';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
+import type { FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
+import type { Flight } from '@/core/records/flight/flight-record';
 
 import type { PlanSpec } from '../../dev/demo/plan-spec';
 import { planXml } from '../../dev/demo/plan-xml';

@@ -1,4 +1,4 @@
-import { deadLink, settle, signedInCockpit, workingLink } from '../support/cockpit';
+import { deadLink, settle, signedInCockpit, workingLink } from '../support/test-app';
 
 async function failOnceThenReconnect(app) {
   app.link = deadLink;

@@ -1,13 +1,12 @@
-import { minimaInUse, opsNoticesInForce } from '@/aviation/entries/personal';
-import { signOffBy } from '@/aviation/flight/flight-state';
-import { readDrawing } from '@/aviation/notes/drawing';
-import { notesOf } from '@/aviation/notes/notes';
-import { flightReport } from '@/aviation/report/flight-report';
-import { readSnapshot } from '@/aviation/review/snapshot';
-import { draftNotes } from '@/scratch-pad/drafts';
+import { minimaInUse, opsNoticesInForce } from '@/core/records/entries/personal';
+import { signOffBy } from '@/core/records/flight/sign-off';
+import { flightReport } from '@/core/records/report/flight-report';
+import { readSnapshot } from '@/core/review/snapshot';
+import { readDrawing } from '@/scratch-pad/drawing';
+import { draftNotes, notesOf } from '@/scratch-pad/notes';
 
-import { cockpit, FLIGHT_ID } from '../support/cockpit';
 import { CAPTAIN } from '../support/people';
+import { cockpit, FLIGHT_ID } from '../support/test-app';
 import stored from './format-1.json';
 
 // A phone's storage as format 1 wrote it, with every kind of record. Every later version must open it whole.

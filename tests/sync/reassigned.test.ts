@@ -1,7 +1,7 @@
-import { draftPrefix } from '@/scratch-pad/drafts';
+import { draftPrefix } from '@/scratch-pad/notes';
 
-import { FLIGHT_ID, signedInCockpit } from '../support/cockpit';
 import { FIRST_OFFICER } from '../support/people';
+import { FLIGHT_ID, signedInCockpit } from '../support/test-app';
 
 const TWO_DAYS = 2 * 24 * 60;
 

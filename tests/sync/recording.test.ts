@@ -1,7 +1,7 @@
-import { tripLogOf } from '@/aviation/trip/trip-log';
+import { tripLogOf } from '@/core/records/trip/trip-log';
 
-import { FLIGHT_ID, PLAN, signedInCockpit } from '../support/cockpit';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
+import { FLIGHT_ID, PLAN, signedInCockpit } from '../support/test-app';
 
 const CLOSED = 'This flight is closed';
 const NOTICE = {

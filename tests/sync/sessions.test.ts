@@ -1,7 +1,7 @@
-import { isSessionEnding } from '@/aviation/flight/session-age';
+import { isSessionEnding } from '@/store/sign-in-store';
 
-import { FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/cockpit';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
+import { FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/test-app';
 
 const DAY = 1440;
 const CACHE = ['flights', 'entries', 'status', 'plans', 'briefings'];

@@ -1,4 +1,4 @@
-import { FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/cockpit';
+import { FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/test-app';
 
 function fillStorage(app, fullShelf) {
   app.device.beforeWrite = (shelf, _key, value) => {

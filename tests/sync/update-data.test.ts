@@ -1,5 +1,5 @@
-import { deadLink, FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/cockpit';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
+import { deadLink, FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/test-app';
 
 const DAY = 1440;
 

@@ -1,7 +1,7 @@
-import { CallFailure } from '@/aviation/protocol/call-failure';
-import { sendInBackground } from '@/sync/phone';
+import { CallFailure } from '@/core/api/call-failure';
+import { sendInBackground } from '@/sync/app-runtime';
 
-import { deadLink, FLIGHT_ID, PLAN, signedInCockpit, workingLink } from '../support/cockpit';
+import { deadLink, FLIGHT_ID, PLAN, signedInCockpit, workingLink } from '../support/test-app';
 
 async function failAttempts(app, count) {
   app.link = deadLink;

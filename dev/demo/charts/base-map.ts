@@ -1,9 +1,10 @@
+import { readFileSync } from 'node:fs';
+
 import { Resvg } from '@resvg/resvg-js';
-import { geoGraticule, geoPath, geoStereographic, geoCentroid, type GeoProjection } from 'd3-geo';
+import { geoCentroid, geoGraticule, geoPath, geoStereographic, type GeoProjection } from 'd3-geo';
 import { escape } from 'es-toolkit';
 import { feature } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
-import { readFileSync } from 'node:fs';
 
 import type { PlanSpec } from '../plan-spec';
 

@@ -1,8 +1,8 @@
 import { utc } from '@date-fns/utc';
 import { startOfHour } from 'date-fns';
 
-import type { ChartKind } from '@/aviation/briefing/briefing-schema';
-import { formatFullInstant } from '@/aviation/time/format';
+import type { ChartKind } from '@/core/aviation/briefing/briefing-schema';
+import { formatFullInstant } from '@/core/aviation/time-format';
 
 import { landingOf } from '../flights';
 import type { PlanSpec } from '../plan-spec';

@@ -2,8 +2,8 @@ import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
 import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 import type { z } from 'zod';
 
-import type { Role } from '@/aviation/flight/user-schema';
-import { Refusal } from '@/aviation/refusal';
+import { Refusal } from '@/core/aviation/refusal';
+import type { Role } from '@/core/aviation/user';
 
 import { accountOf } from './accounts';
 import type { Backend } from './backend';

@@ -2,8 +2,8 @@ import { chunk } from 'es-toolkit';
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 
-import { roleSchema } from '@/aviation/flight/user-schema';
-import type { Account } from '@/aviation/protocol/ops-answers';
+import type { Account } from '@/core/api/ops-answers';
+import { roleSchema } from '@/core/aviation/user';
 
 const MAX_USERS_PER_LOOKUP = 100;
 

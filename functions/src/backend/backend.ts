@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
 
 // Holds plan XML and charts, which are too large for Firestore.
 export type FileStore = {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import { chartDocSchema, type ChartDoc } from '@/aviation/briefing/briefing-schema';
+import { chartDocSchema, type ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 
 // A newer flight folder replaces the last folder's charts, and leaves those added one by one.
 type StoredChart = ChartDoc & { isFromFolder: boolean };

@@ -1,11 +1,11 @@
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { ChartDoc, OpsNotice } from '@/aviation/briefing/briefing-schema';
-import { sigmetSchema, type Notice, type Sigmet } from '@/aviation/notices/notice-schema';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import type { Instant } from '@/aviation/time/instant';
-import type { Minima } from '@/aviation/weather/minima-schema';
-import { weatherReportSchema, type WeatherReport } from '@/aviation/weather/weather-schema';
+import type { ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import { sigmetSchema, type Notice, type Sigmet } from '@/core/aviation/notices/notice-schema';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import type { Minima } from '@/core/aviation/weather/minima';
+import { weatherReportSchema, type WeatherReport } from '@/core/aviation/weather/weather-schema';
 
 import { chartsOf } from './chart-store';
 import { messagesIn, messagesInForce, type MessageCollection, type StoredMessage } from './message-store';

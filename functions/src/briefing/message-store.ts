@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import type { CollectionReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { FiledKind } from '@/aviation/protocol/ops-messages';
-import type { Instant } from '@/aviation/time/instant';
+import type { FiledKind } from '@/core/api/ops-messages';
+import type { Instant } from '@/core/aviation/time';
 
 import { whereIn } from '../backend/queries';
 

@@ -1,7 +1,7 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { minimaSchema, type Minima } from '@/aviation/weather/minima-schema';
+import { minimaSchema, type Minima } from '@/core/aviation/weather/minima';
 
 // One document holds them all, so an update costs one read however many airfields have their own.
 export function minimaReference(db: Firestore): DocumentReference {

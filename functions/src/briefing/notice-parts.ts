@@ -1,7 +1,7 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { noticeSchema, type Notice } from '@/aviation/notices/notice-schema';
-import { withoutSuperseded } from '@/aviation/notices/superseding';
+import { noticeSchema, type Notice } from '@/core/aviation/notices/notice-schema';
+import { withoutSuperseded } from '@/core/aviation/notices/superseding';
 
 import type { StoredMessage } from './message-store';
 import type { Place } from './place-store';

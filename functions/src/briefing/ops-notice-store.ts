@@ -1,8 +1,8 @@
 import { orderBy } from 'es-toolkit';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
-import { opsNoticeSchema, type OpsNotice } from '@/aviation/briefing/briefing-schema';
-import type { Instant } from '@/aviation/time/instant';
+import { opsNoticeSchema, type OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import type { Instant } from '@/core/aviation/time';
 
 type StoredOpsNotice = OpsNotice & { endsUtc: Instant };
 

@@ -1,8 +1,8 @@
 import { mapValues, uniq } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import type { PartName } from '@/aviation/briefing/parts';
-import type { Instant } from '@/aviation/time/instant';
+import type { PartName } from '@/core/aviation/briefing/parts';
+import type { Instant } from '@/core/aviation/time';
 
 import { versionOf } from '../backend/digest';
 import { flightsIn } from '../flights/flight-store';

@@ -1,7 +1,7 @@
 import { error as logError } from 'firebase-functions/logger';
 
-import type { Coverage } from '@/aviation/briefing/briefing-schema';
-import type { PartAnswer, PartVersions } from '@/aviation/protocol/crew-calls';
+import type { PartAnswer, PartVersions } from '@/core/api/crew-calls';
+import type { Coverage } from '@/core/aviation/briefing/briefing-schema';
 
 import { versionOf } from '../backend/digest';
 

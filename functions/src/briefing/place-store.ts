@@ -1,9 +1,9 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import type { Coverage, FeedKind } from '@/aviation/briefing/briefing-schema';
-import type { Airfield } from '@/aviation/plan/plan-schema';
-import { filedKindOf, placeSchema, type FiledKind } from '@/aviation/protocol/ops-messages';
-import type { Instant } from '@/aviation/time/instant';
+import { filedKindOf, placeSchema, type FiledKind } from '@/core/api/ops-messages';
+import type { Coverage, FeedKind } from '@/core/aviation/briefing/briefing-schema';
+import type { Airfield } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
 
 import { readEach } from '../backend/queries';
 

@@ -1,8 +1,8 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { icaoSchema } from '@/aviation/figures/common-schemas';
-import type { PlanDocument } from '@/aviation/plan/plan-schema';
+import { icaoSchema } from '@/core/aviation/codes';
+import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 
 import type { StoredMessage } from './message-store';
 import { faaCodeOf, type Place } from './place-store';

@@ -2,7 +2,7 @@ import { HttpsError, onRequest, type HttpsFunction, type Request } from 'firebas
 import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { idSchema } from '@/aviation/figures/common-schemas';
+import { idSchema } from '@/core/aviation/codes';
 
 import { admitCaller, readRequest } from '../backend/access';
 import type { Backend } from '../backend/backend';

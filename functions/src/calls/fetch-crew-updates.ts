@@ -1,11 +1,7 @@
 import { zip } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import {
-  crewUpdatesRequestSchema,
-  type CrewUpdates,
-  type CrewUpdatesRequest,
-} from '@/aviation/protocol/crew-calls';
+import { crewUpdatesRequestSchema, type CrewUpdates, type CrewUpdatesRequest } from '@/core/api/crew-calls';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';

@@ -1,10 +1,9 @@
 import { union } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { currentRevision } from '@/aviation/flight/revisions';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import { tripDataRequestSchema, type TripData, type TripDataRequest } from '@/aviation/protocol/crew-calls';
+import { tripDataRequestSchema, type TripData, type TripDataRequest } from '@/core/api/crew-calls';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';

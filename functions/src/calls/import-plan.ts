@@ -1,15 +1,12 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { withImport } from '@/aviation/flight/revisions';
-import { readPlan } from '@/aviation/plan/read-plan';
-import { importRequestSchema } from '@/aviation/protocol/crew-calls';
-import { isReservedForOps } from '@/aviation/protocol/ops-flight-id';
+import { importRequestSchema } from '@/core/api/crew-calls';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import { isReservedForOps, withImport, type Flight } from '@/core/records/flight/flight-record';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
-import { uploadsIn } from '../entries/entry-store';
-import { isJobStored, readJobEntry, type JobEntry } from '../entries/job-entry';
+import { isJobStored, readJobEntry, uploadsIn, type JobEntry } from '../entries/entry-store';
 import { flightsIn, notAssigned, saveFlight } from '../flights/flight-store';
 import { saveRevision } from '../flights/plan-store';
 

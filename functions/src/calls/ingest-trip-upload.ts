@@ -2,17 +2,16 @@ import { uniqBy, zip } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
-import { idSchema } from '@/aviation/figures/common-schemas';
-import { tripUploadRequestSchema } from '@/aviation/protocol/crew-calls';
-import type { SkippedEntry } from '@/aviation/report/counted-entries';
-import type { Instant } from '@/aviation/time/instant';
+import { tripUploadRequestSchema } from '@/core/api/crew-calls';
+import { idSchema } from '@/core/aviation/codes';
+import type { Instant } from '@/core/aviation/time';
+import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
+import type { SkippedEntry } from '@/core/records/report/counted-entries';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
 import { readEach } from '../backend/queries';
-import { holdsOtherEntry, uploadsIn } from '../entries/entry-store';
-import { isJobStored, readJobEntry, type JobEntry } from '../entries/job-entry';
+import { holdsOtherEntry, isJobStored, readJobEntry, uploadsIn, type JobEntry } from '../entries/entry-store';
 import { flightsIn, notAssigned, saveFlight } from '../flights/flight-store';
 
 // Keeps the flight's document small whatever a close carries.

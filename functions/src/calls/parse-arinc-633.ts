@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { readPlan } from '@/aviation/plan/read-plan';
+import { readPlan } from '@/core/readers/plan/read-plan';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';

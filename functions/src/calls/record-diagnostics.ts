@@ -1,4 +1,4 @@
-import { diagnosticsSchema } from '@/aviation/protocol/diagnostics';
+import { diagnosticsSchema } from '@/core/api/diagnostics';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';

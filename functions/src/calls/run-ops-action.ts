@@ -1,8 +1,8 @@
 import { info as logInfo } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
-import { opsRequestSchemas, type OpsAction, type OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { OpsAnswers } from '@/core/api/ops-answers';
+import { opsRequestSchemas, type OpsAction, type OpsRequest } from '@/core/api/ops-requests';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';

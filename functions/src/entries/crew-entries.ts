@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import type { CrewEntries } from '@/aviation/protocol/crew-calls';
-import { countedEntries } from '@/aviation/report/counted-entries';
+import type { CrewEntries } from '@/core/api/crew-calls';
+import type { Flight } from '@/core/records/flight/flight-record';
+import { countedEntries } from '@/core/records/report/counted-entries';
 
 import { sharedUploadsIn } from './entry-store';
 

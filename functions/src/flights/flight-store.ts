@@ -1,8 +1,8 @@
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import type { SkippedEntry } from '@/aviation/report/counted-entries';
+import type { Flight } from '@/core/records/flight/flight-record';
+import type { SkippedEntry } from '@/core/records/report/counted-entries';
 
 import type { Backend } from '../backend/backend';
 

@@ -1,9 +1,8 @@
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { currentRevision } from '@/aviation/flight/revisions';
-import type { PlanDocument, PlanRevision } from '@/aviation/plan/plan-schema';
-import { planDocumentId } from '@/aviation/protocol/crew-calls';
+import { planDocumentId } from '@/core/api/crew-calls';
+import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
 
 import type { Backend } from '../backend/backend';
 

@@ -1,11 +1,11 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { chartDocSchema, type ChartDoc, type ChartFormat } from '@/aviation/briefing/briefing-schema';
-import { binaryFormatOf, decodeText, isText } from '@/aviation/files/bytes';
-import { checkSize } from '@/aviation/files/limits';
-import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import { Refusal } from '@/aviation/refusal';
+import type { OpsAnswers } from '@/core/api/ops-answers';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { chartDocSchema, type ChartDoc, type ChartFormat } from '@/core/aviation/briefing/briefing-schema';
+import { Refusal } from '@/core/aviation/refusal';
+import { binaryFormatOf, decodeText, isText } from '@/core/readers/files/bytes';
+import { checkSize } from '@/core/readers/files/limits';
 
 import type { Backend } from '../backend/backend';
 import { digestOf } from '../backend/digest';

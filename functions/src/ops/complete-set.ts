@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
-import type { OpsAnswers } from '@/aviation/protocol/ops-answers';
-import { filedKindOf } from '@/aviation/protocol/ops-messages';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { OpsAnswers } from '@/core/api/ops-answers';
+import { filedKindOf } from '@/core/api/ops-messages';
+import type { OpsRequest } from '@/core/api/ops-requests';
 
 import type { Backend } from '../backend/backend';
 import { COLLECTION_OF, messagesIn, messagesInForce } from '../briefing/message-store';

@@ -2,9 +2,9 @@ import { difference, isEqual, union } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import type { FlightReceipt } from '@/aviation/protocol/ops-answers';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { FlightReceipt } from '@/core/api/ops-answers';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import type { Flight } from '@/core/records/flight/flight-record';
 
 import { accountByEmail, accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';

@@ -1,8 +1,8 @@
 import { sortBy, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import type { Backend } from '../backend/backend';
 import { flightsIn } from '../flights/flight-store';

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import type { Minima } from '@/aviation/weather/minima-schema';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import type { Minima } from '@/core/aviation/weather/minima';
 
 import type { Backend } from '../backend/backend';
 import { minimaFrom, minimaReference } from '../briefing/minima-store';

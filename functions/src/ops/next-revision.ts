@@ -1,9 +1,8 @@
 import { difference, differenceBy, isSubset, union } from 'es-toolkit';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { withFurtherAirfields } from '@/aviation/plan/airfields';
-import type { Airfield, PlanDocument } from '@/aviation/plan/plan-schema';
-import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
+import type { Airfield, PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { withFurtherAirfields } from '@/core/readers/plan/airfields';
+import { opsFlightId, type Flight } from '@/core/records/flight/flight-record';
 
 import { versionOf } from '../backend/digest';
 import type { AddedPlaces, StoredRevision } from '../flights/plan-store';

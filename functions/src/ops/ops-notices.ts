@@ -1,8 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { opsNoticeSchema, type OpsNotice } from '@/aviation/briefing/briefing-schema';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import { Refusal } from '@/aviation/refusal';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { opsNoticeSchema, type OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import { Refusal } from '@/core/aviation/refusal';
 
 import type { Backend } from '../backend/backend';
 import { digestOf, versionOf } from '../backend/digest';

@@ -1,17 +1,17 @@
 import { uniqBy } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { quotedIdOf } from '@/aviation/notices/ids';
-import type { MessageOutcome } from '@/aviation/protocol/ops-answers';
-import { filingOf, type FiledKind, type Message } from '@/aviation/protocol/ops-messages';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import type { Instant } from '@/aviation/time/instant';
+import type { MessageOutcome } from '@/core/api/ops-answers';
+import { filingOf, type FiledKind, type Message } from '@/core/api/ops-messages';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { quotedIdOf } from '@/core/aviation/notices/ids';
+import type { Instant } from '@/core/aviation/time';
 
 import type { Backend } from '../backend/backend';
 import { readEach, whereIn } from '../backend/queries';
 import { COLLECTION_OF, messagesIn } from '../briefing/message-store';
 import { placeReference, type PlaceRecord } from '../briefing/place-store';
-import { settleMessage } from './settle-message';
+import { settleMessage } from './decide-message';
 
 // Recorded even when nothing changed, so that a phone can tell a quiet feed from a dead one.
 function recordHeard(

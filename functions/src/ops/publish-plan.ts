@@ -1,14 +1,12 @@
 import { isEqual } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { currentRevision, withRevision } from '@/aviation/flight/revisions';
-import type { Airfield } from '@/aviation/plan/plan-schema';
-import { readPlan } from '@/aviation/plan/read-plan';
-import type { FlightReceipt, PlanOutcome, PlanReceipt } from '@/aviation/protocol/ops-answers';
-import { opsFlightId } from '@/aviation/protocol/ops-flight-id';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import type { Instant } from '@/aviation/time/instant';
+import type { FlightReceipt, PlanOutcome, PlanReceipt } from '@/core/api/ops-answers';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import type { Airfield } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import { currentRevision, opsFlightId, withRevision, type Flight } from '@/core/records/flight/flight-record';
 
 import type { Backend } from '../backend/backend';
 import { faaCodeOf, placeReference } from '../briefing/place-store';

@@ -1,10 +1,9 @@
 import { groupBy } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-import type { Flight } from '@/aviation/flight/flight-record';
-import { currentRevision } from '@/aviation/flight/revisions';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import { flightReport, type FlightReport } from '@/aviation/report/flight-report';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import { flightReport, type FlightReport } from '@/core/records/report/flight-report';
 
 import type { Backend } from '../backend/backend';
 import { readEach, whereIn } from '../backend/queries';

@@ -1,13 +1,13 @@
 import { mapValues, pick, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { OpsNotice } from '@/aviation/briefing/briefing-schema';
-import { PART_NAMES } from '@/aviation/briefing/parts';
-import { entrySchema, type Entry } from '@/aviation/entries/entry-schema';
-import { opsNoticesInForce } from '@/aviation/entries/personal';
-import type { FlightStatus, PilotStatus } from '@/aviation/protocol/ops-answers';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
-import type { Instant } from '@/aviation/time/instant';
+import type { FlightStatus, PilotStatus } from '@/core/api/ops-answers';
+import type { OpsRequest } from '@/core/api/ops-requests';
+import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import { PART_NAMES } from '@/core/aviation/briefing/parts';
+import type { Instant } from '@/core/aviation/time';
+import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
+import { opsNoticesInForce } from '@/core/records/entries/personal';
 
 import { accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';

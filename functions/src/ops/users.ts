@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 
-import type { Account } from '@/aviation/protocol/ops-answers';
-import type { OpsRequest } from '@/aviation/protocol/ops-requests';
+import type { Account } from '@/core/api/ops-answers';
+import type { OpsRequest } from '@/core/api/ops-requests';
 
 import { accountByEmail, accountOf } from '../backend/accounts';
 import type { Backend } from '../backend/backend';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatCount } from '@/aviation/figures/format';
-import { NOTHING_FLAGGED } from '@/aviation/review/needs-attention';
 import { useAttention } from '@/briefing/attention/use-attention';
 import { FindingRow } from '@/briefing/finding-row';
 import { WhatIfButton } from '@/briefing/late/what-if-button';
@@ -11,6 +9,8 @@ import { useShownReview } from '@/briefing/use-review';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { RowsCard } from '@/components/card';
+import { formatCount } from '@/core/aviation/figures';
+import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
 
 const MOST_SHOWN = 3;
 

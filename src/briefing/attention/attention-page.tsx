@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '@/aviation/figures/format';
-import { NOTHING_FLAGGED } from '@/aviation/review/needs-attention';
 import { useAttention } from '@/briefing/attention/use-attention';
 import { FindingList } from '@/briefing/finding-list';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
@@ -9,6 +7,8 @@ import { PageHead } from '@/briefing/page-head';
 import { useShownReview } from '@/briefing/use-review';
 import { PageFrame } from '@/components/page-frame';
 import { BlankState } from '@/components/states';
+import { formatCount } from '@/core/aviation/figures';
+import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
 
 export function AttentionPage(): ReactNode {
   const items = useAttention(useShownReview());

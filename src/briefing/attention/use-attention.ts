@@ -1,6 +1,6 @@
-import { needsAttention } from '@/aviation/review/needs-attention';
-import type { AttentionItem, Review } from '@/aviation/review/review-types';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { needsAttention } from '@/core/review/needs-attention';
+import type { AttentionItem, Review } from '@/core/review/review-types';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useNow } from '@/store/hooks/use-phone';

@@ -2,8 +2,6 @@ import { differenceBy } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { formatCount, formatFigure } from '@/aviation/figures/format';
-import type { Changes } from '@/aviation/review/review-types';
 import {
   useChangesFromLastUpdate,
   useChangesSinceSignOff,
@@ -15,6 +13,8 @@ import { PageFrame } from '@/components/page-frame';
 import { Segments } from '@/components/segments';
 import { BlankState } from '@/components/states';
 import { attempt } from '@/components/toast';
+import { formatCount, formatFigure } from '@/core/aviation/figures';
+import type { Changes } from '@/core/review/review-types';
 import { useEarlierSnapshot } from '@/store/hooks/use-briefing';
 
 const STARTING_POINTS = [

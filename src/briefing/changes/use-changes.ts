@@ -1,9 +1,9 @@
-import { missingPartsOf } from '@/aviation/briefing/parts';
-import type { Changes } from '@/aviation/review/review-types';
-import { snapshotOf } from '@/aviation/review/snapshot';
-import { compareSnapshots } from '@/aviation/review/what-changed';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { useReview } from '@/briefing/use-review';
+import { missingPartsOf } from '@/core/aviation/briefing/parts';
+import type { Changes } from '@/core/review/review-types';
+import { snapshotOf } from '@/core/review/snapshot';
+import { compareSnapshots } from '@/core/review/what-changed';
 import { createDerived } from '@/store/derived';
 import { useBriefing, useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';

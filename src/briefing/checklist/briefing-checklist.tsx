@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { planHeadline } from '@/aviation/briefing/plan-wording';
 import { AttentionCard } from '@/briefing/attention/attention-card';
 import { ChangesLink } from '@/briefing/changes/changes-link';
 import { RecalculateRow, SignOffRow } from '@/briefing/checklist/crew-rows';
@@ -14,6 +13,7 @@ import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
+import { planHeadline } from '@/core/aviation/plan/plan-wording';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function BriefingChecklist(): ReactNode {

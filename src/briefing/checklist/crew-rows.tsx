@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { describeSignOffs } from '@/aviation/briefing/sign-off';
-import { formatKg } from '@/aviation/figures/format';
-import { formatTime } from '@/aviation/time/format';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { describeSignOffs } from '@/briefing/sign-off/signature';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { ListRow } from '@/components/list-row';
+import { formatKg } from '@/core/aviation/mass';
+import { formatTime } from '@/core/aviation/time-format';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { usePilot } from '@/store/hooks/use-pilot';
 

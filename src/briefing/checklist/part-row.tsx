@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { PartName } from '@/aviation/briefing/parts';
 import { usePartAges } from '@/briefing/parts/use-part-ages';
 import { AppText } from '@/components/app-text';
 import { ListRow } from '@/components/list-row';
+import type { PartName } from '@/core/aviation/briefing/parts';
 
 type PartRowProps = ComponentProps<typeof ListRow> & { names: PartName[] };
 

@@ -2,8 +2,6 @@ import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { countHeld } from '@/aviation/briefing/held-wording';
-import { observedNow } from '@/aviation/weather/report-age';
 import { PartRow } from '@/briefing/checklist/part-row';
 import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
@@ -11,6 +9,8 @@ import { useReview } from '@/briefing/use-review';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
 import { AppText } from '@/components/app-text';
 import { WeatherChip } from '@/components/weather-chip';
+import { observedNow } from '@/core/aviation/weather/judgement';
+import { countHeld } from '@/core/review/coverage';
 import { useBriefing } from '@/store/hooks/use-briefing';
 import { useNow } from '@/store/hooks/use-phone';
 import { useOpsNotices } from '@/store/hooks/use-pilot';

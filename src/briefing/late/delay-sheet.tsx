@@ -2,14 +2,14 @@ import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatMinutes, formatTime } from '@/aviation/time/format';
-import { minutesAfter } from '@/aviation/time/instant';
 import { useWhatIfDelay } from '@/briefing/late/what-if-delay';
 import { useReview } from '@/briefing/use-review';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Tappable } from '@/components/tappable';
+import { minutesAfter } from '@/core/aviation/time';
+import { formatMinutes, formatTime } from '@/core/aviation/time-format';
 import { haptic } from '@/utils/haptics';
 
 const DELAYS_IN_MINUTES = [30, 60, 90, 120, 180, 240, 360, 480, 720];

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatMinutes, formatTime } from '@/aviation/time/format';
 import { useWhatIfDelay } from '@/briefing/late/what-if-delay';
 import { useShownReview } from '@/briefing/use-review';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import { formatMinutes, formatTime } from '@/core/aviation/time-format';
 
 // The app's only solid banner, so a supposed delay is never taken for the real briefing.
 export function WhatIfBar(): ReactNode {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { formatTime } from '@/aviation/time/format';
 import { DelaySheet } from '@/briefing/late/delay-sheet';
 import { useReview } from '@/briefing/use-review';
 import { Button } from '@/components/button';
 import { Pill } from '@/components/pill';
+import { formatTime } from '@/core/aviation/time-format';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 // Once an actual time is recorded there is nothing to suppose, so it names that time instead.

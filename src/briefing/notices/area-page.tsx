@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import type { FirReview } from '@/aviation/review/review-types';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
 import { FirFilter } from '@/briefing/notices/fir-filter';
 import { NoticeList } from '@/briefing/notices/notice-list';
@@ -14,6 +13,7 @@ import type { Spotlight } from '@/briefing/use-page-opener';
 import { useShownReview } from '@/briefing/use-review';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState } from '@/components/states';
+import type { FirReview } from '@/core/review/review-types';
 
 const PARTS = ['area', 'sigmets'] as const;
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { feedName } from '@/aviation/briefing/held-wording';
-import { describeCoverage } from '@/aviation/review/coverage';
-import type { Held } from '@/aviation/review/review-types';
 import type { NoticePlace } from '@/briefing/notices/notice-rows';
 import { AppText } from '@/components/app-text';
+import { describeCoverage, feedName } from '@/core/review/coverage';
+import type { Held } from '@/core/review/review-types';
 import { useNow } from '@/store/hooks/use-phone';
 
 // What the ground has published for a place, and when, so a feed that has stopped does not look fresh.

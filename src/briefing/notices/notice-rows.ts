@@ -1,12 +1,12 @@
 import { sortBy } from 'es-toolkit';
 
-import { feedName } from '@/aviation/briefing/held-wording';
-import { isWorstHazard } from '@/aviation/notices/hazard';
-import type { Notice, Sigmet } from '@/aviation/notices/notice-schema';
-import type { NoticeGroups, RankedNotice } from '@/aviation/notices/rank-notices';
-import { matchesQuery, searchNotices } from '@/aviation/notices/search';
-import type { FirReview, Held } from '@/aviation/review/review-types';
-import { alertOfNotice } from '@/aviation/review/wording';
+import { matchesQuery, searchNotices } from '@/briefing/notices/search';
+import { isWorstHazard } from '@/core/aviation/notices/hazard';
+import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
+import type { NoticeGroups, RankedNotice } from '@/core/aviation/notices/rank-notices';
+import { feedName } from '@/core/review/coverage';
+import { alertOfNotice } from '@/core/review/levels';
+import type { FirReview, Held } from '@/core/review/review-types';
 
 const WORST_FIRST = ['warning', 'caution', null] as const;
 

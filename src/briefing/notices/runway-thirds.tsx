@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Notice } from '@/aviation/notices/notice-schema';
-import { BRAKING_WORDS, runwayCodeColour, runwayCodesOf } from '@/aviation/notices/runway-codes';
-import { COLOUR_TONES } from '@/briefing/colour-tones';
+import { COLOUR_TONES } from '@/briefing/level-looks';
 import { AppText } from '@/components/app-text';
+import type { Notice } from '@/core/aviation/notices/notice-schema';
+import { BRAKING_WORDS, runwayCodeColour, runwayCodesOf } from '@/core/aviation/notices/runway-codes';
 import { WASH_CLASSES } from '@/theme/tones';
 
 const THIRDS = ['First third', 'Middle third', 'Last third'];

@@ -2,8 +2,6 @@ import { orderBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { MarkedOpsNotice } from '@/aviation/entries/personal';
-import { formatDayAndTime } from '@/aviation/time/format';
 import { PartBanners } from '@/briefing/parts/part-banners';
 import { PartPage } from '@/briefing/parts/part-page';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
@@ -15,6 +13,8 @@ import { RowEntrance } from '@/components/row-entrance';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState } from '@/components/states';
 import { attempt } from '@/components/toast';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import type { MarkedOpsNotice } from '@/core/records/entries/personal';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useOpsNotices } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { PartName } from '@/aviation/briefing/parts';
 import { BlankState, LoadingState } from '@/components/states';
+import type { PartName } from '@/core/aviation/briefing/parts';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useActivity } from '@/store/hooks/use-flight-list';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';

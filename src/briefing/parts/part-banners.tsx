@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { PartName } from '@/aviation/briefing/parts';
 import { usePartAges } from '@/briefing/parts/use-part-ages';
 import { Banner } from '@/components/banner';
+import type { PartName } from '@/core/aviation/briefing/parts';
 
 // Marks a page whose parts are stale, old or missing.
 export function PartBanners({ names }: { names: readonly PartName[] }): ReactNode {

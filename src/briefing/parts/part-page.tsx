@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { PartName } from '@/aviation/briefing/parts';
 import { NotReceived } from '@/briefing/parts/not-received';
 import { usePartAges } from '@/briefing/parts/use-part-ages';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
+import type { PartName } from '@/core/aviation/briefing/parts';
 
 type PartPageProps = {
   title: string;

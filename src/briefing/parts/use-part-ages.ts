@@ -1,5 +1,4 @@
-import { describePartAges, type PartAges } from '@/aviation/briefing/part-age';
-import type { PartName } from '@/aviation/briefing/parts';
+import { describePartAges, type PartAges, type PartName } from '@/core/aviation/briefing/parts';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useNow } from '@/store/hooks/use-phone';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { fuelBreakdown, type FuelLine } from '@/aviation/briefing/plan-wording';
-import { formatKg } from '@/aviation/figures/format';
-import type { FlightPlan } from '@/aviation/plan/plan-schema';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
+import { fuelBreakdown, type FuelLine } from '@/core/aviation/fuel/fuel-wording';
+import { formatKg } from '@/core/aviation/mass';
+import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 export function FuelCard({ plan }: { plan: FlightPlan }): ReactNode {
   return (

@@ -1,12 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { planName, plannedAirTime, plannedDistance, plannedLevels } from '@/aviation/briefing/plan-wording';
-import { TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
-import { NOT_AVAILABLE } from '@/aviation/figures/format';
-import { plannedFigures } from '@/aviation/fuel/recalculate';
-import type { Airfield, FlightPlan } from '@/aviation/plan/plan-schema';
-import { formatDayAndTime, formatMinutes, formatTime } from '@/aviation/time/format';
-import { plannedLog } from '@/aviation/trip/planned-log';
 import { FuelCard } from '@/briefing/plan/fuel-card';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { RouteSketch } from '@/charts/route-sketch';
@@ -16,6 +9,13 @@ import { Card } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
 import { PageFrame } from '@/components/page-frame';
 import { SectionLabel } from '@/components/section-label';
+import { NOT_AVAILABLE } from '@/core/aviation/figures';
+import { plannedFigures } from '@/core/aviation/fuel/recalculate';
+import type { Airfield, FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { planName, plannedAirTime, plannedDistance, plannedLevels } from '@/core/aviation/plan/plan-wording';
+import { formatDayAndTime, formatMinutes, formatTime } from '@/core/aviation/time-format';
+import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
+import { plannedLog } from '@/core/records/trip/trip-log';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function PlanPage(): ReactNode {

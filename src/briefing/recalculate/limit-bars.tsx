@@ -2,13 +2,13 @@ import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatKg } from '@/aviation/figures/format';
-import type { LoadFigures } from '@/aviation/fuel/recalculate';
-import { checkLimits, type LimitCheck, type LimitName } from '@/aviation/fuel/recalculate-limits';
-import type { FlightPlan } from '@/aviation/plan/plan-schema';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { checkLimits, type LimitCheck, type LimitName } from '@/core/aviation/fuel/limits';
+import type { LoadFigures } from '@/core/aviation/fuel/recalculate';
+import { formatKg } from '@/core/aviation/mass';
+import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 // The three results come before the two figures that were typed.
 const ORDER: LimitName[] = ['tow', 'lw', 'margin', 'zfw', 'tanks'];

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { LoadFigures } from '@/aviation/fuel/recalculate';
-import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
-import type { FlightPlan } from '@/aviation/plan/plan-schema';
 import { LimitBars } from '@/briefing/recalculate/limit-bars';
 import { Banner } from '@/components/banner';
+import { limitWarnings } from '@/core/aviation/fuel/limits';
+import type { LoadFigures } from '@/core/aviation/fuel/recalculate';
+import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 // The warnings lead, because on a small phone the last bars are below the fold.
 export function LoadResult({ figures, plan }: { figures: LoadFigures; plan: FlightPlan }): ReactNode {

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { planName } from '@/aviation/briefing/plan-wording';
-import { formatKg } from '@/aviation/figures/format';
-import { TRIP_FUEL_CAVEAT } from '@/aviation/fuel/recalculate';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { RecalculationForm } from '@/briefing/recalculate/recalculation-form';
 import { SavedRecalculations } from '@/briefing/recalculate/saved-recalculations';
@@ -13,6 +10,9 @@ import { Footnote } from '@/components/footnote';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
+import { TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import { formatKg } from '@/core/aviation/mass';
+import { planName } from '@/core/aviation/plan/plan-wording';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function RecalculatePage(): ReactNode {

@@ -4,17 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
-import { kgAsTyped } from '@/aviation/figures/typed-kg';
-import {
-  loadFormSchema,
-  recalcBody,
-  recalculate,
-  TRIP_FUEL_CAVEAT,
-  type Load,
-  type LoadFigures,
-  type TypedLoad,
-} from '@/aviation/fuel/recalculate';
-import { recalcCautions } from '@/aviation/fuel/recalculate-cautions';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { SavedRecalculations } from '@/briefing/recalculate/saved-recalculations';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
@@ -23,6 +12,16 @@ import { Footnote } from '@/components/footnote';
 import { FormBody } from '@/components/form-body';
 import { FormInput } from '@/components/form-input';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { recalcCautions, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import {
+  loadFormSchema,
+  recalculate,
+  type Load,
+  type LoadFigures,
+  type TypedLoad,
+} from '@/core/aviation/fuel/recalculate';
+import { kgAsTyped } from '@/core/aviation/mass';
+import { recalcBody } from '@/core/records/flight/recalculations';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useSync } from '@/sync/use-sync';
 import { messageOf } from '@/utils/error-message';

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { EntryOf } from '@/aviation/entries/entry-schema';
-import { formatKg } from '@/aviation/figures/format';
-import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
-import { formatDayAndTime } from '@/aviation/time/format';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { AppText } from '@/components/app-text';
@@ -12,6 +8,10 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
+import { limitWarnings } from '@/core/aviation/fuel/limits';
+import { formatKg } from '@/core/aviation/mass';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 const COLUMNS = [

@@ -1,6 +1,7 @@
-import type { EntryOf } from '@/aviation/entries/entry-schema';
-import { plannedFigures, savedRecalcs, type LoadFigures } from '@/aviation/fuel/recalculate';
-import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
+import { limitWarnings } from '@/core/aviation/fuel/limits';
+import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { savedRecalcs } from '@/core/records/flight/recalculations';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 type CurrentLoad = {

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { PART_LABELS, type PartName } from '@/aviation/briefing/parts';
-import { planHeadline } from '@/aviation/briefing/plan-wording';
-import type { SignedBasis } from '@/aviation/briefing/sign-off';
-import { formatKg } from '@/aviation/figures/format';
-import { plannedFigures } from '@/aviation/fuel/recalculate';
-import { limitWarnings } from '@/aviation/fuel/recalculate-limits';
-import { formatTime } from '@/aviation/time/format';
 import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
+import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
+import { limitWarnings } from '@/core/aviation/fuel/limits';
+import { plannedFigures } from '@/core/aviation/fuel/recalculate';
+import { formatKg } from '@/core/aviation/mass';
+import { planHeadline } from '@/core/aviation/plan/plan-wording';
+import { formatTime } from '@/core/aviation/time-format';
+import type { SignedBasis } from '@/core/records/flight/sign-off';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 function listOf(parts: PartName[]): string {

@@ -1,9 +1,6 @@
 import { countBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { isOld, oldestFetch } from '@/aviation/briefing/parts';
-import { formatCount } from '@/aviation/figures/format';
-import { formatAge } from '@/aviation/time/format';
 import { useAttention } from '@/briefing/attention/use-attention';
 import { LEVEL_LOOKS } from '@/briefing/level-looks';
 import { keepUnitsOnLine } from '@/briefing/line-breaks';
@@ -11,6 +8,9 @@ import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
+import { isOld, oldestFetch } from '@/core/aviation/briefing/parts';
+import { formatCount } from '@/core/aviation/figures';
+import { formatAge } from '@/core/aviation/time-format';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useNow } from '@/store/hooks/use-phone';

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { crewSignOffs } from '@/aviation/briefing/sign-off';
-import type { EntryOf } from '@/aviation/entries/entry-schema';
-import { formatDayAndTime, formatFullInstant } from '@/aviation/time/format';
 import { useChangesSinceSignOff } from '@/briefing/changes/use-changes';
 import { BasisCard } from '@/briefing/sign-off/basis-card';
 import { SignOffForm } from '@/briefing/sign-off/sign-off-form';
@@ -14,6 +11,9 @@ import { ListRow } from '@/components/list-row';
 import { PageFrame } from '@/components/page-frame';
 import { SectionLabel } from '@/components/section-label';
 import { BlankState } from '@/components/states';
+import { formatDayAndTime, formatFullInstant } from '@/core/aviation/time-format';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { crewSignOffs } from '@/core/records/flight/sign-off';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { usePilot } from '@/store/hooks/use-pilot';
 

@@ -1,5 +1,5 @@
-import type { EntryOf } from '@/aviation/entries/entry-schema';
-import { signOffBy } from '@/aviation/flight/flight-state';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { signOffBy } from '@/core/records/flight/sign-off';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { usePilot } from '@/store/hooks/use-pilot';
 

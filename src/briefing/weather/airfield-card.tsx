@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { countHeld } from '@/aviation/briefing/held-wording';
-import { describeCoverage } from '@/aviation/review/coverage';
-import type { AirfieldReview } from '@/aviation/review/review-types';
-import { alertOfNotice } from '@/aviation/review/wording';
-import { formatAge, formatTime } from '@/aviation/time/format';
-import { COLOUR_LABELS } from '@/aviation/weather/colour';
-import { observedNow } from '@/aviation/weather/report-age';
 import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
-import { ReportBlock } from '@/briefing/weather/report-block';
 import { TafLines } from '@/briefing/weather/taf-lines';
+import { ReportBlock } from '@/briefing/weather/weather-block';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Tappable } from '@/components/tappable';
+import { formatAge, formatTime } from '@/core/aviation/time-format';
+import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
+import { observedNow } from '@/core/aviation/weather/judgement';
+import { countHeld, describeCoverage } from '@/core/review/coverage';
+import { alertOfNotice } from '@/core/review/levels';
+import type { AirfieldReview } from '@/core/review/review-types';
 import { useNow } from '@/store/hooks/use-phone';
 
 type AirfieldCardProps = { review: AirfieldReview; isHighlighted: boolean };

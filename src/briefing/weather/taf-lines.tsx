@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Forecast } from '@/aviation/weather/forecast';
-import { COLOUR_TONES } from '@/briefing/colour-tones';
+import { COLOUR_TONES } from '@/briefing/level-looks';
 import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import type { Forecast } from '@/core/aviation/weather/forecast';
 import { WASH_CLASSES, type Tone } from '@/theme/tones';
 
 export function TafLines({ forecast }: { forecast: Forecast }): ReactNode {

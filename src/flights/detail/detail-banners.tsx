@@ -1,10 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { isOld, oldestFetch } from '@/aviation/briefing/parts';
-import { planName } from '@/aviation/briefing/plan-wording';
-import { formatCount } from '@/aviation/figures/format';
-import { formatAge } from '@/aviation/time/format';
 import {
   useChangesFromLastUpdate,
   useChangesSinceSignOff,
@@ -12,6 +8,10 @@ import {
 } from '@/briefing/changes/use-changes';
 import { Banner } from '@/components/banner';
 import { attempt } from '@/components/toast';
+import { isOld, oldestFetch } from '@/core/aviation/briefing/parts';
+import { formatCount } from '@/core/aviation/figures';
+import { planName } from '@/core/aviation/plan/plan-wording';
+import { formatAge } from '@/core/aviation/time-format';
 import { useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
 import { useNewPlanNotice, useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useNow } from '@/store/hooks/use-phone';

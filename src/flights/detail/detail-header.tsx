@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDayAndTime, formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Pill } from '@/components/pill';
 import { Pinned } from '@/components/pinned';
 import { TitleBar } from '@/components/title-bar';
+import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { UpdateDataButton } from '@/flights/detail/update-data-button';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';

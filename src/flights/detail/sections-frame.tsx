@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
 import { Banner } from '@/components/banner';
-import { FailsAlone } from '@/components/fails-alone';
+import { FailsAlone } from '@/components/error-boundary';
 import { Pinned } from '@/components/pinned';
 import { ScrollBody } from '@/components/scroll-body';
 import { Segments } from '@/components/segments';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { formatDayAndTime, formatTime } from '@/aviation/time/format';
-import { minutesBetween, type Instant } from '@/aviation/time/instant';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import { minutesBetween, type Instant } from '@/core/aviation/time';
+import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { useUpdateData } from '@/flights/use-update-data';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { planName } from '@/aviation/briefing/plan-wording';
-import { NOT_AVAILABLE } from '@/aviation/figures/format';
-import type { FlightHeader, FlightPlan, PlanDocument } from '@/aviation/plan/plan-schema';
-import { formatDay, formatDayAndTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import type { ButtonProps } from '@/components/button';
 import { QuestionSheet } from '@/components/question-sheet';
+import { NOT_AVAILABLE } from '@/core/aviation/figures';
+import type { FlightHeader, FlightPlan, PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { planName } from '@/core/aviation/plan/plan-wording';
+import { formatDay, formatDayAndTime } from '@/core/aviation/time-format';
 import { describeRoute } from '@/flights/wording';
 import type { Duplicate } from '@/sync/import-plan';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import type { PlanDocument } from '@/aviation/plan/plan-schema';
-import { checkFileSize, readPlanFile } from '@/aviation/plan/read-plan-file';
 import type { ButtonProps } from '@/components/button';
 import { attempt, hideToast, showToast } from '@/components/toast';
+import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { checkFileSize, readPlanFile } from '@/core/readers/plan/read-plan-file';
 import { DuplicateQuestion } from '@/flights/import/duplicate-question';
-import { SumFaultsSheet } from '@/flights/import/sum-faults-sheet';
+import { SumFaultsSheet } from '@/flights/import/sum-errors-sheet';
 import { useServices } from '@/store/hooks/use-phone';
 import type { Duplicate, PlanToImport } from '@/sync/import-plan';
 import { useSync } from '@/sync/use-sync';

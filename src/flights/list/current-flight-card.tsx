@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDay, formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import { formatDay, formatTime } from '@/core/aviation/time-format';
 import { KeyWeather } from '@/flights/list/key-weather';
 import { dayOf } from '@/flights/list/roster';
 import { openingSection, sectionLink, type Section } from '@/flights/sections';
@@ -15,7 +15,7 @@ import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
 import { useUpdateData } from '@/flights/use-update-data';
 import { describeTimeToGo } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-standing';
+import type { FlightStanding } from '@/store/flight-status';
 import { useIsOnline, useNow } from '@/store/hooks/use-phone';
 
 export function CurrentFlightCard({ standing }: { standing: FlightStanding }): ReactNode {

@@ -2,12 +2,16 @@ import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describePartAge } from '@/aviation/briefing/part-age';
-import { greyJudgement, judgeConditions, type Judgement } from '@/aviation/weather/colour';
-import { observedNow } from '@/aviation/weather/report-age';
 import { AppText } from '@/components/app-text';
 import { WeatherChip } from '@/components/weather-chip';
-import type { FlightStanding } from '@/store/flight-standing';
+import { describePartAge } from '@/core/aviation/briefing/parts';
+import {
+  greyJudgement,
+  judgeConditions,
+  observedNow,
+  type Judgement,
+} from '@/core/aviation/weather/judgement';
+import type { FlightStanding } from '@/store/flight-status';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useNow } from '@/store/hooks/use-phone';
 import { useMinima } from '@/store/hooks/use-pilot';

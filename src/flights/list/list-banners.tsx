@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { SessionBanner } from '@/auth/session-banner';
-import { formatCount } from '@/aviation/figures/format';
 import { Banner } from '@/components/banner';
 import { QuestionSheet } from '@/components/question-sheet';
 import { attempt } from '@/components/toast';
+import { formatCount } from '@/core/aviation/figures';
 import { useActivity } from '@/store/hooks/use-flight-list';
 import { useDamage, useIsOnline } from '@/store/hooks/use-phone';
 import { useSessionWarning } from '@/store/hooks/use-pilot';

@@ -2,13 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
-import { formatDayFrom } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
 import { RowEntrance } from '@/components/row-entrance';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { Segments } from '@/components/segments';
 import { BlankState } from '@/components/states';
+import type { Instant } from '@/core/aviation/time';
+import { formatDayFrom } from '@/core/aviation/time-format';
 import { CurrentFlightCard } from '@/flights/list/current-flight-card';
 import { ListBanners } from '@/flights/list/list-banners';
 import {
@@ -23,7 +23,7 @@ import {
 } from '@/flights/list/roster';
 import { RosterRow } from '@/flights/list/roster-row';
 import { UpdateDayButton } from '@/flights/list/update-day-button';
-import type { FlightStanding } from '@/store/flight-standing';
+import type { FlightStanding } from '@/store/flight-status';
 import { useNow } from '@/store/hooks/use-phone';
 import { useColours } from '@/theme/scheme';
 

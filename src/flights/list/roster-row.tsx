@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { formatTime } from '@/core/aviation/time-format';
 import { openingSection, sectionLink } from '@/flights/sections';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
 import { describeRoute } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-standing';
+import type { FlightStanding } from '@/store/flight-status';
 
 export function RosterRow({ standing }: { standing: FlightStanding }): ReactNode {
   const { flight, header, state, upload } = standing;

@@ -1,8 +1,8 @@
 import { minutesInDay } from 'date-fns/constants';
 import { groupBy, partition } from 'es-toolkit';
 
-import { minutesAfter, type Instant } from '@/aviation/time/instant';
-import type { FlightStanding } from '@/store/flight-standing';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
+import type { FlightStanding } from '@/store/flight-status';
 
 // A flight this far past its STD that never left is no longer taken for the next one.
 const LONGEST_DELAY_MINUTES = 6 * 60;

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { formatCount } from '@/aviation/figures/format';
 import { Button } from '@/components/button';
 import { showToast } from '@/components/toast';
+import { formatCount } from '@/core/aviation/figures';
 import { describeUpdateFault } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-standing';
+import type { FlightStanding } from '@/store/flight-status';
 import { useSync } from '@/sync/use-sync';
 
 export function UpdateDayButton({ flights }: { flights: FlightStanding[] }): ReactNode {

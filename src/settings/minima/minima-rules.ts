@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { typedFigureSchema } from '@/aviation/figures/typed-figure';
+import { typedFigureSchema } from '@/core/aviation/typed-figure';
 import {
   ANY_AIRFIELD,
   MAX_CEILING_FT,
@@ -8,7 +8,7 @@ import {
   minimaPlaceSchema,
   thresholdsSchema,
   type Thresholds,
-} from '@/aviation/weather/minima-schema';
+} from '@/core/aviation/weather/minima';
 
 const THRESHOLD_NAMES = ['redVisM', 'redCeilFt', 'amberVisM', 'amberCeilFt'] as const;
 

@@ -5,12 +5,11 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { formatFigure } from '@/aviation/figures/format';
-import { companyMinimaFor } from '@/aviation/weather/colour';
-import { ANY_AIRFIELD, thresholdsSchema } from '@/aviation/weather/minima-schema';
 import { Banner } from '@/components/banner';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
+import { formatFigure } from '@/core/aviation/figures';
+import { ANY_AIRFIELD, companyMinimaFor, thresholdsSchema } from '@/core/aviation/weather/minima';
 import {
   isBelow,
   overrideFormSchema,

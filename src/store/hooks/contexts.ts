@@ -1,6 +1,6 @@
 import { createContext, use, useSyncExternalStore, type Context } from 'react';
 
-import type { PhoneStores } from '@/store/phone-stores';
+import type { PhoneStores } from '@/store/app-stores';
 import type { PilotStores } from '@/store/pilot-stores';
 import type { Watchable } from '@/store/watchable';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Briefing } from '@/aviation/briefing/briefing-schema';
-import { PART_NAMES, type PartStatuses } from '@/aviation/briefing/parts';
+import type { Briefing } from '@/core/aviation/briefing/briefing-schema';
+import { PART_NAMES, type PartStatuses } from '@/core/aviation/briefing/parts';
 import type { UpdateStatus } from '@/store/briefing-status';
 import type { EarlierSnapshot } from '@/store/briefings-store';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';

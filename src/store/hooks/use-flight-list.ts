@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Flight } from '@/aviation/flight/flight-record';
+import type { Flight } from '@/core/records/flight/flight-record';
 import { createDerived } from '@/store/derived';
-import { standingOf, type FlightStanding } from '@/store/flight-standing';
+import { standingOf, type FlightStanding } from '@/store/flight-status';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';
 import type { Activity, PilotStores } from '@/store/pilot-stores';
 import { watchAll, type Watchable } from '@/store/watchable';

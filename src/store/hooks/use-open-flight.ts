@@ -2,10 +2,10 @@ import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Entry } from '@/aviation/entries/entry-schema';
-import { revisionsFor } from '@/aviation/flight/revisions';
-import type { PlanRevision } from '@/aviation/plan/plan-schema';
-import type { FlightStanding } from '@/store/flight-standing';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { revisionsFor } from '@/core/records/flight/flight-record';
+import type { FlightStanding } from '@/store/flight-status';
 import { usePilotStores, useProvided, useWatched } from '@/store/hooks/contexts';
 import { useFlightStanding } from '@/store/hooks/use-flight-list';
 

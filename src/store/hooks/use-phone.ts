@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import type { Instant } from '@/aviation/time/instant';
+import type { Instant } from '@/core/aviation/time';
 import type { Services } from '@/services/types';
+import type { Preferences } from '@/store/app-stores';
 import { usePhoneStores, useWatched } from '@/store/hooks/contexts';
-import type { Preferences } from '@/store/preferences-store';
 
 export function useServices(): Services {
   return usePhoneStores().services;

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { OpsNotice } from '@/aviation/briefing/briefing-schema';
-import type { Entry } from '@/aviation/entries/entry-schema';
-import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/aviation/entries/personal';
-import { isSessionEnding, sessionEnd } from '@/aviation/flight/session-age';
-import type { User } from '@/aviation/flight/user-schema';
-import type { Instant } from '@/aviation/time/instant';
-import type { Minima } from '@/aviation/weather/minima-schema';
+import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import type { Instant } from '@/core/aviation/time';
+import type { User } from '@/core/aviation/user';
+import type { Minima } from '@/core/aviation/weather/minima';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/core/records/entries/personal';
 import { createDerived } from '@/store/derived';
 import { usePhoneStores, usePilotStores, useWatched } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-phone';
 import type { SyncJob } from '@/store/outbox-store';
 import type { Records } from '@/store/records';
+import { isSessionEnding, sessionEnd } from '@/store/sign-in-store';
 
 const deriveMinima = createDerived<Minima[]>();
 

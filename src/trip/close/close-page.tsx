@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { entriesOfKind } from '@/aviation/entries/merge';
-import { formatDayAndTime } from '@/aviation/time/format';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { ScrollBody } from '@/components/scroll-body';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import { entriesOfKind } from '@/core/records/entries/merge';
 import { ShareJourneyLogButton } from '@/pdf/share-journey-log-button';
 import { CloseReview } from '@/trip/close/close-review';
 import { UploadRow } from '@/trip/close/upload-row';

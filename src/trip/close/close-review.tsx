@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { gapsAtClose } from '@/aviation/trip/close-review';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
@@ -8,6 +7,7 @@ import { QuestionSheet } from '@/components/question-sheet';
 import { ScrollBody } from '@/components/scroll-body';
 import { attempt } from '@/components/toast';
 import { GapRows } from '@/trip/close/gap-rows';
+import { gapsAtClose } from '@/trip/close/log-gaps';
 import { JourneyRows } from '@/trip/log/journey-rows';
 import { LogDoubts } from '@/trip/log/log-doubts';
 import { LogTotals } from '@/trip/log/log-totals';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { LogGap } from '@/aviation/trip/close-review';
 import { Banner } from '@/components/banner';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
+import type { LogGap } from '@/trip/close/log-gaps';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { formatDayAndTime } from '@/aviation/time/format';
 import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
+import { formatDayAndTime } from '@/core/aviation/time-format';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useIsOnline } from '@/store/hooks/use-phone';
 import { useSessionWarning, useSyncJobs } from '@/store/hooks/use-pilot';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
-import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
-import type { Delay } from '@/aviation/trip/delays';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
+import type { Delay } from '@/core/records/trip/delays';
 import { RecordedBy } from '@/trip/recorded-by';
 
 type DelayCardProps = AccessibilityProps & { delay: Delay; onPress?: () => void };

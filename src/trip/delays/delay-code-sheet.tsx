@@ -2,11 +2,11 @@ import { groupBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { searchDelayCodes } from '@/aviation/trip/delay-codes';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Input } from '@/components/input';
 import { Sheet } from '@/components/sheet';
+import { searchDelayCodes } from '@/core/records/trip/delay-codes';
 
 type DelayCodeSheetProps = { onChoose: (code: string) => void; onClose: () => void };
 

@@ -4,15 +4,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import type { BodyOf } from '@/aviation/entries/entry-schema';
-import { delayCodeMeaning } from '@/aviation/trip/delay-codes';
-import { delayAccount, delaysOf } from '@/aviation/trip/delays';
-import { delayFormSchema } from '@/aviation/trip/log-forms';
 import { Button } from '@/components/button';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
+import type { BodyOf } from '@/core/records/entries/entry-schema';
+import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
+import { delayAccount, delaysOf } from '@/core/records/trip/delays';
 import { useServices } from '@/store/hooks/use-phone';
 import { DelayCodeSheet } from '@/trip/delays/delay-code-sheet';
+import { delayFormSchema } from '@/trip/forms/log-forms';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { haptic } from '@/utils/haptics';
 

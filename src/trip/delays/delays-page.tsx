@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { delaysOf } from '@/aviation/trip/delays';
 import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
 import { RowEntrance } from '@/components/row-entrance';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState } from '@/components/states';
 import { SwipeRow } from '@/components/swipe-row';
+import { delaysOf } from '@/core/records/trip/delays';
 import { DelayCard } from '@/trip/delays/delay-card';
 import { DepartureCard } from '@/trip/delays/departure-card';
 import { useOpenTrip } from '@/trip/use-open-trip';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatFigure } from '@/aviation/figures/format';
-import { formatSpan, formatTime } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
-import { delayAccount, type Delay, type DelayAccount } from '@/aviation/trip/delays';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
+import { formatFigure } from '@/core/aviation/figures';
+import type { Instant } from '@/core/aviation/time';
+import { formatSpan, formatTime } from '@/core/aviation/time-format';
+import { delayAccount, type Delay, type DelayAccount } from '@/core/records/trip/delays';
 
 function headline(lateMinutes: number | null): string {
   if (lateMinutes === null) return 'No off-block time';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDayFrom } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import type { Instant } from '@/core/aviation/time';
+import { formatDayFrom } from '@/core/aviation/time-format';
 import { useNow } from '@/store/hooks/use-phone';
 
 const ARROW = 'min-h-[49px] w-target items-center justify-center';

@@ -2,15 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FUEL_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatKg } from '@/aviation/figures/format';
-import { kgAsTyped } from '@/aviation/figures/typed-kg';
-import { planSlip, tankSlip, upliftSlip } from '@/aviation/fuel/fuel-slips';
-import { logFigures } from '@/aviation/trip/log-figures';
-import { fuelTotalsChanges, fuelTotalsFormSchema, type FuelTotals } from '@/aviation/trip/log-forms';
-import { plannedLog } from '@/aviation/trip/planned-log';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
+import { planSlip } from '@/core/aviation/fuel/plausibility';
+import { formatKg, kgAsTyped } from '@/core/aviation/mass';
+import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
+import { logFigures } from '@/core/records/trip/trip-comparison';
+import { plannedLog } from '@/core/records/trip/trip-log';
+import { tankSlip, upliftSlip } from '@/trip/forms/fuel-warnings';
+import { fuelTotalsChanges, fuelTotalsFormSchema, type FuelTotals } from '@/trip/forms/log-forms';
 import { useOpenTrip } from '@/trip/use-open-trip';
 
 export function FuelTotalsForm(): ReactNode {

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { JOURNEY_LABELS } from '@/aviation/entries/trip-bodies';
-import { journeyChanges, journeyFormSchema } from '@/aviation/trip/log-forms';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
+import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
+import { journeyChanges, journeyFormSchema } from '@/trip/forms/log-forms';
 import { useOpenTrip } from '@/trip/use-open-trip';
 
 export function JourneyForm(): ReactNode {

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { formatDifference, formatKg } from '@/aviation/figures/format';
-import { minus } from '@/aviation/figures/minus';
-import { formatLateness, formatTime } from '@/aviation/time/format';
-import { minutesLate } from '@/aviation/trip/minutes-late';
-import type { PointActuals, TypedPoint } from '@/aviation/trip/point-form';
-import type { TripPoint } from '@/aviation/trip/trip-points';
 import { FormInput } from '@/components/form-input';
+import { formatDifference, minus } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import { minutesLate } from '@/core/aviation/time';
+import { formatLateness, formatTime } from '@/core/aviation/time-format';
+import type { TripPoint } from '@/core/records/trip/trip-points';
 import { DayStepper } from '@/trip/forms/day-stepper';
+import type { PointActuals, TypedPoint } from '@/trip/forms/point-entries';
 import type { PointField } from '@/trip/use-trip-routes';
 
 type PointFieldsProps = {

@@ -4,26 +4,28 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { kgAsTyped } from '@/aviation/figures/typed-kg';
-import { fuelOnBoardSlip } from '@/aviation/fuel/fuel-slips';
-import { clockAsTyped } from '@/aviation/time/typed-time';
-import { openPoint, type OpenedPoint } from '@/aviation/trip/opened-point';
+import { FormFrame } from '@/components/form-frame';
+import { PageFrame } from '@/components/page-frame';
+import { BlankState } from '@/components/states';
+import { kgAsTyped } from '@/core/aviation/mass';
+import { tripPoints } from '@/core/records/trip/trip-points';
+import { useServices } from '@/store/hooks/use-phone';
+import { fuelOnBoardSlip } from '@/trip/forms/fuel-warnings';
 import {
   inTimeOrder,
+  openPoint,
   pointChanges,
   pointFormSchema,
   redatingBodies,
   redatingsOnSave,
+  type OpenedPoint,
   type PointActuals,
-} from '@/aviation/trip/point-form';
-import { describeRedatings } from '@/aviation/trip/redating';
-import { tripPoints } from '@/aviation/trip/trip-points';
-import { FormFrame } from '@/components/form-frame';
-import { useServices } from '@/store/hooks/use-phone';
+} from '@/trip/forms/point-entries';
 import { PointFields } from '@/trip/forms/point-fields';
-import { WaypointGone } from '@/trip/forms/waypoint-gone';
+import { clockAsTyped, describeRedatings } from '@/trip/forms/typed-time';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import type { PointField } from '@/trip/use-trip-routes';
+import { goBack } from '@/utils/go-back';
 
 function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointField }): ReactNode {
   const { header, offBlockPlan, revision, revisionId, entries, record } = useOpenTrip();
@@ -84,4 +86,16 @@ export function PointForm(): ReactNode {
   const [opened] = useState(() => openPoint({ offBlockPlan, newestPlan, entries }, pointKey, services.now()));
 
   return opened ? <OpenedPointForm opened={opened} focus={focus} /> : <WaypointGone />;
+}
+
+function WaypointGone(): ReactNode {
+  return (
+    <PageFrame isModal title="Waypoint">
+      <BlankState
+        icon="map-pin"
+        title="This waypoint is no longer in the plan"
+        action={{ label: 'Back to the flight', variant: 'soft', onPress: goBack }}
+      />
+    </PageFrame>
+  );
 }

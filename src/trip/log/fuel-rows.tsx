@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { latestEntries } from '@/aviation/entries/merge';
-import { FUEL_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatKg } from '@/aviation/figures/format';
-import { logFigures } from '@/aviation/trip/log-figures';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
+import { formatKg } from '@/core/aviation/mass';
+import { latestEntries } from '@/core/records/entries/merge';
+import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
+import { logFigures } from '@/core/records/trip/trip-comparison';
 import { orBlank } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 import { useOpenTrip } from '@/trip/use-open-trip';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { entriesOfKind, latestEntries } from '@/aviation/entries/merge';
-import { JOURNEY_LABELS } from '@/aviation/entries/trip-bodies';
-import { isDiverted } from '@/aviation/trip/trip-log';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
+import { entriesOfKind, latestEntries } from '@/core/records/entries/merge';
+import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
+import { isDiverted } from '@/core/records/trip/trip-log';
 import { RecordedBy } from '@/trip/recorded-by';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';

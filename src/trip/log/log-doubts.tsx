@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatKg } from '@/aviation/figures/format';
-import { logFigures } from '@/aviation/trip/log-figures';
-import { mergedOrderFault } from '@/aviation/trip/time-order';
-import type { TripLog } from '@/aviation/trip/trip-log';
 import { Banner } from '@/components/banner';
+import { formatKg } from '@/core/aviation/mass';
+import { mergedOrderFault } from '@/core/records/trip/time-order';
+import { logFigures } from '@/core/records/trip/trip-comparison';
+import type { TripLog } from '@/core/records/trip/trip-log';
 
 // Figures that were each accepted, but do not agree with one another.
 export function LogDoubts({ log }: { log: TripLog }): ReactNode {

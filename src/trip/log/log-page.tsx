@@ -1,10 +1,11 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
-import { checkFuel, fuelTargets } from '@/aviation/fuel/fuel-check';
-import { logPoints } from '@/aviation/trip/trip-points';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
+import { checkFuel } from '@/core/aviation/fuel/fuel-check';
+import { fuelTargets } from '@/core/records/trip/fuel-checks';
+import { logPoints } from '@/core/records/trip/trip-points';
 import { FuelRows } from '@/trip/log/fuel-rows';
 import { JourneyRows } from '@/trip/log/journey-rows';
 import { LogDoubts } from '@/trip/log/log-doubts';

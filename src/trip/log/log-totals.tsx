@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatKg } from '@/aviation/figures/format';
-import { formatMinutes } from '@/aviation/time/format';
-import { logFigures } from '@/aviation/trip/log-figures';
-import type { TripLog } from '@/aviation/trip/trip-log';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { formatKg } from '@/core/aviation/mass';
+import { formatMinutes } from '@/core/aviation/time-format';
+import { logFigures } from '@/core/records/trip/trip-comparison';
+import type { TripLog } from '@/core/records/trip/trip-log';
 import { orBlank } from '@/trip/format-recorded';
 
 export function LogTotals({ log }: { log: TripLog }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Entry } from '@/aviation/entries/entry-schema';
 import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
+import type { Entry } from '@/core/records/entries/entry-schema';
 import { BLANK } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
-import { cutToMinute } from '@/aviation/time/instant';
-import { redatingBodies, timeBody } from '@/aviation/trip/point-form';
-import { redatingsFor } from '@/aviation/trip/redating';
-import { stampQuestion, type Stamp } from '@/aviation/trip/stamp-question';
-import { tripPoints, type TripPoint } from '@/aviation/trip/trip-points';
 import { Button } from '@/components/button';
 import { QuestionSheet } from '@/components/question-sheet';
 import { attempt } from '@/components/toast';
+import { cutToMinute } from '@/core/aviation/time';
+import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-phone';
 import { usePilot } from '@/store/hooks/use-pilot';
+import { redatingBodies, timeBody } from '@/trip/forms/point-entries';
+import { redatingsFor } from '@/trip/forms/typed-time';
+import { stampQuestion, type Stamp } from '@/trip/log/stamp-question';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { haptic } from '@/utils/haptics';
 

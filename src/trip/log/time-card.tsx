@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatKg } from '@/aviation/figures/format';
-import type { FuelCheck } from '@/aviation/fuel/fuel-check';
-import { formatDayFrom, formatLateness, formatTime } from '@/aviation/time/format';
-import { minutesLate } from '@/aviation/trip/minutes-late';
-import type { TripPoint } from '@/aviation/trip/trip-points';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import type { FuelCheck } from '@/core/aviation/fuel/fuel-check';
+import { formatKg } from '@/core/aviation/mass';
+import { minutesLate } from '@/core/aviation/time';
+import { formatDayFrom, formatLateness, formatTime } from '@/core/aviation/time-format';
+import type { TripPoint } from '@/core/records/trip/trip-points';
 import { useNow } from '@/store/hooks/use-phone';
 import { LogValue } from '@/trip/log/log-value';
 import { StampButton } from '@/trip/log/stamp-button';

@@ -1,20 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDifference, formatKg } from '@/aviation/figures/format';
-import { fuelTargets } from '@/aviation/fuel/fuel-check';
-import { fuelProfile } from '@/aviation/fuel/fuel-profile';
-import { latestFuelCheck } from '@/aviation/fuel/latest-fuel-check';
-import { formatAge, formatTime } from '@/aviation/time/format';
-import type { Instant } from '@/aviation/time/instant';
-import { tripPoints, unmatchedPoints } from '@/aviation/trip/trip-points';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
+import { formatDifference } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import type { Instant } from '@/core/aviation/time';
+import { formatAge, formatTime } from '@/core/aviation/time-format';
+import { fuelTargets, latestFuelCheck } from '@/core/records/trip/fuel-checks';
+import { tripPoints, unmatchedPoints } from '@/core/records/trip/trip-points';
 import { useNow } from '@/store/hooks/use-phone';
 import { FuelCheckSheet } from '@/trip/nav-log/fuel-check-sheet';
 import { FuelPlot } from '@/trip/nav-log/fuel-plot';
+import { fuelProfile } from '@/trip/nav-log/fuel-profile';
 import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
 import { useOpenTrip } from '@/trip/use-open-trip';
 

@@ -2,18 +2,18 @@ import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatKg } from '@/aviation/figures/format';
-import type { FuelTargets } from '@/aviation/fuel/fuel-check';
-import { fuelProfile } from '@/aviation/fuel/fuel-profile';
-import type { LatestFuelCheck } from '@/aviation/fuel/latest-fuel-check';
-import { formatTime } from '@/aviation/time/format';
-import type { TripPoint } from '@/aviation/trip/trip-points';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FigureRow } from '@/components/figure-row';
 import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
+import type { FuelTargets } from '@/core/aviation/fuel/fuel-check';
+import { formatKg } from '@/core/aviation/mass';
+import { formatTime } from '@/core/aviation/time-format';
+import type { LatestFuelCheck } from '@/core/records/trip/fuel-checks';
+import type { TripPoint } from '@/core/records/trip/trip-points';
 import { FuelPlot } from '@/trip/nav-log/fuel-plot';
+import { fuelProfile } from '@/trip/nav-log/fuel-profile';
 
 type FuelCheckSheetProps = {
   points: TripPoint[];

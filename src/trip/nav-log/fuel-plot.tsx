@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
-import type { FuelProfile, PlotPoint } from '@/aviation/fuel/fuel-profile';
 import { useColours } from '@/theme/scheme';
+import type { FuelProfile, PlotPoint } from '@/trip/nav-log/fuel-profile';
 
 // Keeps a dot at the edge whole
 const INSET = 4;

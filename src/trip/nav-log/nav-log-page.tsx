@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 
-import { navLogOf, type NavLogRow } from '@/aviation/trip/nav-log';
 import { Pinned } from '@/components/pinned';
 import { useListPadding } from '@/components/scroll-body';
+import { navLogOf, type NavLogRow } from '@/core/records/trip/nav-log';
 import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
 import { WaypointRow } from '@/trip/nav-log/waypoint-row';
 import { useOpenTrip } from '@/trip/use-open-trip';

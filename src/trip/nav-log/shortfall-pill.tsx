@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { describeShortfall, type ReserveLimit } from '@/aviation/fuel/landing-reserve';
 import { Pill } from '@/components/pill';
+import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
 
 export function ShortfallPill({ limit }: { limit: ReserveLimit }): ReactNode {
   const icon = limit.level === 'warning' ? 'alert-octagon' : 'alert-triangle';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDifference, formatKg } from '@/aviation/figures/format';
-import { formatTime } from '@/aviation/time/format';
-import type { NavLogRow } from '@/aviation/trip/nav-log';
 import { AppText } from '@/components/app-text';
+import { formatDifference } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import { formatTime } from '@/core/aviation/time-format';
+import type { NavLogRow } from '@/core/records/trip/nav-log';
 import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
 import { RecordedBy } from '@/trip/recorded-by';
 

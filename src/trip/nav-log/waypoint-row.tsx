@@ -2,14 +2,14 @@ import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatKg } from '@/aviation/figures/format';
-import { formatTime } from '@/aviation/time/format';
-import { revisedEstimate, type NavLogRow } from '@/aviation/trip/nav-log';
-import { hasActual } from '@/aviation/trip/trip-points';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import { formatKg } from '@/core/aviation/mass';
+import { formatTime } from '@/core/aviation/time-format';
+import { revisedEstimate, type NavLogRow } from '@/core/records/trip/nav-log';
+import { hasActual } from '@/core/records/trip/trip-points';
 import { orBlank } from '@/trip/format-recorded';
 import { WaypointActuals } from '@/trip/nav-log/waypoint-actuals';
 import type { TripRoutes } from '@/trip/use-trip-routes';

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { NOT_AVAILABLE } from '@/aviation/figures/format';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { NOT_AVAILABLE } from '@/core/aviation/figures';
 import type { Tone } from '@/theme/tones';
 
 const LABEL_COLUMN = 'flex-[1.12]';

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { formatKg } from '@/aviation/figures/format';
-import {
-  plannedFigures,
-  savedRecalcs,
-  TRIP_FUEL_CAVEAT,
-  type LoadFigures,
-} from '@/aviation/fuel/recalculate';
-import { checkLimits, limitWarnings, type LimitName } from '@/aviation/fuel/recalculate-limits';
-import type { FlightPlan } from '@/aviation/plan/plan-schema';
-import { formatTime } from '@/aviation/time/format';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
+import { TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import { checkLimits, limitWarnings, type LimitName } from '@/core/aviation/fuel/limits';
+import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
+import { formatKg } from '@/core/aviation/mass';
+import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { formatTime } from '@/core/aviation/time-format';
+import { savedRecalcs } from '@/core/records/flight/recalculations';
 import { BLANK } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 import { FigureTable, type Cell } from '@/trip/summary/figure-table';

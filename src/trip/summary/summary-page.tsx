@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { planName } from '@/aviation/briefing/plan-wording';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
+import { planName } from '@/core/aviation/plan/plan-wording';
 import { LoadTable } from '@/trip/summary/load-table';
 import { TripTables } from '@/trip/summary/trip-tables';
 import { useOpenTrip } from '@/trip/use-open-trip';

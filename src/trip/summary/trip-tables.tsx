@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { TIME_FIELDS, TIME_LABELS } from '@/aviation/entries/trip-bodies';
-import { formatFigure } from '@/aviation/figures/format';
-import { formatLateness, formatMinutes, formatTime } from '@/aviation/time/format';
-import { compareTrip, type Compared } from '@/aviation/trip/trip-comparison';
+import { formatFigure } from '@/core/aviation/figures';
+import { formatLateness, formatMinutes, formatTime } from '@/core/aviation/time-format';
+import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
+import { compareTrip, type Compared } from '@/core/records/trip/trip-comparison';
 import { orBlank } from '@/trip/format-recorded';
 import { FigureTable, type TableRow } from '@/trip/summary/figure-table';
 import { useOpenTrip } from '@/trip/use-open-trip';

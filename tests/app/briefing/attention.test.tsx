@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { reviewBriefing } from '@/aviation/review/review-briefing';
+import { reviewBriefing } from '@/core/review/review-briefing';
 
 import { press, see } from '../../support/app';
 import {
@@ -14,8 +14,8 @@ import {
 } from '../../support/briefed-flight';
 import { publishText } from '../../support/ground';
 
-jest.mock('@/aviation/review/review-briefing', () => ({
-  reviewBriefing: jest.fn(jest.requireActual('@/aviation/review/review-briefing').reviewBriefing),
+jest.mock('@/core/review/review-briefing', () => ({
+  reviewBriefing: jest.fn(jest.requireActual('@/core/review/review-briefing').reviewBriefing),
 }));
 
 const AIRFIELDS = ['EGPH', 'LPFR', 'LEZL'];

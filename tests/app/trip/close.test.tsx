@@ -13,7 +13,7 @@ async function onBlocks() {
   return trip;
 }
 
-it('acceptance 10: a flight closed offline is closed, grey and pending, and is sent on reconnect', async () => {
+test('acceptance 10: a flight closed offline is closed, grey and pending, and is sent on reconnect', async () => {
   const { app, report } = await onBlocks();
   await app.setOnline(false);
 
@@ -31,7 +31,7 @@ it('acceptance 10: a flight closed offline is closed, grey and pending, and is s
   expect(screen.queryByText('Not sent yet')).not.toBeOnTheScreen();
 });
 
-it('refuses to close without the on-block time', async () => {
+test('refuses to close without the on-block time', async () => {
   const { report } = await openTrip('close');
 
   await press('Close flight');
@@ -40,7 +40,7 @@ it('refuses to close without the on-block time', async () => {
   expect((await report()).state).toBe('assigned');
 });
 
-it('lets a blank be filled in from the review', async () => {
+test('lets a blank be filled in from the review', async () => {
   await openTrip('close');
 
   await press(/^Uplift/);
@@ -50,7 +50,7 @@ it('lets a blank be filled in from the review', async () => {
   expect(screen.queryByText('Uplift')).not.toBeOnTheScreen();
 });
 
-it('says when the ground received the flight', async () => {
+test('says when the ground received the flight', async () => {
   await onBlocks();
   setGroundTime(at('13:31'));
 
@@ -60,7 +60,7 @@ it('says when the ground received the flight', async () => {
   expect(screen.getByText('It arrived on 15 Jan 13:31Z.')).toBeOnTheScreen();
 });
 
-it('does not say that the log is being sent once the account is disabled', async () => {
+test('does not say that the log is being sent once the account is disabled', async () => {
   await onBlocks();
   await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
 
@@ -69,7 +69,7 @@ it('does not say that the log is being sent once the account is disabled', async
   await see('Saved on this phone. It goes when you sign in again.');
 });
 
-it('sends a failed upload again on Retry', async () => {
+test('sends a failed upload again on Retry', async () => {
   const { app, report } = await onBlocks();
   await app.setOnline(false);
   await closeFlight();
@@ -84,7 +84,7 @@ it('sends a failed upload again on Retry', async () => {
   expect((await report()).state).toBe('closed');
 });
 
-it('leaves nothing to press that would change a closed flight', async () => {
+test('leaves nothing to press that would change a closed flight', async () => {
   await onBlocks();
   await closeFlight();
 
@@ -95,7 +95,7 @@ it('leaves nothing to press that would change a closed flight', async () => {
   }
 });
 
-it('brings all of the log to the ground’s report, after a flight offline and a restart', async () => {
+test('brings all of the log to the ground’s report, after a flight offline and a restart', async () => {
   const { app, report } = await openTrip('log');
   await app.setOnline(false);
   await enter(/^Off-block time/, { time: '1020', fuel: '12600' });

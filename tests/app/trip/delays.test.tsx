@@ -13,7 +13,7 @@ async function addDelay(code, minutes) {
   await press('Save delay');
 }
 
-it('acceptance 9: the list follows a delay as it is added, edited and deleted', async () => {
+test('acceptance 9: the list follows a delay as it is added, edited and deleted', async () => {
   await openTrip('delays');
 
   await addDelay('93', '25');
@@ -30,7 +30,7 @@ it('acceptance 9: the list follows a delay as it is added, edited and deleted', 
   expect(screen.getByText('No delays recorded')).toBeOnTheScreen();
 });
 
-it('says how much of a late departure is still unexplained', async () => {
+test('says how much of a late departure is still unexplained', async () => {
   const { stamp } = await openTrip('log');
   await stamp('off-block', at('10:40'));
   await press('Delays');
@@ -40,7 +40,7 @@ it('says how much of a late departure is still unexplained', async () => {
   expect(screen.getByText('15 min unexplained')).toBeOnTheScreen();
 });
 
-it('fills in a code that was found by a word', async () => {
+test('fills in a code that was found by a word', async () => {
   await openTrip('delays');
   await press('Add delay');
 
@@ -51,7 +51,7 @@ it('fills in a code that was found by a word', async () => {
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('75');
 });
 
-it('refuses minutes out of range', async () => {
+test('refuses minutes out of range', async () => {
   const { report } = await openTrip('delays');
 
   await addDelay('93', '1441');
@@ -60,7 +60,7 @@ it('refuses minutes out of range', async () => {
   expect((await report()).delays).toEqual([]);
 });
 
-it('lets a screen reader delete a delay without the swipe', async () => {
+test('lets a screen reader delete a delay without the swipe', async () => {
   await openTrip('delays');
   await addDelay('93', '25');
 

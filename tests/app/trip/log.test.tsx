@@ -6,7 +6,7 @@ import { enter, openTrip } from '../../support/trip-app';
 import { at, fuel, time } from '../../support/trip-entries';
 
 describe('stamping a time', () => {
-  it('acceptance 7: takeoff stamped at 10:15:42 is stored as 10:15', async () => {
+  test('acceptance 7: takeoff stamped at 10:15:42 is stored as 10:15', async () => {
     const { stamp, report } = await openTrip('log');
     await stamp('off-block', at('10:00'));
 
@@ -16,7 +16,7 @@ describe('stamping a time', () => {
     expect((await report()).times.takeoffUtc.actual).toBe('2027-01-15T10:15:00.000Z');
   });
 
-  it('moves the flight to in progress at off-block, signed or not', async () => {
+  test('moves the flight to in progress at off-block, signed or not', async () => {
     const { stamp, report } = await openTrip('log');
 
     await stamp('off-block', at('10:00'));
@@ -25,7 +25,7 @@ describe('stamping a time', () => {
     expect(await report()).toMatchObject({ state: 'inProgress', leftUnsigned: true });
   });
 
-  it('takes two taps from any other section', async () => {
+  test('takes two taps from any other section', async () => {
     const { app, stamp } = await openTrip('log');
     await stamp('off-block', at('10:00'));
     await press('Briefing');
@@ -37,7 +37,7 @@ describe('stamping a time', () => {
     expect(screen.getByLabelText('Landing is next')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Keep 10:00Z', '10:00Z'],
     ['Replace with 10:07Z', '10:07Z'],
   ])('asks before overwriting, and "%s" leaves %s', async (answer, shown) => {
@@ -52,7 +52,7 @@ describe('stamping a time', () => {
 });
 
 describe('the order of the times', () => {
-  it('refuses a stamp that is out of order', async () => {
+  test('refuses a stamp that is out of order', async () => {
     const { stamp } = await openTrip('log');
     await stamp('takeoff', at('10:15'));
 
@@ -62,7 +62,7 @@ describe('the order of the times', () => {
     expect(screen.getByLabelText('Off-block time, not recorded')).toBeOnTheScreen();
   });
 
-  it('refuses a typed time that is out of order', async () => {
+  test('refuses a typed time that is out of order', async () => {
     const { stamp, report } = await openTrip('log');
     await stamp('off-block', at('10:05'));
 
@@ -74,7 +74,7 @@ describe('the order of the times', () => {
 });
 
 describe('a plan that is flown days after its date', () => {
-  it('moves the typed times to the day of a stamp', async () => {
+  test('moves the typed times to the day of a stamp', async () => {
     const { stamp, report } = await openTrip('log');
     await enter(/^Off-block time/, { time: '1005' });
     await enter(/^On-block time/, { time: '1325' });
@@ -89,7 +89,7 @@ describe('a plan that is flown days after its date', () => {
     });
   });
 
-  it('moves them with a time whose date is changed', async () => {
+  test('moves them with a time whose date is changed', async () => {
     const { report } = await openTrip('log');
     await enter(/^Off-block time/, { time: '1005' });
     await press(/^On-block time/);
@@ -107,7 +107,7 @@ describe('a plan that is flown days after its date', () => {
 });
 
 describe('typing', () => {
-  it('lets the date of a time be changed', async () => {
+  test('lets the date of a time be changed', async () => {
     const { report } = await openTrip('log');
     await press(/^Off-block time/);
     await type('Actual time (UTC)', '0930');
@@ -118,7 +118,7 @@ describe('typing', () => {
     expect((await report()).times.offBlockUtc.actual).toBe(at('09:30', 16));
   });
 
-  it('records off-block fuel without an off-block time', async () => {
+  test('records off-block fuel without an off-block time', async () => {
     const { report } = await openTrip('log');
 
     await enter(/^Off-block fuel/, { fuel: '12100' });
@@ -126,7 +126,7 @@ describe('typing', () => {
     expect(await report()).toMatchObject({ state: 'assigned', fuel: { offBlockKg: { actual: 12100 } } });
   });
 
-  it('cautions at once when off-block fuel would not leave the reserves', async () => {
+  test('cautions at once when off-block fuel would not leave the reserves', async () => {
     await openTrip('log');
 
     await enter(/^Off-block fuel/, { fuel: '10200' });
@@ -134,7 +134,7 @@ describe('typing', () => {
     expect(screen.getByText('Below alternate plus final reserve (2,100 kg)')).toBeOnTheScreen();
   });
 
-  it('flags a typed fuel used that differs from the gauges', async () => {
+  test('flags a typed fuel used that differs from the gauges', async () => {
     await openTrip('log');
     await enter(/^Off-block fuel/, { fuel: '12100' });
     await enter(/^On-block fuel/, { fuel: '3700' });
@@ -150,7 +150,7 @@ describe('typing', () => {
 });
 
 describe('two pilots', () => {
-  it('shows the other pilot’s time with their name', async () => {
+  test('shows the other pilot’s time with their name', async () => {
     const { firstOfficerSends } = await openTrip('log');
     await firstOfficerSends(time('offBlockUtc', at('10:03')));
 
@@ -160,7 +160,7 @@ describe('two pilots', () => {
     expect(screen.getByLabelText(`Recorded by ${FIRST_OFFICER.name}`)).toBeOnTheScreen();
   });
 
-  it('does not hide a figure that this phone has yet to see behind a blank field', async () => {
+  test('does not hide a figure that this phone has yet to see behind a blank field', async () => {
     const { firstOfficerSends, report } = await openTrip('log');
     await firstOfficerSends(fuel('fobOffBlockKg', 12100));
 

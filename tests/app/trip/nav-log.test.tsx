@@ -18,7 +18,7 @@ async function airborne(options) {
 }
 
 describe('recording a waypoint', () => {
-  it('acceptance 8: an ATA of 10:56 against an ETO of 11:00 shows −4 min', async () => {
+  test('acceptance 8: an ATA of 10:56 against an ETO of 11:00 shows −4 min', async () => {
     await openTrip('navlog');
 
     await enter(/^ALDER/, { time: '1056' });
@@ -27,7 +27,7 @@ describe('recording a waypoint', () => {
     expect(screen.getByText('\u22124 min')).toBeOnTheScreen();
   });
 
-  it('takes three taps and the fuel digits', async () => {
+  test('takes three taps and the fuel digits', async () => {
     const { app, report } = await airborne();
     await app.setTime(at('11:06:30'));
 
@@ -40,7 +40,7 @@ describe('recording a waypoint', () => {
     expect((await report()).navLog[1]).toMatchObject({ ident: 'ALDER', ataUtc: at('11:06'), fobKg: 9700 });
   });
 
-  it('keeps the recorded time when the fuel is corrected later', async () => {
+  test('keeps the recorded time when the fuel is corrected later', async () => {
     const { app } = await openTrip('navlog');
     await enter(/^ALDER/, { time: '1056', fuel: '9700' });
     await app.setTime(at('11:30'));
@@ -50,7 +50,7 @@ describe('recording a waypoint', () => {
     expect(waypoint('ALDER')).toHaveTextContent(/10:56Z.*9,750 kg/);
   });
 
-  it('can be cleared', async () => {
+  test('can be cleared', async () => {
     const { report } = await openTrip('navlog');
     await enter(/^ALDER/, { time: '1056', fuel: '9700' });
 
@@ -63,7 +63,7 @@ describe('recording a waypoint', () => {
 });
 
 describe('the timeline', () => {
-  it('revises the estimates after takeoff', async () => {
+  test('revises the estimates after takeoff', async () => {
     await airborne();
 
     await press('NavLog');
@@ -71,7 +71,7 @@ describe('the timeline', () => {
     expect(waypoint('ALDER')).toHaveTextContent(/Revised 11:07Z/);
   });
 
-  it('shows a waypoint passed without an entry as skipped', async () => {
+  test('shows a waypoint passed without an entry as skipped', async () => {
     await openTrip('navlog');
 
     await enter(/^BIRCH/, { time: '1145' });
@@ -79,7 +79,7 @@ describe('the timeline', () => {
     expect(waypoint('ALDER')).toHaveTextContent(/Skipped/);
   });
 
-  it('still lists an actual whose waypoint a new plan has dropped', async () => {
+  test('still lists an actual whose waypoint a new plan has dropped', async () => {
     await openTrip('navlog');
     await enter(/^ALDER/, { time: '1056' });
     const waypoints = ['EGPH', 'DELTA', 'LPFR'].map((ident, index) => ({ ident, minutes: index * 90 }));
@@ -93,7 +93,7 @@ describe('the timeline', () => {
 });
 
 describe('fuel checks', () => {
-  it('caution when the fuel expected at landing is below alternate plus final reserve', async () => {
+  test('caution when the fuel expected at landing is below alternate plus final reserve', async () => {
     await openTrip('navlog');
 
     await enter(/^ALDER/, { fuel: '8000' });
@@ -103,7 +103,7 @@ describe('fuel checks', () => {
     );
   });
 
-  it('ask for a new one when the plan no longer has the waypoint of the last', async () => {
+  test('ask for a new one when the plan no longer has the waypoint of the last', async () => {
     const { firstOfficerSends } = await openTrip('navlog');
     await firstOfficerSends(fuelOver('OAKEN', 5000));
 
@@ -112,7 +112,7 @@ describe('fuel checks', () => {
     expect(screen.getByText('Check the fuel against the new plan')).toBeOnTheScreen();
   });
 
-  it('show the time since the last one', async () => {
+  test('show the time since the last one', async () => {
     const { app } = await openTrip('navlog');
     await enter(/^ALDER/, { time: '1100', fuel: '9800' });
 
@@ -121,7 +121,7 @@ describe('fuel checks', () => {
     expect(screen.getByText('Last check 35 min ago')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Correct it', null],
     ['Save anyway', 980],
   ])('ask about a dropped digit, and "%s" records %s', async (answer, fobKg) => {

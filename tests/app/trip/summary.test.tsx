@@ -10,7 +10,7 @@ async function recalculateWith(zfw) {
   await press('Save recalculation');
 }
 
-it('shows a recalculation made offline beside the plan', async () => {
+test('shows a recalculation made offline beside the plan', async () => {
   const { app } = await openTrip('summary');
   await app.setOnline(false);
 
@@ -19,7 +19,7 @@ it('shows a recalculation made offline beside the plan', async () => {
   expect(screen.getByLabelText('TOW, Plan 71,800 kg, Recalculated 72,800 kg')).toBeOnTheScreen();
 });
 
-it('warns of a limit that the latest recalculation exceeds', async () => {
+test('warns of a limit that the latest recalculation exceeds', async () => {
   await openTrip('summary');
 
   await recalculateWith('62400');
@@ -27,7 +27,7 @@ it('warns of a limit that the latest recalculation exceeds', async () => {
   expect(screen.getByText('Landing weight is 200 kg above MLW')).toBeOnTheScreen();
 });
 
-it('holds the actual times against the estimated ones', async () => {
+test('holds the actual times against the estimated ones', async () => {
   const { stamp } = await openTrip('log');
   await stamp('takeoff', at('10:22'));
 

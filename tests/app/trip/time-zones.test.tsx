@@ -20,7 +20,7 @@ describe.each([
     expect(new Date(at('12:00')).getTimezoneOffset()).toBe(minutesBehindUtc);
   });
 
-  it('logs a flight across midnight UTC', async () => {
+  test('logs a flight across midnight UTC', async () => {
     const { stamp, report } = await openTrip('log', { plan: { stdUtc: at('23:00') } });
 
     await enter(/^Off-block time/, { time: '2258' });
@@ -33,7 +33,7 @@ describe.each([
     expect(actualTimes(await report())).toEqual([at('22:58'), at('23:12'), at('23:56'), at('02:10', 16)]);
   });
 
-  it('logs a flight that leaves 16 hours late', async () => {
+  test('logs a flight that leaves 16 hours late', async () => {
     const { stamp, report } = await openTrip('log');
 
     await enter(/^Off-block time/, { time: '0200' });

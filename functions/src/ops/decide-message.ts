@@ -1,0 +1,64 @@
+import { isEqual } from 'es-toolkit';
+
+import type { MessageOutcome } from '@/core/api/ops-answers';
+import { filingOf, type Message } from '@/core/api/ops-messages';
+import { quotedIdOf } from '@/core/aviation/notices/ids';
+import { noticeSchema } from '@/core/aviation/notices/notice-schema';
+import { firmEndOf } from '@/core/aviation/notices/validity';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
+import { beatsReport } from '@/core/aviation/weather/superseding';
+import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
+import { startsOnReceipt } from '@/core/readers/messages/notam-period';
+
+import { NEVER, type StoredMessage } from '../briefing/message-store';
+
+// A report from the future would beat every true one until its time came.
+const MAX_MINUTES_AHEAD = 60;
+
+// Less than the year after which the FAA uses a notice's number again.
+const KEPT_MINUTES = 180 * 24 * 60;
+
+type Settlement = { outcome: MessageOutcome; replacement?: StoredMessage };
+
+function endOf({ kind, item }: Message): Instant | null {
+  if (kind === 'withdrawal') return null;
+  return kind === 'weather' ? NEVER : (firmEndOf(item) ?? NEVER);
+}
+
+function documentOf(message: Message, now: Instant): StoredMessage {
+  const { id, place, filedKind } = filingOf(message);
+  const endsUtc = endOf(message);
+  const deleteAfter = endsUtc === NEVER ? null : new Date(minutesAfter(endsUtc ?? now, KEPT_MINUTES));
+  return {
+    place,
+    filedKind,
+    quotedId: quotedIdOf(id) === id ? null : quotedIdOf(id),
+    item: message.kind === 'withdrawal' ? null : message.item,
+    endsUtc,
+    deleteAfter,
+  };
+}
+
+// A notice that starts when it is received must not start again with each run of its feed.
+function isReceivedAgain({ kind, item }: Message, held: StoredMessage | undefined): boolean {
+  if (kind !== 'notice' || !startsOnReceipt(item.text)) return false;
+  const validFrom = noticeSchema.safeParse(held?.item).data?.validFrom;
+  return isEqual(held?.item, { ...item, validFrom });
+}
+
+// Decides between a message and what is held in its place, whichever of the two arrived first.
+export function settleMessage(message: Message, held: StoredMessage | undefined, now: Instant): Settlement {
+  const replacement = documentOf(message, now);
+  const hasEnded = replacement.endsUtc !== null && replacement.endsUtc <= now;
+  const isSame = isEqual(held?.item, replacement.item) || isReceivedAgain(message, held);
+  if (isSame) return { outcome: hasEnded ? 'ended' : 'unchanged' };
+  // An end that was brought forward still has to end the copy that is held.
+  if (hasEnded) return { outcome: 'ended', replacement: held && replacement };
+
+  if (message.kind === 'weather') {
+    if (message.item.obsTimeUtc > minutesAfter(now, MAX_MINUTES_AHEAD)) return { outcome: 'postdated' };
+    const heldReport = weatherReportSchema.safeParse(held?.item).data;
+    if (heldReport && !beatsReport(message.item, heldReport)) return { outcome: 'superseded' };
+  }
+  return { outcome: 'published', replacement };
+}

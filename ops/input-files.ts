@@ -1,0 +1,55 @@
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { getSystemErrorMap } from 'node:util';
+
+import { sortBy } from 'es-toolkit';
+
+import { Refusal } from '@/core/aviation/refusal';
+import type { Instant } from '@/core/aviation/time';
+import { checkSize } from '@/core/readers/files/limits';
+import { mergeContent, type FileContent } from '@/core/readers/folder/file-content';
+import { readFile as readContent } from '@/core/readers/folder/read-file';
+
+// Read only when its turn comes, so a folder of a thousand plans is never in memory at once.
+export type Source = { name: string; read: () => Promise<Uint8Array> };
+
+// npm runs a script from the project's root, and keeps the user's own folder in INIT_CWD.
+export function pathAsTyped(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '.', path);
+}
+
+export async function readBytes(path: string): Promise<Uint8Array> {
+  try {
+    checkSize('file', (await stat(pathAsTyped(path))).size);
+    return await readFile(pathAsTyped(path));
+  } catch (error) {
+    const [, cause] = getSystemErrorMap().get((error as NodeJS.ErrnoException).errno ?? 0) ?? [];
+    throw cause ? new Refusal(`The file could not be read: ${cause}.`) : error;
+  }
+}
+
+async function filesAt(path: string): Promise<string[]> {
+  // Whatever is not a readable folder is tried as a file, which gives the failure its name.
+  const entries = await readdir(pathAsTyped(path), { withFileTypes: true }).catch(() => null);
+  if (!entries) return [path];
+  const visible = sortBy(entries, ['name']).filter(({ name }) => !name.startsWith('.'));
+  // A link to a folder is not followed, since it can lead back here.
+  const found = visible.map((entry) =>
+    entry.isDirectory() ? filesAt(join(path, entry.name)) : join(path, entry.name),
+  );
+  return (await Promise.all(found)).flat();
+}
+
+export async function sourcesAt(paths: string[]): Promise<Source[]> {
+  const files = (await Promise.all(paths.map(filesAt))).flat();
+  return files.map((name) => ({ name, read: () => readBytes(name) }));
+}
+
+export async function contentOf(source: Source, now: Instant): Promise<FileContent> {
+  try {
+    return readContent(await source.read(), now);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return mergeContent([{ problems: [error.message] }]);
+  }
+}

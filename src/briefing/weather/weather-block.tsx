@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
+import { WeatherChip } from '@/components/weather-chip';
+import type { Judgement } from '@/core/aviation/weather/judgement';
+
+type ReportBlockProps = {
+  title: string;
+  judgement: Judgement & { label: string };
+  // The report's own age, then its feed's
+  ages: (string | null)[];
+  // The raw report, or null when there is none
+  children: ReactNode;
+};
+
+export function ReportBlock({ title, judgement, ages, children }: ReportBlockProps): ReactNode {
+  return (
+    <View className="gap-2 border-t border-rule py-3">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <AppText variant="label">{title}</AppText>
+        <WeatherChip colour={judgement.colour} label={`${judgement.label} · ${judgement.reason}`} />
+      </View>
+      {judgement.isByLowerOverride && (
+        <Banner
+          tone="caution"
+          icon="sliders"
+          message="By your lower minima. The company’s give a worse colour."
+        />
+      )}
+      {children}
+      {children && (
+        <AppText variant="caption" tone="quiet">
+          {ages.filter(Boolean).join(' · ')}
+        </AppText>
+      )}
+    </View>
+  );
+}

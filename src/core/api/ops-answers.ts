@@ -1,0 +1,67 @@
+import type { ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import type { PartName } from '@/core/aviation/briefing/parts';
+import type { Instant } from '@/core/aviation/time';
+import type { Role, User } from '@/core/aviation/user';
+import type { Minima } from '@/core/aviation/weather/minima';
+import type { TimeFieldName } from '@/core/records/entries/trip-bodies';
+import type { FlightReport } from '@/core/records/report/flight-report';
+import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
+
+export type Account = Omit<User, 'role'> & { role: Role | null; isDisabled: boolean };
+
+// `crew` holds e-mail addresses.
+export type FlightReceipt = { flightId: string; crew: string[]; isCancelled: boolean };
+
+// superseded: the flight already has a newer plan, which stays.
+export type PlanOutcome = 'created' | 'revised' | 'unchanged' | 'superseded';
+export type PlanReceipt = FlightReceipt & {
+  outcome: PlanOutcome;
+  revisionId: string;
+  // The same flight as pilots imported it for themselves, unless cancelled
+  importedCopies: FlightReceipt[];
+};
+
+export type MessageOutcome = 'published' | 'unchanged' | 'superseded' | 'withdrawn' | 'ended' | 'postdated';
+
+export type PilotStatus = Pick<User, 'id' | 'email' | 'name'> & {
+  // False once the account is disabled or is no longer crew
+  canSignIn: boolean;
+  // The last Update data, and what it could not give
+  briefing: { gatheredUtc: Instant; isForCurrentPlan: boolean; failedParts: PartName[] } | null;
+  unreadNotices: Pick<OpsNotice, 'id' | 'title'>[];
+  signedUtc: Instant | null;
+};
+
+export type FlightStatus = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' | 'isCancelled'> &
+  Pick<FlightReport, 'flightNumber' | 'date' | 'depIcao' | 'destIcao' | 'ofpNumber'> & {
+    crew: PilotStatus[];
+    times: Record<TimeFieldName, Instant | null>;
+    lastWaypoint: ReportedWaypoint | null;
+  };
+
+export type OpsAnswers = {
+  publishPlan: PlanReceipt;
+  addPlaces: PlanReceipt;
+  // In the order of the request
+  publishMessages: MessageOutcome[];
+  completeSet: { withdrawnCount: number };
+  publishChart: { chart: ChartDoc; isChanged: boolean };
+  keepFolderCharts: { removedCount: number };
+  removeChart: null;
+  listCharts: ChartDoc[];
+  publishOpsNotice: OpsNotice;
+  expireOpsNotice: OpsNotice;
+  listOpsNotices: OpsNotice[];
+  setMinima: Minima[];
+  listMinima: Minima[];
+  assign: FlightReceipt;
+  unassign: FlightReceipt;
+  setCancelled: FlightReceipt;
+  addUser: Account;
+  changeUser: Account;
+  listUsers: Account[];
+  // Flight ids, by scheduled departure
+  findFlights: string[];
+  readStatuses: FlightStatus[];
+  readReports: FlightReport[];
+};

@@ -1,0 +1,62 @@
+import { compact } from 'es-toolkit';
+
+import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import { planSlip } from '@/core/aviation/fuel/plausibility';
+import { takeoffFuelOf, type Load } from '@/core/aviation/fuel/recalculate';
+import { formatKg } from '@/core/aviation/mass';
+import type { FlightPlan, PlanDocument, ReserveParts } from '@/core/aviation/plan/plan-schema';
+import { formatMinutes } from '@/core/aviation/time-format';
+
+// Why a result may be wrong although it is inside every limit
+export function recalcCautions({ zfwKg }: Load, { plan, waypoints }: PlanDocument): string[] {
+  const zfwSlip = planSlip(zfwKg, plan.zfwKg);
+  return compact([
+    zfwSlip && `Zero fuel weight: ${zfwSlip}`,
+    plan.isReroute &&
+      `This plan’s trip fuel starts in flight at ${waypoints[0]?.ident}. As block fuel, enter the fuel on board there.`,
+    ...plan.sumFaults.map((fault) => `The plan does not add up. ${fault}`),
+  ]);
+}
+
+export type FuelLine = {
+  label: string;
+  kg: number | null;
+  detail: string | null;
+  // A part is counted in the reserve above it.
+  kind: 'item' | 'part' | 'total';
+};
+
+// Most flights need no ETOPS or additional fuel, so those lines show only when it is carried.
+function reserveLines(parts: ReserveParts): FuelLine[] {
+  const endurance = parts.finalReserveMinutes === null ? null : formatMinutes(parts.finalReserveMinutes);
+  const carried = [
+    { label: 'ETOPS', kg: parts.etopsKg, detail: null },
+    { label: 'Additional', kg: parts.additionalKg, detail: null },
+  ].filter(({ kg }) => kg);
+  return [
+    { label: 'Contingency', kg: parts.contingencyKg, detail: parts.contingencyPolicy },
+    { label: 'Alternate', kg: parts.alternateKg, detail: parts.alternateIcao },
+    { label: 'Final reserve', kg: parts.finalReserveKg, detail: endurance },
+    ...carried,
+  ].map((line) => ({ ...line, kind: 'part' }));
+}
+
+export function fuelBreakdown(plan: FlightPlan): FuelLine[] {
+  const extra: FuelLine = { label: 'Extra', kg: plan.extraFuelKg, detail: null, kind: 'item' };
+  return [
+    { label: 'Trip', kg: plan.tripFuelKg, detail: null, kind: 'item' },
+    { label: 'Reserve', kg: plan.reserveFuelKg, detail: null, kind: 'item' },
+    ...reserveLines(plan.reserveParts),
+    ...(plan.extraFuelKg ? [extra] : []),
+    { label: 'Takeoff fuel', kg: takeoffFuelOf(plan), detail: null, kind: 'total' },
+    { label: 'Taxi', kg: plan.taxiFuelKg, detail: null, kind: 'item' },
+    { label: 'Block fuel', kg: plan.blockFuelKg, detail: null, kind: 'total' },
+  ];
+}
+
+// "Below final reserve (1,100 kg)"
+export function describeShortfall({ name, kg }: ReserveLimit): string {
+  return `Below ${name} (${formatKg(kg)})`;
+}
+
+export const TRIP_FUEL_CAVEAT = 'Trip fuel is the plan’s and is not corrected for weight.';

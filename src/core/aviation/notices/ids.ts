@@ -1,0 +1,58 @@
+import { foldText, versionOf } from '@/core/aviation/message-text';
+import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
+import type { Instant } from '@/core/aviation/time';
+
+type SigmetName = { fir: string; issuer: string; sequence: string; validTo: Instant };
+
+// Several messages may share one number: the parts of a long NOTAM, or two SIGMETs. Their ids differ only
+// after this mark, so none overwrites another and one cancellation reaches them all.
+const SHARED_NUMBER_MARK = '__';
+
+// The id that a cancellation of this message names
+export function quotedIdOf(id: string): string {
+  return id.split(SHARED_NUMBER_MARK)[0] ?? id;
+}
+
+// ('A', '123', '2027') -> A0123/27
+export function notamNumber(series: string, serial: string, year: string): string {
+  return `${series}${serial.padStart(4, '0')}/${year.slice(-2)}`;
+}
+
+export function noticeId(notice: Pick<Notice, 'type' | 'location' | 'number' | 'text'>): string {
+  const { type, location, number, text } = notice;
+  // SNOWTAM and ASHTAM numbers start again each year, and a correction keeps its number.
+  if (number === null || type === 'SNOWTAM' || type === 'ASHTAM') return idFrom(location, versionOf(text));
+  const part = partOf(foldText(text));
+  return notamId(location, number) + (part === 1 ? '' : SHARED_NUMBER_MARK + part);
+}
+
+// "PART 2 OF 3", "PART 2/3", or the B of A1234/27B03
+function partOf(folded: string): number {
+  const letter = /^\(?[A-Z]\d{4}\/\d\d([A-Z])\d\d/.exec(folded)?.[1];
+  if (letter) return letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1;
+  return Number(/\bPART (\d\d?)(?: OF |\/)\d/.exec(folded)?.[1] ?? 1);
+}
+
+// Numbers repeat between states, so the place is part of the id.
+export function notamId(location: string, number: string): string {
+  return idFrom(location, number);
+}
+
+export function sigmetId({ fir, text, validTo }: Pick<Sigmet, 'fir' | 'text' | 'validTo'>): string {
+  const [message, issuer, sequence] = /\b([A-Z]{4}) SIGMET (.{1,20}?) VALID\b.*/.exec(foldText(text)) ?? [];
+  if (!message || !issuer || !sequence) return idFrom(fir, versionOf(text));
+  // Feeds differ in their spaces and stops.
+  const wording = versionOf(message.replace(/\W/g, ''));
+  return quotedSigmetId({ fir, issuer, sequence, validTo }) + SHARED_NUMBER_MARK + wording;
+}
+
+// Sequences start again each day. A cancellation may quote only what is left of the period, so the id
+// takes its end, and may write B01 as B1 or NR B1.
+export function quotedSigmetId({ fir, issuer, sequence, validTo }: SigmetName): string {
+  const plainSequence = sequence.replace(/^NR|\W/g, '').replace(/\d+/, (digits) => String(Number(digits)));
+  return idFrom(fir, issuer, plainSequence, validTo.slice(0, 16));
+}
+
+function idFrom(...parts: string[]): string {
+  return parts.join('_').replace(/\W/g, '-').slice(0, 100);
+}

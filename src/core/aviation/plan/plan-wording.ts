@@ -1,0 +1,37 @@
+import { formatFigure } from '@/core/aviation/figures';
+import { formatKg } from '@/core/aviation/mass';
+import type { FlightKey, FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { minutesBetween } from '@/core/aviation/time';
+import { formatMinutes } from '@/core/aviation/time-format';
+
+// "OFP 2". Some planning systems put the letters in the number itself.
+export function planName({ ofpNumber }: Pick<FlightPlan, 'ofpNumber'>): string {
+  return ofpNumber ? `OFP ${ofpNumber.replace(/^OFP[\s_-]*/i, '')}` : 'OFP with no number';
+}
+
+// "FL090 FL350"
+export function plannedLevels({ cruiseLevels }: FlightPlan): string | null {
+  return cruiseLevels.map((level) => `FL${String(level).padStart(3, '0')}`).join(' ') || null;
+}
+
+// "527 NM"
+export function plannedDistance({ distanceNm }: FlightPlan): string | null {
+  return distanceNm === null ? null : `${formatFigure(Math.round(distanceNm))} NM`;
+}
+
+// "3 h 05"
+export function plannedAirTime({ estimated: { takeoffUtc, landingUtc } }: FlightPlan): string | null {
+  return takeoffUtc && landingUtc && formatMinutes(minutesBetween(takeoffUtc, landingUtc));
+}
+
+// "OFP 2 · 3 h 05 · block 10,220 kg"
+export function planHeadline(plan: FlightPlan): string {
+  const fuel = formatKg(plan.blockFuelKg);
+  if (plan.isReroute) return `${planName(plan)} · made in flight with ${fuel}`;
+  return [planName(plan), plannedAirTime(plan), `block ${fuel}`].filter(Boolean).join(' · ');
+}
+
+// CK101 EGPH-LPFR on 2027-01-15
+export function describeFlightKey({ flightNumber, depIcao, destIcao, date }: FlightKey): string {
+  return `${flightNumber} ${depIcao}-${destIcao} on ${date}`;
+}

@@ -1,0 +1,117 @@
+import { sortBy } from 'es-toolkit';
+
+import { touches, type TimeWindow } from '@/core/aviation/time';
+import { COLOUR_LABELS, colourOf, SEVERITY } from '@/core/aviation/weather/colour';
+import { UNKNOWN_SKY, UNKNOWN_VISIBILITY, type Conditions } from '@/core/aviation/weather/conditions';
+import { greyJudgement, judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
+import { companyMinimaFor, type Minima } from '@/core/aviation/weather/minima';
+import { readTaf, type Taf, type TafGroup } from '@/core/aviation/weather/taf-groups';
+import { tafPeriods, type TafPeriod } from '@/core/aviation/weather/taf-periods';
+import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+
+type TafLine = { text: string; isDeciding: boolean; isUnreadable: boolean };
+
+// Its colour is the worst in the window, TEMPO and PROB included.
+export type Forecast = Judgement & {
+  // "Amber", "Green, TEMPO red"
+  label: string;
+  // The raw TAF, one change group a line
+  lines: TafLine[];
+};
+
+// One visibility or one sky that the TAF gives for the window, with the other element taken as clear.
+type Element = { group: TafGroup; isPrevailing: boolean; conditions: Conditions };
+type Finding = { judgement: Judgement; isPrevailing: boolean; group?: TafGroup; conditions?: Conditions };
+
+// Straight after the time or the validity. Canada writes FCST CNCLD.
+const NO_FORECAST = /(?:Z|\/\d{4}) (?:NIL|CNL|FCST CNCLD)\b/;
+
+const CLEAR: Conditions = { visibilityM: 10_000, isVisibilityLessThan: false, ceilingFt: null, sky: 'none' };
+
+export function forecastFor(report: WeatherReport | null, window: TimeWindow, minima: Minima[]): Forecast {
+  if (!report) return noForecast('TAF not received', []);
+  if (NO_FORECAST.test(report.raw)) {
+    return noForecast('TAF cancelled or not issued', [
+      { text: report.raw, isDeciding: false, isUnreadable: false },
+    ]);
+  }
+
+  const taf = readTaf(report);
+  const elements = tafPeriods(taf.groups, taf.validity ?? window)
+    .filter(({ fromUtc, toUtc }) => fromUtc < toUtc && touches(window, fromUtc, toUtc))
+    .flatMap(elementsOf);
+  const findings = worstFirst([
+    ...doubtsAbout(taf, window),
+    ...elements.map((element) => ({
+      ...element,
+      judgement: judgeConditions({ ...element.conditions, icao: report.icao }, minima),
+    })),
+  ]);
+  const [worst] = findings;
+  if (!worst) return noForecast('TAF does not cover our time', linesOf(taf, undefined));
+
+  const company = companyMinimaFor(report.icao, minima);
+  return {
+    ...worst.judgement,
+    isByLowerOverride: elements.some(
+      ({ conditions }) => SEVERITY[colourOf(conditions, company)] > SEVERITY[worst.judgement.colour],
+    ),
+    label: labelOf(worst, findings.find(({ isPrevailing }) => isPrevailing) ?? worst),
+    lines: linesOf(taf, worst.group),
+  };
+}
+
+function noForecast(reason: string, lines: TafLine[]): Forecast {
+  return { ...greyJudgement(reason), label: COLOUR_LABELS.none, lines };
+}
+
+// What the prevailing weather leaves out is not known. What a TEMPO leaves out stays as it is.
+function elementsOf({ isPrevailing, visibilityFrom, skyFrom }: TafPeriod): Element[] {
+  return [
+    { group: visibilityFrom, stated: visibilityFrom.visibility, unknown: UNKNOWN_VISIBILITY },
+    { group: skyFrom, stated: skyFrom.sky, unknown: UNKNOWN_SKY },
+  ]
+    .filter(({ stated }) => stated !== null || isPrevailing)
+    .map(({ group, stated, unknown }) => ({
+      group,
+      isPrevailing,
+      conditions: { ...CLEAR, ...(stated ?? unknown) },
+    }));
+}
+
+// Each is grey, so it beats a green and gives way to an amber or a red.
+function doubtsAbout({ validity, groups }: Taf, window: TimeWindow): Finding[] {
+  const doubts: Finding[] = [];
+  if (validity && (validity.fromUtc > window.fromUtc || validity.toUtc < window.toUtc)) {
+    const isPartly = touches(window, validity.fromUtc, validity.toUtc);
+    const reason = isPartly ? 'TAF covers only part of our time' : 'TAF does not cover our time';
+    doubts.push({ judgement: greyJudgement(reason), isPrevailing: true });
+  }
+  const group = groups.find(({ isUnreadable }) => isUnreadable);
+  if (group) doubts.push({ judgement: greyJudgement('a group is damaged'), isPrevailing: true, group });
+  return doubts;
+}
+
+function worstFirst(findings: Finding[]): Finding[] {
+  return sortBy(findings, [
+    ({ judgement }) => -SEVERITY[judgement.colour],
+    ({ isPrevailing }) => Number(!isPrevailing),
+    ({ conditions }) => conditions?.visibilityM ?? 0,
+    ({ conditions }) => conditions?.ceilingFt ?? 0,
+  ]);
+}
+
+function labelOf(worst: Finding, prevailing: Finding): string {
+  const label = COLOUR_LABELS[prevailing.judgement.colour];
+  if (worst === prevailing || !worst.group) return label;
+  return `${label}, ${worst.group.name} ${COLOUR_LABELS[worst.judgement.colour].toLowerCase()}`;
+}
+
+function linesOf({ groups, remarks }: Taf, deciding: TafGroup | undefined): TafLine[] {
+  const lines = groups.map((group) => ({
+    text: group.text,
+    isDeciding: group === deciding,
+    isUnreadable: group.isUnreadable,
+  }));
+  return remarks ? [...lines, { text: remarks, isDeciding: false, isUnreadable: false }] : lines;
+}

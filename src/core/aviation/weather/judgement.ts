@@ -1,0 +1,66 @@
+import { formatFigure } from '@/core/aviation/figures';
+import { minutesBetween, type Instant } from '@/core/aviation/time';
+import { formatAge } from '@/core/aviation/time-format';
+import { ceilingColour, colourOf, SEVERITY, visibilityColour } from '@/core/aviation/weather/colour';
+import type { Conditions, Sky, Visibility } from '@/core/aviation/weather/conditions';
+import { companyMinimaFor, minimaFor, type Minima } from '@/core/aviation/weather/minima';
+import type { Colour, WeatherReport } from '@/core/aviation/weather/weather-schema';
+
+export type Judgement = {
+  colour: Colour;
+  // The deciding value, or what is missing: "1,200 m", "ceiling not known"
+  reason: string;
+  // The company's minima would have given a worse colour than the pilot's own did.
+  isByLowerOverride: boolean;
+};
+
+export function judgeConditions(report: Conditions & { icao: string }, minima: Minima[]): Judgement {
+  const applied = minimaFor(report.icao, minima);
+  const colour = colourOf(report, applied);
+  const companyColour = colourOf(report, companyMinimaFor(report.icao, minima));
+  return {
+    colour,
+    reason: decidingValue(report, applied, colour),
+    isByLowerOverride: SEVERITY[companyColour] > SEVERITY[colour],
+  };
+}
+
+export function greyJudgement(reason: string): Judgement {
+  return { colour: 'none', reason, isByLowerOverride: false };
+}
+
+function decidingValue(conditions: Conditions, applied: Minima, colour: Colour): string {
+  if (visibilityColour(conditions, applied) !== colour) return describeCeiling(conditions, colour);
+  if (colour === 'none' && ceilingColour(conditions, applied) === 'none')
+    return 'visibility and ceiling not known';
+  return describeVisibility(conditions);
+}
+
+function describeVisibility({ visibilityM, isVisibilityLessThan }: Visibility): string {
+  if (visibilityM === null) return 'visibility not known';
+  if (visibilityM >= 10_000) return '10 km or more';
+  return `${isVisibilityLessThan ? 'below ' : ''}${formatFigure(visibilityM)} m`;
+}
+
+function describeCeiling({ ceilingFt }: Sky, colour: Colour): string {
+  if (ceilingFt === null || colour === 'none') return 'ceiling not known';
+  return `ceiling ${formatFigure(ceilingFt)} ft`;
+}
+
+// Airfields report at least hourly, so by now a report has been missed.
+const OLD_AFTER_MINUTES = 90;
+
+export function isOldMetar(metar: WeatherReport, now: Instant): boolean {
+  return minutesBetween(metar.obsTimeUtc, now) > OLD_AFTER_MINUTES;
+}
+
+// An old METAR says its age. Its amber or red stands, but it is no longer evidence of green.
+export function observedNow(
+  { metar, observed }: { metar: WeatherReport | null; observed: Judgement },
+  now: Instant,
+): Judgement {
+  if (!metar || !isOldMetar(metar, now)) return observed;
+  const age = formatAge(metar.obsTimeUtc, now);
+  if (observed.colour === 'green') return greyJudgement(`observed ${age}`);
+  return { ...observed, reason: `${observed.reason}, ${age}` };
+}

@@ -1,0 +1,22 @@
+import { describePublishing, groupCharts } from '@/core/aviation/briefing/charts';
+import { formatCount } from '@/core/aviation/figures';
+import { item, notAvailable, paragraph } from '@/core/documents/blocks';
+import { partSection } from '@/core/documents/briefing/ages';
+import type { AttachedChart, BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import { markup, type Markup } from '@/core/documents/markup';
+
+function chartItem(chart: AttachedChart): Markup {
+  const published = describePublishing(chart);
+  if ('pageCount' in chart)
+    return item(chart.title, [`${formatCount(chart.pageCount, 'page')} attached`, published]);
+  if ('text' in chart) return item(chart.title, [published], markup`<pre>${chart.text.trimEnd()}</pre>`);
+  return item(chart.title, [published], paragraph(notAvailable(chart.whyLeftOut)));
+}
+
+export function chartsSection(paper: BriefingPaper, attached: AttachedChart[]): Markup {
+  const groups = groupCharts(attached).map(({ label, charts }) => [
+    markup`<h3>${label}</h3>`,
+    charts.length > 0 ? charts.map(chartItem) : paragraph(notAvailable('none published')),
+  ]);
+  return partSection('charts', paper, groups);
+}

@@ -1,0 +1,60 @@
+import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
+import { planName, plannedAirTime } from '@/core/aviation/plan/plan-wording';
+import { formatDayAndTime, formatFullInstant } from '@/core/aviation/time-format';
+import { caution, facts, flag, paragraph, section, table, warning } from '@/core/documents/blocks';
+import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import { markup, type Content, type Markup } from '@/core/documents/markup';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { crewSignOffs } from '@/core/records/flight/sign-off';
+import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
+
+export function flightFacts({ revision: { flight, plan }, pilotName, isCancelled }: BriefingPaper): Content {
+  return [
+    isCancelled && warning('Operations have cancelled this flight.'),
+    facts({
+      'Scheduled departure': formatFullInstant(flight.etdUtc),
+      'Scheduled arrival': flight.staUtc && formatFullInstant(flight.staUtc),
+      'Air time': plannedAirTime(plan),
+      Alternates: flight.altIcaos.join(', ') || 'None',
+      Registration: plan.registration,
+      'Aircraft type': plan.aircraftType,
+      [`${planName(plan)}, computed`]: plan.computedUtc && formatDayAndTime(plan.computedUtc),
+      'Made for': pilotName,
+    }),
+  ];
+}
+
+export function attentionSection({ attention, review: { times } }: BriefingPaper): Markup {
+  const rows = attention.map(({ level, title, detail }) => [
+    flag(level),
+    markup`<b>${title}</b> &ensp;<small>${detail}</small>`,
+  ]);
+  const basis = `Judged for takeoff ${formatDayAndTime(times.takeoffUtc)} and landing ${formatDayAndTime(times.landingUtc)}.`;
+  return section(
+    'Needs attention',
+    rows.length > 0 ? table([{ kind: 'narrow' }, { kind: 'text' }], rows) : paragraph(NOTHING_FLAGGED),
+    markup`<small>${basis}</small>`,
+  );
+}
+
+function partsLine(state: string, names: PartName[]): Content {
+  const labels = names.map((name) => PART_LABELS[name]).join(', ');
+  return labels && markup`<p><small>${state} when signed: ${labels}</small></p>`;
+}
+
+function signature({ name, crewRole, madeUtc, staleParts, missingParts }: EntryOf<'signOff'>): Content {
+  return [
+    paragraph(markup`Signed ${formatFullInstant(madeUtc)} by <b>${name}</b>, ${crewRole}`),
+    partsLine('Stale', staleParts),
+    partsLine('Not received', missingParts),
+  ];
+}
+
+export function signOffSection({ entries, revision, hasChangedSinceSignOff }: BriefingPaper): Markup {
+  const signOffs = crewSignOffs(entries, revision.revisionId);
+  return section(
+    'Sign-off',
+    signOffs.length > 0 ? signOffs.map(signature) : paragraph('Not signed.'),
+    hasChangedSinceSignOff && caution('Data changed since sign-off'),
+  );
+}

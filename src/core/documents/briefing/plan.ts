@@ -1,0 +1,89 @@
+import { mapValues } from 'es-toolkit';
+
+import { formatDifference } from '@/core/aviation/figures';
+import { fuelBreakdown, TRIP_FUEL_CAVEAT, type FuelLine } from '@/core/aviation/fuel/fuel-wording';
+import { checkLimits, limitWarnings, type LimitCheck } from '@/core/aviation/fuel/limits';
+import { plannedFigures } from '@/core/aviation/fuel/recalculate';
+import { formatKg } from '@/core/aviation/mass';
+import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { plannedDistance, plannedLevels } from '@/core/aviation/plan/plan-wording';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import {
+  caution,
+  facts,
+  figureColumns,
+  labelled,
+  notAvailable,
+  paragraph,
+  section,
+  table,
+  warning,
+} from '@/core/documents/blocks';
+import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import { markup, type Content, type Markup } from '@/core/documents/markup';
+import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { savedRecalcs } from '@/core/records/flight/recalculations';
+
+function fuelRow({ label, kg, detail, kind }: FuelLine): Content[] {
+  if (kind === 'total') return [markup`<b>${label}</b>`, markup`<b>${formatKg(kg)}</b>`];
+  if (kind === 'item') return [label, formatKg(kg)];
+  return [
+    markup`<small>&emsp;${label}${detail && `, ${detail}`}</small>`,
+    markup`<small>${formatKg(kg)}</small>`,
+  ];
+}
+
+function limitRow({ label, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): Content[] {
+  return [
+    label,
+    markup`<b>${formatKg(valueKg)}</b>`,
+    markup`${formatKg(limitKg)}<br /><small>${limitLabel}</small>`,
+    spareKg === null ? 'not checked' : formatDifference(spareKg, 'kg'),
+  ];
+}
+
+export function planSection({ revision: { plan } }: BriefingPaper): Markup {
+  const figures = plannedFigures(plan);
+  return section(
+    'Flight plan',
+    plan.isReroute &&
+      paragraph('This plan was made in flight. It starts en route, with the fuel on board there.'),
+    labelled('Route', plan.route),
+    labelled('Levels', plannedLevels(plan)),
+    labelled('Distance', plannedDistance(plan)),
+    plan.remarks.map((remark) => labelled('Remark', remark)),
+    markup`<div class="pair">
+      ${table(figureColumns('Fuel', 'Planned'), fuelBreakdown(plan).map(fuelRow))}
+      ${table(figureColumns('Limits', 'Planned', 'Limit', 'Margin'), checkLimits(figures, plan).map(limitRow))}
+    </div>`,
+    limitWarnings(figures, plan).map(warning),
+    plan.sumFaults.map(caution),
+  );
+}
+
+function recalculationItem(recalc: EntryOf<'recalc'>, plan: FlightPlan): Markup {
+  const figures = {
+    'Zero fuel weight': recalc.zfwKg,
+    'Block fuel': recalc.blockFuelKg,
+    'Taxi fuel': recalc.taxiFuelKg,
+    'Takeoff weight': recalc.towKg,
+    'Landing weight': recalc.lwKg,
+    'Fuel margin': recalc.marginKg,
+  };
+  return markup`<div class="item">
+    <p>${formatDayAndTime(recalc.madeUtc)} by ${recalc.ownerName}</p>
+    ${facts(mapValues(figures, formatKg), 6)}
+    ${limitWarnings(recalc, plan).map(warning)}
+  </div>`;
+}
+
+export function recalculationsSection({ entries, revision }: BriefingPaper): Markup {
+  const recalcs = savedRecalcs(entries, revision.revisionId);
+  return section(
+    'Recalculations',
+    paragraph(
+      recalcs.length > 0 ? `Newest first. ${TRIP_FUEL_CAVEAT}` : notAvailable('none saved for this plan'),
+    ),
+    recalcs.map((recalc) => recalculationItem(recalc, revision.plan)),
+  );
+}

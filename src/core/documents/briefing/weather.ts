@@ -1,0 +1,63 @@
+import { formatFigure, NOT_AVAILABLE } from '@/core/aviation/figures';
+import { formatAge, formatTime } from '@/core/aviation/time-format';
+import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
+import type { Forecast } from '@/core/aviation/weather/forecast';
+import { observedNow, type Judgement } from '@/core/aviation/weather/judgement';
+import { minimaFor, type Minima } from '@/core/aviation/weather/minima';
+import type { Colour } from '@/core/aviation/weather/weather-schema';
+import { flag, type FlagLevel } from '@/core/documents/blocks';
+import { partSection } from '@/core/documents/briefing/ages';
+import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import { markup, type Content, type Markup } from '@/core/documents/markup';
+import type { AirfieldReview } from '@/core/review/review-types';
+
+const FLAG_LEVELS: Partial<Record<Colour, FlagLevel>> = { red: 'warning', amber: 'caution', none: 'unknown' };
+
+function verdict({ colour, reason, isByLowerOverride }: Judgement, label: string): Content {
+  const level = FLAG_LEVELS[colour];
+  return [
+    level ? flag(level, label) : markup`<b>${label}</b> ·`,
+    ` ${reason}`,
+    isByLowerOverride && ' · by own minima, below the company’s',
+  ];
+}
+
+function tafLine({ text, isDeciding, isUnreadable }: Forecast['lines'][number], index: number): Content {
+  const line = index === 0 ? text : `\n  ${text}`;
+  if (isUnreadable) return markup`<b>${line}</b> <small>« not read by Chocks</small>`;
+  return isDeciding ? markup`<b>${line}</b> <small>« decides</small>` : line;
+}
+
+function describeMinima({ scope, redVisM, redCeilFt, amberVisM, amberCeilFt }: Minima): string {
+  const red = `red below ${formatFigure(redVisM)} m or ${formatFigure(redCeilFt)} ft`;
+  const amber = `amber below ${formatFigure(amberVisM)} m or ${formatFigure(amberCeilFt)} ft`;
+  return `${scope === 'user' ? 'Own' : 'Company'} minima: ${red}, ${amber}`;
+}
+
+export function airfieldHeading({ airfield, roleLabel }: AirfieldReview): Markup {
+  return markup`<h3 class="spread"><span>${airfield.icao} ${airfield.name}</span><small>${roleLabel}</small></h3>`;
+}
+
+function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPaper): Markup {
+  const { airfield, metar, taf, forecast, window } = reviewed;
+  const observed = observedNow(reviewed, now);
+  return markup`<div class="whole">
+    ${airfieldHeading(reviewed)}
+    <p class="spread">
+      <span>METAR: ${metar ? verdict(observed, COLOUR_LABELS[observed.colour]) : NOT_AVAILABLE}</span>
+      <small>${metar && `observed ${formatAge(metar.obsTimeUtc, now)}`}</small>
+    </p>
+    <pre>${metar?.raw}</pre>
+    <p class="spread">
+      <span>TAF: ${taf ? verdict(forecast, forecast.label) : NOT_AVAILABLE}</span>
+      <small>${taf && `judged for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}</small>
+    </p>
+    <pre>${forecast.lines.map(tafLine)}</pre>
+    <p><small>${describeMinima(minimaFor(airfield.icao, review.minima))}</small></p>
+  </div>`;
+}
+
+export function weatherSection(paper: BriefingPaper): Markup {
+  const airfields = paper.review.airfields.map((airfield) => airfieldWeather(airfield, paper));
+  return partSection('weather', paper, airfields);
+}

@@ -1,0 +1,34 @@
+import type { FlightKey } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import { formatFullInstant, formatTime } from '@/core/aviation/time-format';
+import { markup, type Markup } from '@/core/documents/markup';
+
+// What tells one PDF from another, on paper and in a folder of files.
+export type Naming = { kind: 'Briefing' | 'Journey log'; flight: FlightKey; madeUtc: Instant };
+
+// CK101_2027-01-15_EGPH-LPFR_Briefing_0912Z.pdf
+export function fileNameOf({ kind, flight, madeUtc }: Naming): string {
+  const words = [flight.flightNumber, flight.date, `${flight.depIcao}-${flight.destIcao}`, kind];
+  const safeWords = words.map((word) => word.replace(/\W+/g, '-'));
+  return `${safeWords.join('_')}_${formatTime(madeUtc).replace(':', '')}.pdf`;
+}
+
+// CK101 EGPH–LPFR 2027-01-15 · Briefing made 15 Jan 2027 09:12Z
+export function titleOf({ kind, flight, madeUtc }: Naming): string {
+  const { flightNumber, depIcao, destIcao, date } = flight;
+  return `${flightNumber} ${depIcao}–${destIcao} ${date} · ${kind} made ${formatFullInstant(madeUtc)}`;
+}
+
+export function mastheadOf({ kind, flight, madeUtc }: Naming): Markup {
+  return markup`
+    <header>
+      <div class="spread">
+        <b>${kind.toUpperCase()}</b>
+        <small>Made with Chocks ${formatFullInstant(madeUtc)} · all times UTC</small>
+      </div>
+      <div class="spread">
+        <h1>${flight.flightNumber}</h1>
+        <h1>${flight.depIcao} – ${flight.destIcao}</h1>
+      </div>
+    </header>`;
+}

@@ -1,0 +1,18 @@
+import { Refusal } from '@/core/aviation/refusal';
+
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_XML_DEPTH = 64;
+export const MAX_WAYPOINTS = 2000;
+export const MAX_FOLDER_MEMBERS = 500;
+
+const SIZE_LIMITS = {
+  file: { megabytes: 20, subject: 'The file' },
+  xml: { megabytes: 5, subject: 'The XML' },
+  unpacked: { megabytes: 100, subject: 'Unpacked, the folder' },
+};
+
+export function checkSize(kind: keyof typeof SIZE_LIMITS, sizeBytes: number): void {
+  const { megabytes, subject } = SIZE_LIMITS[kind];
+  if (sizeBytes > megabytes * MEGABYTE) throw new Refusal(`${subject} is over the limit of ${megabytes} MB.`);
+}

@@ -1,0 +1,46 @@
+import { Refusal } from '@/core/aviation/refusal';
+import { all, attribute, first, paragraphsOf } from '@/core/readers/files/xml-paths';
+import type { XmlElement } from '@/core/readers/files/xml-tree';
+import { instantOf } from '@/core/readers/files/xml-values';
+import { mergeContent, readAlone, type ContentPart } from '@/core/readers/folder/file-content';
+import { reportFromParts } from '@/core/readers/messages/read-weather';
+import { airfieldOf, icaoOf } from '@/core/readers/plan/airfields';
+
+const REPORT_KINDS = [
+  { type: 'METAR', element: 'Observation', timeAttribute: 'observationTime' },
+  { type: 'TAF', element: 'Forecast', timeAttribute: 'forecastTime' },
+] as const;
+type ReportKind = (typeof REPORT_KINDS)[number];
+
+// Only the text is read, because the producer's decoded values can contradict it.
+function readReport(
+  report: XmlElement,
+  { type, element, timeAttribute }: ReportKind,
+  icao: string,
+): ContentPart {
+  const text = paragraphsOf(first(report, `${element}Text`));
+  if (!text) return { skipped: [`${type} ${icao}: it has no text`] };
+  const obsTimeUtc = instantOf(attribute(report, timeAttribute));
+  if (!obsTimeUtc) throw new Refusal('it has no time');
+  const validFrom = instantOf(attribute(report, 'forecastStartTime'));
+  const validTo = instantOf(attribute(report, 'forecastEndTime'));
+  return { weather: [reportFromParts({ icao, type, obsTimeUtc, text, validFrom, validTo })] };
+}
+
+function readBulletin(bulletin: XmlElement, index: number): ContentPart {
+  const airport = first(bulletin, 'Airport');
+  const icao = icaoOf(airport);
+  if (!icao) return { problems: [`Weather bulletin ${index + 1}: it names no airfield`] };
+
+  const reports = REPORT_KINDS.flatMap((kind) =>
+    all(bulletin, kind.element).map((report) =>
+      readAlone(`${kind.type} ${icao}`, () => readReport(report, kind, icao)),
+    ),
+  );
+  const skipped = reports.length > 0 ? [] : [`Weather bulletin for ${icao}: it holds no METAR or TAF`];
+  return mergeContent([{ airfields: airfieldOf(airport), skipped }, ...reports]);
+}
+
+export function readAirportWeather(document: XmlElement): ContentPart {
+  return mergeContent(all(document, 'WeatherBulletins/WeatherBulletin').map(readBulletin));
+}

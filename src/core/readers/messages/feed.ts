@@ -1,0 +1,12 @@
+import type { Notice, Sigmet, Withdrawal } from '@/core/aviation/notices/notice-schema';
+import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+
+// All that is read from one text file.
+export type Feed = {
+  weather: WeatherReport[];
+  notices: Notice[];
+  sigmets: Sigmet[];
+  withdrawals: Withdrawal[];
+  // One sentence for each message that was skipped, with its line and the cause
+  problems: string[];
+};

@@ -1,0 +1,70 @@
+import { readFullTime } from '@/core/aviation/message-time';
+import { Refusal } from '@/core/aviation/refusal';
+import type { Instant } from '@/core/aviation/time';
+import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+import type { Feed } from '@/core/readers/messages/feed';
+import { BULLETIN_HEADING } from '@/core/readers/messages/line-kinds';
+import { readFaaNotam } from '@/core/readers/messages/read-faa-notam';
+import { readNotam } from '@/core/readers/messages/read-notam';
+import { readSigmet } from '@/core/readers/messages/read-sigmet';
+import { readAshtam, readSnowtam } from '@/core/readers/messages/read-snow-and-ash';
+import { readReport } from '@/core/readers/messages/read-weather';
+import { splitMessages, type Message } from '@/core/readers/messages/split-messages';
+
+const MAX_MESSAGE_CHARACTERS = 20_000;
+const QUOTED_CHARACTERS = 40;
+
+// Raw text with any mix of messages. `now` supplies the month and year that most of them leave out.
+// A message that can't be read becomes a problem, and the rest are still read.
+export function readFeed(text: string, now: Instant): Feed {
+  const parts = splitMessages(text).map((message): Partial<Feed> => {
+    try {
+      return readMessage(message, receiptOf(message, now));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const [opening] = message.text.slice(0, QUOTED_CHARACTERS).split('\n');
+      return { problems: [`Line ${message.lineNumber}, "${opening}": ${error.message}`] };
+    }
+  });
+  return {
+    weather: parts.flatMap((part) => part.weather ?? []),
+    notices: parts.flatMap((part) => part.notices ?? []),
+    sigmets: parts.flatMap((part) => part.sigmets ?? []),
+    withdrawals: parts.flatMap((part) => part.withdrawals ?? []),
+    problems: parts.flatMap((part) => part.problems ?? []),
+  };
+}
+
+function readMessage(message: Message, now: Instant): Partial<Feed> {
+  const { kind, text } = message;
+  if (kind === 'unknown') throw new Refusal('it is not a METAR, TAF, NOTAM, SNOWTAM, ASHTAM or ICAO SIGMET');
+  if (text.length > MAX_MESSAGE_CHARACTERS) throw new Refusal('it is longer than 20,000 characters');
+  switch (kind) {
+    case 'report':
+      return { weather: [readReportInBulletin(message, now)] };
+    case 'notam':
+      return readNotam(text, now);
+    case 'faaNotam':
+      return readFaaNotam(text, now);
+    case 'snowtam':
+      return { notices: [readSnowtam(text, now)] };
+    case 'ashtam':
+      return { notices: readAshtam(text, now) };
+    case 'sigmet':
+      return readSigmet(text, now);
+  }
+}
+
+// NOAA keeps a silent station's last report for years, and only its date line shows that.
+function receiptOf({ dateLine }: Message, now: Instant): Instant {
+  const dated = dateLine && readFullTime(dateLine.replace(/\D/g, '').slice(2));
+  return dated && dated < now ? dated : now;
+}
+
+// A bulletin's heading can mark all of its reports as corrected, and gives "ESSA NIL" its time.
+function readReportInBulletin({ text, bulletin }: Message, now: Instant): WeatherReport {
+  const [, dayTime, mark = ''] = BULLETIN_HEADING.exec(bulletin ?? '') ?? [];
+  if (!dayTime) return readReport(text, now);
+  const report = readReport(text.replace(/^([A-Z\s]+)\sNIL$/i, `$1 ${dayTime}Z NIL`), now);
+  return { ...report, isCorrection: report.isCorrection || /^[CA]/.test(mark) };
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { idSchema } from '@/core/aviation/codes';
+import { flightHeaderSchema } from '@/core/aviation/plan/plan-schema';
+import { instantSchema } from '@/core/aviation/time';
+import { briefingBodySchemas } from '@/core/records/entries/briefing-bodies';
+import { noteBodySchemas } from '@/core/records/entries/note-bodies';
+import { tripBodySchemas } from '@/core/records/entries/trip-bodies';
+
+// The revision that an import makes has the entry's id.
+const importBodySchema = z.object({
+  kind: z.literal('import'),
+  header: flightHeaderSchema,
+  issuedUtc: instantSchema,
+});
+
+// What a pilot recorded. A correction or a deletion is one more entry: none is ever changed.
+export const entryBodySchema = z.discriminatedUnion('kind', [
+  importBodySchema,
+  ...briefingBodySchemas,
+  ...tripBodySchemas,
+  ...noteBodySchemas,
+]);
+export type EntryBody = z.infer<typeof entryBodySchema>;
+
+const entryStampSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  ownerName: z.string().max(200),
+  // Null for read marks and minima, which belong to the pilot and not to a flight
+  flightId: idSchema.nullable(),
+  madeUtc: instantSchema,
+  // The greater of the clock in milliseconds and one above the highest that the phone had seen
+  sequence: z.int().min(0).max(1e15),
+});
+
+export const entrySchema = entryStampSchema.and(entryBodySchema);
+export type Entry = z.infer<typeof entrySchema>;
+
+export type EntryKind = Entry['kind'];
+export type EntryOf<Kind extends EntryKind> = Extract<Entry, { kind: Kind }>;
+export type BodyOf<Kind extends EntryKind> = Extract<EntryBody, { kind: Kind }>;

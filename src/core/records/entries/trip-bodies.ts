@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import { icaoSchema, idSchema } from '@/core/aviation/codes';
+import { kgSchema } from '@/core/aviation/mass';
+import { instantSchema } from '@/core/aviation/time';
+
+// In the order that they must run
+export const TIME_FIELDS = ['offBlockUtc', 'takeoffUtc', 'landingUtc', 'onBlockUtc'] as const;
+export type TimeFieldName = (typeof TIME_FIELDS)[number];
+
+export const TIME_LABELS: Record<TimeFieldName, string> = {
+  offBlockUtc: 'Off-block',
+  takeoffUtc: 'Takeoff',
+  landingUtc: 'Landing',
+  onBlockUtc: 'On-block',
+};
+
+const FUEL_FIELDS = [
+  'fobOffBlockKg',
+  'fobTakeoffKg',
+  'fobLandingKg',
+  'fobOnBlockKg',
+  'upliftKg',
+  'fuelUsedKg',
+] as const;
+export type FuelFieldName = (typeof FUEL_FIELDS)[number];
+
+export const FUEL_LABELS: Record<FuelFieldName, string> = {
+  fobOffBlockKg: 'Fuel at off-block',
+  fobTakeoffKg: 'Fuel at takeoff',
+  fobLandingKg: 'Fuel at landing',
+  fobOnBlockKg: 'Fuel at on-block',
+  upliftKg: 'Uplift',
+  fuelUsedKg: 'Fuel used',
+};
+
+export const FUEL_FIELD_AT: Record<TimeFieldName, FuelFieldName> = {
+  offBlockUtc: 'fobOffBlockKg',
+  takeoffUtc: 'fobTakeoffKg',
+  landingUtc: 'fobLandingKg',
+  onBlockUtc: 'fobOnBlockKg',
+};
+
+export const JOURNEY_LABELS = {
+  arrivalIcao: 'Arrival airport',
+  extraFuelReason: 'Reason for extra fuel',
+  remarks: 'Remarks',
+};
+
+export const remarkSchema = z.string().max(500, 'Keep it to 500 characters');
+
+const DELAY_MINUTES_RULE = 'Enter whole minutes from 1 to 1440';
+
+export const delaySchema = z.object({
+  code: z.string().regex(/^[A-Z0-9]{2}$/, 'Enter two letters or digits'),
+  minutes: z.int(DELAY_MINUTES_RULE).min(1, DELAY_MINUTES_RULE).max(1440, DELAY_MINUTES_RULE),
+  remark: remarkSchema,
+});
+
+// Named by ident and occurrence, so an actual stays with its waypoint when the plan is replaced.
+const waypointPlace = { ident: z.string().min(1), occurrence: z.int().min(1) };
+
+// A null value clears the field or deletes the record.
+export const tripBodySchemas = [
+  z.object({
+    kind: z.literal('time'),
+    field: z.enum(TIME_FIELDS),
+    value: instantSchema.nullable(),
+    // The plan that the pilot had when they recorded it
+    revisionId: idSchema,
+  }),
+  z.object({ kind: z.literal('fuel'), field: z.enum(FUEL_FIELDS), value: kgSchema.nullable() }),
+  z.object({ kind: z.literal('waypointTime'), ...waypointPlace, value: instantSchema.nullable() }),
+  z.object({ kind: z.literal('waypointFuel'), ...waypointPlace, value: kgSchema.nullable() }),
+  z.object({ kind: z.literal('delay'), delayId: idSchema, value: delaySchema.nullable() }),
+  z.object({ kind: z.literal('arrival'), value: icaoSchema.nullable() }),
+  z.object({
+    kind: z.literal('remark'),
+    field: z.enum(['extraFuelReason', 'remarks']),
+    value: remarkSchema.nullable(),
+  }),
+  z.object({ kind: z.literal('close') }),
+] as const;

@@ -1,0 +1,43 @@
+import { minutesInDay } from 'date-fns/constants';
+
+import { minutesBetween, type Instant } from '@/core/aviation/time';
+import { formatDayAndTime, formatFullInstant } from '@/core/aviation/time-format';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { TIME_FIELDS, TIME_LABELS, type TimeFieldName } from '@/core/records/entries/trip-bodies';
+import { tripLogOf, type LogTimes } from '@/core/records/trip/trip-log';
+
+// No flight lasts a day, so one of two such times has the wrong date.
+export function areADayApart(first: Instant, second: Instant): boolean {
+  return Math.abs(minutesBetween(first, second)) >= minutesInDay;
+}
+
+function faultAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): string | null {
+  for (const other of TIME_FIELDS) {
+    const otherUtc = times[other];
+    if (other === field || otherUtc === null || value === null) continue;
+    const otherName = TIME_LABELS[other].toLowerCase();
+    if (areADayApart(value, otherUtc)) {
+      return `${TIME_LABELS[field]} can't be a day or more from ${otherName} (${formatFullInstant(otherUtc)})`;
+    }
+    const comesFirst = TIME_FIELDS.indexOf(other) < TIME_FIELDS.indexOf(field);
+    if (comesFirst ? value < otherUtc : value > otherUtc) {
+      const limit = `${otherName} (${formatDayAndTime(otherUtc)})`;
+      return `${TIME_LABELS[field]} can't be ${comesFirst ? 'before' : 'after'} ${limit}`;
+    }
+  }
+  return null;
+}
+
+// Why this time can't be recorded, or null when it runs in order with all the others.
+export function timeOrderFault(
+  entries: readonly Entry[],
+  field: TimeFieldName,
+  value: Instant | null,
+): string | null {
+  return faultAgainst(tripLogOf(entries), field, value);
+}
+
+// Two phones that were each in order can be out of order once their entries meet.
+export function mergedOrderFault(times: LogTimes): string | null {
+  return TIME_FIELDS.map((field) => faultAgainst(times, field, times[field])).find(Boolean) ?? null;
+}

@@ -1,0 +1,139 @@
+import { differenceBy, uniqBy } from 'es-toolkit';
+
+import type { PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
+import { compareEntries, entriesOfKind, latestEntries } from '@/core/records/entries/merge';
+import {
+  FUEL_FIELD_AT,
+  TIME_FIELDS,
+  TIME_LABELS,
+  type TimeFieldName,
+} from '@/core/records/entries/trip-bodies';
+import { plannedLog } from '@/core/records/trip/trip-log';
+
+type WaypointPlace = { ident: string; occurrence: number };
+
+// A place where the crew records a time and the fuel on board: one of the log's four, or a waypoint.
+export type TripPoint = {
+  key: string;
+  label: string;
+  place: TimeFieldName | WaypointPlace;
+  plannedUtc: Instant | null;
+  plannedKg: number | null;
+  actualUtc: Instant | null;
+  actualKg: number | null;
+  // The entries that the actuals come from
+  timeEntry: EntryOf<'time' | 'waypointTime'> | null;
+  fuelEntry: EntryOf<'fuel' | 'waypointFuel'> | null;
+};
+
+type Actuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'timeEntry' | 'fuelEntry'>;
+
+function waypointKey({ ident, occurrence }: WaypointPlace): string {
+  return `${occurrence}-${ident}`;
+}
+
+// "NILUG", and "NILUG (2)" when the route passes it again
+export function waypointLabel({ ident, occurrence }: WaypointPlace): string {
+  return occurrence === 1 ? ident : `${ident} (${occurrence})`;
+}
+
+export function isLogPoint({ place }: TripPoint): boolean {
+  return typeof place === 'string';
+}
+
+export function hasActual({ actualUtc, actualKg }: TripPoint): boolean {
+  return actualUtc !== null || actualKg !== null;
+}
+
+function actualsFrom(time: Actuals['timeEntry'] = null, fuel: Actuals['fuelEntry'] = null): Actuals {
+  const actualUtc = time?.value ?? null;
+  const actualKg = fuel?.value ?? null;
+  return {
+    actualUtc,
+    actualKg,
+    timeEntry: actualUtc === null ? null : time,
+    fuelEntry: actualKg === null ? null : fuel,
+  };
+}
+
+// Off-block, takeoff, landing and on-block
+export function logPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
+  const planned = plannedLog(document);
+  const times = latestEntries(entries, 'time', ({ field }) => field);
+  const fuel = latestEntries(entries, 'fuel', ({ field }) => field);
+  return TIME_FIELDS.map((field) => ({
+    key: field,
+    label: TIME_LABELS[field],
+    place: field,
+    plannedUtc: planned[field],
+    plannedKg: planned[FUEL_FIELD_AT[field]],
+    ...actualsFrom(times.get(field), fuel.get(FUEL_FIELD_AT[field])),
+  }));
+}
+
+type PlannedWaypoint = WaypointPlace & { etoUtc?: Instant | null; plannedFobKg?: number | null };
+
+function waypointPoints(waypoints: readonly PlannedWaypoint[], entries: readonly Entry[]): TripPoint[] {
+  const times = latestEntries(entries, 'waypointTime', waypointKey);
+  const fuel = latestEntries(entries, 'waypointFuel', waypointKey);
+  return waypoints.map(({ ident, occurrence, etoUtc = null, plannedFobKg = null }) => {
+    const place = { ident, occurrence };
+    const key = waypointKey(place);
+    return {
+      key,
+      label: waypointLabel(place),
+      place,
+      plannedUtc: etoUtc,
+      plannedKg: plannedFobKg,
+      ...actualsFrom(times.get(key), fuel.get(key)),
+    };
+  });
+}
+
+function isPlannedBefore(first: TripPoint | undefined, second: TripPoint | undefined): boolean {
+  return Boolean(first?.plannedUtc && second?.plannedUtc && first.plannedUtc < second.plannedUtc);
+}
+
+// Every point in flying order. Some plans start and end at the gate, outside takeoff and landing.
+export function tripPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
+  const [offBlock, takeoff, landing, onBlock] = logPoints(document, entries);
+  const route = waypointPoints(waypointsAsFlown(document, entries), entries);
+  const taxiOut = route.slice(0, 1).filter((point) => isPlannedBefore(point, takeoff));
+  const taxiIn = route.slice(-1).filter((point) => isPlannedBefore(landing, point));
+  const airborne = route.slice(taxiOut.length, route.length - taxiIn.length);
+  return [offBlock, ...taxiOut, takeoff, ...airborne, landing, ...taxiIn, onBlock].filter(
+    (point) => point !== undefined,
+  );
+}
+
+// Waypoints with an actual that the plan no longer has, in the order that they were recorded
+export function unmatchedPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
+  const route = waypointsAsFlown(document, entries);
+  const unmatched = differenceBy(waypointRecords(entries), route, waypointKey).sort(compareEntries);
+  return waypointPoints(uniqBy(unmatched, waypointKey), entries).filter(hasActual);
+}
+
+export function waypointRecords(entries: readonly Entry[]): EntryOf<'waypointTime' | 'waypointFuel'>[] {
+  return [...entriesOfKind(entries, 'waypointTime'), ...entriesOfKind(entries, 'waypointFuel')];
+}
+
+// A reroute counts each ident from 1 again, although a turn back passes waypoints that are already recorded.
+// Counting on from those keeps the fuel of the way out from being read as fuel on the way back.
+export function waypointsAsFlown({ plan, waypoints }: PlanDocument, entries: readonly Entry[]): Waypoint[] {
+  const [start] = waypoints;
+  const startUtc = start?.etoUtc;
+  if (!plan.isReroute || !startUtc) return waypoints;
+
+  const earlier = waypointRecords(entries).filter(
+    ({ madeUtc, ident }) =>
+      madeUtc < startUtc && madeUtc < (plan.computedUtc ?? startUtc) && ident !== start.ident,
+  );
+  return waypoints.map((waypoint) => {
+    const passes = earlier
+      .filter(({ ident }) => ident === waypoint.ident)
+      .map(({ occurrence }) => occurrence);
+    return { ...waypoint, occurrence: waypoint.occurrence + Math.max(0, ...passes) };
+  });
+}

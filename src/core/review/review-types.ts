@@ -1,0 +1,94 @@
+import type { Coverage } from '@/core/aviation/briefing/briefing-schema';
+import type { Sigmet } from '@/core/aviation/notices/notice-schema';
+import type { NoticeGroups } from '@/core/aviation/notices/rank-notices';
+import type { Airfield } from '@/core/aviation/plan/plan-schema';
+import type { Instant, TimeWindow } from '@/core/aviation/time';
+import type { Forecast } from '@/core/aviation/weather/forecast';
+import type { Judgement } from '@/core/aviation/weather/judgement';
+import type { Minima } from '@/core/aviation/weather/minima';
+import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+
+// An actual time beats the chosen delay.
+export type Timing = { delayMinutes?: number; offBlockUtc?: Instant | null; takeoffUtc?: Instant | null };
+
+// The times that the briefing is judged for
+export type FlightTimes = {
+  offBlockUtc: Instant;
+  takeoffUtc: Instant;
+  landingUtc: Instant;
+  basis: 'plan' | 'delay' | 'offBlock' | 'takeoff';
+  // How much later than the plan
+  shiftMinutes: number;
+};
+
+// What was published of one kind for one place, and how many items of it the phone holds
+export type Held = Coverage & { count: number };
+
+// One for each role of an airfield
+export type AirfieldReview = {
+  airfield: Airfield;
+  roleLabel: string;
+  window: TimeWindow;
+  metar: WeatherReport | null;
+  observed: Judgement;
+  taf: WeatherReport | null;
+  forecast: Forecast;
+  notices: NoticeGroups;
+  coverage: Record<'METAR' | 'TAF' | 'NOTAM' | 'SNOWTAM', Held>;
+};
+
+export type FirReview = {
+  fir: string;
+  window: TimeWindow;
+  notices: NoticeGroups;
+  sigmets: { sigmet: Sigmet; isInForce: boolean }[];
+  coverage: Record<'FIR_NOTAM' | 'ASHTAM' | 'SIGMET', Held>;
+};
+
+// Where in the briefing an item can be read in full
+export type Source = {
+  page: 'airfield' | 'weather' | 'area' | 'charts' | 'opsNotices' | 'recalculate' | 'minima';
+  // An airfield or a FIR
+  place?: string;
+  itemId?: string;
+};
+
+export type AttentionItem = {
+  key: string;
+  // Red, amber and grey
+  level: 'warning' | 'caution' | 'unknown';
+  title: string;
+  detail: string;
+  source: Source;
+};
+
+// An attention item with the part of the flight that it concerns, which orders those of one level
+export type Finding = AttentionItem & { concerns: Airfield['role'] | 'limits' | 'area' | 'data' };
+
+// Nothing in it depends on the clock, so it is worked out only when the data changes.
+export type Review = {
+  times: FlightTimes;
+  minima: Minima[];
+  airfields: AirfieldReview[];
+  firs: FirReview[];
+  // What the notices and SIGMETs add to Needs attention
+  findings: Finding[];
+};
+
+export type Change = {
+  key: string;
+  // "ended" ran out as it said it would, and "withdrawn" went before its time.
+  kind: 'new' | 'changed' | 'withdrawn' | 'ended';
+  level: 'warning' | 'caution' | 'info';
+  title: string;
+  detail: string;
+  source: Source;
+};
+
+export type Changes = {
+  // Worst first
+  items: Change[];
+  unchangedCount: number;
+  // False when items only ran out, since the earlier briefing already said that they would
+  hasChanged: boolean;
+};

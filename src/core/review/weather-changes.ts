@@ -1,0 +1,64 @@
+import { maxBy, unionBy } from 'es-toolkit';
+
+import { COLOUR_LABELS, SEVERITY } from '@/core/aviation/weather/colour';
+import { forecastFor } from '@/core/aviation/weather/forecast';
+import { splitReport } from '@/core/aviation/weather/heading';
+import { judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
+import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+import { ALERT_OF_COLOUR, midSentence } from '@/core/review/levels';
+import type { Change, Review } from '@/core/review/review-types';
+
+// One for each report in either briefing: its change, or null when it is the same.
+export function weatherChanges(
+  before: WeatherReport[],
+  after: WeatherReport[],
+  review: Review,
+): (Change | null)[] {
+  return unionBy(after, before, keyOf).map((report) => {
+    const old = before.find((candidate) => keyOf(candidate) === keyOf(report));
+    const common = { key: keyOf(report), source: { page: 'weather', place: report.icao } } as const;
+    if (!after.includes(report)) {
+      const title = `${keyOf(report)} withdrawn`;
+      return { ...common, kind: 'withdrawn', level: 'info', title, detail: 'No longer in this briefing' };
+    }
+    if (old && saysTheSame(old, report)) return null;
+
+    const { colour, label, reason } = judge(report, review);
+    return {
+      ...common,
+      kind: old ? 'changed' : 'new',
+      level: ALERT_OF_COLOUR[colour] ?? 'info',
+      title: titleOf(report, old && midSentence(judge(old, review).label), midSentence(label)),
+      detail: `${report.type} · ${reason}`,
+    };
+  });
+}
+
+function keyOf({ icao, type }: WeatherReport): string {
+  return `${icao} ${type}`;
+}
+
+// One feed writes the keyword METAR and another leaves it out.
+function saysTheSame(first: WeatherReport, second: WeatherReport): boolean {
+  const groupsOf = ({ raw }: WeatherReport): string => splitReport(raw)?.groups ?? raw;
+  return first.obsTimeUtc === second.obsTimeUtc && groupsOf(first) === groupsOf(second);
+}
+
+// Old and new are both judged by today's minima and times, so only the weather makes a difference.
+function judge(report: WeatherReport, { airfields, minima }: Review): Judgement & { label: string } {
+  const uses = airfields.filter(({ airfield }) => report.type === 'TAF' && airfield.icao === report.icao);
+  const forecasts = uses.map(({ window }) => forecastFor(report, window, minima));
+  const judgement = judgeConditions(report, minima);
+  return (
+    maxBy(forecasts, ({ colour }) => SEVERITY[colour]) ?? {
+      ...judgement,
+      label: COLOUR_LABELS[judgement.colour],
+    }
+  );
+}
+
+function titleOf({ icao, type }: WeatherReport, was: string | undefined, is: string): string {
+  if (was === undefined) return `New: ${icao} ${type}, ${is}`;
+  if (was === is) return `${icao} new ${type}, still ${is}`;
+  return `${icao} ${type === 'TAF' ? 'forecast ' : ''}${was} to ${is}`;
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import type { Instant } from '@/core/aviation/time';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { compareEntries, latestEntries } from '@/core/records/entries/merge';
+import { noteTextSchema, type NoteContent } from '@/core/records/entries/note-bodies';
+import type { Records } from '@/store/records';
+
+export type NoteKind = NoteContent['kind'];
+
+// A draft has not been saved, so it has no time.
+export type Note = NoteContent & { id: string; updatedUtc: Instant | null };
+
+// A note's source is its text, or its strokes as JSON.
+export function sourceOf(content: NoteContent): string {
+  return content.kind === 'text' ? content.text : content.strokesJson;
+}
+
+export function contentOf(kind: NoteKind, source: string): NoteContent {
+  return kind === 'text' ? { kind, text: source } : { kind, strokesJson: source };
+}
+
+// The last one saved comes first. A phone holds no notes but its own pilot's.
+export function notesOf(entries: readonly Entry[]): Note[] {
+  return [...latestEntries(entries, 'note', ({ noteId }) => noteId).values()]
+    .sort((a, b) => compareEntries(b, a))
+    .flatMap(({ noteId, value, madeUtc }) => (value ? { ...value, id: noteId, updatedUtc: madeUtc } : []));
+}
+
+export const noteFormSchema = z.object({ text: noteTextSchema.regex(/\S/, 'Write something first') });
+
+const NOTE_KINDS: NoteKind[] = ['text', 'drawing'];
+
+// A draft's id is this, and then its note's id.
+export function draftPrefix(flightId: string, kind: NoteKind): string {
+  return `${flightId}/${kind}/`;
+}
+
+export function draftNotes(drafts: Records<string>, flightId: string): Note[] {
+  return NOTE_KINDS.flatMap((kind) => {
+    const prefix = draftPrefix(flightId, kind);
+    return drafts.ids().flatMap((draftId) => {
+      const source = draftId.startsWith(prefix) && drafts.read(draftId);
+      return source ? { ...contentOf(kind, source), id: draftId.slice(prefix.length), updatedUtc: null } : [];
+    });
+  });
+}

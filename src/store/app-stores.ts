@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Instant } from '@/core/aviation/time';
+import type { Services } from '@/services/types';
+import type { DamageStore } from '@/store/damage-store';
+import type { SessionStore } from '@/store/sign-in-store';
+import type { Storage } from '@/store/storage';
+import { createStoredValue, type StoredValue } from '@/store/stored-value';
+
+const preferencesSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']),
+  sendsDiagnostics: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export function createPreferencesStore(storage: Storage): StoredValue<Preferences> {
+  return createStoredValue<Preferences>(storage, 'device', 'preferences', preferencesSchema, {
+    appearance: 'system',
+    sendsDiagnostics: false,
+  });
+}
+
+// What the phone holds whoever is signed in.
+export type PhoneStores = {
+  services: Services;
+  session: SessionStore;
+  preferences: StoredValue<Preferences>;
+  damage: DamageStore;
+  clock: StoreApi<Instant>;
+};

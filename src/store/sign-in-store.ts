@@ -1,0 +1,41 @@
+import { minutesInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import { instantSchema, minutesAfter, type Instant } from '@/core/aviation/time';
+import { userSchema } from '@/core/aviation/user';
+import type { Storage } from '@/store/storage';
+import { createStoredValue, type StoredValue } from '@/store/stored-value';
+
+const SESSION_DAYS = 7;
+const NOTICE_FROM_DAY = 5;
+
+// Both count from the last time that the server accepted the session.
+export function sessionEnd(acceptedUtc: Instant): Instant {
+  return minutesAfter(acceptedUtc, SESSION_DAYS * minutesInDay);
+}
+
+export function isSessionEnding(acceptedUtc: Instant, now: Instant): boolean {
+  return now >= minutesAfter(acceptedUtc, NOTICE_FROM_DAY * minutesInDay);
+}
+
+// Firebase restores a session of any age and can't give the role offline, so both are kept here.
+const sessionSchema = z.object({
+  user: userSchema,
+  acceptedUtc: instantSchema,
+  // The server has said that the account is disabled, is no longer crew, or has a new password.
+  isRejected: z.boolean(),
+});
+type Session = z.infer<typeof sessionSchema>;
+
+export type SessionStore = StoredValue<Session | null>;
+
+export type SignInReason = 'expired' | 'rejected';
+
+export function createSessionStore(storage: Storage): SessionStore {
+  return createStoredValue<Session | null>(storage, 'device', 'session', sessionSchema, null);
+}
+
+export function signInReason(session: Session, now: Instant): SignInReason | null {
+  if (session.isRejected) return 'rejected';
+  return now >= sessionEnd(session.acceptedUtc) ? 'expired' : null;
+}

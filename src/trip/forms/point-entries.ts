@@ -1,0 +1,114 @@
+import { minutesInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import { optionalTypedKgSchema } from '@/core/aviation/mass';
+import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { cutToMinute, minutesAfter, type Instant } from '@/core/aviation/time';
+import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
+import { FUEL_FIELD_AT } from '@/core/records/entries/trip-bodies';
+import { navLogOf } from '@/core/records/trip/nav-log';
+import { timeOrderFault } from '@/core/records/trip/time-order';
+import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
+import {
+  likelyDayStart,
+  nextTimeOfDay,
+  redatingsFor,
+  typedClockSchema,
+  type Redating,
+} from '@/trip/forms/typed-time';
+
+export type OpenedPoint = {
+  point: TripPoint;
+  // What the time field starts with
+  startingUtc: Instant | null;
+  dayStartUtc: Instant;
+};
+
+type Trip = { offBlockPlan: PlanDocument; newestPlan: PlanDocument; entries: readonly Entry[] };
+
+// A point as its form opens: a waypoint as the NavLog shows it, or else one of the log's four.
+export function openPoint(
+  { offBlockPlan, newestPlan, entries }: Trip,
+  pointKey: string,
+  now: Instant,
+): OpenedPoint | null {
+  const waypoint = navLogOf(newestPlan, entries).find(({ key }) => key === pointKey);
+  const document = waypoint ? newestPlan : offBlockPlan;
+  const points = tripPoints(document, entries);
+  const point = waypoint ?? points.find(({ place }) => place === pointKey);
+  if (!point) return null;
+
+  // The log's own times are never filled in, or typing the fuel would record off-block early.
+  const isOverhead = waypoint?.status === 'next' || waypoint?.status === 'ahead';
+  return {
+    point,
+    startingUtc: isOverhead ? cutToMinute(now) : point.actualUtc,
+    dayStartUtc: likelyDayStart(points, point, document.flight.etdUtc),
+  };
+}
+
+// `dayShift` is how many days the pilot has moved the date from the likely one.
+export type TypedPoint = { time: string; dayShift: number; fuel: string };
+export type PointActuals = Pick<TripPoint, 'actualUtc' | 'actualKg'>;
+
+// The time that the field started with keeps its own date.
+function likelyInstant(minutesIntoDay: number, { startingUtc, dayStartUtc }: OpenedPoint): Instant {
+  const isUnchanged = startingUtc !== null && nextTimeOfDay(minutesIntoDay, startingUtc) === startingUtc;
+  return isUnchanged ? startingUtc : nextTimeOfDay(minutesIntoDay, dayStartUtc);
+}
+
+export function pointFormSchema(opened: OpenedPoint): z.ZodType<PointActuals, TypedPoint> {
+  return z
+    .object({ time: typedClockSchema, dayShift: z.int(), fuel: optionalTypedKgSchema })
+    .transform(({ time, dayShift, fuel }) => ({
+      actualUtc: time === null ? null : minutesAfter(likelyInstant(time, opened), dayShift * minutesInDay),
+      actualKg: fuel,
+    }));
+}
+
+export function redatingsOnSave(
+  opened: TripPoint,
+  { actualUtc }: PointActuals,
+  points: readonly TripPoint[],
+): Redating[] {
+  return actualUtc === null || actualUtc === opened.actualUtc
+    ? []
+    : redatingsFor(points, opened.key, actualUtc);
+}
+
+// Puts the reason under the time field when one of the log's four times is changed to run out of order.
+export function inTimeOrder(
+  opened: TripPoint,
+  points: readonly TripPoint[],
+  entries: readonly Entry[],
+): (saved: PointActuals, context: z.RefinementCtx) => void {
+  return (saved, context) => {
+    if (typeof opened.place !== 'string' || saved.actualUtc === opened.actualUtc) return;
+    // Times that change date together are checked together, as they are saved.
+    if (redatingsOnSave(opened, saved, points).length > 0) return;
+    const message = timeOrderFault(entries, opened.place, saved.actualUtc);
+    if (message) context.addIssue({ code: 'custom', path: ['time'], message });
+  };
+}
+
+export function timeBody({ place }: TripPoint, value: Instant | null, revisionId: string): EntryBody {
+  if (typeof place === 'string') return { kind: 'time', field: place, value, revisionId };
+  return { kind: 'waypointTime', ...place, value };
+}
+
+export function redatingBodies(redatings: readonly Redating[], revisionId: string): EntryBody[] {
+  return redatings.map(({ point, toUtc }) => timeBody(point, toUtc, revisionId));
+}
+
+function fuelBody({ place }: TripPoint, value: number | null): EntryBody {
+  if (typeof place === 'string') return { kind: 'fuel', field: FUEL_FIELD_AT[place], value };
+  return { kind: 'waypointFuel', ...place, value };
+}
+
+// Only what the pilot changed is recorded, so a field left blank never hides the other pilot's figure.
+export function pointChanges(opened: TripPoint, saved: PointActuals, revisionId: string): EntryBody[] {
+  return [
+    ...(saved.actualUtc === opened.actualUtc ? [] : [timeBody(opened, saved.actualUtc, revisionId)]),
+    ...(saved.actualKg === opened.actualKg ? [] : [fuelBody(opened, saved.actualKg)]),
+  ];
+}

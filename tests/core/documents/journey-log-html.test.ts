@@ -1,0 +1,79 @@
+import { journeyLogHtml } from '@/core/documents/journey-log/journey-log-html';
+import { flightReport } from '@/core/records/report/flight-report';
+
+import { printedSections, printedText } from '../../support/pdfs';
+import { CAPTAIN, FIRST_OFFICER } from '../../support/people';
+import {
+  at,
+  byFirstOfficer,
+  delay,
+  flightWith,
+  fuel,
+  ofp,
+  recorded,
+  time,
+  timeOver,
+} from '../../support/trip-entries';
+
+function logOf(...bodies) {
+  const report = flightReport({
+    ...flightWith({ revision: ofp(1) }),
+    entries: recorded(...bodies, { kind: 'close' }),
+  });
+  return journeyLogHtml(report, { kind: 'Journey log', flight: report, madeUtc: at('14:00') });
+}
+
+const sectionsOf = (...bodies) => printedSections(logOf(...bodies));
+
+test('a waypoint reached early has a signed difference', () => {
+  expect(sectionsOf(timeOver('ALDER', at('10:56'))).NavLog).toContain('ALDER 11:00Z 10:56Z −4 min');
+});
+
+test('an uplift of nothing is a figure, and fuel that was not recorded is not', () => {
+  expect(sectionsOf(fuel('upliftKg', 0)).Fuel).toContain(
+    'Uplift – 0 kg – Fuel at off-block 12,000 kg not recorded',
+  );
+});
+
+test('a typed fuel used that differs from the gauges is flagged', () => {
+  const { Fuel } = sectionsOf(
+    fuel('fobOffBlockKg', 12000),
+    fuel('fobOnBlockKg', 3700),
+    fuel('fuelUsedKg', 8000),
+  );
+
+  expect(Fuel).toMatch(/CAUTION .* 8,300 kg/);
+});
+
+test('a late departure says how much of it the delays leave unexplained', () => {
+  const { Delays } = sectionsOf(time('offBlockUtc', at('10:30')), delay('first', '93', 25));
+
+  expect(Delays).toContain('25 min CAUTION 5 min of the late departure not explained.');
+});
+
+test('a diversion names both airports', () => {
+  expect(printedText(logOf({ kind: 'arrival', value: 'LEZL' }))).toContain(
+    'Arrival airport LEZL, diverted from LPFR',
+  );
+});
+
+test('where the pilots differ, both figures are printed with their names', () => {
+  const sections = sectionsOf(fuel('upliftKg', 5000), byFirstOfficer(fuel('upliftKg', 5200)));
+
+  expect(sections['Where the pilots differ']).toContain(
+    `Uplift: 5,200 kg (${FIRST_OFFICER.name}), 5,000 kg (${CAPTAIN.name})`,
+  );
+});
+
+test('a flight that nobody signed for says so', () => {
+  expect(sectionsOf()['Sign-off and close']).toContain('The flight left with its briefing unsigned.');
+});
+
+test('typed text stays text', () => {
+  const html = logOf(
+    { kind: 'remark', field: 'remarks', value: 'RVR <550' },
+    delay('first', '93', 5, '<i>late'),
+  );
+
+  expect(printedText(html)).toMatch(/<i>late .* RVR <550/);
+});

@@ -1,0 +1,37 @@
+import * as SecureStore from 'expo-secure-store';
+import { createMMKV, existsMMKV } from 'react-native-mmkv';
+
+import { openEncryptedShelf } from '@/services/encrypted-storage';
+
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn(), existsMMKV: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  getItem: jest.fn(),
+  setItem: jest.fn(),
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock, this device only',
+}));
+
+beforeEach(() => jest.resetAllMocks());
+
+test('the first launch makes a key as long as MMKV takes, readable on a locked phone', () => {
+  openEncryptedShelf('device');
+  expect(SecureStore.setItem).toHaveBeenCalledWith('storage-key', expect.stringMatching(/^[\w+/]{32}$/), {
+    keychainAccessible: 'after first unlock, this device only',
+  });
+});
+
+test('a later launch opens the file with the stored key', () => {
+  SecureStore.getItem.mockReturnValue('the stored key');
+  openEncryptedShelf('outbox');
+  expect(createMMKV.mock.calls).toMatchObject([[{ id: 'chocks.outbox', encryptionKey: 'the stored key' }]]);
+});
+
+test.each([
+  ['answers nothing', () => null],
+  ['throws', () => JSON.parse('locked')],
+])('when the keychain %s for data that exists, no key is made and no file opened', (_, getItem) => {
+  SecureStore.getItem.mockImplementation(getItem);
+  existsMMKV.mockReturnValue(true);
+  expect(() => openEncryptedShelf('device')).toThrow();
+  expect([SecureStore.setItem.mock.calls, createMMKV.mock.calls]).toEqual([[], []]);
+});

@@ -1,0 +1,107 @@
+import { mapValues } from 'es-toolkit';
+
+import { CallFailure } from '@/core/api/call-failure';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import { standingOf } from '@/store/flight-status';
+import { phoneOf } from '@/sync/app-runtime';
+
+import { planXml } from '../../dev/demo/plan-xml';
+import { memoryDevice } from './memory-device';
+import { memoryGround, type MemoryGround } from './memory-ground';
+import { CAPTAIN, FIRST_OFFICER } from './people';
+
+export const FLIGHT_ID = 'flight-1';
+export const PLAN = { xml: planXml(), document: readPlan(planXml()) };
+
+export function groundWithFlight() {
+  const ground = memoryGround();
+  ground.publish(FLIGHT_ID, PLAN.document, [CAPTAIN.id, FIRST_OFFICER.id]);
+  return ground;
+}
+
+// The app's real stores and sync, with no screens, on a phone and a server that are both in memory.
+export function cockpit(ground: MemoryGround = groundWithFlight()) {
+  const device = memoryDevice('2027-01-15T08:00:00.000Z');
+
+  async function accept(person: typeof CAPTAIN) {
+    if (ground.disabledIds.has(person.id)) throw new CallFailure('signedOut', 'Disabled');
+    return { id: person.id, email: person.email, name: person.name, role: person.role };
+  }
+  const personWith = (key: 'id' | 'email', value: string) =>
+    [CAPTAIN, FIRST_OFFICER].find((one) => one[key] === value);
+
+  const app = {
+    ground,
+    device,
+    phone: null,
+    services: null,
+    diagnostics: [],
+    position: { latitude: 56, longitude: -3 },
+    // Every call to the ground passes through here. Replace it to put faults in the way.
+    link: (_name: string, reachGround: () => Promise<unknown>) => reachGround(),
+
+    launch(services = {}) {
+      app.services = {
+        ...device.services,
+        accounts: {
+          signIn: (email) => accept(personWith('email', email)),
+          confirm: (id) => app.link('confirm', () => accept(personWith('id', id))),
+          signOut: () => {},
+        },
+        groundFor: (userId) =>
+          mapValues(
+            ground.groundFor(userId),
+            (call, name) =>
+              (...args) =>
+                app.link(name, () => call(...args)),
+          ),
+        sendDiagnostics: async (report) => void app.diagnostics.push(report),
+        location: { roughPosition: async () => app.position },
+        ...services,
+      };
+      app.phone = phoneOf(app.services);
+    },
+    async signIn(person = CAPTAIN) {
+      await app.phone.signIn(person.email, person.password);
+      await app.sync.refreshFlights();
+    },
+
+    get duty() {
+      return app.phone.state.getState().duty;
+    },
+    get sync() {
+      return app.duty.sync;
+    },
+    get stores() {
+      return app.duty.stores;
+    },
+    jobs: () => app.stores.outbox.jobs(),
+    entries: (flightId = FLIGHT_ID) => app.stores.entries.of(flightId),
+    standing: (flightId = FLIGHT_ID) => standingOf(app.stores, app.stores.flights.get(flightId)),
+
+    record: (body, flightId = FLIGHT_ID) => app.sync.record(flightId, body)[0],
+    recordUplift: (value = 4200) => app.record({ kind: 'fuel', field: 'upliftKg', value }),
+    recordNote: (text: string) =>
+      app.record({ kind: 'note', noteId: 'note-1', value: { kind: 'text', text } }),
+    recordTime: (field, value, flightId = FLIGHT_ID) =>
+      app.record({ kind: 'time', field, value, revisionId: app.standing(flightId).revisionId }, flightId),
+    close(flightId = FLIGHT_ID) {
+      app.recordTime('onBlockUtc', '2027-01-15T13:20:00.000Z', flightId);
+      return app.record({ kind: 'close' }, flightId);
+    },
+  };
+  app.launch();
+  return app;
+}
+
+export async function signedInCockpit(person = CAPTAIN, ground = groundWithFlight()) {
+  const app = cockpit(ground);
+  await app.signIn(person);
+  return app;
+}
+
+export const workingLink = (_name, reachGround) => reachGround();
+export const deadLink = () => Promise.reject(new CallFailure('unreachable', 'No answer'));
+
+// Lets every promise that is ready run.
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
