@@ -19,7 +19,7 @@ service cloud.firestore {
     }
 
     // The body is checked when it is read, so an entry from a newer app is still kept.
-    function isStamped(entry, entryId) {
+    function hasHeader(entry, entryId) {
       return entry.id == entryId
         && entry.kind is string
         && entry.sequence is int
@@ -39,7 +39,7 @@ service cloud.firestore {
       allow read: if isCrew() && isOwnerOf(resource);
 
       // The flight may not be registered yet. Entries by someone who was never on its crew don't count.
-      allow create: if isCrew() && isOwnerOf(request.resource) && isStamped(request.resource.data, entryId);
+      allow create: if isCrew() && isOwnerOf(request.resource) && hasHeader(request.resource.data, entryId);
 
       // The retry of a write whose answer was lost
       allow update: if isCrew() && isOwnerOf(resource) && request.resource.data == resource.data;

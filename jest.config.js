@@ -31,43 +31,59 @@ function asMetroDoes(caller) {
   ];
 }
 
+const inNode = {
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/tests/**/*.test.ts'],
+  setupFilesAfterEnv: [],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|encoding-sniffer)/)'],
+};
+
+const inReactNative = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/tests/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/tests/support/no-styles.js',
+    // The source, as Metro takes it. In the compiled copy the worklets can't be told apart.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/native-modules.ts'],
+  transform: {
+    '/(node_modules|tests)/.*\\.m?[jt]sx?$': asMetroDoes({ supportsReactCompiler: false }),
+    // With the React Compiler, so that tests run the code that ships
+    '\\.[jt]sx?$': asMetroDoes({ supportsReactCompiler: true }),
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/firebase-(admin|functions)/',
+  ],
+};
+
+const EMULATOR_FOLDERS = '(app|contract|dev|functions|ops|rules)/';
+
+function withoutEmulators(displayName, project) {
+  return { ...project, displayName, testPathIgnorePatterns: [`<rootDir>/tests/${EMULATOR_FOLDERS}`] };
+}
+
+function withEmulators(displayName, project) {
+  return {
+    ...project,
+    displayName,
+    testPathIgnorePatterns: [`<rootDir>/tests/(?!${EMULATOR_FOLDERS})`],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/emulator-setup.ts', ...project.setupFilesAfterEnv],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/ground-connections.ts'],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-      transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|encoding-sniffer)/)'],
-    },
-    {
-      displayName: 'app',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/tests/**/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver',
-      moduleNameMapper: {
-        '\\.css$': '<rootDir>/tests/support/no-styles.js',
-        // The source, as Metro takes it. In the compiled copy the worklets can't be told apart.
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-        '^@/(.*)$': '<rootDir>/src/$1',
-      },
-      setupFilesAfterEnv: [
-        '<rootDir>/tests/support/ground-connections.ts',
-        '<rootDir>/tests/support/native-modules.ts',
-      ],
-      transform: {
-        '/(node_modules|tests)/.*\\.m?[jt]sx?$': asMetroDoes({ supportsReactCompiler: false }),
-        // With the React Compiler, so that tests run the code that ships
-        '\\.[jt]sx?$': asMetroDoes({ supportsReactCompiler: true }),
-      },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${UNCOMPILED.join('|')})`,
-        '/node_modules/firebase-(admin|functions)/',
-      ],
-    },
+    withoutEmulators('pure', inNode),
+    withoutEmulators('pure-app', inReactNative),
+    withEmulators('ground', inNode),
+    withEmulators('app', inReactNative),
   ],
 };

@@ -12,6 +12,7 @@ import { holdPort } from './hold-port';
 
 const USUAL_PORT = 8081;
 const POLL_MS = 500;
+const ANSWER_LIMIT_MS = 5000;
 
 export type Metro = { address: string; process: ChildProcess };
 
@@ -52,11 +53,12 @@ function metroEnv({
   };
 }
 
-export async function startMetro(
+// Null when Metro stops while starting
+async function startOn(
+  port: number,
   emulators: EmulatorAddresses,
   { isInteractive, isOnLan }: MetroOptions,
-): Promise<Metro> {
-  const port = await freePort(isInteractive ? USUAL_PORT : 0);
+): Promise<Metro | null> {
   const command = ['start', '--dev-client', '--port', String(port), isOnLan ? '--lan' : '--localhost'];
   const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...command], {
     cwd: __dirname,
@@ -70,9 +72,21 @@ export async function startMetro(
   process.on('exit', () => metro.kill());
 
   const address = `http://127.0.0.1:${port}`;
-  while (!(await fetch(`${address}/status`).catch(() => null))?.ok) {
-    if (metro.exitCode !== null) throw new Refusal('Metro stopped while starting.');
+  while (
+    !(await fetch(`${address}/status`, { signal: AbortSignal.timeout(ANSWER_LIMIT_MS) }).catch(() => null))
+      ?.ok
+  ) {
+    if (metro.exitCode !== null) return null;
     await delay(POLL_MS);
   }
   return { address, process: metro };
+}
+
+export async function startMetro(emulators: EmulatorAddresses, options: MetroOptions): Promise<Metro> {
+  // The second try is for a port that another program took while Metro was starting.
+  for (const preferred of [options.isInteractive ? USUAL_PORT : 0, 0]) {
+    const metro = await startOn(await freePort(preferred), emulators, options);
+    if (metro) return metro;
+  }
+  throw new Refusal('Metro stopped while starting.');
 }

@@ -1,14 +1,13 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
-import { Refusal } from '@/core/aviation/refusal';
-
 import { loadDemoDay } from './demo/load-demo-day';
 import { DEMO_LOGINS } from './demo/logins';
 import type { EmulatorAddresses } from './emulators/addresses';
 import { opsEnv } from './emulators/admin';
 import { startEmulators } from './emulators/start';
 import { startMetro } from './metro';
+import { runScript } from './run-script';
 
 const USUAL_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
@@ -37,7 +36,7 @@ To use \`npm run ops\` in another terminal, first run:
 async function runDev(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
   console.log('Starting the emulators…');
-  const { addresses, stop } = await startEmulators({ ports: USUAL_PORTS });
+  const { addresses, stop } = await startEmulators(USUAL_PORTS);
   try {
     console.log('Loading the demo day…');
     const { sparePlanPath } = await loadDemoDay(addresses, new Date().toISOString());
@@ -50,7 +49,4 @@ async function runDev(): Promise<void> {
   }
 }
 
-runDev().catch((error: unknown) => {
-  console.error(error instanceof Refusal ? error.message : error);
-  process.exitCode = 1;
-});
+runScript(runDev);

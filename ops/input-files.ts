@@ -11,7 +11,7 @@ import { mergeContent, type FileContent } from '@/core/readers/folder/file-conte
 import { readFile as readContent } from '@/core/readers/folder/read-file';
 
 // Read only when its turn comes, so a folder of a thousand plans is never in memory at once.
-export type Source = { name: string; read: () => Promise<Uint8Array> };
+export type InputFile = { name: string; read: () => Promise<Uint8Array> };
 
 // npm runs a script from the project's root, and keeps the user's own folder in INIT_CWD.
 export function pathAsTyped(path: string): string {
@@ -40,14 +40,14 @@ async function filesAt(path: string): Promise<string[]> {
   return (await Promise.all(found)).flat();
 }
 
-export async function sourcesAt(paths: string[]): Promise<Source[]> {
+export async function inputFilesAt(paths: string[]): Promise<InputFile[]> {
   const files = (await Promise.all(paths.map(filesAt))).flat();
   return files.map((name) => ({ name, read: () => readBytes(name) }));
 }
 
-export async function contentOf(source: Source, now: Instant): Promise<FileContent> {
+export async function contentOf(input: InputFile, now: Instant): Promise<FileContent> {
   try {
-    return readContent(await source.read(), now);
+    return readContent(await input.read(), now);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return mergeContent([{ problems: [error.message] }]);

@@ -7,8 +7,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { StorageFailure } from '@/auth/storage-failure';
 import type { Services } from '@/services/types';
-import { phoneOf, type Phone } from '@/sync/app-runtime';
-import { PhoneProvider } from '@/sync/providers';
+import { runtimeOf, type AppRuntime } from '@/sync/app-runtime';
+import { RuntimeProvider } from '@/sync/providers';
 import { FONT_FILES } from '@/theme/fonts';
 import { messageOf } from '@/utils/error-message';
 
@@ -20,9 +20,9 @@ const LEFT_TO_RIGHT = { flex: 1, direction: 'ltr' } as const;
 
 void SplashScreen.preventAutoHideAsync();
 
-function openPhone(services: Services): { phone: Phone } | { failure: string } {
+function openPhone(services: Services): { runtime: AppRuntime } | { failure: string } {
   try {
-    return { phone: phoneOf(services) };
+    return { runtime: runtimeOf(services) };
   } catch (error) {
     return { failure: messageOf(error) };
   }
@@ -45,9 +45,9 @@ export function Root({ services }: { services: Services }): ReactNode {
   return (
     <GestureHandlerRootView style={LEFT_TO_RIGHT}>
       <KeyboardProvider preload={false}>
-        <PhoneProvider phone={opened.phone}>
+        <RuntimeProvider runtime={opened.runtime}>
           <ExpoRoot context={routes} />
-        </PhoneProvider>
+        </RuntimeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

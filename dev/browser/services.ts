@@ -16,7 +16,7 @@ import { forgetEarlierRuns } from './kept-map';
 import { PdfView } from './pdf-view';
 import { pickPlanFile } from './plan-picker';
 import { printToPdf, sharePdf } from './printing';
-import { browserShelves } from './storage';
+import { browserStorage } from './storage';
 
 // Metro would fetch this at the first PDF, which fails offline. A phone has it in its one bundle.
 import '@/pdf/pdf-merger';
@@ -47,12 +47,12 @@ function connect(): FirebaseClients {
 
 export async function devServices(): Promise<Services> {
   await forgetEarlierRuns();
-  const openShelf = await browserShelves();
+  const openStore = await browserStorage();
   return {
-    ...serverServices(connect, openShelf),
+    ...serverServices(connect, openStore),
     now: () => new Date().toISOString(),
     newId: randomUUID,
-    openShelf,
+    openStore,
     network,
     onForeground,
     chartFiles: await browserChartFiles(),

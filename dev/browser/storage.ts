@@ -1,9 +1,9 @@
-import type { OpenShelf } from '@/services/types';
+import type { OpenStore } from '@/services/types';
 
 import { openKeptMap } from './kept-map';
 
-export async function browserShelves(): Promise<OpenShelf> {
-  const kept = await openKeptMap<string>('shelves');
+export async function browserStorage(): Promise<OpenStore> {
+  const kept = await openKeptMap<string>('storage');
 
   return (name) => {
     const prefix = `${name}/`;

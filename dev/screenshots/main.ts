@@ -8,6 +8,7 @@ import { loadDemoDay } from '../demo/load-demo-day';
 import type { EmulatorAddresses } from '../emulators/addresses';
 import { startEmulators } from '../emulators/start';
 import { startMetro, type Metro } from '../metro';
+import { runScript } from '../run-script';
 import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';
 import { tourAfterFlight, tourBeforeFlight, tourImportAndSignOut } from './flights';
@@ -60,7 +61,4 @@ async function takeScreenshots(): Promise<void> {
   }
 }
 
-takeScreenshots().catch((error: unknown) => {
-  console.error(error instanceof Refusal ? error.message : error);
-  process.exitCode = 1;
-});
+runScript(takeScreenshots);

@@ -9,7 +9,7 @@ import { formatDayAndTime } from '@/core/aviation/time-format';
 
 import { readBytes } from '../input-files';
 import { labelled, printFailure, table } from '../output/terminal';
-import { attempt } from '../publish/outcome';
+import { noteFailure } from '../publish/outcome';
 import { publishChart } from '../publish/publish-chart';
 import type { OpsSession } from '../session';
 import { forOneFlight, oneFlightId, type FlightChoice } from './choose-flights';
@@ -39,7 +39,7 @@ async function addFiles(
   }
   const failures: string[] = [];
   for (const file of files) {
-    await attempt({ failures }, file, async () => {
+    await noteFailure({ failures }, file, async () => {
       await publishChart(ops, flightId, { kind, title: titleOf(file), bytes: await readBytes(file) });
     });
   }

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 
-import type { Message } from '@/core/api/ops-messages';
+import type { FeedMessage } from '@/core/api/ops-messages';
 import { formatCount } from '@/core/aviation/figures';
 import { formatKg } from '@/core/aviation/mass';
 import { classifyNotice } from '@/core/aviation/notices/classify-notice';
@@ -14,9 +14,9 @@ import { judgeConditions } from '@/core/aviation/weather/judgement';
 import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
 import type { FileContent } from '@/core/readers/folder/file-content';
 
-import { contentOf, sourcesAt } from '../input-files';
+import { contentOf, inputFilesAt } from '../input-files';
 import { labelled, lines, printJson, printText } from '../output/terminal';
-import { describeMessage, messagesIn } from '../publish/publish-feed';
+import { describeMessage, feedMessagesOf } from '../publish/publish-feed';
 import { parseTime } from './arguments';
 import { examples, wantsJson } from './run';
 
@@ -45,11 +45,11 @@ function describePlan({ flight, plan, waypoints }: PlanDocument): string {
     `Plan ${describeFlightKey(flight)} at ${formatTime(flight.etdUtc)}, ${formatCount(waypoints.length, 'waypoint')}`,
     `ZFW ${formatKg(plan.zfwKg)}, TOW ${formatKg(plan.towKg)}, LW ${formatKg(plan.lwKg)}`,
     `Block ${formatKg(plan.blockFuelKg)}, trip ${formatKg(plan.tripFuelKg)}, reserve ${formatKg(plan.reserveFuelKg)}`,
-    ...plan.sumFaults.map((fault) => `Warning: ${fault}`),
+    ...plan.sumFaults.map((error) => `Warning: ${error}`),
   );
 }
 
-function detailOf({ kind, item }: Message, now: Instant): string {
+function detailOf({ kind, item }: FeedMessage, now: Instant): string {
   if (kind === 'withdrawal') return `withdraws that ${item.kind === 'sigmet' ? 'SIGMET' : 'NOTAM'}`;
   if (kind !== 'weather') {
     const subject = kind === 'sigmet' ? item.hazard : classifyNotice(item).label;
@@ -67,7 +67,7 @@ function describeContent(file: string, content: FileContent, now: Instant): stri
     plan && describePlan(plan.document),
     airfields.length > 0 && `Airfields ${airfields.map(({ icao, role }) => `${icao} (${role})`).join(', ')}`,
     firs.length > 0 && `FIRs ${firs.join(', ')}`,
-    messagesIn(content)
+    feedMessagesOf(content)
       .map((message) => `${describeMessage(message)}: ${detailOf(message, now)}`)
       .join('\n'),
     ...charts.map(({ title, kind, format }) => `Chart ${title ?? file} (${kind}, ${format})`),
@@ -85,10 +85,10 @@ export function addCheckCommand(program: Command): void {
     .option('--now <time>', 'read as if at this time, since reports name no month', parseTime)
     .addHelpText('after', examples('check plan.xml', 'check --json --now 2027-01-15T12:00Z feeds/'))
     .action(async (paths: string[], { now = new Date().toISOString() }: { now?: Instant }) => {
-      for (const source of await sourcesAt(paths)) {
-        const content = await contentOf(source, now);
-        if (wantsJson(program)) printJson(contentAsJson(source.name, content));
-        else printText(describeContent(source.name, content, now));
+      for (const input of await inputFilesAt(paths)) {
+        const content = await contentOf(input, now);
+        if (wantsJson(program)) printJson(contentAsJson(input.name, content));
+        else printText(describeContent(input.name, content, now));
         if (content.problems.length > 0) process.exitCode = 1;
       }
     });

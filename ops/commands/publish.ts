@@ -7,7 +7,7 @@ import { feedKindSchema, type FeedKind } from '@/core/aviation/briefing/briefing
 import { icaoSchema } from '@/core/aviation/codes';
 import { Refusal } from '@/core/aviation/refusal';
 
-import { pathAsTyped, sourcesAt } from '../input-files';
+import { pathAsTyped, inputFilesAt } from '../input-files';
 import { progressPrinter } from '../output/progress';
 import { labelled, lines, printFailure, table } from '../output/terminal';
 import type { PublishOutcome } from '../publish/outcome';
@@ -44,7 +44,7 @@ function completeSetOf(paths: string[], { complete: kinds, for: places }: Option
 // A download that failed may leave its folder empty, and crews would be told that nothing is in force.
 async function refuseEmptyFolders(paths: string[]): Promise<void> {
   for (const path of paths) {
-    if ((await sourcesAt([path])).length === 0) {
+    if ((await inputFilesAt([path])).length === 0) {
       throw new Refusal(`${path} holds no files. To say that none are in force, leave the path out.`);
     }
   }
@@ -91,11 +91,11 @@ export function addPublishCommand(program: Command): void {
       const { crew = [], fir: firs = [] } = options;
       const complete = completeSetOf(paths, options);
       if (complete) await refuseEmptyFolders(paths);
-      const sources = await sourcesAt(paths);
+      const inputs = await inputFilesAt(paths);
       const now = new Date().toISOString();
       const { failures } = await runSignedIn(
         program,
-        (ops) => publishFiles(ops, sources, { crew, firs, complete, now, onProgress: progressPrinter() }),
+        (ops) => publishFiles(ops, inputs, { crew, firs, complete, now, onProgress: progressPrinter() }),
         describeOutcome,
       );
       if (failures.length > 0) printFailure(labelled('Failed', failures));

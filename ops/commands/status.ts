@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import { compact } from 'es-toolkit';
 
-import type { FlightStatus, PilotStatus } from '@/core/api/ops-answers';
+import type { FlightProgress, PilotProgress } from '@/core/api/ops-answers';
 import { formatCount } from '@/core/aviation/figures';
 import { formatKg } from '@/core/aviation/mass';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
@@ -12,7 +12,7 @@ import { stateCell, timeCell } from '../report/cells';
 import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 
-function briefingCell({ briefing }: PilotStatus): string {
+function briefingCell({ briefing }: PilotProgress): string {
   if (!briefing) return 'not fetched';
   const { gatheredUtc, isForCurrentPlan, failedParts } = briefing;
   return compact([
@@ -22,7 +22,7 @@ function briefingCell({ briefing }: PilotStatus): string {
   ]).join(', ');
 }
 
-function latestTimes({ times, lastWaypoint: point }: FlightStatus): string {
+function latestTimes({ times, lastWaypoint: point }: FlightProgress): string {
   const logged = TIME_FIELDS.map(
     (field) => times[field] && `${TIME_LABELS[field]} ${formatTime(times[field])}`,
   );
@@ -31,9 +31,9 @@ function latestTimes({ times, lastWaypoint: point }: FlightStatus): string {
   return lines(...logged, !times.landingUtc && position && position.join(' '));
 }
 
-function statusRow(status: FlightStatus): Cell[] {
+function statusRow(status: FlightProgress): Cell[] {
   const { flightId, flightNumber, depIcao, destIcao, etdUtc, crew } = status;
-  const perPilot = (cellOf: (pilot: PilotStatus) => string): Cell => stacked(...crew.map(cellOf));
+  const perPilot = (cellOf: (pilot: PilotProgress) => string): Cell => stacked(...crew.map(cellOf));
   return [
     stacked(`${flightNumber} ${depIcao}-${destIcao}`, `STD ${formatDayAndTime(etdUtc)}`, flightId),
     stateCell(status),
@@ -47,7 +47,7 @@ function statusRow(status: FlightStatus): Cell[] {
   ];
 }
 
-function describeStatuses(statuses: FlightStatus[]): string {
+function describeStatuses(statuses: FlightProgress[]): string {
   const head = ['Flight', 'State', 'Crew', 'Briefing', 'Notices', 'Signed', 'Latest times'];
   return table(head, statuses.map(statusRow)) || NO_FLIGHTS;
 }

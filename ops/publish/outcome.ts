@@ -24,7 +24,7 @@ export function tally(outcome: PublishOutcome, kind: string, column: keyof Tally
 }
 
 // A refusal is noted against its subject, and the rest of the work goes on.
-export async function attempt(
+export async function noteFailure(
   outcome: { failures: string[] },
   subject: string,
   work: () => Promise<void>,

@@ -1,7 +1,7 @@
 import { chunk, sortBy, zip } from 'es-toolkit';
 
 import type { MessageOutcome } from '@/core/api/ops-answers';
-import { filedKindOf, filingOf, messageSchema, type Message } from '@/core/api/ops-messages';
+import { filedKindOf, filingOf, feedMessageSchema, type FeedMessage } from '@/core/api/ops-messages';
 import { MAX_MESSAGES_PER_CALL } from '@/core/api/ops-requests';
 import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
 import { Refusal } from '@/core/aviation/refusal';
@@ -12,7 +12,7 @@ import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';
 import { tally, type PublishOutcome } from './outcome';
 
-export type FileMessage = { file: string; message: Message };
+export type FileMessage = { file: string; message: FeedMessage };
 export type CompleteSet = { kinds: FeedKind[]; places: string[] };
 
 const SKIP_REASONS = {
@@ -21,7 +21,7 @@ const SKIP_REASONS = {
   ended: 'it has ended',
 };
 
-export function messagesIn({ weather, notices, sigmets, withdrawals }: FileContent): Message[] {
+export function feedMessagesOf({ weather, notices, sigmets, withdrawals }: FileContent): FeedMessage[] {
   return [
     ...weather.map((item) => ({ kind: 'weather' as const, item })),
     ...notices.map((item) => ({ kind: 'notice' as const, item })),
@@ -30,7 +30,7 @@ export function messagesIn({ weather, notices, sigmets, withdrawals }: FileConte
   ];
 }
 
-export function describeMessage({ kind, item }: Message): string {
+export function describeMessage({ kind, item }: FeedMessage): string {
   switch (kind) {
     case 'weather':
       return `${item.type} ${item.icao} of ${formatDayAndTime(item.obsTimeUtc)}`;
@@ -56,9 +56,9 @@ function note(outcome: PublishOutcome, { file, message }: FileMessage, result: M
 // Checked here, because the server would refuse a whole call for one message.
 function sendable(found: FileMessage[], outcome: PublishOutcome): FileMessage[] {
   return found.filter(({ file, message }) => {
-    const [fault] = messageSchema.safeParse(message).error?.issues ?? [];
-    if (fault) outcome.failures.push(`${file}: ${describeMessage(message)}: ${fault.message}`);
-    return !fault;
+    const [error] = feedMessageSchema.safeParse(message).error?.issues ?? [];
+    if (error) outcome.failures.push(`${file}: ${describeMessage(message)}: ${error.message}`);
+    return !error;
   });
 }
 

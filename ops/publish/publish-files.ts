@@ -1,11 +1,17 @@
 import type { Instant } from '@/core/aviation/time';
 
-import { contentOf, type Source } from '../input-files';
+import { contentOf, type InputFile } from '../input-files';
 import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';
-import { attempt, emptyOutcome, type PublishOutcome } from './outcome';
-import { markComplete, messagesIn, publishFeed, type CompleteSet, type FileMessage } from './publish-feed';
-import { publishLoosePapers, publishPlanFile, type FlightPapers } from './publish-flight';
+import { noteFailure, emptyOutcome, type PublishOutcome } from './outcome';
+import {
+  markComplete,
+  feedMessagesOf,
+  publishFeed,
+  type CompleteSet,
+  type FileMessage,
+} from './publish-feed';
+import { publishLooseDocuments, publishPlanFile, type FlightDocuments } from './publish-flight';
 
 type PublishOptions = {
   // For every plan among the files
@@ -18,43 +24,46 @@ type PublishOptions = {
 
 export async function publishFiles(
   ops: OpsSession,
-  sources: Source[],
+  inputs: InputFile[],
   options: PublishOptions,
 ): Promise<PublishOutcome> {
   const { crew, complete, now, onProgress } = options;
   const outcome = emptyOutcome();
   const messages: FileMessage[] = [];
-  const loosePapers: FlightPapers[] = [];
+  const looseDocuments: FlightDocuments[] = [];
 
-  for (const [index, source] of sources.entries()) {
-    onProgress?.('Reading files', index, sources.length);
-    const file = source.name;
-    const content = await contentOf(source, now);
+  for (const [index, input] of inputs.entries()) {
+    onProgress?.('Reading files', index, inputs.length);
+    const file = input.name;
+    const content = await contentOf(input, now);
     for (const problem of content.problems) outcome.failures.push(`${file}: ${problem}`);
     for (const reason of content.skipped) outcome.skipped.push(`${file}: ${reason}`);
-    for (const message of messagesIn(content)) messages.push({ file, message });
+    for (const message of feedMessagesOf(content)) messages.push({ file, message });
 
     const { plan } = content;
     if (plan) {
       const firs = [...content.firs, ...options.firs];
-      await attempt(outcome, file, () =>
+      await noteFailure(outcome, file, () =>
         publishPlanFile(ops, { ...content, file, plan, crew, firs }, outcome),
       );
     } else {
-      loosePapers.push({ ...content, file });
+      looseDocuments.push({ ...content, file });
     }
   }
 
-  const hasNoPlan = loosePapers.length === sources.length;
+  const hasNoPlan = looseDocuments.length === inputs.length;
   if (hasNoPlan && crew.length + options.firs.length > 0) {
     outcome.warnings.push('--crew and --fir did nothing, since no plan was read.');
   }
 
   // After the plans, since a flight's other documents may come before its plan in a folder.
-  for (const papers of loosePapers) {
-    await attempt(outcome, papers.file, () => publishLoosePapers(ops, papers, outcome));
+  for (const documents of looseDocuments) {
+    await noteFailure(outcome, documents.file, () => publishLooseDocuments(ops, documents, outcome));
   }
-  await attempt(outcome, 'Not all messages were sent', () => publishFeed(ops, messages, outcome, onProgress));
-  if (complete) await attempt(outcome, '--complete', () => markComplete(ops, complete, messages, outcome));
+  await noteFailure(outcome, 'Not all messages were sent', () =>
+    publishFeed(ops, messages, outcome, onProgress),
+  );
+  if (complete)
+    await noteFailure(outcome, '--complete', () => markComplete(ops, complete, messages, outcome));
   return outcome;
 }

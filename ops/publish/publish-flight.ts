@@ -5,21 +5,23 @@ import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 import { opsFlightId } from '@/core/records/flight/flight-record';
 
 import type { OpsSession } from '../session';
-import { attempt, tally, type PublishOutcome } from './outcome';
+import { noteFailure, tally, type PublishOutcome } from './outcome';
 import { publishChart } from './publish-chart';
 
 // What one file holds for a flight, besides its plan
-export type FlightPapers = Pick<FileContent, 'flight' | 'airfields' | 'firs' | 'charts'> & { file: string };
+export type FlightDocuments = Pick<FileContent, 'flight' | 'airfields' | 'firs' | 'charts'> & {
+  file: string;
+};
 
 async function publishFolderCharts(
   ops: OpsSession,
   flightId: string,
-  { file, charts }: FlightPapers,
+  { file, charts }: FlightDocuments,
   outcome: PublishOutcome,
 ): Promise<void> {
   for (const chart of charts) {
     const title = titleOf(chart, file);
-    await attempt(outcome, `${file}, ${title}`, async () => {
+    await noteFailure(outcome, `${file}, ${title}`, async () => {
       const { isChanged } = await publishChart(ops, flightId, { ...chart, title, isFromFolder: true });
       tally(outcome, 'Chart', isChanged ? 'published' : 'unchanged');
     });
@@ -32,10 +34,10 @@ function titleOf(chart: ChartFile, file: string): string {
 
 export async function publishPlanFile(
   ops: OpsSession,
-  papers: FlightPapers & { plan: PlanFile; crew: string[] },
+  documents: FlightDocuments & { plan: PlanFile; crew: string[] },
   outcome: PublishOutcome,
 ): Promise<void> {
-  const { file, plan, crew, airfields, firs, charts } = papers;
+  const { file, plan, crew, airfields, firs, charts } = documents;
   const receipt = await ops.call('publishPlan', { xml: plan.xml, crew, airfields, firs });
   const { flightId } = receipt;
   outcome.plans.push({ ...receipt, file });
@@ -49,10 +51,10 @@ export async function publishPlanFile(
     outcome.skipped.push(`${file}: ${subject}: ${flightId} already has a newer plan`);
     return;
   }
-  outcome.warnings.push(...plan.document.plan.sumFaults.map((fault) => `${file}: ${fault}`));
+  outcome.warnings.push(...plan.document.plan.sumFaults.map((error) => `${file}: ${error}`));
   if (charts.length === 0) return;
 
-  await publishFolderCharts(ops, flightId, papers, outcome);
+  await publishFolderCharts(ops, flightId, documents, outcome);
   // An earlier folder's winds and paper plan must not stay beside the new plan.
   const titles = charts.map((chart) => titleOf(chart, file));
   const { removedCount } = await ops.call('keepFolderCharts', { flightId, titles });
@@ -60,12 +62,12 @@ export async function publishPlanFile(
 }
 
 // ARINC 633 documents that came without their plan
-export async function publishLoosePapers(
+export async function publishLooseDocuments(
   ops: OpsSession,
-  papers: FlightPapers,
+  documents: FlightDocuments,
   outcome: PublishOutcome,
 ): Promise<void> {
-  const { file, flight, airfields, firs, charts } = papers;
+  const { file, flight, airfields, firs, charts } = documents;
   if (!flight) {
     if (charts.length > 0)
       throw new Refusal('It names no flight. Add charts and documents with `chart add`.');
@@ -80,5 +82,5 @@ export async function publishLoosePapers(
   }
   const receipt = await ops.call('addPlaces', { flightId, airfields, firs });
   if (receipt.outcome === 'revised') outcome.plans.push({ ...receipt, file });
-  await publishFolderCharts(ops, flightId, papers, outcome);
+  await publishFolderCharts(ops, flightId, documents, outcome);
 }

@@ -30,7 +30,7 @@ export function flagsOf(report: FlightReport): string[] {
     journey.isDiverted && `Diverted to ${journey.arrivalIcao}`,
     unexplainedMinutes > 0 && `${unexplainedMinutes} min late with no delay code`,
     fuel.gaugeUsedKg !== null && `Fuel used was typed, and the gauges give ${formatKg(fuel.gaugeUsedKg)}`,
-    report.timeOrderFault,
+    report.timeOrderError,
     ...report.navLog.map(({ ident, shortfall }) => shortfall && `Fuel check at ${ident}: ${shortfall}`),
     ...report.ownRevisions.map(
       ({ pilotName, ofpNumber }) =>

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppStack } from '@/components/app-stack';
-import { usePreferences } from '@/store/hooks/use-phone';
+import { usePreferences } from '@/store/hooks/use-app';
 import { useAccess } from '@/sync/use-access';
 import { AppLook } from '@/theme/app-look';
 

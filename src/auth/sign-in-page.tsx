@@ -11,7 +11,7 @@ import { Banner } from '@/components/banner';
 import { FailureNote } from '@/components/failure-note';
 import { FormBody } from '@/components/form-body';
 import { FormInput } from '@/components/form-input';
-import { useIsOnline } from '@/store/hooks/use-phone';
+import { useIsOnline } from '@/store/hooks/use-app';
 import type { SignInReason } from '@/store/sign-in-store';
 import { useAccess } from '@/sync/use-access';
 import { haptic } from '@/utils/haptics';

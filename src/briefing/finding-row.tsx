@@ -11,14 +11,14 @@ import type { AttentionItem, Change } from '@/core/review/review-types';
 export type ListedFinding = AttentionItem | Change;
 
 export function FindingRow({ finding }: { finding: ListedFinding }): ReactNode {
-  const { openSource } = usePageOpener();
+  const { openLink } = usePageOpener();
   const { tone, icon, word } = LEVEL_LOOKS[finding.level];
 
   return (
     <Tappable
       aria-label={[word, finding.title, finding.detail].filter(Boolean).join(', ')}
       className="min-h-control flex-row items-center gap-3 py-2.5"
-      onPress={() => openSource(finding.source)}
+      onPress={() => openLink(finding.link)}
     >
       <Icon name={icon} tone={tone} />
       <View className="flex-1 gap-0.5">

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { ChangesSince } from '@/briefing/changes/use-changes';
-import type { Source } from '@/core/review/review-types';
+import type { BriefingLink } from '@/core/review/review-types';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 type PageName =
@@ -23,7 +23,7 @@ type PageParams = Spotlight & { since?: ChangesSince };
 
 type PageOpener = {
   openPage: (page: PageName, params?: PageParams) => void;
-  openSource: (source: Source) => void;
+  openLink: (link: BriefingLink) => void;
 };
 
 export function usePageOpener(): PageOpener {
@@ -33,7 +33,7 @@ export function usePageOpener(): PageOpener {
     router.push({ pathname: `/flights/[flightId]/${page}`, params: { flightId, ...params } });
   }
 
-  function openSource({ page, ...spotlight }: Source): void {
+  function openLink({ page, ...spotlight }: BriefingLink): void {
     if (page === 'minima') return router.push('/minima');
     if (page === 'opsNotices') return openPage('ops-notices');
     if (page !== 'airfield') return openPage(page, spotlight);
@@ -41,5 +41,5 @@ export function usePageOpener(): PageOpener {
     router.push({ pathname: '/flights/[flightId]/airfield/[icao]', params: { flightId, icao, ...item } });
   }
 
-  return { openPage, openSource };
+  return { openPage, openLink };
 }

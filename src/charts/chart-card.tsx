@@ -11,7 +11,7 @@ import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { describePublishing, isPicture } from '@/core/aviation/briefing/charts';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 
 export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
   const { chartFiles } = useServices();

@@ -7,7 +7,7 @@ import { useListPadding } from '@/components/scroll-body';
 import { LoadingState } from '@/components/states';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { decodeText } from '@/core/readers/files/bytes';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 
 export function TextViewer({ chart, onError }: { chart: ChartDoc; onError: () => void }): ReactNode {
   const { chartFiles } = useServices();

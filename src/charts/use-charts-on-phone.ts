@@ -1,6 +1,6 @@
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 
 type ChartsOnPhone = { stored: number; total: number; text: string };
 

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { FailsAlone } from '@/components/error-boundary';
+import { ErrorBoundary } from '@/components/error-boundary';
 import { PageFrame } from '@/components/page-frame';
 import { useColours } from '@/theme/scheme';
 
@@ -24,10 +24,10 @@ export function AppStack({ children }: { children?: ReactNode }): ReactNode {
         presentation: isForm(route.name) ? 'modal' : 'card',
       })}
       screenLayout={({ route, children: screen }) => (
-        <FailsAlone frame={(message) => <PageFrame title="Something went wrong">{message}</PageFrame>}>
+        <ErrorBoundary frame={(message) => <PageFrame title="Something went wrong">{message}</PageFrame>}>
           {/* An iOS modal starts below the status bar, so it measures its own safe area. */}
           {isForm(route.name) ? <SafeAreaProvider>{screen}</SafeAreaProvider> : screen}
-        </FailsAlone>
+        </ErrorBoundary>
       )}
     >
       {children}

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { FailedState } from '@/components/states';
 
-type FailsAloneProps = {
+type ErrorBoundaryProps = {
   children: ReactNode;
   // Puts the message in a frame of its own, where there is none around it
   frame?: (message: ReactNode) => ReactNode;
 };
 
 // An error boundary: what is inside may fail, and the rest of the app carries on.
-export class FailsAlone extends Component<FailsAloneProps, { hasFailed: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError(): { hasFailed: boolean } {

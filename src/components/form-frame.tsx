@@ -18,7 +18,7 @@ type FormFrameProps<Typed extends FieldValues, Parsed> = {
   // The form closes when this returns. If it throws, the form stays and shows why.
   onSave: (values: Parsed) => unknown;
   // A sentence about a value that is allowed but unlikely. The pilot is asked before it is saved.
-  doubt?: (values: Parsed) => string | null;
+  plausibilityWarning?: (values: Parsed) => string | null;
   deletion?: Deletion;
   onDiscard?: () => void;
   // False for a form that is pushed like a page
@@ -35,7 +35,7 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
     form,
     saveLabel,
     onSave,
-    doubt,
+    plausibilityWarning,
     deletion,
     onDiscard,
     isModal = true,
@@ -44,7 +44,7 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
   const { isDirty } = useFormState({ control: form.control });
   const { leave, discardQuestion } = useDiscardGuard(isDirty, onDiscard);
   const [failure, setFailure] = useState<string | null>(null);
-  const [doubted, setDoubted] = useState<{ sentence: string; values: Parsed } | null>(null);
+  const [questioned, setQuestioned] = useState<{ sentence: string; values: Parsed } | null>(null);
   // A second tap while the form slides away must not save twice.
   const isFinishing = useRef(false);
 
@@ -64,8 +64,8 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
   }
 
   function saveOrAsk(values: Parsed): void {
-    const sentence = doubt?.(values);
-    if (sentence) setDoubted({ sentence, values });
+    const sentence = plausibilityWarning?.(values);
+    if (sentence) setQuestioned({ sentence, values });
     else void finishWith(() => onSave(values));
   }
 
@@ -85,14 +85,14 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
       >
         {children}
       </FormBody>
-      {doubted && (
+      {questioned && (
         <QuestionSheet
           leadsWithCancel
           title="Check this figure"
-          detail={doubted.sentence}
-          answers={[{ label: 'Save anyway', onPress: () => finishWith(() => onSave(doubted.values)) }]}
+          detail={questioned.sentence}
+          answers={[{ label: 'Save anyway', onPress: () => finishWith(() => onSave(questioned.values)) }]}
           cancelLabel="Correct it"
-          onClose={() => setDoubted(null)}
+          onClose={() => setQuestioned(null)}
         />
       )}
       {discardQuestion}

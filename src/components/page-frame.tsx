@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
-import { FailsAlone } from '@/components/error-boundary';
+import { ErrorBoundary } from '@/components/error-boundary';
 import { ScrollBody } from '@/components/scroll-body';
 import { TitleBar, type TitleBarProps } from '@/components/title-bar';
 
@@ -16,9 +16,9 @@ export function PageFrame({ isBare, children, ...titleBar }: PageFrameProps): Re
   return (
     <Backdrop>
       <TitleBar {...titleBar} />
-      <FailsAlone>
+      <ErrorBoundary>
         {isBare ? <View className="flex-1">{children}</View> : <ScrollBody>{children}</ScrollBody>}
-      </FailsAlone>
+      </ErrorBoundary>
     </Backdrop>
   );
 }

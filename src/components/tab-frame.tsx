@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Backdrop } from '@/components/backdrop';
-import { FailsAlone } from '@/components/error-boundary';
+import { ErrorBoundary } from '@/components/error-boundary';
 import { Pinned } from '@/components/pinned';
 
 type TabFrameProps = { title: string; actions?: ReactNode; children: ReactNode };
@@ -16,7 +16,7 @@ export function TabFrame({ title, actions, children }: TabFrameProps): ReactNode
         </AppText>
         {actions}
       </Pinned>
-      <FailsAlone>{children}</FailsAlone>
+      <ErrorBoundary>{children}</ErrorBoundary>
     </Backdrop>
   );
 }

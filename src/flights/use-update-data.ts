@@ -1,5 +1,5 @@
 import { showToast } from '@/components/toast';
-import { describeUpdateFault } from '@/flights/wording';
+import { describeUpdateProblem } from '@/flights/wording';
 import { useActivity } from '@/store/hooks/use-flight-list';
 import type { UpdateProgress } from '@/store/pilot-stores';
 import { useSync } from '@/sync/use-sync';
@@ -15,10 +15,10 @@ export function useUpdateData(flightId: string): {
 
   async function update(): Promise<void> {
     const outcome = await updateData(flightId);
-    const fault = describeUpdateFault(outcome);
-    haptic(fault ? 'danger' : 'done');
-    if (fault)
-      showToast(`${outcome.failure ? 'Data not updated' : 'Some data not updated'}\n${fault}`, 'caution');
+    const problem = describeUpdateProblem(outcome);
+    haptic(problem ? 'danger' : 'done');
+    if (problem)
+      showToast(`${outcome.failure ? 'Data not updated' : 'Some data not updated'}\n${problem}`, 'caution');
   }
 
   return { progress, update };

@@ -16,7 +16,7 @@ export function describeTimeToGo(stdUtc: Instant, now: Instant): string {
 }
 
 // Null when every part came
-export function describeUpdateFault({ failure, failedParts }: UpdateOutcome): string | null {
+export function describeUpdateProblem({ failure, failedParts }: UpdateOutcome): string | null {
   if (failure) return failure;
   if (failedParts.length === 0) return null;
   return `Did not arrive: ${failedParts.map((name) => PART_LABELS[name]).join(', ')}.`;

@@ -8,7 +8,7 @@ import type { ChartAttachment } from '@/core/documents/briefing/briefing-data';
 import { markup, type Markup } from '@/core/documents/markup';
 import { pageHtml } from '@/core/documents/page';
 import { decodeText } from '@/core/readers/files/bytes';
-import type { Binder } from '@/pdf/pdf-merger';
+import type { PdfMerger } from '@/pdf/pdf-merger';
 import type { Services } from '@/services/types';
 
 export type Printer = Pick<Services, 'chartFiles' | 'printToPdf'>;
@@ -32,7 +32,7 @@ async function printPicture(chart: ChartDoc, bytes: Uint8Array, printer: Printer
 // Each chart is handled by itself, so one that fails is named and the others still go in.
 export async function attachChart(
   chart: ChartDoc,
-  binder: Binder,
+  merger: PdfMerger,
   printer: Printer,
 ): Promise<ChartAttachment> {
   if (!printer.chartFiles.has(chart)) return { whyLeftOut: 'the file is not on this phone' };
@@ -43,8 +43,8 @@ export async function attachChart(
   try {
     const bytes = await printer.chartFiles.read(chart);
     if (chart.format === 'txt') return { text: decodeText(bytes) };
-    if (chart.format === 'pdf') return { pageCount: await binder.addPublished(bytes) };
-    return { pageCount: await binder.addPrinted(await printPicture(chart, bytes, printer)) };
+    if (chart.format === 'pdf') return { pageCount: await merger.addPublished(bytes) };
+    return { pageCount: await merger.addPrinted(await printPicture(chart, bytes, printer)) };
   } catch {
     return { whyLeftOut: 'the file is damaged or locked' };
   }

@@ -7,7 +7,7 @@ import { describePartAge, PART_LABELS, type PartName } from '@/core/aviation/bri
 import { formatCount } from '@/core/aviation/figures';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatTime } from '@/core/aviation/time-format';
-import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
 import { crewSignOffs } from '@/core/records/flight/sign-off';
 
@@ -16,7 +16,7 @@ type Line = { label: string; text: string; needsCare?: boolean };
 // In the order that they are printed
 const PRINTED_PARTS: PartName[] = ['opsNotices', 'weather', 'sigmets', 'notices', 'area', 'charts'];
 
-function linesOf({ attention, entries, revision, parts, now }: BriefingPaper): Line[] {
+function linesOf({ attention, entries, revision, parts, now }: BriefingPdfData): Line[] {
   const signOff = crewSignOffs(entries, revision.revisionId).at(-1);
   return [
     {
@@ -33,10 +33,10 @@ function linesOf({ attention, entries, revision, parts, now }: BriefingPaper): L
   ];
 }
 
-export function ContentsCard({ paper }: { paper: BriefingPaper }): ReactNode {
+export function ContentsCard({ data }: { data: BriefingPdfData }): ReactNode {
   return (
     <RowsCard>
-      {linesOf(paper).map(({ label, text, needsCare }) => (
+      {linesOf(data).map(({ label, text, needsCare }) => (
         <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-3 py-3">
           <AppText variant="label">{label}</AppText>
           <AppText variant="small" tone={needsCare ? 'caution' : 'quiet'}>

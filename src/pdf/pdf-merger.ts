@@ -11,13 +11,13 @@ import {
 const FOOTER = { side: 40, baseline: 22, size: 7.5 };
 
 // Puts PDFs together into one. Adding resolves to the number of pages added.
-export type Binder = {
+export type PdfMerger = {
   // A published file, which is left as it is. Rejects, and adds nothing, when it can't be read.
   addPublished: (pdf: Uint8Array) => Promise<number>;
   // Pages that the phone printed, which have room for a footer
   addPrinted: (pdf: Uint8Array) => Promise<number>;
   // The front goes in last, because it says what became of each of the others.
-  bind: (printedFront: Uint8Array, title: string) => Promise<Uint8Array>;
+  finish: (printedFront: Uint8Array, title: string) => Promise<Uint8Array>;
 };
 
 // The empty password opens a file that is locked only against editing.
@@ -38,7 +38,7 @@ async function openWhole(pdf: Uint8Array): Promise<PDFDocument> {
   return source;
 }
 
-export async function startBinder(): Promise<Binder> {
+export async function createPdfMerger(): Promise<PdfMerger> {
   const book = await PDFDocument.create();
   const printedPages = new Set<PDFPage>();
 
@@ -68,7 +68,7 @@ export async function startBinder(): Promise<Binder> {
   return {
     addPublished: async (pdf) => (await insert(await openWhole(pdf), book.getPageCount())).length,
     addPrinted: (pdf) => insertPrinted(pdf, book.getPageCount()),
-    async bind(printedFront, title) {
+    async finish(printedFront, title) {
       await insertPrinted(printedFront, 0);
       await writeFooters(title);
       book.setTitle(title);

@@ -10,16 +10,16 @@ import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { formatCount } from '@/core/aviation/figures';
-import type { AttachedChart, BriefingPaper, Verdicts } from '@/core/documents/briefing/briefing-data';
+import type { AttachedChart, BriefingPdfData, ReviewResults } from '@/core/documents/briefing/briefing-data';
 import { ContentsCard } from '@/pdf/contents-card';
 import { makeBriefingPdf } from '@/pdf/make-pdf';
 import { usePdfSharing } from '@/pdf/use-pdf-sharing';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow, useServices } from '@/store/hooks/use-phone';
+import { useNow, useServices } from '@/store/hooks/use-app';
 import { useOpsNotices, usePilot } from '@/store/hooks/use-pilot';
 
-function useBriefingPaper(verdicts: Verdicts): BriefingPaper {
+function useBriefingPdfData(results: ReviewResults): BriefingPdfData {
   const { flight, revision, entries } = useOpenFlight();
   const { parts } = useBriefingStatus(flight.id);
   const { charts } = useBriefing();
@@ -27,7 +27,7 @@ function useBriefingPaper(verdicts: Verdicts): BriefingPaper {
   const pilotName = usePilot().name;
   const now = useNow();
   return {
-    ...verdicts,
+    ...results,
     revision,
     entries,
     parts,
@@ -50,17 +50,17 @@ function LeftOutCharts({ attached }: { attached: AttachedChart[] }): ReactNode {
   );
 }
 
-export function PdfPage(verdicts: Verdicts): ReactNode {
+export function PdfPage(results: ReviewResults): ReactNode {
   const services = useServices();
-  const paper = useBriefingPaper(verdicts);
+  const data = useBriefingPdfData(results);
   const [attached, setAttached] = useState<AttachedChart[]>([]);
   const { isMaking, share } = usePdfSharing(() => {
     setAttached([]);
-    return makeBriefingPdf(paper, services, setAttached);
+    return makeBriefingPdf(data, services, setAttached);
   });
 
-  const { flightNumber, depIcao, destIcao } = paper.revision.flight;
-  const chartCount = paper.charts.length;
+  const { flightNumber, depIcao, destIcao } = data.revision.flight;
+  const chartCount = data.charts.length;
   const progress =
     attached.length < chartCount ? `Adding chart ${attached.length + 1} of ${chartCount}` : 'Making the PDF';
 
@@ -75,7 +75,7 @@ export function PdfPage(verdicts: Verdicts): ReactNode {
           />
         </RowsCard>
         <SectionLabel>Contents</SectionLabel>
-        <ContentsCard paper={paper} />
+        <ContentsCard data={data} />
       </ScrollBody>
       <FootBar>
         <LeftOutCharts attached={attached} />

@@ -5,7 +5,7 @@ import { flightReport } from '@/core/records/report/flight-report';
 import { makeJourneyLogPdf } from '@/pdf/make-pdf';
 import { usePdfSharing } from '@/pdf/use-pdf-sharing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 
 export function ShareJourneyLogButton(): ReactNode {
   const { flight, revisions, entries } = useOpenFlight();

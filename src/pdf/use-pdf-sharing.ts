@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { attempt } from '@/components/toast';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 
 export type PdfFile = { name: string; bytes: Uint8Array };
 

@@ -35,7 +35,7 @@ function RoomNotice({ room }: { room: Room }): ReactNode {
 
 export function DrawingEditor({ editor, opened }: { editor: NoteEditor; opened: Drawing | null }): ReactNode {
   const { history, sheetHeight, strokesJson, addStroke, undo, clear } = useDrawing(opened, editor.keepDraft);
-  const { leave, discardQuestion } = useDiscardGuard(strokesJson !== editor.savedSource, editor.discardDraft);
+  const { leave, discardQuestion } = useDiscardGuard(strokesJson !== editor.savedBody, editor.discardDraft);
   const [tool, setTool] = useState<Tool>('pen');
   // A second tap while the screen slides away must not go back twice.
   const isLeaving = useRef(false);
@@ -64,7 +64,7 @@ export function DrawingEditor({ editor, opened }: { editor: NoteEditor; opened: 
       trailing={
         <>
           <Button variant="text" label="Clear" isDisabled={strokes.length === 0} onPress={startAfresh} />
-          {editor.savedSource !== '' && <DeleteDrawingButton onDelete={() => leaveAfter(editor.remove)} />}
+          {editor.savedBody !== '' && <DeleteDrawingButton onDelete={() => leaveAfter(editor.remove)} />}
         </>
       }
     >

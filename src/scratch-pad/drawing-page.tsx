@@ -9,10 +9,10 @@ import { useNoteEditor } from '@/scratch-pad/use-note-editor';
 
 export function DrawingPage(): ReactNode {
   const editor = useNoteEditor('drawing');
-  const opened = readDrawing(editor.openingSource);
+  const opened = readDrawing(editor.openingBody);
   useNoBackSwipe();
 
-  if (editor.openingSource && !opened) {
+  if (editor.openingBody && !opened) {
     return (
       <PageFrame title="Drawing">
         <FailedState

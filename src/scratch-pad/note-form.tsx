@@ -8,24 +8,24 @@ import { noteFormSchema } from '@/scratch-pad/notes';
 import { useNoteEditor } from '@/scratch-pad/use-note-editor';
 
 export function NoteForm(): ReactNode {
-  const { savedSource, openingSource, keepDraft, discardDraft, save, remove } = useNoteEditor('text');
+  const { savedBody, openingBody, keepDraft, discardDraft, save, remove } = useNoteEditor('text');
   // The saved text stays the default, so a restored draft counts as unsaved work.
   const form = useForm({
     resolver: zodResolver(noteFormSchema),
-    defaultValues: { text: savedSource },
-    values: { text: openingSource },
+    defaultValues: { text: savedBody },
+    values: { text: openingBody },
     resetOptions: { keepDefaultValues: true },
   });
   const deletion = { label: 'Delete note', question: 'Delete this note?', onDelete: remove };
 
   return (
     <FormFrame
-      title={savedSource ? 'Edit note' : 'New note'}
+      title={savedBody ? 'Edit note' : 'New note'}
       form={form}
       saveLabel="Save note"
       onSave={({ text }) => save(text)}
       onDiscard={discardDraft}
-      deletion={savedSource ? deletion : undefined}
+      deletion={savedBody ? deletion : undefined}
     >
       {/* Autocorrect would turn waypoints and abbreviations into words. */}
       <FormInput
@@ -34,7 +34,7 @@ export function NoteForm(): ReactNode {
         label="Note"
         placeholder="ATIS, clearance, stand…"
         multiline
-        autoFocus={!openingSource}
+        autoFocus={!openingBody}
         autoCorrect={false}
         onChangeText={keepDraft}
       />

@@ -11,13 +11,13 @@ export type NoteKind = NoteContent['kind'];
 // A draft has not been saved, so it has no time.
 export type Note = NoteContent & { id: string; updatedUtc: Instant | null };
 
-// A note's source is its text, or its strokes as JSON.
-export function sourceOf(content: NoteContent): string {
+// A note's body is its text, or its strokes as JSON.
+export function bodyOfNote(content: NoteContent): string {
   return content.kind === 'text' ? content.text : content.strokesJson;
 }
 
-export function contentOf(kind: NoteKind, source: string): NoteContent {
-  return kind === 'text' ? { kind, text: source } : { kind, strokesJson: source };
+export function contentOf(kind: NoteKind, body: string): NoteContent {
+  return kind === 'text' ? { kind, text: body } : { kind, strokesJson: body };
 }
 
 // The last one saved comes first. A phone holds no notes but its own pilot's.
@@ -40,8 +40,8 @@ export function draftNotes(drafts: Records<string>, flightId: string): Note[] {
   return NOTE_KINDS.flatMap((kind) => {
     const prefix = draftPrefix(flightId, kind);
     return drafts.ids().flatMap((draftId) => {
-      const source = draftId.startsWith(prefix) && drafts.read(draftId);
-      return source ? { ...contentOf(kind, source), id: draftId.slice(prefix.length), updatedUtc: null } : [];
+      const body = draftId.startsWith(prefix) && drafts.read(draftId);
+      return body ? { ...contentOf(kind, body), id: draftId.slice(prefix.length), updatedUtc: null } : [];
     });
   });
 }

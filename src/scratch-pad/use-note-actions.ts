@@ -4,9 +4,9 @@ import { useDrafts } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';
 
 export type NoteActions = {
-  keepDraft: (source: string) => void;
+  keepDraft: (body: string) => void;
   discardDraft: () => void;
-  save: (source: string) => void;
+  save: (body: string) => void;
   remove: () => void;
 };
 
@@ -17,13 +17,13 @@ export function useNoteActions(kind: NoteKind, noteId: string): NoteActions {
   const draftId = draftPrefix(flightId, kind) + noteId;
 
   // The draft goes only after the entry is stored, so a refused save loses nothing.
-  function recordNote(source: string | null): void {
-    record(flightId, { kind: 'note', noteId, value: source === null ? null : contentOf(kind, source) });
+  function recordNote(body: string | null): void {
+    record(flightId, { kind: 'note', noteId, value: body === null ? null : contentOf(kind, body) });
     drafts.remove(draftId);
   }
 
   return {
-    keepDraft: (source) => drafts.write(draftId, source),
+    keepDraft: (body) => drafts.write(draftId, body),
     discardDraft: () => drafts.remove(draftId),
     save: recordNote,
     remove: () => recordNote(null),

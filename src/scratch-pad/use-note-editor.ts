@@ -2,18 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { attempt } from '@/components/toast';
-import { draftNotes, notesOf, sourceOf, type Note, type NoteKind } from '@/scratch-pad/notes';
+import { draftNotes, notesOf, bodyOfNote, type Note, type NoteKind } from '@/scratch-pad/notes';
 import { useNoteActions, type NoteActions } from '@/scratch-pad/use-note-actions';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 import { useDrafts } from '@/store/hooks/use-pilot';
 
-// Both sources are as they were when the screen opened, and empty for a new note.
-export type NoteEditor = NoteActions & { savedSource: string; openingSource: string };
+// Both bodies are as they were when the screen opened, and empty for a new note.
+export type NoteEditor = NoteActions & { savedBody: string; openingBody: string };
 
-function sourceIn(notes: Note[], noteId: string): string {
+function bodyIn(notes: Note[], noteId: string): string {
   const note = notes.find(({ id }) => id === noteId);
-  return note ? sourceOf(note) : '';
+  return note ? bodyOfNote(note) : '';
 }
 
 // Opens the note that the route names, or a new one. A draft comes before the saved note.
@@ -23,19 +23,19 @@ export function useNoteEditor(kind: NoteKind): NoteEditor {
   const { newId } = useServices();
   const drafts = useDrafts();
   const [noteId] = useState(() => params.noteId ?? newId());
-  const [savedSource] = useState(() => sourceIn(notesOf(entries), noteId));
-  const [openingSource] = useState(() => sourceIn(draftNotes(drafts, flight.id), noteId) || savedSource);
+  const [savedBody] = useState(() => bodyIn(notesOf(entries), noteId));
+  const [openingBody] = useState(() => bodyIn(draftNotes(drafts, flight.id), noteId) || savedBody);
   const actions = useNoteActions(kind, noteId);
 
-  function keepDraft(source: string): void {
-    const isWorthKeeping = source !== savedSource && source.trim() !== '';
-    void attempt(() => (isWorthKeeping ? actions.keepDraft(source) : actions.discardDraft()));
+  function keepDraft(body: string): void {
+    const isWorthKeeping = body !== savedBody && body.trim() !== '';
+    void attempt(() => (isWorthKeeping ? actions.keepDraft(body) : actions.discardDraft()));
   }
 
-  function save(source: string): void {
-    if (source === savedSource) actions.discardDraft();
-    else actions.save(source);
+  function save(body: string): void {
+    if (body === savedBody) actions.discardDraft();
+    else actions.save(body);
   }
 
-  return { ...actions, keepDraft, save, savedSource, openingSource };
+  return { ...actions, keepDraft, save, savedBody, openingBody };
 }

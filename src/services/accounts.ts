@@ -4,7 +4,7 @@ import { sessionEnded } from '@/core/api/call-failure';
 import type { User } from '@/core/aviation/user';
 import type { FirebaseClients } from '@/services/firebase';
 import { timedCall } from '@/services/timed-call';
-import type { Accounts, OpenShelf } from '@/services/types';
+import type { Accounts, OpenStore } from '@/services/types';
 
 // A write with no user is refused like a forbidden one, so nothing is sent before this check.
 export async function signedInAs(auth: Auth, userId: string): Promise<FirebaseUser> {
@@ -24,7 +24,7 @@ export async function crewMember(auth: Auth, account: FirebaseUser): Promise<Use
   return { id: account.uid, email, name: account.displayName ?? email, role: 'crew' };
 }
 
-export function createAccounts(firebase: () => FirebaseClients, openShelf: OpenShelf): Accounts {
+export function createAccounts(firebase: () => FirebaseClients, openStore: OpenStore): Accounts {
   return {
     signIn: (email, password) =>
       timedCall(async () => {
@@ -39,7 +39,7 @@ export function createAccounts(firebase: () => FirebaseClients, openShelf: OpenS
       }),
     signOut() {
       // Auth may be stuck on a silent link, so the stored token does not wait for it.
-      openShelf('token').clear();
+      openStore('token').clear();
       void signOut(firebase().auth);
     },
   };

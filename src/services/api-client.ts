@@ -27,7 +27,7 @@ import { crewMember, signedInAs } from '@/services/accounts';
 import { downloadChart } from '@/services/chart-download';
 import type { FirebaseClients } from '@/services/firebase';
 import { timedCall } from '@/services/timed-call';
-import type { Ground } from '@/services/types';
+import type { ApiClient } from '@/services/types';
 
 // Drawings and sign-offs are large, and a page has to arrive within one call's time.
 const ENTRIES_PER_PAGE = 100;
@@ -44,7 +44,7 @@ export async function callFunction(
   return data;
 }
 
-export function createGround(firebase: () => FirebaseClients, userId: string): Ground {
+export function createApiClient(firebase: () => FirebaseClients, userId: string): ApiClient {
   function asPilot<Answer>(work: (clients: FirebaseClients) => Promise<Answer>): Promise<Answer> {
     return timedCall(async () => {
       const { auth } = firebase();

@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import { createMMKV, existsMMKV } from 'react-native-mmkv';
 
 import { Refusal } from '@/core/aviation/refusal';
-import type { Shelf, ShelfName } from '@/services/types';
+import type { KeyValueStore, StoreName } from '@/services/types';
 
 const KEY_NAME = 'storage-key';
 
@@ -13,7 +13,7 @@ const KEY_BYTES = 24;
 // A background task must be able to read it while the phone is locked.
 const KEY_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-const fileOf = (name: ShelfName): string => `chocks.${name}`;
+const fileOf = (name: StoreName): string => `chocks.${name}`;
 
 function encryptionKey(): string {
   const stored = SecureStore.getItem(KEY_NAME, KEY_OPTIONS);
@@ -30,7 +30,7 @@ function encryptionKey(): string {
 }
 
 // MMKV's default folder is among the app's documents, which the system never clears.
-export function openEncryptedShelf(name: ShelfName): Shelf {
+export function openEncryptedStore(name: StoreName): KeyValueStore {
   const file = createMMKV({
     id: fileOf(name),
     encryptionKey: encryptionKey(),

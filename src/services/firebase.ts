@@ -3,7 +3,7 @@ import { getReactNativePersistence, initializeAuth, type Auth } from 'firebase/a
 import { getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-import type { Shelf } from '@/services/types';
+import type { KeyValueStore } from '@/services/types';
 
 export type FirebaseSettings = {
   apiKey: string;
@@ -19,7 +19,7 @@ export type FirebaseClients = {
   functionsUrl: string;
 };
 
-export function openFirebase(settings: FirebaseSettings, tokens: Shelf): FirebaseClients {
+export function openFirebase(settings: FirebaseSettings, tokens: KeyValueStore): FirebaseClients {
   const { functionsUrl, ...options } = settings;
   const app = initializeApp(options);
   const persistence = getReactNativePersistence({

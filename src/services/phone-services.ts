@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { chartFiles } from '@/services/chart-files';
-import { openEncryptedShelf } from '@/services/encrypted-storage';
+import { openEncryptedStore } from '@/services/encrypted-storage';
 import { onForeground } from '@/services/foreground';
 import { location } from '@/services/location';
 import { watchNetwork } from '@/services/network';
@@ -13,10 +13,10 @@ import type { Services } from '@/services/types';
 
 export function phoneServices(connect: ConnectFirebase): Services {
   return {
-    ...serverServices(connect, openEncryptedShelf),
+    ...serverServices(connect, openEncryptedStore),
     now: () => new Date().toISOString(),
     newId: randomUUID,
-    openShelf: openEncryptedShelf,
+    openStore: openEncryptedStore,
     network: watchNetwork(),
     onForeground,
     chartFiles,

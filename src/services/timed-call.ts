@@ -32,7 +32,7 @@ function failureOf(error: unknown): CallFailure {
   return new CallFailure('unreachable', 'The ground could not be reached.');
 }
 
-type Patience = {
+type Timeout = {
   // Aborts when the time is up
   signal: AbortSignal;
   // Starts the time again, for work that is making progress
@@ -40,7 +40,7 @@ type Patience = {
 };
 
 // The SDK's own timeouts leave out its wait for Auth, which takes a minute on a silent link.
-export function timedCall<Answer>(work: (patience: Patience) => Promise<Answer>): Promise<Answer> {
+export function timedCall<Answer>(work: (timeout: Timeout) => Promise<Answer>): Promise<Answer> {
   return new Promise((resolve, reject) => {
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;

@@ -12,7 +12,7 @@ import type { Flight } from '@/core/records/flight/flight-record';
 export type Unsubscribe = () => void;
 
 // One key-value file. A write that did not happen throws.
-export type Shelf = {
+export type KeyValueStore = {
   get: (key: string) => string | undefined;
   set: (key: string, value: string) => void;
   remove: (key: string) => void;
@@ -20,7 +20,7 @@ export type Shelf = {
   clear: () => void;
 };
 
-export type ShelfName =
+export type StoreName =
   | 'device'
   | 'token'
   | 'outbox'
@@ -33,7 +33,7 @@ export type ShelfName =
   | 'briefings';
 
 // Throws when the storage can't be opened.
-export type OpenShelf = (name: ShelfName) => Shelf;
+export type OpenStore = (name: StoreName) => KeyValueStore;
 
 // Calls to the server reject with a CallFailure.
 export type Accounts = {
@@ -47,7 +47,7 @@ export type Accounts = {
 export type EntryCursor = { sequence: number; id: string };
 
 // The server, as one pilot may use it. Nothing is sent while anyone else, or nobody, is signed in.
-export type Ground = {
+export type ApiClient = {
   // Flights that have changed since `sinceUtc`, or all of them
   listFlights: (sinceUtc: Instant | null) => Promise<Flight[]>;
   getFlight: (flightId: string) => Promise<Flight>;
@@ -91,9 +91,9 @@ export type PdfViewProps = { uri: string; onError: () => void };
 export type Services = {
   now: () => Instant;
   newId: () => string;
-  openShelf: OpenShelf;
+  openStore: OpenStore;
   accounts: Accounts;
-  groundFor: (userId: string) => Ground;
+  apiFor: (userId: string) => ApiClient;
   sendDiagnostics: (diagnostics: Diagnostics) => Promise<void>;
   network: Network;
   onForeground: (listener: () => void) => Unsubscribe;

@@ -15,7 +15,7 @@ import { attempt } from '@/components/toast';
 import { Toggle } from '@/components/toggle';
 import { formatCount } from '@/core/aviation/figures';
 import { UploadsCard } from '@/settings/uploads-card';
-import { usePreferences, useServices } from '@/store/hooks/use-phone';
+import { usePreferences, useServices } from '@/store/hooks/use-app';
 import { useMinima, usePilot } from '@/store/hooks/use-pilot';
 
 const APPEARANCES = [

@@ -10,8 +10,8 @@ import { Pill } from '@/components/pill';
 import { formatCount } from '@/core/aviation/figures';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import { describeEntry } from '@/settings/describe-entry';
-import { useFlightStanding } from '@/store/hooks/use-flight-list';
-import { useIsOnline } from '@/store/hooks/use-phone';
+import { useFlightStatus } from '@/store/hooks/use-flight-list';
+import { useIsOnline } from '@/store/hooks/use-app';
 import { useSyncJobs } from '@/store/hooks/use-pilot';
 import type { SyncJob } from '@/store/outbox-store';
 import { useSync } from '@/sync/use-sync';
@@ -79,7 +79,7 @@ function QueueSummary({ failed, pending }: { failed: SyncJob[]; pending: SyncJob
 }
 
 function JobRow({ job: { entry, entityId, status, attempts, failure } }: { job: SyncJob }): ReactNode {
-  const flightNumber = useFlightStanding(entityId)?.header.flightNumber;
+  const flightNumber = useFlightStatus(entityId)?.header.flightNumber;
   const hasFailed = status === 'failed';
 
   return (

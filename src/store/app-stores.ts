@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Instant } from '@/core/aviation/time';
 import type { Services } from '@/services/types';
 import type { DamageStore } from '@/store/damage-store';
-import type { SessionStore } from '@/store/sign-in-store';
+import type { SignInStore } from '@/store/sign-in-store';
 import type { Storage } from '@/store/storage';
 import { createStoredValue, type StoredValue } from '@/store/stored-value';
 
@@ -22,9 +22,9 @@ export function createPreferencesStore(storage: Storage): StoredValue<Preference
 }
 
 // What the phone holds whoever is signed in.
-export type PhoneStores = {
+export type AppStores = {
   services: Services;
-  session: SessionStore;
+  savedSignIn: SignInStore;
   preferences: StoredValue<Preferences>;
   damage: DamageStore;
   clock: StoreApi<Instant>;

@@ -1,17 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Shelf, ShelfName } from '@/services/types';
+import type { KeyValueStore, StoreName } from '@/services/types';
 
 // Stored records that could not be read. They are skipped and left as they are.
 export type DamageStore = {
   state: StoreApi<{ unseenCount: number }>;
-  report: (shelf: ShelfName, key: string) => void;
-  forget: (shelf: ShelfName, key: string) => void;
-  isIn: (shelf: ShelfName) => boolean;
+  report: (store: StoreName, key: string) => void;
+  forget: (store: StoreName, key: string) => void;
+  isIn: (store: StoreName) => boolean;
   markSeen: () => void;
 };
 
-export function createDamageStore(device: Shelf): DamageStore {
+export function createDamageStore(device: KeyValueStore): DamageStore {
   const state = createStore(() => ({ unseenCount: 0 }));
   const places = new Set<string>();
   const seenKey = (place: string): string => `damage-seen/${place}`;
@@ -22,15 +22,15 @@ export function createDamageStore(device: Shelf): DamageStore {
 
   return {
     state,
-    report(shelf, key) {
-      places.add(`${shelf}/${key}`);
+    report(store, key) {
+      places.add(`${store}/${key}`);
       // Records are read while a screen renders, when React allows no change of state.
       void Promise.resolve().then(recount);
     },
-    forget(shelf, key) {
-      if (places.delete(`${shelf}/${key}`)) recount();
+    forget(store, key) {
+      if (places.delete(`${store}/${key}`)) recount();
     },
-    isIn: (shelf) => [...places].some((place) => place.startsWith(`${shelf}/`)),
+    isIn: (store) => [...places].some((place) => place.startsWith(`${store}/`)),
     markSeen() {
       for (const place of places) device.set(seenKey(place), 'yes');
       recount();

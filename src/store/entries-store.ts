@@ -20,7 +20,7 @@ export type EntriesStore = {
   // Saves a new entry and its job in one write.
   add: (entry: Entry) => void;
   // Keeps entries that the ground holds, and takes them out of the outbox.
-  settle: (entries: Entry[]) => void;
+  markSynced: (entries: Entry[]) => void;
 };
 
 export function createEntriesStore(storage: Storage, outbox: OutboxStore, pilotId: string): EntriesStore {
@@ -35,8 +35,8 @@ export function createEntriesStore(storage: Storage, outbox: OutboxStore, pilotI
   }
 
   function of(entityId: string): Entry[] {
-    const held = loaded.get(entityId);
-    if (held) return held;
+    const existing = loaded.get(entityId);
+    if (existing) return existing;
     const unsent = outbox.jobs().flatMap((job) => (job.entityId === entityId ? job.entry : []));
     const entries = uniqBy([...settledOf(entityId), ...unsent], ({ id }) => id);
     loaded.set(entityId, entries);
@@ -75,7 +75,7 @@ export function createEntriesStore(storage: Storage, outbox: OutboxStore, pilotI
       outbox.add(entry);
       show(entityIdOf(entry), [entry]);
     },
-    settle(entries) {
+    markSynced(entries) {
       const followed = entries.filter(
         ({ ownerId, sequence }) => ownerId === pilotId || sequence < BEYOND_ANY_CLOCK,
       );

@@ -7,7 +7,7 @@ import type { PilotStores } from '@/store/pilot-stores';
 export type UploadStatus = SyncJob['status'] | 'sent';
 
 // Where a flight stands for the pilot who is signed in.
-export type FlightStanding = {
+export type FlightStatus = {
   flight: Flight;
   // Show this and not the flight's own fields, because the pilot may be flying a revision of their own.
   header: FlightHeader;
@@ -23,7 +23,7 @@ function uploadStatus(jobs: SyncJob[]): UploadStatus {
   return jobs.some(({ status }) => status === 'failed') ? 'failed' : 'pending';
 }
 
-export function standingOf(stores: PilotStores, flight: Flight): FlightStanding {
+export function flightStatusOf(stores: PilotStores, flight: Flight): FlightStatus {
   const { pilot, entries, briefings, outbox } = stores;
   const { header, revisionId } = currentRevision(flight, pilot.id);
   // A flight that the ground has received needs no entries read, so history costs the list little.

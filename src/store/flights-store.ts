@@ -35,7 +35,7 @@ export function createFlightsStore(storage: Storage, outbox: OutboxStore): Fligh
     for (const id of flightIds) {
       const flight = imports
         .filter((entry) => entry.flightId === id)
-        .reduce<Flight | null>((held, entry) => withImport(held, id, entry), records.read(id));
+        .reduce<Flight | null>((existing, entry) => withImport(existing, id, entry), records.read(id));
       if (flight) flights.set(id, flight);
       else flights.delete(id);
     }
@@ -57,9 +57,12 @@ export function createFlightsStore(storage: Storage, outbox: OutboxStore): Fligh
     get: (flightId) => state.getState().flights.get(flightId) ?? null,
     groundCopy: records.read,
     save(flight) {
-      const held = records.read(flight.id);
-      if (held && (held.lastUpdatedUtc > flight.lastUpdatedUtc || isEqual(held, flight))) return;
-      records.write(flight.id, { ...flight, receivedUtc: flight.receivedUtc ?? held?.receivedUtc ?? null });
+      const existing = records.read(flight.id);
+      if (existing && (existing.lastUpdatedUtc > flight.lastUpdatedUtc || isEqual(existing, flight))) return;
+      records.write(flight.id, {
+        ...flight,
+        receivedUtc: flight.receivedUtc ?? existing?.receivedUtc ?? null,
+      });
       reload(flight.id);
     },
     showImport: reload,

@@ -54,11 +54,11 @@ export function createOutboxStore(storage: Storage, pilotId: string): OutboxStor
       state.setState({ jobs: [...jobs(), job] });
     },
     change(id, progress) {
-      const job = jobs().find((held) => held.id === id);
+      const job = jobs().find((existing) => existing.id === id);
       if (!job) return;
       const changed = { ...job, ...progress };
       // Memory comes first, so the backoff holds even when storage is full.
-      state.setState({ jobs: jobs().map((held) => (held === job ? changed : held)) });
+      state.setState({ jobs: jobs().map((existing) => (existing === job ? changed : existing)) });
       records.write(id, changed);
     },
     remove(id) {

@@ -8,7 +8,7 @@ import {
 } from '@/core/api/crew-calls';
 import { coverageSchema, type Coverage } from '@/core/aviation/briefing/briefing-schema';
 import type { PartName } from '@/core/aviation/briefing/parts';
-import type { ShelfName } from '@/services/types';
+import type { StoreName } from '@/services/types';
 import { createRecords, type Records } from '@/store/records';
 import type { Storage } from '@/store/storage';
 
@@ -22,7 +22,7 @@ export type PartStore<Item> = Records<StoredPart<Item>> & {
 
 export function createPartStore<Item>(
   storage: Storage,
-  shelfName: ShelfName,
+  storeName: StoreName,
   name: PartName,
   itemSchema: z.ZodType<Item>,
 ): PartStore<Item> {
@@ -31,17 +31,18 @@ export function createPartStore<Item>(
     items: z.array(itemSchema),
     coverage: z.array(coverageSchema),
   });
-  const records = createRecords<StoredPart<Item>>(storage, shelfName, name, schema);
+  const records = createRecords<StoredPart<Item>>(storage, storeName, name, schema);
 
   function accept(id: string, answer: PartAnswer<Item>): boolean {
     if (!answer) return false;
     const { versions } = answer;
-    const held = records.read(id);
+    const existing = records.read(id);
     // Another answer may have replaced the copy that this one calls unchanged.
-    const items = held?.versions.items === versions.items ? held.items : answer.items;
-    const coverage = held?.versions.coverage === versions.coverage ? held.coverage : answer.coverage;
+    const items = existing?.versions.items === versions.items ? existing.items : answer.items;
+    const coverage = existing?.versions.coverage === versions.coverage ? existing.coverage : answer.coverage;
     if (!items || !coverage) return false;
-    if (items !== held?.items || coverage !== held.coverage) records.write(id, { versions, items, coverage });
+    if (items !== existing?.items || coverage !== existing.coverage)
+      records.write(id, { versions, items, coverage });
     return true;
   }
 

@@ -10,7 +10,7 @@ import { createOutboxStore, type OutboxStore } from '@/store/outbox-store';
 import { createPlansStore, type PlansStore } from '@/store/plans-store';
 import { createRecords, type Records } from '@/store/records';
 import type { Storage } from '@/store/storage';
-import { createSyncMarks, type SyncMarks } from '@/store/sync-cursors';
+import { createSyncCursors, type SyncCursors } from '@/store/sync-cursors';
 
 // Steps done out of those known so far: the answer, then each chart file.
 export type UpdateProgress = { done: number; total: number };
@@ -31,7 +31,7 @@ export type PilotStores = {
   plans: PlansStore;
   briefings: BriefingsStore;
   company: CompanyStore;
-  marks: SyncMarks;
+  cursors: SyncCursors;
   // By flight, the newest revision that has been announced to the pilot
   seenRevisions: Records<string>;
   // Notes being written, under "<flight id>/…". They are unsent work, and outlast sign-out.
@@ -49,7 +49,7 @@ export function createPilotStores(storage: Storage, pilot: User): PilotStores {
     plans: createPlansStore(storage, pilot.id),
     briefings: createBriefingsStore(storage),
     company: createCompanyStore(storage),
-    marks: createSyncMarks(storage),
+    cursors: createSyncCursors(storage),
     seenRevisions: createRecords(storage, 'status', 'seen-revision', z.string()),
     drafts: createRecords(storage, 'drafts', pilot.id, z.string()),
     activity: createStore<Activity>(() => ({ isRefreshing: false, refreshFailure: null, updates: {} })),

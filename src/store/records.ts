@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ShelfName } from '@/services/types';
+import type { StoreName } from '@/services/types';
 import type { Storage } from '@/store/storage';
 
 // Records of one shape, each under its own key and read only when first asked for.
@@ -18,8 +18,8 @@ export type Records<Value> = {
 };
 
 export function createRecords<Value>(
-  { shelf, damage }: Storage,
-  shelfName: ShelfName,
+  { store, damage }: Storage,
+  storeName: StoreName,
   folder: string,
   schema: z.ZodType<Value>,
 ): Records<Value> {
@@ -28,16 +28,16 @@ export function createRecords<Value>(
   const prefix = `${folder}/`;
 
   function load(id: string): Value | null {
-    const text = shelf(shelfName).get(prefix + id);
+    const text = store(storeName).get(prefix + id);
     if (text === undefined) return null;
     const [fault, value] = attempt(() => schema.parse(JSON.parse(text)));
-    if (fault) damage.report(shelfName, prefix + id);
+    if (fault) damage.report(storeName, prefix + id);
     return value;
   }
 
   function announce(id: string, value: Value | null): void {
     loaded.set(id, value);
-    damage.forget(shelfName, prefix + id);
+    damage.forget(storeName, prefix + id);
     changes.setState((count) => count + 1);
   }
 
@@ -47,18 +47,18 @@ export function createRecords<Value>(
       if (!loaded.has(id)) loaded.set(id, load(id));
       return loaded.get(id) ?? null;
     },
-    has: (id) => (loaded.has(id) ? loaded.get(id) !== null : shelf(shelfName).get(prefix + id) !== undefined),
+    has: (id) => (loaded.has(id) ? loaded.get(id) !== null : store(storeName).get(prefix + id) !== undefined),
     write(id, value) {
       // Storage comes first, so no screen shows what was not saved.
-      shelf(shelfName).set(prefix + id, JSON.stringify(value));
+      store(storeName).set(prefix + id, JSON.stringify(value));
       announce(id, value);
     },
     remove(id) {
-      shelf(shelfName).remove(prefix + id);
+      store(storeName).remove(prefix + id);
       announce(id, null);
     },
     ids: () =>
-      shelf(shelfName)
+      store(storeName)
         .keys()
         .filter((key) => key.startsWith(prefix))
         .map((key) => key.slice(prefix.length)),

@@ -19,23 +19,23 @@ export function isSessionEnding(acceptedUtc: Instant, now: Instant): boolean {
 }
 
 // Firebase restores a session of any age and can't give the role offline, so both are kept here.
-const sessionSchema = z.object({
+const signInSchema = z.object({
   user: userSchema,
   acceptedUtc: instantSchema,
   // The server has said that the account is disabled, is no longer crew, or has a new password.
   isRejected: z.boolean(),
 });
-type Session = z.infer<typeof sessionSchema>;
+type SavedSignIn = z.infer<typeof signInSchema>;
 
-export type SessionStore = StoredValue<Session | null>;
+export type SignInStore = StoredValue<SavedSignIn | null>;
 
 export type SignInReason = 'expired' | 'rejected';
 
-export function createSessionStore(storage: Storage): SessionStore {
-  return createStoredValue<Session | null>(storage, 'device', 'session', sessionSchema, null);
+export function createSignInStore(storage: Storage): SignInStore {
+  return createStoredValue<SavedSignIn | null>(storage, 'device', 'session', signInSchema, null);
 }
 
-export function signInReason(session: Session, now: Instant): SignInReason | null {
-  if (session.isRejected) return 'rejected';
-  return now >= sessionEnd(session.acceptedUtc) ? 'expired' : null;
+export function signInReason(savedSignIn: SavedSignIn, now: Instant): SignInReason | null {
+  if (savedSignIn.isRejected) return 'rejected';
+  return now >= sessionEnd(savedSignIn.acceptedUtc) ? 'expired' : null;
 }

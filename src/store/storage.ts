@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 
 import { Refusal } from '@/core/aviation/refusal';
-import type { OpenShelf, Shelf, ShelfName } from '@/services/types';
+import type { OpenStore, KeyValueStore, StoreName } from '@/services/types';
 import { createDamageStore, type DamageStore } from '@/store/damage-store';
 
 // Raise it, with a migration, when a stored shape changes.
@@ -9,16 +9,16 @@ const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'format';
 
 // What the ground can send again. The other shelves hold settings and work that exists nowhere else.
-const CACHE_SHELVES: ShelfName[] = ['flights', 'entries', 'status', 'plans', 'briefings'];
+const CACHE_STORES: StoreName[] = ['flights', 'entries', 'status', 'plans', 'briefings'];
 
-export type Storage = { shelf: OpenShelf; damage: DamageStore };
+export type Storage = { store: OpenStore; damage: DamageStore };
 
-function explainingFailedWrites(shelf: Shelf): Shelf {
+function explainingFailedWrites(store: KeyValueStore): KeyValueStore {
   return {
-    ...shelf,
+    ...store,
     set(key, value) {
       try {
-        shelf.set(key, value);
+        store.set(key, value);
       } catch (cause) {
         throw new Refusal('Not saved: this phone’s storage is full. Free some space and try again.', {
           cause,
@@ -29,33 +29,33 @@ function explainingFailedWrites(shelf: Shelf): Shelf {
 }
 
 // Throws a Refusal, having changed nothing, when a newer version of the app wrote the data.
-export function openStorage(openShelf: OpenShelf): Storage {
-  const shelf = memoize((name: ShelfName) => explainingFailedWrites(openShelf(name)));
-  const device = shelf('device');
+export function openStorage(openStore: OpenStore): Storage {
+  const store = memoize((name: StoreName) => explainingFailedWrites(openStore(name)));
+  const device = store('device');
   const format = device.get(FORMAT_KEY);
   if (format === undefined) device.set(FORMAT_KEY, String(FORMAT_VERSION));
   if (Number(format) > FORMAT_VERSION) {
     throw new Refusal('A newer version of Chocks saved the data on this phone. Update the app to open it.');
   }
-  return { shelf, damage: createDamageStore(device) };
+  return { store, damage: createDamageStore(device) };
 }
 
 export function clearCache(storage: Storage): void {
-  for (const name of CACHE_SHELVES) storage.shelf(name).clear();
+  for (const name of CACHE_STORES) storage.store(name).clear();
 }
 
 // Work that is still under way at sign-out must not write into the next pilot's cache.
 export function writableWhile(storage: Storage, isSignedIn: () => boolean): Storage {
-  function shelf(name: ShelfName): Shelf {
-    function writable(): Shelf {
+  function store(name: StoreName): KeyValueStore {
+    function writable(): KeyValueStore {
       if (!isSignedIn()) throw new Refusal('Not saved: you are signed out.');
-      return storage.shelf(name);
+      return storage.store(name);
     }
     return {
-      ...storage.shelf(name),
+      ...storage.store(name),
       set: (key, value) => writable().set(key, value),
       remove: (key) => writable().remove(key),
     };
   }
-  return { ...storage, shelf: memoize(shelf) };
+  return { ...storage, store: memoize(store) };
 }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ShelfName } from '@/services/types';
+import type { StoreName } from '@/services/types';
 import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';
 
@@ -15,12 +15,12 @@ export type StoredValue<Value> = {
 
 export function createStoredValue<Value>(
   storage: Storage,
-  shelfName: ShelfName,
+  storeName: StoreName,
   name: string,
   schema: z.ZodType<Value>,
   initial: Value,
 ): StoredValue<Value> {
-  const records = createRecords(storage, shelfName, 'value', schema);
+  const records = createRecords(storage, storeName, 'value', schema);
   return {
     changes: records.changes,
     get: () => records.read(name) ?? initial,

@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 import { instantSchema, type Instant } from '@/core/aviation/time';
-import type { EntryCursor, ShelfName } from '@/services/types';
+import type { EntryCursor, StoreName } from '@/services/types';
 import { createRecords, type Records } from '@/store/records';
 import type { Storage } from '@/store/storage';
 import { createStoredValue, type StoredValue } from '@/store/stored-value';
 
-const REFRESHED_SHELVES: ShelfName[] = ['flights', 'entries', 'plans'];
+const REFRESHED_STORES: StoreName[] = ['flights', 'entries', 'plans'];
 
 const cursorSchema = z.object({ sequence: z.int(), id: z.string() });
 
 // How far the phone has read the ground, so a refresh asks only for what is new.
-export type SyncMarks = {
+export type SyncCursors = {
   flightsThrough: StoredValue<Instant | null>;
   ownEntriesThrough: StoredValue<EntryCursor | null>;
   // By flight, the version of the crew's entries
@@ -20,7 +20,7 @@ export type SyncMarks = {
   forgetIfDamaged: () => void;
 };
 
-export function createSyncMarks(storage: Storage): SyncMarks {
+export function createSyncCursors(storage: Storage): SyncCursors {
   const flightsThrough = createStoredValue<Instant | null>(
     storage,
     'status',
@@ -41,7 +41,7 @@ export function createSyncMarks(storage: Storage): SyncMarks {
     ownEntriesThrough,
     crewEntries,
     forgetIfDamaged() {
-      if (!REFRESHED_SHELVES.some(storage.damage.isIn)) return;
+      if (!REFRESHED_STORES.some(storage.damage.isIn)) return;
       flightsThrough.reset();
       ownEntriesThrough.reset();
       crewEntries.ids().forEach(crewEntries.remove);

@@ -1,17 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services, Unsubscribe } from '@/services/types';
-import { createPreferencesStore, type PhoneStores } from '@/store/app-stores';
+import { createPreferencesStore, type AppStores } from '@/store/app-stores';
 import { keepTime } from '@/store/clock-store';
-import { createSessionStore, signInReason } from '@/store/sign-in-store';
+import { createSignInStore, signInReason } from '@/store/sign-in-store';
 import { clearCache, openStorage } from '@/store/storage';
-import { beginDuty, type Duty } from '@/sync/pilot-session';
+import { startSession, type PilotSession } from '@/sync/pilot-session';
 
 // The whole app but its screens.
-export type Phone = {
-  stores: PhoneStores;
+export type AppRuntime = {
+  stores: AppStores;
   // Null while the app asks for sign-in
-  state: StoreApi<{ duty: Duty | null }>;
+  state: StoreApi<{ session: PilotSession | null }>;
   signIn: (email: string, password: string) => Promise<void>;
   // Clears the token and the cache. Unsent work stays, for that pilot alone.
   signOut: () => void;
@@ -21,27 +21,27 @@ export type Phone = {
   run: () => Unsubscribe;
 };
 
-function createPhone(services: Services): Phone {
-  const storage = openStorage(services.openShelf);
-  const session = createSessionStore(storage);
-  const stores: PhoneStores = {
+function createRuntime(services: Services): AppRuntime {
+  const storage = openStorage(services.openStore);
+  const savedSignIn = createSignInStore(storage);
+  const stores: AppStores = {
     services,
-    session,
+    savedSignIn,
     preferences: createPreferencesStore(storage),
     damage: storage.damage,
     clock: createStore(() => services.now()),
   };
-  const state = createStore<{ duty: Duty | null }>(() => ({ duty: null }));
+  const state = createStore<{ session: PilotSession | null }>(() => ({ session: null }));
 
   function isSessionGood(): boolean {
-    const current = session.get();
+    const current = savedSignIn.get();
     return current !== null && signInReason(current, services.now()) === null;
   }
 
   function followSession(): void {
-    const pilot = isSessionGood() ? session.get()?.user : undefined;
-    state.getState().duty?.end();
-    state.setState({ duty: pilot ? beginDuty(stores, storage, pilot) : null });
+    const pilot = isSessionGood() ? savedSignIn.get()?.user : undefined;
+    state.getState().session?.end();
+    state.setState({ session: pilot ? startSession(stores, storage, pilot) : null });
   }
 
   function checkSession(): void {
@@ -49,7 +49,7 @@ function createPhone(services: Services): Phone {
   }
 
   function forgetPilot(): void {
-    session.reset();
+    savedSignIn.reset();
     followSession();
     clearCache(storage);
     services.chartFiles.clear();
@@ -58,10 +58,10 @@ function createPhone(services: Services): Phone {
   function run(): Unsubscribe {
     checkSession();
     const stopChecking = services.onForeground(checkSession);
-    let stopSync = state.getState().duty?.sync.keepInStep();
-    const stopFollowing = state.subscribe(({ duty }) => {
+    let stopSync = state.getState().session?.sync.startAutoSync();
+    const stopFollowing = state.subscribe(({ session }) => {
       stopSync?.();
-      stopSync = duty?.sync.keepInStep();
+      stopSync = session?.sync.startAutoSync();
     });
     const stopClock = keepTime(stores.clock, services);
     return () => [stopChecking, stopFollowing, stopClock, stopSync].forEach((stop) => stop?.());
@@ -75,8 +75,8 @@ function createPhone(services: Services): Phone {
     run,
     async signIn(email, password) {
       const user = await services.accounts.signIn(email, password);
-      if (session.get()?.user.id !== user.id) forgetPilot();
-      session.set({ user, acceptedUtc: services.now(), isRejected: false });
+      if (savedSignIn.get()?.user.id !== user.id) forgetPilot();
+      savedSignIn.set({ user, acceptedUtc: services.now(), isRejected: false });
       followSession();
     },
     signOut() {
@@ -86,16 +86,16 @@ function createPhone(services: Services): Phone {
   };
 }
 
-const phones = new WeakMap<Services, Phone>();
+const phones = new WeakMap<Services, AppRuntime>();
 
 // The screens and the background task share one phone, so there is only ever one queue.
 // Throws a Refusal when the storage can't be opened.
-export function phoneOf(services: Services): Phone {
-  const phone = phones.get(services) ?? createPhone(services);
-  phones.set(services, phone);
-  return phone;
+export function runtimeOf(services: Services): AppRuntime {
+  const runtime = phones.get(services) ?? createRuntime(services);
+  phones.set(services, runtime);
+  return runtime;
 }
 
 export async function sendInBackground(services: Services): Promise<void> {
-  await phoneOf(services).state.getState().duty?.sync.drain();
+  await runtimeOf(services).state.getState().session?.sync.drain();
 }

@@ -1,4 +1,4 @@
-import type { PhoneStores } from '@/store/app-stores';
+import type { AppStores } from '@/store/app-stores';
 import type { SyncJob } from '@/store/outbox-store';
 
 export type DiagnosticsReporter = {
@@ -7,7 +7,7 @@ export type DiagnosticsReporter = {
   report: (jobs: SyncJob[]) => Promise<void>;
 };
 
-export function createDiagnosticsReporter({ services, preferences }: PhoneStores): DiagnosticsReporter {
+export function createDiagnosticsReporter({ services, preferences }: AppStores): DiagnosticsReporter {
   const isOn = (): boolean => preferences.get().sendsDiagnostics;
   let unreportedAttempts = 0;
 

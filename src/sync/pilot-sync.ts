@@ -4,10 +4,10 @@ import type { Unsubscribe } from '@/services/types';
 import type { UpdateProgress } from '@/store/pilot-stores';
 import type { DiagnosticsReporter } from '@/sync/diagnostics';
 import { findDuplicate, importPlan, type Duplicate, type PlanToImport } from '@/sync/import-plan';
-import { tidy } from '@/sync/prune-cache';
+import { pruneCache } from '@/sync/prune-cache';
 import { record } from '@/sync/record';
 import { refreshFlights } from '@/sync/refresh-flights';
-import { asCallFailure, type Link } from '@/sync/sync-context';
+import { asCallFailure, type SyncContext } from '@/sync/sync-context';
 import { updateData, type UpdateOutcome } from '@/sync/update-data';
 import { createUploadQueue, type UploadQueue } from '@/sync/upload-queue';
 
@@ -21,26 +21,26 @@ export type PilotSync = Pick<UploadQueue, 'drain' | 'retry'> & {
   refreshFlights: () => Promise<string | null>;
   updateData: (flightId: string) => Promise<UpdateOutcome>;
   // Sends and refreshes now, on return and on reconnect, until stopped.
-  keepInStep: () => Unsubscribe;
+  startAutoSync: () => Unsubscribe;
 };
 
-export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): PilotSync {
-  const { services, stores } = link;
+export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsReporter): PilotSync {
+  const { services, stores } = context;
   const { activity, outbox } = stores;
-  const queue = createUploadQueue(link, diagnostics.countFailedAttempt);
+  const queue = createUploadQueue(context, diagnostics.countFailedAttempt);
   const updatesUnderWay = new Map<string, Promise<UpdateOutcome>>();
   let refreshUnderWay: Promise<string | null> | null = null;
 
   async function refresh(): Promise<string | null> {
     activity.setState({ isRefreshing: true });
     try {
-      await refreshFlights(link);
-      tidy(link);
+      await refreshFlights(context);
+      pruneCache(context);
       void diagnostics.report(outbox.jobs());
       activity.setState({ isRefreshing: false, refreshFailure: null });
     } catch (error) {
       const failure = asCallFailure(error);
-      if (failure.kind === 'signedOut') link.rejectSession();
+      if (failure.kind === 'signedOut') context.rejectSession();
       activity.setState({ isRefreshing: false, refreshFailure: failure.message });
     }
     return activity.getState().refreshFailure;
@@ -63,7 +63,7 @@ export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): P
     const show = (progress: UpdateProgress | null): void =>
       activity.setState(({ updates }) => ({ updates: { ...updates, [flightId]: progress } }));
     show({ done: 0, total: 1 });
-    const update = updateData(link, queue, flightId, show).finally(() => {
+    const update = updateData(context, queue, flightId, show).finally(() => {
       updatesUnderWay.delete(flightId);
       show(null);
     });
@@ -71,9 +71,9 @@ export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): P
     return update;
   }
 
-  function keepInStep(): Unsubscribe {
+  function startAutoSync(): Unsubscribe {
     function catchUp(): void {
-      if (link.isOpen()) void refreshOnce();
+      if (context.canCall()) void refreshOnce();
     }
     catchUp();
     const stops = [queue.keepDraining(), services.network.onChange(catchUp), services.onForeground(catchUp)];
@@ -83,11 +83,11 @@ export function createPilotSync(link: Link, diagnostics: DiagnosticsReporter): P
   return {
     drain: queue.drain,
     retry: queue.retry,
-    record: (flightId, ...bodies) => record(link, flightId, bodies),
+    record: (flightId, ...bodies) => record(context, flightId, bodies),
     findDuplicate: (header) => findDuplicate(stores, header),
-    importPlan: (plan, replacedFlightId) => importPlan(link, plan, replacedFlightId),
+    importPlan: (plan, replacedFlightId) => importPlan(context, plan, replacedFlightId),
     refreshFlights: refreshAfresh,
     updateData: updateOnce,
-    keepInStep,
+    startAutoSync,
   };
 }

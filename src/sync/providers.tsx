@@ -1,29 +1,35 @@
 import { createContext, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { PhoneStoresContext, PilotStoresContext, useProvided } from '@/store/hooks/contexts';
-import type { Phone } from '@/sync/app-runtime';
+import { AppStoresContext, PilotStoresContext, useProvided } from '@/store/hooks/contexts';
+import type { AppRuntime } from '@/sync/app-runtime';
 import type { PilotSync } from '@/sync/pilot-sync';
 
-export const PhoneContext = createContext<Phone | null>(null);
+export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const PilotSyncContext = createContext<PilotSync | null>(null);
 
-export function PhoneProvider({ phone, children }: { phone: Phone; children: ReactNode }): ReactNode {
-  useEffect(() => phone.run(), [phone]);
+export function RuntimeProvider({
+  runtime,
+  children,
+}: {
+  runtime: AppRuntime;
+  children: ReactNode;
+}): ReactNode {
+  useEffect(() => runtime.run(), [runtime]);
   return (
-    <PhoneContext value={phone}>
-      <PhoneStoresContext value={phone.stores}>{children}</PhoneStoresContext>
-    </PhoneContext>
+    <RuntimeContext value={runtime}>
+      <AppStoresContext value={runtime.stores}>{children}</AppStoresContext>
+    </RuntimeContext>
   );
 }
 
 // Draws nothing from the moment of sign-out, while the navigator is still leaving the pilot's screens.
 export function PilotProvider({ children }: { children: ReactNode }): ReactNode {
-  const { duty } = useStore(useProvided(PhoneContext, 'PhoneProvider').state);
-  if (!duty) return null;
+  const { session } = useStore(useProvided(RuntimeContext, 'PhoneProvider').state);
+  if (!session) return null;
   return (
-    <PilotSyncContext value={duty.sync}>
-      <PilotStoresContext value={duty.stores}>{children}</PilotStoresContext>
+    <PilotSyncContext value={session.sync}>
+      <PilotStoresContext value={session.stores}>{children}</PilotStoresContext>
     </PilotSyncContext>
   );
 }

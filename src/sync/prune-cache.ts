@@ -1,12 +1,12 @@
 import { minutesAfter } from '@/core/aviation/time';
-import { standingOf } from '@/store/flight-status';
-import type { Link } from '@/sync/sync-context';
+import { flightStatusOf } from '@/store/flight-status';
+import type { SyncContext } from '@/sync/sync-context';
 
 const KEEP_BRIEFING_MINUTES = 30 * 24 * 60;
 const KEEP_REASSIGNED_MINUTES = 24 * 60;
 
 // Frees space that only downloads take up. A flight with unsent work is never touched.
-export function tidy({ stores, services }: Link): void {
+export function pruneCache({ stores, services }: SyncContext): void {
   const { pilot, flights, plans, briefings, entries, drafts } = stores;
   const now = services.now();
 
@@ -17,7 +17,7 @@ export function tidy({ stores, services }: Link): void {
 
   for (const flight of briefings.flightIds().flatMap((id) => flights.get(id) ?? [])) {
     const isLongClosed = flight.receivedUtc && now > minutesAfter(flight.receivedUtc, KEEP_BRIEFING_MINUTES);
-    if (isLongClosed && standingOf(stores, flight).upload === 'sent') removeBriefing(flight.id);
+    if (isLongClosed && flightStatusOf(stores, flight).upload === 'sent') removeBriefing(flight.id);
   }
 
   // A flight that went to someone else leaves the list the day after, unless the pilot recorded on it.

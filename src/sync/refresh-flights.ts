@@ -2,7 +2,7 @@ import { chunk, orderBy } from 'es-toolkit';
 
 import { minutesAfter } from '@/core/aviation/time';
 import { fetchCrewUpdates, receiveEntries, receiveFlight, rereadFlight } from '@/sync/receive';
-import { requireOpen, type Link } from '@/sync/sync-context';
+import { requireConnection, type SyncContext } from '@/sync/sync-context';
 
 // A closed flight is asked about for a week, because the other pilot's entries can come late.
 const RECENT_MINUTES = 7 * 24 * 60;
@@ -11,42 +11,45 @@ const RECENT_MINUTES = 7 * 24 * 60;
 const FLIGHTS_PER_CALL = 10;
 
 // Notes, read marks and minima, which no other call brings.
-async function fetchOwnEntries({ ground, stores }: Link): Promise<void> {
-  const mark = stores.marks.ownEntriesThrough;
-  let page = await ground.listOwnEntries(mark.get());
+async function fetchOwnEntries({ api, stores }: SyncContext): Promise<void> {
+  const mark = stores.cursors.ownEntriesThrough;
+  let page = await api.listOwnEntries(mark.get());
   while (page.next) {
     receiveEntries(stores, page.entries);
     mark.set(page.next);
-    page = await ground.listOwnEntries(page.next);
+    page = await api.listOwnEntries(page.next);
   }
 }
 
 // Brings the flight list up to date. What arrives before a failure is kept.
-export async function refreshFlights(link: Link): Promise<void> {
-  const { pilot, flights, marks } = link.stores;
-  requireOpen(link);
-  await link.confirmSession();
-  marks.forgetIfDamaged();
+export async function refreshFlights(context: SyncContext): Promise<void> {
+  const { pilot, flights, cursors } = context.stores;
+  requireConnection(context);
+  await context.confirmSession();
+  cursors.forgetIfDamaged();
 
-  const through = marks.flightsThrough.get();
-  const recent = await link.ground.listFlights(through && minutesAfter(through, -RECENT_MINUTES));
+  const through = cursors.flightsThrough.get();
+  const recent = await context.api.listFlights(through && minutesAfter(through, -RECENT_MINUTES));
   const recentIds = new Set(recent.map(({ id }) => id));
   const stillOpen = flights
     .all()
     .flatMap(({ id }) => flights.groundCopy(id) ?? [])
     .filter(
-      (held) =>
-        !recentIds.has(held.id) && !held.receivedUtc && !held.isCancelled && held.crewIds.includes(pilot.id),
+      (existing) =>
+        !recentIds.has(existing.id) &&
+        !existing.receivedUtc &&
+        !existing.isCancelled &&
+        existing.crewIds.includes(pilot.id),
     );
 
   const batches = chunk(orderBy([...recent, ...stillOpen], ['etdUtc'], ['desc']), FLIGHTS_PER_CALL);
   // A pilot with no flights still gets the ops notices, since they can import one and sign for it.
   for (const batch of batches.length > 0 ? batches : [[]]) {
     // Ops notices come before a flight, so that nobody can sign for it without them.
-    await fetchCrewUpdates(link, batch);
+    await fetchCrewUpdates(context, batch);
     await Promise.all(
       batch.map((flight) =>
-        recentIds.has(flight.id) ? receiveFlight(link, flight) : rereadFlight(link, flight),
+        recentIds.has(flight.id) ? receiveFlight(context, flight) : rereadFlight(context, flight),
       ),
     );
   }
@@ -54,6 +57,6 @@ export async function refreshFlights(link: Link): Promise<void> {
     .map(({ lastUpdatedUtc }) => lastUpdatedUtc)
     .sort()
     .at(-1);
-  if (newestChange) marks.flightsThrough.set(newestChange);
-  await fetchOwnEntries(link);
+  if (newestChange) cursors.flightsThrough.set(newestChange);
+  await fetchOwnEntries(context);
 }

@@ -1,25 +1,25 @@
 import { CallFailure, sessionEnded } from '@/core/api/call-failure';
 import { Refusal } from '@/core/aviation/refusal';
-import type { Ground, Services } from '@/services/types';
+import type { ApiClient, Services } from '@/services/types';
 import type { PilotStores } from '@/store/pilot-stores';
 
 // One pilot's stores with their way to the ground.
-export type Link = {
+export type SyncContext = {
   services: Services;
   stores: PilotStores;
-  ground: Ground;
+  api: ApiClient;
   // False from the moment that the pilot signs out
   isSignedIn: () => boolean;
   // Online, with a session that the server has not turned down
-  isOpen: () => boolean;
+  canCall: () => boolean;
   // Starts the session's seven days again.
   confirmSession: () => Promise<void>;
   rejectSession: () => void;
 };
 
-export function requireOpen(link: Link): void {
-  if (link.isOpen()) return;
-  throw link.services.network.isOnline()
+export function requireConnection(context: SyncContext): void {
+  if (context.canCall()) return;
+  throw context.services.network.isOnline()
     ? sessionEnded()
     : new CallFailure('unreachable', 'You are offline.');
 }

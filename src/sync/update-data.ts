@@ -10,7 +10,7 @@ import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
 import type { PilotStores, UpdateProgress } from '@/store/pilot-stores';
 import { downloadCharts } from '@/sync/download-charts';
 import { receiveCrewEntries, rereadFlight } from '@/sync/receive';
-import { asCallFailure, requireOpen, type Link } from '@/sync/sync-context';
+import { asCallFailure, requireConnection, type SyncContext } from '@/sync/sync-context';
 import type { UploadQueue } from '@/sync/upload-queue';
 
 export type UpdateOutcome = {
@@ -22,7 +22,7 @@ export type UpdateOutcome = {
 type FlightPartName = keyof UpdateStatus['parts'];
 
 // The ground gathers for the plan that it knows, so an import has to get there first.
-async function sendImport({ stores }: Link, queue: UploadQueue, flightId: string): Promise<Flight> {
+async function sendImport({ stores }: SyncContext, queue: UploadQueue, flightId: string): Promise<Flight> {
   const shown = stores.flights.get(flightId);
   // An import's job has the id of the revision that it makes.
   const revisionId = shown ? currentRevision(shown, stores.pilot.id).revisionId : '';
@@ -33,19 +33,19 @@ async function sendImport({ stores }: Link, queue: UploadQueue, flightId: string
   throw new CallFailure('unreachable', 'The imported plan has not reached the ground yet.');
 }
 
-async function fetchTripData(link: Link, flight: Flight): Promise<TripData> {
-  const { briefings, company, marks } = link.stores;
-  const data = await link.ground
+async function fetchTripData(context: SyncContext, flight: Flight): Promise<TripData> {
+  const { briefings, company, cursors } = context.stores;
+  const data = await context.api
     .fetchTripData({
       flightId: flight.id,
       known: { ...briefings.known(flight.id), ...company.known() },
-      knownEntries: marks.crewEntries.read(flight.id),
+      knownEntries: cursors.crewEntries.read(flight.id),
     })
     .catch(async (error: unknown) => {
-      if (asCallFailure(error).kind === 'refused') await rereadFlight(link, flight);
+      if (asCallFailure(error).kind === 'refused') await rereadFlight(context, flight);
       throw error;
     });
-  if (data.flightUpdatedUtc !== flight.lastUpdatedUtc) await rereadFlight(link, flight);
+  if (data.flightUpdatedUtc !== flight.lastUpdatedUtc) await rereadFlight(context, flight);
   return data;
 }
 
@@ -66,7 +66,7 @@ function keepEarlierSnapshot(stores: PilotStores, flight: Flight, data: TripData
 }
 
 function markParts(
-  { stores, services }: Link,
+  { stores, services }: SyncContext,
   flightId: string,
   fetched: Partial<Record<FlightPartName, boolean>>,
 ): void {
@@ -76,20 +76,20 @@ function markParts(
   stores.briefings.changeStatus(flightId, { parts });
 }
 
-function storeReports(link: Link, flightId: string, data: TripData): void {
-  const { briefings, company } = link.stores;
+function storeParts(context: SyncContext, flightId: string, data: TripData): void {
+  const { briefings, company } = context.stores;
   const { weather, notices, area, sigmets } = briefings.parts;
-  company.accept(data, link.services.now());
-  markParts(link, flightId, {
+  company.accept(data, context.services.now());
+  markParts(context, flightId, {
     weather: weather.accept(flightId, data.weather),
     notices: notices.accept(flightId, data.notices),
     area: area.accept(flightId, data.area),
     sigmets: sigmets.accept(flightId, data.sigmets),
   });
-  if (data.crewEntries) receiveCrewEntries(link.stores, flightId, data.crewEntries);
+  if (data.crewEntries) receiveCrewEntries(context.stores, flightId, data.crewEntries);
 }
 
-function storeStatus({ stores, services }: Link, flight: Flight, data: TripData): void {
+function storeStatus({ stores, services }: SyncContext, flight: Flight, data: TripData): void {
   const { pilot, briefings } = stores;
   const { revisionId, header } = currentRevision(flight, pilot.id);
   const keyIcaos = [header.depIcao, header.destIcao, ...header.altIcaos];
@@ -106,36 +106,36 @@ function storeStatus({ stores, services }: Link, flight: Flight, data: TripData)
 
 // Never rejects. Each part that fails keeps its copy and is marked stale.
 export async function updateData(
-  link: Link,
+  context: SyncContext,
   queue: UploadQueue,
   flightId: string,
   onProgress: (progress: UpdateProgress) => void,
 ): Promise<UpdateOutcome> {
-  const { flights, briefings, company } = link.stores;
+  const { flights, briefings, company } = context.stores;
   try {
-    requireOpen(link);
-    const flight = await sendImport(link, queue, flightId);
-    const data = await fetchTripData(link, flight);
-    keepEarlierSnapshot(link.stores, flight, data);
-    storeReports(link, flightId, data);
-    storeStatus(link, flights.get(flightId) ?? flight, data);
-    const charts = await downloadCharts(link, flightId, data.charts, (done, total) =>
+    requireConnection(context);
+    const flight = await sendImport(context, queue, flightId);
+    const data = await fetchTripData(context, flight);
+    keepEarlierSnapshot(context.stores, flight, data);
+    storeParts(context, flightId, data);
+    storeStatus(context, flights.get(flightId) ?? flight, data);
+    const charts = await downloadCharts(context, flightId, data.charts, (done, total) =>
       onProgress({ done: done + 1, total: total + 1 }),
     );
-    markParts(link, flightId, { charts });
+    markParts(context, flightId, { charts });
     const parts = { ...briefings.statusOf(flightId).parts, ...company.status() };
     return { failedParts: PART_NAMES.filter((name) => parts[name].isStale), failure: null };
   } catch (error) {
     const failure = asCallFailure(error);
-    if (failure.kind === 'signedOut') link.rejectSession();
+    if (failure.kind === 'signedOut') context.rejectSession();
     // Storage may be the very thing that failed.
     attempt(() => {
       markParts(
-        link,
+        context,
         flightId,
         mapValues(briefings.parts, () => false),
       );
-      company.accept({ opsNotices: null, minima: null }, link.services.now());
+      company.accept({ opsNotices: null, minima: null }, context.services.now());
     });
     return { failedParts: [...PART_NAMES], failure: failure.message };
   }

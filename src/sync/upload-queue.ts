@@ -5,7 +5,7 @@ import type { Instant } from '@/core/aviation/time';
 import type { Unsubscribe } from '@/services/types';
 import { NOT_YET_TRIED, type SyncJob } from '@/store/outbox-store';
 import { deliver } from '@/sync/deliver';
-import { asCallFailure, type Link } from '@/sync/sync-context';
+import { asCallFailure, type SyncContext } from '@/sync/sync-context';
 
 export const MAX_ATTEMPTS = 10;
 
@@ -30,15 +30,15 @@ export type UploadQueue = {
   keepDraining: () => Unsubscribe;
 };
 
-export function createUploadQueue(link: Link, onFailedAttempt: () => void): UploadQueue {
-  const { outbox } = link.stores;
-  const { now } = link.services;
+export function createUploadQueue(context: SyncContext, onFailedAttempt: () => void): UploadQueue {
+  const { outbox } = context.stores;
+  const { now } = context.services;
   const oneAtATime = new Mutex();
   const pendingJobs = (): SyncJob[] =>
-    link.isOpen() ? outbox.jobs().filter(({ status }) => status === 'pending') : [];
+    context.canCall() ? outbox.jobs().filter(({ status }) => status === 'pending') : [];
 
   function countFailure(job: SyncJob, failure: CallFailure): void {
-    if (failure.kind === 'signedOut') return link.rejectSession();
+    if (failure.kind === 'signedOut') return context.rejectSession();
     const attempts = job.attempts + 1;
     const status = failure.kind === 'refused' || attempts >= MAX_ATTEMPTS ? 'failed' : 'pending';
     onFailedAttempt();
@@ -55,7 +55,7 @@ export function createUploadQueue(link: Link, onFailedAttempt: () => void): Uplo
         // The link and the job may both have changed while the last one was being sent.
         const job = pendingJobs().find((pending) => pending.id === id);
         if (!job || msUntilDue(job, now()) > 0) continue;
-        await deliver(link, job.entry).catch((error: unknown) => countFailure(job, asCallFailure(error)));
+        await deliver(context, job.entry).catch((error: unknown) => countFailure(job, asCallFailure(error)));
       }
     } finally {
       oneAtATime.release();
@@ -74,7 +74,7 @@ export function createUploadQueue(link: Link, onFailedAttempt: () => void): Uplo
     }
 
     schedule();
-    const { network, onForeground } = link.services;
+    const { network, onForeground } = context.services;
     const stops = [outbox.state.subscribe(schedule), network.onChange(schedule), onForeground(schedule)];
     return () => {
       isStopped = true;

@@ -3,13 +3,13 @@ import { useStore } from 'zustand';
 
 import { CALL_TIMEOUT_MS } from '@/core/api/call-failure';
 import { useProvided, useWatched } from '@/store/hooks/contexts';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 import { signInReason, type SignInReason } from '@/store/sign-in-store';
-import type { Phone } from '@/sync/app-runtime';
-import type { Duty } from '@/sync/pilot-session';
-import { PhoneContext } from '@/sync/providers';
+import type { AppRuntime } from '@/sync/app-runtime';
+import type { PilotSession } from '@/sync/pilot-session';
+import { RuntimeContext } from '@/sync/providers';
 
-type Access = Pick<Phone, 'signIn' | 'signOut' | 'checkSession'> & {
+type Access = Pick<AppRuntime, 'signIn' | 'signOut' | 'checkSession'> & {
   isSignedIn: boolean;
   // Who was using the phone, and why they are asked to sign in again
   lapsed: { email: string; reason: SignInReason } | null;
@@ -17,28 +17,25 @@ type Access = Pick<Phone, 'signIn' | 'signOut' | 'checkSession'> & {
   sendBeforeSignOut: () => Promise<number>;
 };
 
-async function sendBeforeSignOut({ stores, sync }: Duty): Promise<number> {
-  const patience = new AbortController();
-  await Promise.race([
-    sync.retry(stores.outbox.jobs().map(({ id }) => id)),
-    delay(CALL_TIMEOUT_MS, patience),
-  ]);
-  patience.abort();
+async function sendBeforeSignOut({ stores, sync }: PilotSession): Promise<number> {
+  const timeout = new AbortController();
+  await Promise.race([sync.retry(stores.outbox.jobs().map(({ id }) => id)), delay(CALL_TIMEOUT_MS, timeout)]);
+  timeout.abort();
   return stores.outbox.jobs().length;
 }
 
 export function useAccess(): Access {
-  const { stores, state, signIn, signOut, checkSession } = useProvided(PhoneContext, 'PhoneProvider');
-  const { duty } = useStore(state);
-  const session = useWatched(stores.session.changes, stores.session.get);
+  const { stores, state, signIn, signOut, checkSession } = useProvided(RuntimeContext, 'PhoneProvider');
+  const { session } = useStore(state);
+  const savedSignIn = useWatched(stores.savedSignIn.changes, stores.savedSignIn.get);
   const now = useNow();
-  const reason = session && signInReason(session, now);
+  const reason = savedSignIn && signInReason(savedSignIn, now);
   return {
     signIn,
     signOut,
     checkSession,
-    isSignedIn: duty !== null,
-    lapsed: session && reason && { email: session.user.email, reason },
-    sendBeforeSignOut: async () => (duty ? sendBeforeSignOut(duty) : 0),
+    isSignedIn: session !== null,
+    lapsed: savedSignIn && reason && { email: savedSignIn.user.email, reason },
+    sendBeforeSignOut: async () => (session ? sendBeforeSignOut(session) : 0),
   };
 }

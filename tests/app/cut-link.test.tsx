@@ -3,7 +3,7 @@ import { setLogLevel } from 'firebase/firestore/lite';
 
 import { readPlan } from '@/core/readers/plan/read-plan';
 import { minimaInUse } from '@/core/records/entries/personal';
-import { standingOf } from '@/store/flight-status';
+import { flightStatusOf } from '@/store/flight-status';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, see, type App } from '../support/app';
@@ -18,11 +18,11 @@ let app: App;
 let link: Awaited<ReturnType<typeof startLinkProxy>>;
 let flightId: string;
 
-const duty = () => app.phone.state.getState().duty;
-const standing = () => standingOf(duty().stores, duty().stores.flights.get(flightId));
-const record = (body, id = flightId) => act(async () => duty().sync.record(id, body));
+const session = () => app.runtime.state.getState().session;
+const status = () => flightStatusOf(session().stores, session().stores.flights.get(flightId));
+const record = (body, id = flightId) => act(async () => session().sync.record(id, body));
 const recordOnBlock = () =>
-  record({ kind: 'time', field: 'onBlockUtc', value: ON_BLOCK, revisionId: standing().revisionId });
+  record({ kind: 'time', field: 'onBlockUtc', value: ON_BLOCK, revisionId: status().revisionId });
 
 async function reconnect() {
   await app.setOnline(true);
@@ -47,7 +47,7 @@ test.each([
   ['close', () => record({ kind: 'close' })],
   [
     'import',
-    () => act(async () => duty().sync.importPlan({ xml: planXml(), document: readPlan(planXml()) }, null)),
+    () => act(async () => session().sync.importPlan({ xml: planXml(), document: readPlan(planXml()) }, null)),
   ],
 ])('an entry (%s) whose answer is lost ends as sent, and is stored once', async (kind, save) => {
   const storedOfKind = async () => (await storedDocuments('uploads')).filter((entry) => entry.kind === kind);
@@ -57,15 +57,15 @@ test.each([
   link.mode = 'losingAnswers';
   await save();
   await waitFor(() =>
-    expect(duty().stores.outbox.jobs()).toMatchObject([{ status: 'pending', attempts: 1 }]),
+    expect(session().stores.outbox.jobs()).toMatchObject([{ status: 'pending', attempts: 1 }]),
   );
   expect(await storedOfKind()).toHaveLength(1);
 
   link.mode = 'working';
   await app.setTime('2027-01-15T08:01:00.000Z');
-  await act(() => duty().sync.drain());
-  expect(standing().upload).toBe('sent');
-  expect(duty().stores.outbox.jobs()).toEqual([]);
+  await act(() => session().sync.drain());
+  expect(status().upload).toBe('sent');
+  expect(session().stores.outbox.jobs()).toEqual([]);
   expect(await storedOfKind()).toHaveLength(1);
 });
 
@@ -73,7 +73,7 @@ test('the app opens its flights on a link that is up but silent', async () => {
   link.mode = 'silent';
   app = await launchApp({ pilot: null, device: app.device, addresses: link.addresses });
   await see('CK101');
-  expect(duty().stores.activity.getState().isRefreshing).toBe(true);
+  expect(session().stores.activity.getState().isRefreshing).toBe(true);
 });
 
 test('a new phone gets back the flight, the figures, the notes and the minima', async () => {
@@ -82,11 +82,11 @@ test('a new phone gets back the flight, the figures, the notes and the minima', 
   await record({ kind: 'note', noteId: 'stand', value: { kind: 'text', text: 'Stand 12' } });
   await record({ kind: 'minima', icao: 'LPFR', value: thresholds }, null);
   await app.sent();
-  const recorded = duty().stores.entries.of(flightId);
+  const recorded = session().stores.entries.of(flightId);
 
   app = await launchApp();
-  expect(duty().stores.entries.of(flightId)).toEqual(recorded);
-  expect(minimaInUse([], duty().stores.entries.of(CAPTAIN.id))).toContainEqual({
+  expect(session().stores.entries.of(flightId)).toEqual(recorded);
+  expect(minimaInUse([], session().stores.entries.of(CAPTAIN.id))).toContainEqual({
     ...thresholds,
     scope: 'user',
     icao: 'LPFR',
@@ -96,8 +96,8 @@ test('a new phone gets back the flight, the figures, the notes and the minima', 
 test('an account that is disabled keeps its entry pending', async () => {
   await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
   await record(UPLIFT);
-  await waitFor(() => expect(app.phone.stores.session.get().isRejected).toBe(true));
-  expect(duty().stores.outbox.jobs()).toMatchObject([{ status: 'pending', attempts: 0 }]);
+  await waitFor(() => expect(app.runtime.stores.session.get().isRejected).toBe(true));
+  expect(session().stores.outbox.jobs()).toMatchObject([{ status: 'pending', attempts: 0 }]);
 });
 
 test.each([

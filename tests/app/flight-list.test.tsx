@@ -10,7 +10,7 @@ let firstId: string;
 let secondId: string;
 
 function close(app: App, flightId: string) {
-  const { revisionId } = app.duty.stores.flights.get(flightId)!.revisions[0];
+  const { revisionId } = app.session.stores.flights.get(flightId)!.revisions[0];
   const onBlock = {
     kind: 'time',
     field: 'onBlockUtc',
@@ -18,8 +18,8 @@ function close(app: App, flightId: string) {
     revisionId,
   } as const;
   return act(async () => {
-    app.duty.sync.record(flightId, onBlock);
-    app.duty.sync.record(flightId, { kind: 'close' });
+    app.session.sync.record(flightId, onBlock);
+    app.session.sync.record(flightId, { kind: 'close' });
   });
 }
 
@@ -67,7 +67,7 @@ describe('with 1,200 m at the destination', () => {
   test('a green that the pilot’s lower minima decided is marked', async () => {
     const app = await launchApp();
     const value = { redVisM: 500, redCeilFt: 100, amberVisM: 1000, amberCeilFt: 300 };
-    await act(async () => app.duty.sync.record(null, { kind: 'minima', icao: 'LPFR', value }));
+    await act(async () => app.session.sync.record(null, { kind: 'minima', icao: 'LPFR', value }));
 
     await press('Update data');
 

@@ -35,7 +35,7 @@ test('Discard closes the form and saves nothing', async () => {
   await press('Discard');
 
   await screen.findByRole('tab', { name: 'Delays' });
-  expect(app.duty.stores.outbox.jobs()).toEqual([]);
+  expect(app.session.stores.outbox.jobs()).toEqual([]);
 });
 
 test('a double tap saves once', async () => {
@@ -43,7 +43,7 @@ test('a double tap saves once', async () => {
 
   await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
 
-  expect(app.duty.stores.outbox.jobs()).toHaveLength(1);
+  expect(app.session.stores.outbox.jobs()).toHaveLength(1);
 });
 
 test('a save that fails says why and keeps what was typed', async () => {

@@ -14,13 +14,13 @@ async function openSettings(options?: Parameters<typeof launchApp>[0]) {
 
 function saveMinima(app: App) {
   const value = { redVisM: 900, redCeilFt: 300, amberVisM: 2000, amberCeilFt: 600 };
-  return act(async () => app.duty.sync.record(null, { kind: 'minima', icao: 'EGPH', value }));
+  return act(async () => app.session.sync.record(null, { kind: 'minima', icao: 'EGPH', value }));
 }
 
 function refuseFirstUpload() {
-  const { createGround } = groundService;
+  const { createApiClient } = groundService;
   jest.spyOn(groundService, 'createGround').mockImplementation((...settings) => {
-    const ground = createGround(...settings);
+    const ground = createApiClient(...settings);
     const refusal = new CallFailure('refused', 'The ground refused it.');
     return { ...ground, sendEntry: jest.fn(ground.sendEntry).mockRejectedValueOnce(refusal) };
   });

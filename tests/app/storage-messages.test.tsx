@@ -7,7 +7,7 @@ import { CAPTAIN } from '../support/people';
 
 test('data from a newer version asks for an update', async () => {
   const device = memoryDevice();
-  device.services.openShelf('device').set('format', '99');
+  device.services.openStore('device').set('format', '99');
 
   await launchApp({ pilot: null, device });
 
@@ -30,7 +30,7 @@ test('storage that could not be opened can be tried again', async () => {
 test('a damaged record is reported until the pilot has checked', async () => {
   await resetGround();
   const app = await launchApp();
-  app.device.services.openShelf('outbox').set(`${CAPTAIN.id}/lost`, '{"id":');
+  app.device.services.openStore('outbox').set(`${CAPTAIN.id}/lost`, '{"id":');
   await app.restart();
 
   await press('1 saved record could not be read');

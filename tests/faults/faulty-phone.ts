@@ -3,13 +3,13 @@ import { mapValues } from 'es-toolkit';
 import { CallFailure } from '@/core/api/call-failure';
 
 import type { MemoryGround } from '../support/memory-ground';
-import { cockpit } from '../support/test-app';
+import { testApp } from '../support/test-app';
 
 export const FATES = ['answered', 'dropped', 'answerLost', 'deliveredLate', 'deliveredTwice'] as const;
 
 // A phone whose calls wait for the test to decide their fate, and whose app can die at any storage write.
 export function faultyPhone(ground: MemoryGround) {
-  const app = cockpit(ground);
+  const app = testApp(ground);
   const waitingCalls = [];
   const lateDeliveries = [];
   let run = { isAlive: false };
@@ -37,18 +37,18 @@ export function faultyPhone(ground: MemoryGround) {
     run.isAlive = false;
     const thisRun = (run = { isAlive: true });
     app.launch({
-      openShelf(name) {
-        const shelf = app.device.services.openShelf(name);
+      openStore(name) {
+        const store = app.device.services.openStore(name);
         return {
-          ...shelf,
-          set: (key, value) => beforeWrite(thisRun, () => shelf.set(key, value)),
-          remove: (key) => beforeWrite(thisRun, () => shelf.remove(key)),
-          clear: () => beforeWrite(thisRun, shelf.clear),
+          ...store,
+          set: (key, value) => beforeWrite(thisRun, () => store.set(key, value)),
+          remove: (key) => beforeWrite(thisRun, () => store.remove(key)),
+          clear: () => beforeWrite(thisRun, store.clear),
         };
       },
-      groundFor: (userId) =>
+      apiFor: (userId) =>
         mapValues(
-          ground.groundFor(userId),
+          ground.apiFor(userId),
           (reach) =>
             (...args) =>
               call(thisRun, () => reach(...args)),

@@ -2,7 +2,7 @@ import { Refusal } from '@/core/aviation/refusal';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { groundWithFlight, PLAN, settle } from '../support/test-app';
+import { groundWithFlight, PLAN, flushPromises } from '../support/test-app';
 import { faultyPhone } from './faulty-phone';
 
 const CREW = [CAPTAIN, FIRST_OFFICER];
@@ -12,7 +12,7 @@ const EVENTS = {
   async decideCalls(phone, { position, fates }) {
     for (const fate of fates) {
       phone.decide(position, fate);
-      await settle();
+      await flushPromises();
     }
   },
   deliverLate: (phone) => phone.deliverLate(),
@@ -20,9 +20,9 @@ const EVENTS = {
   kill: (phone, { writes, isAfterWrite }) => phone.killAt(writes, isAfterWrite),
   restart: (phone) => phone.restart(),
   jumpClock: ({ app }, { minutes }) => app.device.passMinutes(minutes),
-  signOut: ({ app }) => app.phone.signOut(),
+  signOut: ({ app }) => app.runtime.signOut(),
   async signIn({ app }, { phone, isOwner }) {
-    if (!app.duty) await app.phone.signIn(CREW[isOwner ? phone : 1 - phone].email, '');
+    if (!app.session) await app.runtime.signIn(CREW[isOwner ? phone : 1 - phone].email, '');
   },
 };
 
@@ -48,7 +48,7 @@ const DEEDS = {
 
 // Another pilot's notes, or entries of theirs that the ground does not have.
 function leakedEntries(app, ground) {
-  if (!app.duty) return [];
+  if (!app.session) return [];
   const shown = [
     ...app.stores.flights.all().flatMap(({ id }) => app.entries(id)),
     ...app.jobs().map(({ entry }) => entry),
@@ -60,7 +60,7 @@ function leakedEntries(app, ground) {
 }
 
 async function sendAllAs(app, pilot) {
-  if (app.duty?.stores.pilot.id !== pilot.id) await app.phone.signIn(pilot.email, '');
+  if (app.session?.stores.pilot.id !== pilot.id) await app.runtime.signIn(pilot.email, '');
   await app.sync.retry(app.jobs().flatMap(({ id, status }) => (status === 'failed' ? id : [])));
   // Longer than any backoff
   app.device.passMinutes(60);
@@ -70,7 +70,7 @@ async function sendAllAs(app, pilot) {
 // The network returns, and every pilot who used a phone signs in on it and retries.
 async function recover(phones, guests: Set<number>) {
   for (const phone of phones) phone.heal();
-  await settle();
+  await flushPromises();
   for (const [seat, { app }] of phones.entries()) {
     if (guests.has(seat)) await sendAllAs(app, CREW[1 - seat]);
     await sendAllAs(app, CREW[seat]);
@@ -91,7 +91,7 @@ export async function fly(steps) {
   for (const step of steps) {
     const phone = phones[step.phone];
     const { app } = phone;
-    const flights = app.duty?.stores.flights.all() ?? [];
+    const flights = app.session?.stores.flights.all() ?? [];
     const sawSaved = (entry) => {
       outcome.saved.push(entry);
       const isInLog = entry.kind === 'time' || entry.kind === 'fuel';
@@ -102,11 +102,11 @@ export async function fly(steps) {
       if (step.action in EVENTS) await EVENTS[step.action](phone, step);
       else if (flights.length > 0)
         await DEEDS[step.action](phone, step, flights[(step.flight ?? 0) % flights.length].id, sawSaved);
-      else void app.duty?.sync.refreshFlights();
+      else void app.session?.sync.refreshFlights();
     } catch (error) {
       if (phone.isAlive() && !(error instanceof Refusal)) throw error;
     }
-    await settle();
+    await flushPromises();
     if (!phone.isAlive()) phone.restart();
     outcome.leaked.push(...leakedEntries(app, ground));
   }

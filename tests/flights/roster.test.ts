@@ -1,14 +1,14 @@
 import type { FlightState } from '@/core/records/flight/flight-state';
 import { currentFlight, dayOf, openFlightsOfDay, rosterItems } from '@/flights/list/roster';
 import { describeTimeToGo } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-status';
+import type { FlightStatus } from '@/store/flight-status';
 
 // '15T10:00' is 10:00Z on 15 January.
 const at = (time: string) => `2027-01-${time}:00.000Z`;
 const NOW = at('15T21:00');
 
 function flight(std: string, state: FlightState = 'assigned') {
-  return { flight: { id: std }, header: { etdUtc: at(std) }, state } as FlightStanding;
+  return { flight: { id: std }, header: { etdUtc: at(std) }, state } as FlightStatus;
 }
 
 describe('the current flight', () => {

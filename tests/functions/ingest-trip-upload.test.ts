@@ -106,10 +106,10 @@ test.each([
   ["the other pilot's entry", FIRST_OFFICER],
   ["the pilot's own earlier entry", CAPTAIN],
 ])('a close cannot overwrite %s', async (_, owner) => {
-  const held = entryBy(owner, flightId, UPLIFT);
-  await storeDocument(`uploads/${held.id}`, held);
-  await closeCarrying({ ...entryBy(CAPTAIN, flightId, fuel('upliftKg', 1)), id: held.id });
-  expect(await storedDocuments('uploads')).toContainEqual(held);
+  const existing = entryBy(owner, flightId, UPLIFT);
+  await storeDocument(`uploads/${existing.id}`, existing);
+  await closeCarrying({ ...entryBy(CAPTAIN, flightId, fuel('upliftKg', 1)), id: existing.id });
+  expect(await storedDocuments('uploads')).toContainEqual(existing);
 });
 
 test('a job that is not a close is refused', async () => {

@@ -1,5 +1,5 @@
 import { attachChart } from '@/pdf/attach-chart';
-import { startBinder } from '@/pdf/pdf-merger';
+import { createPdfMerger } from '@/pdf/pdf-merger';
 
 import { memoryDevice } from '../support/memory-device';
 import { blankPdf } from '../support/pdfs';
@@ -21,7 +21,7 @@ async function attach(changes, bytes = Buffer.from('NIL')) {
   if (bytes) await chartFiles.save(chart, Uint8Array.from(bytes));
   const printToPdf = jest.fn(() => blankPdf(1));
   return {
-    attachment: await attachChart(chart, await startBinder(), { chartFiles, printToPdf }),
+    attachment: await attachChart(chart, await createPdfMerger(), { chartFiles, printToPdf }),
     printToPdf,
   };
 }

@@ -1,6 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
-import { startBinder } from '@/pdf/pdf-merger';
+import { createPdfMerger } from '@/pdf/pdf-merger';
 
 import { blankPdf, pageWidthsOf } from '../support/pdfs';
 
@@ -12,11 +12,11 @@ async function lockedPdf(passwords) {
 }
 
 test('the front comes first, then the others in the order that they were added', async () => {
-  const binder = await startBinder();
-  await binder.addPrinted(await blankPdf(1, 842));
-  await binder.addPublished(await blankPdf(2, 300));
+  const merger = await createPdfMerger();
+  await merger.addPrinted(await blankPdf(1, 842));
+  await merger.addPublished(await blankPdf(2, 300));
 
-  const bound = await binder.bind(await blankPdf(2, 595), 'CK101');
+  const bound = await merger.finish(await blankPdf(2, 595), 'CK101');
 
   expect(await pageWidthsOf(bound)).toEqual([595, 595, 842, 300, 300]);
 });
@@ -26,23 +26,23 @@ test.each([
   ['only a heading', async () => Buffer.from('%PDF-1.7\n')],
   ['locked with a password', () => lockedPdf({ ownerPassword: 'owner', userPassword: 'reader' })],
 ])('a PDF that is %s is refused and spoils nothing', async (_, makeFile) => {
-  const binder = await startBinder();
+  const merger = await createPdfMerger();
 
-  await expect(binder.addPublished(await makeFile())).rejects.toThrow();
+  await expect(merger.addPublished(await makeFile())).rejects.toThrow();
 
-  expect(await pageWidthsOf(await binder.bind(await blankPdf(1, 595), 'CK101'))).toEqual([595]);
+  expect(await pageWidthsOf(await merger.finish(await blankPdf(1, 595), 'CK101'))).toEqual([595]);
 });
 
 test('a PDF that is locked only against editing goes in', async () => {
-  const binder = await startBinder();
+  const merger = await createPdfMerger();
 
-  expect(await binder.addPublished(await lockedPdf({ ownerPassword: 'owner' }))).toBe(1);
+  expect(await merger.addPublished(await lockedPdf({ ownerPassword: 'owner' }))).toBe(1);
 });
 
 test('a title with letters that the footer’s typeface lacks is still the document’s title', async () => {
-  const binder = await startBinder();
+  const merger = await createPdfMerger();
 
-  const bound = await binder.bind(await blankPdf(1), 'СУ101 UUEE–ULLI');
+  const bound = await merger.finish(await blankPdf(1), 'СУ101 UUEE–ULLI');
 
   expect((await PDFDocument.load(bound)).getTitle()).toBe('СУ101 UUEE–ULLI');
 });

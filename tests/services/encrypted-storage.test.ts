@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import { createMMKV, existsMMKV } from 'react-native-mmkv';
 
-import { openEncryptedShelf } from '@/services/encrypted-storage';
+import { openEncryptedStore } from '@/services/encrypted-storage';
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn(), existsMMKV: jest.fn() }));
@@ -14,7 +14,7 @@ jest.mock('expo-secure-store', () => ({
 beforeEach(() => jest.resetAllMocks());
 
 test('the first launch makes a key as long as MMKV takes, readable on a locked phone', () => {
-  openEncryptedShelf('device');
+  openEncryptedStore('device');
   expect(SecureStore.setItem).toHaveBeenCalledWith('storage-key', expect.stringMatching(/^[\w+/]{32}$/), {
     keychainAccessible: 'after first unlock, this device only',
   });
@@ -22,7 +22,7 @@ test('the first launch makes a key as long as MMKV takes, readable on a locked p
 
 test('a later launch opens the file with the stored key', () => {
   SecureStore.getItem.mockReturnValue('the stored key');
-  openEncryptedShelf('outbox');
+  openEncryptedStore('outbox');
   expect(createMMKV.mock.calls).toMatchObject([[{ id: 'chocks.outbox', encryptionKey: 'the stored key' }]]);
 });
 
@@ -32,6 +32,6 @@ test.each([
 ])('when the keychain %s for data that exists, no key is made and no file opened', (_, getItem) => {
   SecureStore.getItem.mockImplementation(getItem);
   existsMMKV.mockReturnValue(true);
-  expect(() => openEncryptedShelf('device')).toThrow();
+  expect(() => openEncryptedStore('device')).toThrow();
   expect([SecureStore.setItem.mock.calls, createMMKV.mock.calls]).toEqual([[], []]);
 });

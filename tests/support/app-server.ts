@@ -5,7 +5,7 @@ import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore/lite';
 
 import { openFirebase } from '@/services/firebase';
 import { serverServices } from '@/services/server-services';
-import type { Ground, OpenShelf, Shelf } from '@/services/types';
+import type { ApiClient, OpenStore, KeyValueStore } from '@/services/types';
 
 import type { EmulatorAddresses } from '../../dev/emulators/addresses';
 import { functionsUrl } from '../../dev/emulators/admin';
@@ -17,12 +17,12 @@ const LONGEST_CALL_MS = 3000;
 setLogLevel('silent');
 
 // The shipped Firebase services, for one run of the app against the emulators.
-export function appServer(addresses: EmulatorAddresses, openShelf: OpenShelf) {
+export function appServer(addresses: EmulatorAddresses, openStore: OpenStore) {
   const { apiKey, projectId, host, authPort, firestorePort } = addresses;
   const calls: Promise<unknown>[] = [];
   let firebaseApp: FirebaseApp | undefined;
 
-  function connect(tokens: Shelf) {
+  function connect(tokens: KeyValueStore) {
     const clients = openFirebase({ apiKey, projectId, functionsUrl: functionsUrl(addresses) }, tokens);
     connectAuthEmulator(clients.auth, `http://${host}:${authPort}`, { disableWarnings: true });
     connectFirestoreEmulator(clients.firestore, host, firestorePort);
@@ -38,9 +38,9 @@ export function appServer(addresses: EmulatorAddresses, openShelf: OpenShelf) {
     };
   }
 
-  const server = serverServices(connect, openShelf);
+  const server = serverServices(connect, openStore);
   return {
-    services: { ...server, groundFor: (id: string) => mapValues(server.groundFor(id), noting) as Ground },
+    services: { ...server, apiFor: (id: string) => mapValues(server.apiFor(id), noting) as ApiClient },
     // Waits for calls under way, or an upload could land in the next test's ground.
     async close() {
       await withTimeout(() => Promise.allSettled(calls), LONGEST_CALL_MS).catch(() => {});

@@ -8,7 +8,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import { hideToast } from '@/components/toast';
 import { Root } from '@/root';
 import type { PickedFile, Services } from '@/services/types';
-import { phoneOf } from '@/sync/app-runtime';
+import { runtimeOf } from '@/sync/app-runtime';
 
 import { addressesFromEnv, type EmulatorAddresses } from '../../dev/emulators/addresses';
 import type { Login } from '../../dev/emulators/admin';
@@ -49,7 +49,7 @@ export async function launchApp({
   async function start() {
     await quitAfterTest?.();
     let isRunning = true;
-    const server = appServer(addresses, device.services.openShelf);
+    const server = appServer(addresses, device.services.openStore);
     services = {
       ...device.services,
       ...server.services,
@@ -83,12 +83,12 @@ export async function launchApp({
     // The HTML of each print, and each file given to the share sheet
     printed,
     shared,
-    get phone() {
-      return phoneOf(services);
+    get runtime() {
+      return runtimeOf(services);
     },
     // The signed-in pilot's stores and actions
-    get duty() {
-      return app.phone.state.getState().duty!;
+    get session() {
+      return app.runtime.state.getState().session!;
     },
     pathname: () => routerStore.getRouteInfo().pathname,
     open: (path: string) => act(async () => router.navigate(path as Href)),
@@ -101,17 +101,17 @@ export async function launchApp({
     setTime: (instant: string) =>
       act(async () => {
         device.now = instant;
-        app.phone.stores.clock.setState(instant);
+        app.runtime.stores.clock.setState(instant);
       }),
     setOnline: (isOnline: boolean) => act(async () => device.setOnline(isOnline)),
     returnToApp: () => act(async () => device.returnToApp()),
     // Waits for the refresh that the app starts by itself.
     refreshed: () =>
       waitFor(() =>
-        expect(app.phone.state.getState().duty?.stores.activity.getState().isRefreshing).toBeFalsy(),
+        expect(app.runtime.state.getState().session?.stores.activity.getState().isRefreshing).toBeFalsy(),
       ),
     // Waits until the queue is empty.
-    sent: () => waitFor(() => expect(app.duty.stores.outbox.jobs()).toEqual([])),
+    sent: () => waitFor(() => expect(app.session.stores.outbox.jobs()).toEqual([])),
     async restart() {
       await start();
       await app.refreshed();
@@ -120,7 +120,7 @@ export async function launchApp({
 
   await start();
   if (pilot) {
-    await act(() => app.phone.signIn(pilot.email, pilot.password));
+    await act(() => app.runtime.signIn(pilot.email, pilot.password));
     await app.refreshed();
   }
   return app;

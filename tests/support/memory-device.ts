@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import type { ChartFiles, Shelf } from '@/services/types';
+import type { ChartFiles, KeyValueStore } from '@/services/types';
 
 function listeners() {
   const all = new Set<() => void>();
@@ -42,10 +42,10 @@ export function memoryDevice(now = '2027-01-07T09:00:00.000Z') {
   const device = {
     now,
     isOnline: true,
-    shelves: {} as Record<string, Map<string, string>>,
+    storage: {} as Record<string, Map<string, string>>,
     files: new Map<string, Uint8Array>(),
     // Runs before each change to storage. Throw from it to fail the change.
-    beforeWrite: (_shelf: string, _key: string | null, _value: string | null) => {},
+    beforeWrite: (_store: string, _key: string | null, _value: string | null) => {},
     setOnline(isOnline: boolean) {
       device.isOnline = isOnline;
       network.call();
@@ -56,8 +56,8 @@ export function memoryDevice(now = '2027-01-07T09:00:00.000Z') {
     returnToApp: foreground.call,
   };
 
-  function openShelf(name: string): Shelf {
-    const values = (device.shelves[name] ??= new Map());
+  function openStore(name: string): KeyValueStore {
+    const values = (device.storage[name] ??= new Map());
     return {
       get: (key) => values.get(key),
       keys: () => [...values.keys()],
@@ -79,7 +79,7 @@ export function memoryDevice(now = '2027-01-07T09:00:00.000Z') {
   const services = {
     now: () => device.now,
     newId: () => randomUUID() as string,
-    openShelf,
+    openStore,
     network: { isOnline: () => device.isOnline, onChange: network.add },
     onForeground: foreground.add,
     chartFiles: memoryChartFiles(device.files),

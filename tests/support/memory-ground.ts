@@ -9,7 +9,7 @@ import { readPlan } from '@/core/readers/plan/read-plan';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { compareEntries } from '@/core/records/entries/merge';
 import { withImport, withRevision, type Flight } from '@/core/records/flight/flight-record';
-import type { Ground } from '@/services/types';
+import type { ApiClient } from '@/services/types';
 
 // The server in memory, for tests that need thousands of runs or an exact order of events.
 // tests/app/cut-link.test.tsx proves the same promises against the emulators.
@@ -33,7 +33,7 @@ export function memoryGround() {
 
   function publish(flightId: string, document: PlanDocument, crewIds: string[]) {
     const revisionId = `revision-${plans.size + 1}`;
-    const stamp = { revisionId, issuedUtc: tick(), onlyForId: null, header: document.flight };
+    const summary = { revisionId, issuedUtc: tick(), onlyForId: null, header: document.flight };
     const blank = {
       id: flightId,
       ownerId: null,
@@ -44,12 +44,12 @@ export function memoryGround() {
       receivedUtc: null,
     };
     plans.set(revisionId, { ...document, flightId, revisionId });
-    change(flightId, withRevision(flights.get(flightId) ?? blank, stamp));
+    change(flightId, withRevision(flights.get(flightId) ?? blank, summary));
   }
 
   function store(entry: Entry, userId: string) {
-    const held = uploads.get(entry.id);
-    if (entry.ownerId !== userId || (held && !isEqual(held, entry)))
+    const existing = uploads.get(entry.id);
+    if (entry.ownerId !== userId || (existing && !isEqual(existing, entry)))
       throw new CallFailure('refused', 'Not yours');
     uploads.set(entry.id, entry);
   }
@@ -77,7 +77,7 @@ export function memoryGround() {
     return { version: String(entries.length), entries: known === String(entries.length) ? null : entries };
   }
 
-  function groundFor(userId: string): Ground {
+  function apiFor(userId: string): ApiClient {
     return {
       listFlights: async (since) =>
         [...flights.values()].filter(
@@ -134,7 +134,7 @@ export function memoryGround() {
     publish,
     change,
     entriesOf,
-    groundFor,
+    apiFor,
     disabledIds: new Set<string>(),
   };
 }

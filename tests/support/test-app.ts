@@ -2,8 +2,8 @@ import { mapValues } from 'es-toolkit';
 
 import { CallFailure } from '@/core/api/call-failure';
 import { readPlan } from '@/core/readers/plan/read-plan';
-import { standingOf } from '@/store/flight-status';
-import { phoneOf } from '@/sync/app-runtime';
+import { flightStatusOf } from '@/store/flight-status';
+import { runtimeOf } from '@/sync/app-runtime';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { memoryDevice } from './memory-device';
@@ -20,7 +20,7 @@ export function groundWithFlight() {
 }
 
 // The app's real stores and sync, with no screens, on a phone and a server that are both in memory.
-export function cockpit(ground: MemoryGround = groundWithFlight()) {
+export function testApp(ground: MemoryGround = groundWithFlight()) {
   const device = memoryDevice('2027-01-15T08:00:00.000Z');
 
   async function accept(person: typeof CAPTAIN) {
@@ -33,7 +33,7 @@ export function cockpit(ground: MemoryGround = groundWithFlight()) {
   const app = {
     ground,
     device,
-    phone: null,
+    runtime: null,
     services: null,
     diagnostics: [],
     position: { latitude: 56, longitude: -3 },
@@ -48,9 +48,9 @@ export function cockpit(ground: MemoryGround = groundWithFlight()) {
           confirm: (id) => app.link('confirm', () => accept(personWith('id', id))),
           signOut: () => {},
         },
-        groundFor: (userId) =>
+        apiFor: (userId) =>
           mapValues(
-            ground.groundFor(userId),
+            ground.apiFor(userId),
             (call, name) =>
               (...args) =>
                 app.link(name, () => call(...args)),
@@ -59,32 +59,32 @@ export function cockpit(ground: MemoryGround = groundWithFlight()) {
         location: { roughPosition: async () => app.position },
         ...services,
       };
-      app.phone = phoneOf(app.services);
+      app.runtime = runtimeOf(app.services);
     },
     async signIn(person = CAPTAIN) {
-      await app.phone.signIn(person.email, person.password);
+      await app.runtime.signIn(person.email, person.password);
       await app.sync.refreshFlights();
     },
 
-    get duty() {
-      return app.phone.state.getState().duty;
+    get session() {
+      return app.runtime.state.getState().session;
     },
     get sync() {
-      return app.duty.sync;
+      return app.session.sync;
     },
     get stores() {
-      return app.duty.stores;
+      return app.session.stores;
     },
     jobs: () => app.stores.outbox.jobs(),
     entries: (flightId = FLIGHT_ID) => app.stores.entries.of(flightId),
-    standing: (flightId = FLIGHT_ID) => standingOf(app.stores, app.stores.flights.get(flightId)),
+    status: (flightId = FLIGHT_ID) => flightStatusOf(app.stores, app.stores.flights.get(flightId)),
 
     record: (body, flightId = FLIGHT_ID) => app.sync.record(flightId, body)[0],
     recordUplift: (value = 4200) => app.record({ kind: 'fuel', field: 'upliftKg', value }),
     recordNote: (text: string) =>
       app.record({ kind: 'note', noteId: 'note-1', value: { kind: 'text', text } }),
     recordTime: (field, value, flightId = FLIGHT_ID) =>
-      app.record({ kind: 'time', field, value, revisionId: app.standing(flightId).revisionId }, flightId),
+      app.record({ kind: 'time', field, value, revisionId: app.status(flightId).revisionId }, flightId),
     close(flightId = FLIGHT_ID) {
       app.recordTime('onBlockUtc', '2027-01-15T13:20:00.000Z', flightId);
       return app.record({ kind: 'close' }, flightId);
@@ -94,8 +94,8 @@ export function cockpit(ground: MemoryGround = groundWithFlight()) {
   return app;
 }
 
-export async function signedInCockpit(person = CAPTAIN, ground = groundWithFlight()) {
-  const app = cockpit(ground);
+export async function signedInApp(person = CAPTAIN, ground = groundWithFlight()) {
+  const app = testApp(ground);
   await app.signIn(person);
   return app;
 }
@@ -104,4 +104,4 @@ export const workingLink = (_name, reachGround) => reachGround();
 export const deadLink = () => Promise.reject(new CallFailure('unreachable', 'No answer'));
 
 // Lets every promise that is ready run.
-export const settle = () => new Promise((resolve) => setImmediate(resolve));
+export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));

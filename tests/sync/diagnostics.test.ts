@@ -1,4 +1,4 @@
-import { deadLink, settle, signedInCockpit, workingLink } from '../support/test-app';
+import { deadLink, flushPromises, signedInApp, workingLink } from '../support/test-app';
 
 async function failOnceThenReconnect(app) {
   app.link = deadLink;
@@ -6,17 +6,17 @@ async function failOnceThenReconnect(app) {
   await app.sync.drain();
   app.link = workingLink;
   await app.sync.refreshFlights();
-  await settle();
+  await flushPromises();
 }
 
 async function withDiagnosticsOn() {
-  const app = await signedInCockpit();
-  app.phone.stores.preferences.set({ appearance: 'system', sendsDiagnostics: true });
+  const app = await signedInApp();
+  app.runtime.stores.preferences.set({ appearance: 'system', sendsDiagnostics: true });
   return app;
 }
 
 test('nothing is sent until the pilot switches diagnostics on', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   await failOnceThenReconnect(app);
   expect(app.diagnostics).toEqual([]);
 });

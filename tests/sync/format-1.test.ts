@@ -6,27 +6,27 @@ import { readDrawing } from '@/scratch-pad/drawing';
 import { draftNotes, notesOf } from '@/scratch-pad/notes';
 
 import { CAPTAIN } from '../support/people';
-import { cockpit, FLIGHT_ID } from '../support/test-app';
+import { testApp, FLIGHT_ID } from '../support/test-app';
 import stored from './format-1.json';
 
 // A phone's storage as format 1 wrote it, with every kind of record. Every later version must open it whole.
 function openStoredPhone() {
-  const app = cockpit();
-  for (const [shelf, records] of Object.entries(stored))
-    app.device.shelves[shelf] = new Map(Object.entries(records));
+  const app = testApp();
+  for (const [store, records] of Object.entries(stored))
+    app.device.storage[store] = new Map(Object.entries(records));
   app.launch();
-  return Object.assign(app, { revision: app.stores.plans.get(FLIGHT_ID, app.standing().revisionId) });
+  return Object.assign(app, { revision: app.stores.plans.get(FLIGHT_ID, app.status().revisionId) });
 }
 
 test('the session and the preferences open', () => {
-  const { stores, phone } = openStoredPhone();
-  expect([stores.pilot.id, phone.stores.preferences.get().appearance]).toEqual([CAPTAIN.id, 'dark']);
+  const { stores, runtime } = openStoredPhone();
+  expect([stores.pilot.id, runtime.stores.preferences.get().appearance]).toEqual([CAPTAIN.id, 'dark']);
 });
 
 test('the flight opens with its plan and its log, sent and unsent', () => {
   const app = openStoredPhone();
   expect(
-    flightReport({ flight: app.standing().flight, revisions: [app.revision], entries: app.entries() }),
+    flightReport({ flight: app.status().flight, revisions: [app.revision], entries: app.entries() }),
   ).toMatchObject({
     state: 'closed',
     blockMinutes: { actual: 175 },

@@ -1,7 +1,7 @@
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { FLIGHT_ID, PLAN, signedInCockpit } from '../support/test-app';
+import { FLIGHT_ID, PLAN, signedInApp } from '../support/test-app';
 
 const CLOSED = 'This flight is closed';
 const NOTICE = {
@@ -22,11 +22,11 @@ function signOff(app) {
     missingParts: [],
     itemsJson: '[]',
   };
-  return app.record({ kind: 'signOff', revisionId: app.standing().revisionId, ...signed });
+  return app.record({ kind: 'signOff', revisionId: app.status().revisionId, ...signed });
 }
 
 async function withNotice(notice) {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.ground.parts.opsNotices = [notice];
   await app.sync.refreshFlights();
   return app;
@@ -34,40 +34,40 @@ async function withNotice(notice) {
 
 describe('a closed flight', () => {
   test('refuses a figure', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     app.close();
     expect(() => app.recordUplift()).toThrow(CLOSED);
   });
 
   test('refuses a new plan', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     app.close();
     expect(() => app.sync.importPlan(PLAN, FLIGHT_ID)).toThrow(CLOSED);
   });
 
   test('takes a note', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     app.close();
     const note = app.recordNote('Hotel bus at 14:00');
     expect(app.entries()).toContainEqual(note);
   });
 
   test('is closed for the other pilot too', async () => {
-    const captain = await signedInCockpit();
+    const captain = await signedInApp();
     captain.close();
     await captain.sync.drain();
-    const firstOfficer = await signedInCockpit(FIRST_OFFICER, captain.ground);
+    const firstOfficer = await signedInApp(FIRST_OFFICER, captain.ground);
     expect(() => firstOfficer.recordUplift()).toThrow(CLOSED);
   });
 });
 
 test('a flight is not closed without its on-block time', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   expect(() => app.record({ kind: 'close' })).toThrow('Record the on-block time');
 });
 
 test('when one of several entries is refused, none is saved', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const uplift = (value) => ({ kind: 'fuel', field: 'upliftKg', value });
   expect(() => app.sync.record(FLIGHT_ID, uplift(4200), uplift(-1))).toThrow();
   expect(app.jobs()).toEqual([]);
@@ -75,7 +75,7 @@ test('when one of several entries is refused, none is saved', async () => {
 
 describe('sign-off', () => {
   test('is refused a second time', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     signOff(app);
     expect(() => signOff(app)).toThrow('already signed');
   });
@@ -94,21 +94,21 @@ describe('sign-off', () => {
   test('is not held up by a notice that has expired', async () => {
     const app = await withNotice({ ...NOTICE, expiresUtc: '2027-01-15T08:00:00.000Z' });
     signOff(app);
-    expect(app.standing().state).toBe('signedOff');
+    expect(app.status().state).toBe('signedOff');
   });
 
   test('is needed again for a plan that was revised while the phone was offline', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     app.ground.publish(FLIGHT_ID, PLAN.document, [CAPTAIN.id]);
     signOff(app);
     await app.sync.refreshFlights();
-    expect(app.standing().state).toBe('assigned');
+    expect(app.status().state).toBe('assigned');
   });
 });
 
 describe('a correction wins', () => {
   test('after the clock was set back', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     app.recordUplift(4200);
     await app.sync.drain();
     app.device.passMinutes(-90);
@@ -118,21 +118,21 @@ describe('a correction wins', () => {
   });
 
   test('over a figure from a phone whose clock is ahead', async () => {
-    const captain = await signedInCockpit();
+    const captain = await signedInApp();
     captain.device.passMinutes(600);
     captain.recordUplift(4200);
     await captain.sync.drain();
-    const firstOfficer = await signedInCockpit(FIRST_OFFICER, captain.ground);
+    const firstOfficer = await signedInApp(FIRST_OFFICER, captain.ground);
     firstOfficer.recordUplift(4300);
     expect(tripLogOf(firstOfficer.entries()).upliftKg).toBe(4300);
   });
 });
 
 test('the highest possible sequence from the other pilot does not stop this one recording', async () => {
-  const captain = await signedInCockpit();
+  const captain = await signedInApp();
   const entry = captain.recordUplift();
   captain.ground.uploads.set(entry.id, { ...entry, sequence: 1e15 });
-  const firstOfficer = await signedInCockpit(FIRST_OFFICER, captain.ground);
+  const firstOfficer = await signedInApp(FIRST_OFFICER, captain.ground);
   const note = firstOfficer.recordNote('Stand 12');
   expect(firstOfficer.entries()).toContainEqual(note);
 });

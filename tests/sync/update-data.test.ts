@@ -1,5 +1,5 @@
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { deadLink, FLIGHT_ID, PLAN, settle, signedInCockpit } from '../support/test-app';
+import { deadLink, FLIGHT_ID, PLAN, flushPromises, signedInApp } from '../support/test-app';
 
 const DAY = 1440;
 
@@ -23,24 +23,24 @@ const storedFiles = (app) => [...app.device.files.keys()].map((path) => path.spl
 const status = (app) => app.stores.briefings.statusOf(FLIGHT_ID);
 
 async function updatedWithChart() {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   publishCharts(app, { winds: 'a1' });
   await app.sync.updateData(FLIGHT_ID);
   return app;
 }
 
 test('a flight is not briefed while one part fails', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.ground.parts.sigmets = null;
   await app.sync.updateData(FLIGHT_ID);
-  expect(app.standing().state).toBe('assigned');
+  expect(app.status().state).toBe('assigned');
 });
 
 test('a briefed flight stays briefed when a later update fails', async () => {
   const app = await updatedWithChart();
   app.link = deadLink;
   await app.sync.updateData(FLIGHT_ID);
-  expect(app.standing().state).toBe('briefed');
+  expect(app.status().state).toBe('briefed');
 });
 
 test('a failed part keeps the time of its last fetch, and the others move on', async () => {
@@ -58,21 +58,21 @@ test('an update brings a plan that ops have revised, and briefs it', async () =>
   const app = await updatedWithChart();
   app.ground.publish(FLIGHT_ID, PLAN.document, [CAPTAIN.id]);
   await app.sync.updateData(FLIGHT_ID);
-  expect(app.standing()).toMatchObject({ revisionId: 'revision-2', state: 'briefed' });
+  expect(app.status()).toMatchObject({ revisionId: 'revision-2', state: 'briefed' });
 });
 
 test('an update sends an unsent import first', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const flightId = app.sync.importPlan(PLAN, null);
   await app.sync.updateData(flightId);
-  expect(app.standing(flightId).state).toBe('briefed');
+  expect(app.status(flightId).state).toBe('briefed');
 });
 
 test('an update that is refused finds that the flight was reassigned', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.ground.change(FLIGHT_ID, { crewIds: [FIRST_OFFICER.id] });
   await app.sync.updateData(FLIGHT_ID);
-  expect(app.standing().isReassigned).toBe(true);
+  expect(app.status().isReassigned).toBe(true);
 });
 
 describe('chart files', () => {
@@ -84,7 +84,7 @@ describe('chart files', () => {
   });
 
   test('one that does not arrive fails alone', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     publishCharts(app, { winds: 'a1', weather: 'b1' });
     app.ground.files.delete('a1');
     const { failedParts } = await app.sync.updateData(FLIGHT_ID);
@@ -110,10 +110,10 @@ describe('chart files', () => {
   });
 
   test('one that arrives after sign-out is not stored', async () => {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     publishCharts(app, { winds: 'a1' });
     app.link = async (name, reachGround) => {
-      if (name === 'downloadChart') await settle().then(app.phone.signOut);
+      if (name === 'downloadChart') await flushPromises().then(app.runtime.signOut);
       return reachGround();
     };
     await app.sync.updateData(FLIGHT_ID);
@@ -143,7 +143,7 @@ describe('a downloaded briefing', () => {
   test('is removed after that, and the log stays', async () => {
     const app = await closedAndSent();
     await refreshAfter(app, 31);
-    expect([storedFiles(app), app.device.shelves.briefings.size, app.entries().length]).toEqual([[], 0, 2]);
+    expect([storedFiles(app), app.device.storage.briefings.size, app.entries().length]).toEqual([[], 0, 2]);
   });
 
   test('is kept while the flight has unsent work', async () => {

@@ -1,7 +1,7 @@
 import { CallFailure } from '@/core/api/call-failure';
 import { sendInBackground } from '@/sync/app-runtime';
 
-import { deadLink, FLIGHT_ID, PLAN, signedInCockpit, workingLink } from '../support/test-app';
+import { deadLink, FLIGHT_ID, PLAN, signedInApp, workingLink } from '../support/test-app';
 
 async function failAttempts(app, count) {
   app.link = deadLink;
@@ -12,15 +12,15 @@ async function failAttempts(app, count) {
 }
 
 test('an entry and its job are saved in one write', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const writes = [];
-  app.device.beforeWrite = (shelf) => writes.push(shelf);
+  app.device.beforeWrite = (store) => writes.push(store);
   app.recordUplift();
   expect(writes).toEqual(['outbox']);
 });
 
 test('a sent entry leaves the queue and stays in the flight', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const entry = app.recordUplift();
   await app.sync.drain();
   app.launch();
@@ -28,7 +28,7 @@ test('a sent entry leaves the queue and stays in the flight', async () => {
 });
 
 test('no attempt is counted while offline', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.device.setOnline(false);
   app.recordUplift();
   await failAttempts(app, 3);
@@ -39,21 +39,21 @@ test.each([
   [9, 'pending'],
   [10, 'failed'],
 ])('after %i attempts a job is %s', async (attempts, status) => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const entry = app.recordUplift();
   await failAttempts(app, attempts);
   expect(app.jobs()).toMatchObject([{ status, attempts, entry }]);
 });
 
 test('a failed job is not tried again by itself', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.recordUplift();
   await failAttempts(app, 12);
   expect(app.jobs()[0].attempts).toBe(10);
 });
 
 test('Retry sends a failed job', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const entry = app.recordUplift();
   await failAttempts(app, 10);
   app.link = workingLink;
@@ -62,7 +62,7 @@ test('Retry sends a failed job', async () => {
 });
 
 test('a refusal fails the job at once, with the reason', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.link = () => Promise.reject(new CallFailure('refused', 'Not yours'));
   app.recordUplift();
   await app.sync.drain();
@@ -70,7 +70,7 @@ test('a refusal fails the job at once, with the reason', async () => {
 });
 
 test('a failed job blocks no other', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.recordUplift();
   await failAttempts(app, 10);
   app.link = workingLink;
@@ -83,7 +83,7 @@ test.each([
   [19, 3],
   [20, 4],
 ])('%i s after the third attempt and a restart, %i attempts have been made', async (seconds, attempts) => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.recordUplift();
   await failAttempts(app, 3);
   app.launch();
@@ -93,7 +93,7 @@ test.each([
 });
 
 test('a clock that is set back does not hold a job', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.recordUplift();
   await failAttempts(app, 1);
   app.link = workingLink;
@@ -103,7 +103,7 @@ test('a clock that is set back does not hold a job', async () => {
 });
 
 test('the close carries an entry whose own job failed', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const uplift = app.recordUplift();
   await failAttempts(app, 10);
   app.link = workingLink;
@@ -113,17 +113,17 @@ test('the close carries an entry whose own job failed', async () => {
 });
 
 test('a flight shows no failed upload once its close has carried the entry', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.recordUplift();
   await failAttempts(app, 10);
   app.link = workingLink;
   app.close();
   await app.sync.drain();
-  expect(app.standing().upload).toBe('sent');
+  expect(app.status().upload).toBe('sent');
 });
 
 test('the close carries no note', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const note = app.recordNote('Private');
   await failAttempts(app, 10);
   app.link = workingLink;
@@ -133,7 +133,7 @@ test('the close carries no note', async () => {
 });
 
 test('a failed job that the ground turns out to have is sent after all', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const entry = app.recordUplift();
   await failAttempts(app, 10);
   app.ground.uploads.set(entry.id, entry);
@@ -143,14 +143,14 @@ test('a failed job that the ground turns out to have is sent after all', async (
 });
 
 test('a closed flight knows when the ground received it', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   app.close();
   await app.sync.drain();
-  expect(app.standing().flight.receivedUtc).toBe(app.ground.flights.get(FLIGHT_ID).receivedUtc);
+  expect(app.status().flight.receivedUtc).toBe(app.ground.flights.get(FLIGHT_ID).receivedUtc);
 });
 
 test('a close that arrives before its import is tried again', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const flightId = app.sync.importPlan(PLAN, null);
   app.close(flightId);
   app.link = (name, reachGround) => (name === 'sendImport' ? deadLink() : reachGround());
@@ -162,7 +162,7 @@ test('a close that arrives before its import is tried again', async () => {
 });
 
 test('the background task sends with no screen mounted', async () => {
-  const app = await signedInCockpit();
+  const app = await signedInApp();
   const entry = app.recordUplift();
   await sendInBackground({ ...app.services });
   expect(app.ground.uploads.has(entry.id)).toBe(true);
@@ -173,10 +173,10 @@ describe('while the app runs', () => {
   afterEach(() => jest.useRealTimers());
 
   async function runningWithUnsentEntry(prepare = async (_app) => {}) {
-    const app = await signedInCockpit();
+    const app = await signedInApp();
     app.recordUplift();
     await prepare(app);
-    app.phone.run();
+    app.runtime.run();
     await jest.advanceTimersByTimeAsync(1);
     return app;
   }

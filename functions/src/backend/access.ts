@@ -37,10 +37,10 @@ export async function admitCaller(
 export function readRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
-  const faults = result.error.issues
+  const errors = result.error.issues
     .slice(0, 3)
     .map(({ path, message }) => (path.length > 0 ? `${message} (${path.join('.')})` : message));
-  throw new HttpsError('invalid-argument', faults.join('; '));
+  throw new HttpsError('invalid-argument', errors.join('; '));
 }
 
 // Every callable function is made here, so none can forget to check its caller.

@@ -5,6 +5,6 @@ export function digestOf(content: string | Buffer): string {
   return createHash('sha256').update(content).digest('hex').slice(0, 10);
 }
 
-export function versionOf(value: unknown): string {
+export function jsonDigest(value: unknown): string {
   return digestOf(JSON.stringify(value));
 }

@@ -8,12 +8,17 @@ import type { Minima } from '@/core/aviation/weather/minima';
 import { weatherReportSchema, type WeatherReport } from '@/core/aviation/weather/weather-schema';
 
 import { chartsOf } from './chart-store';
-import { messagesIn, messagesInForce, type MessageCollection, type StoredMessage } from './message-store';
+import {
+  messageCollection,
+  messagesInForce,
+  type MessageCollection,
+  type StoredMessage,
+} from './message-store';
 import { companyMinima } from './minima-store';
 import { AIRFIELD_NOTICE_KINDS, AREA_NOTICE_KINDS, noticesFor, type NoticeKinds } from './notice-parts';
 import { currentOpsNotices } from './ops-notice-store';
 import { nullOnFailure, withoutCoverage, type Part } from './part-answer';
-import { coverageOf, readPlaces, type Place, type PlaceRecord } from './place-store';
+import { coverageOf, readPlaces, type RoutePlace, type PlaceRecord } from './place-store';
 import { airfieldPlaces, firPlaces } from './route-places';
 
 type Parts = {
@@ -27,12 +32,12 @@ type Parts = {
 };
 
 // The airfields or the FIRs of a route, with what has been published for them
-type Survey = { places: Place[]; codes: string[]; records: Map<string, PlaceRecord> };
+type Survey = { places: RoutePlace[]; codes: string[]; records: Map<string, PlaceRecord> };
 
 type Found = Survey & { stored: QueryDocumentSnapshot<StoredMessage>[] };
 
 // Read before the messages, so that coverage never vouches for a set that came after they were read.
-async function survey(db: Firestore, places: Place[]): Promise<Survey> {
+async function survey(db: Firestore, places: RoutePlace[]): Promise<Survey> {
   const codes = places.flatMap((place) => place.codes);
   return { places, codes, records: await readPlaces(db, codes) };
 }
@@ -54,7 +59,7 @@ function sigmetPart({ places, records, stored }: Found): Part<Sigmet> {
 export async function gatherParts(db: Firestore, plan: PlanRevision, now: Instant): Promise<Parts> {
   async function find(name: MessageCollection, where: Promise<Survey>): Promise<Found> {
     const surveyed = await where;
-    return { ...surveyed, stored: await messagesInForce(messagesIn(db, name), surveyed.codes, now) };
+    return { ...surveyed, stored: await messagesInForce(messageCollection(db, name), surveyed.codes, now) };
   }
 
   const airfields = survey(db, airfieldPlaces(plan));

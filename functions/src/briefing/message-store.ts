@@ -32,7 +32,10 @@ export const COLLECTION_OF: Record<FiledKind, MessageCollection> = {
   SIGMET: 'sigmets',
 };
 
-export function messagesIn(db: Firestore, name: MessageCollection): CollectionReference<StoredMessage> {
+export function messageCollection(
+  db: Firestore,
+  name: MessageCollection,
+): CollectionReference<StoredMessage> {
   return db.collection(name) as CollectionReference<StoredMessage>;
 }
 

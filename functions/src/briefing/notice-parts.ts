@@ -4,7 +4,7 @@ import { noticeSchema, type Notice } from '@/core/aviation/notices/notice-schema
 import { withoutSuperseded } from '@/core/aviation/notices/superseding';
 
 import type { StoredMessage } from './message-store';
-import type { Place } from './place-store';
+import type { RoutePlace } from './place-store';
 
 // The kinds that a part shows. The first takes in any other kind found at its places.
 export type NoticeKinds = [Notice['type'], Notice['type']];
@@ -14,7 +14,7 @@ export const AREA_NOTICE_KINDS: NoticeKinds = ['FIR_NOTAM', 'ASHTAM'];
 
 // The route knows which code is an airfield and which a FIR, where a reader could only guess.
 export function noticesFor(
-  places: Place[],
+  places: RoutePlace[],
   stored: QueryDocumentSnapshot<StoredMessage>[],
   kinds: NoticeKinds,
 ): Notice[] {

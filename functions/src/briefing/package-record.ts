@@ -4,15 +4,15 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
 
-import { versionOf } from '../backend/digest';
+import { jsonDigest } from '../backend/digest';
 import { flightsIn } from '../flights/flight-store';
 import type { Part } from './part-answer';
 
-type PackageStamp = { flightId: string; pilotId: string; revisionId: string; gatheredUtc: Instant };
+type PackageHeader = { flightId: string; pilotId: string; revisionId: string; gatheredUtc: Instant };
 type PartRecord = { version: string; count: number; places: string[] };
 
 // What was last gathered for one pilot of one flight. A part that failed is null.
-export type PackageRecord = PackageStamp & { parts: Record<PartName, PartRecord | null> };
+export type PackageRecord = PackageHeader & { parts: Record<PartName, PartRecord | null> };
 
 export function packageReference(
   db: Firestore,
@@ -23,14 +23,18 @@ export function packageReference(
 }
 
 function partRecord({ items, coverage }: Part<unknown>): PartRecord {
-  return { version: versionOf(items), count: items.length, places: uniq(coverage.map(({ place }) => place)) };
+  return {
+    version: jsonDigest(items),
+    count: items.length,
+    places: uniq(coverage.map(({ place }) => place)),
+  };
 }
 
 export async function recordPackage(
   db: Firestore,
-  stamp: PackageStamp,
+  header: PackageHeader,
   gathered: Record<PartName, Part<unknown> | null>,
 ): Promise<void> {
   const parts = mapValues(gathered, (part) => part && partRecord(part));
-  await packageReference(db, stamp.flightId, stamp.pilotId).set({ ...stamp, parts });
+  await packageReference(db, header.flightId, header.pilotId).set({ ...header, parts });
 }

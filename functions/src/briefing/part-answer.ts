@@ -3,7 +3,7 @@ import { error as logError } from 'firebase-functions/logger';
 import type { PartAnswer, PartVersions } from '@/core/api/crew-calls';
 import type { Coverage } from '@/core/aviation/briefing/briefing-schema';
 
-import { versionOf } from '../backend/digest';
+import { jsonDigest } from '../backend/digest';
 
 export type Part<Item> = { items: Item[]; coverage: Coverage[] };
 
@@ -24,7 +24,7 @@ export async function nullOnFailure<Value>(work: Promise<Value>): Promise<Value 
 // Leaves out what the phone already has.
 export function answerPart<Item>(part: Part<Item> | null, known: PartVersions | undefined): PartAnswer<Item> {
   if (!part) return null;
-  const versions = { items: versionOf(part.items), coverage: versionOf(part.coverage) };
+  const versions = { items: jsonDigest(part.items), coverage: jsonDigest(part.coverage) };
   return {
     versions,
     items: versions.items === known?.items ? null : part.items,

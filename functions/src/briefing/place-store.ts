@@ -17,7 +17,7 @@ export type PlaceRecord = {
 };
 
 // A place on a route, and every code that its messages may be filed under
-export type Place = { icao: string; codes: string[] };
+export type RoutePlace = { icao: string; codes: string[] };
 
 export function placeReference(db: Firestore, code: string): DocumentReference<PlaceRecord> {
   return db.collection('places').doc(code);
@@ -37,7 +37,7 @@ export async function readPlaces(db: Firestore, codes: string[]): Promise<Map<st
 
 export function coverageOf(
   records: Map<string, PlaceRecord>,
-  places: Place[],
+  places: RoutePlace[],
   kinds: FeedKind[],
 ): Coverage[] {
   return places.flatMap(({ icao, codes }) =>

@@ -5,12 +5,12 @@ import { icaoSchema } from '@/core/aviation/codes';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 
 import type { StoredMessage } from './message-store';
-import { faaCodeOf, type Place } from './place-store';
+import { faaCodeOf, type RoutePlace } from './place-store';
 
 // A Q-line says EGXX for "several FIRs of this state", which is not a FIR.
 const firSchema = icaoSchema.refine((code) => !code.endsWith('XX'));
 
-export function airfieldPlaces({ airfields }: PlanDocument): Place[] {
+export function airfieldPlaces({ airfields }: PlanDocument): RoutePlace[] {
   return uniqBy(airfields, ({ icao }) => icao).map((airfield) => ({
     icao: airfield.icao,
     codes: compact([airfield.icao, faaCodeOf(airfield)]),
@@ -25,7 +25,7 @@ function firsNamedIn(notices: QueryDocumentSnapshot<StoredMessage>[]): string[] 
 export function firPlaces(
   plan: PlanDocument,
   airfieldNotices: QueryDocumentSnapshot<StoredMessage>[],
-): Place[] {
+): RoutePlace[] {
   const firsAt = (icao: string): string[] =>
     firsNamedIn(airfieldNotices.filter((stored) => stored.get('place') === icao));
   const firs = [

@@ -25,18 +25,19 @@ function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string):
   const checkedJob = { ...job, header: document.flight };
 
   return db.runTransaction(async (transaction) => {
-    const held = (await transaction.get(flightsIn(db).doc(flightId))).data();
-    if (held ? !held.everCrewIds.includes(job.ownerId) : isReservedForOps(flightId)) throw notAssigned();
+    const existing = (await transaction.get(flightsIn(db).doc(flightId))).data();
+    if (existing ? !existing.everCrewIds.includes(job.ownerId) : isReservedForOps(flightId))
+      throw notAssigned();
     if (isReservedForOps(revisionId)) {
       throw new HttpsError('invalid-argument', "An import's id can't hold an underscore.");
     }
     const isStored = await isJobStored(db, transaction, job);
-    if (held?.revisions.some((stamp) => stamp.revisionId === revisionId)) return held;
+    if (existing?.revisions.some((summary) => summary.revisionId === revisionId)) return existing;
 
     await saveRevision(backend, transaction, { ...document, flightId, revisionId }, xml);
     if (!isStored) transaction.create(uploadsIn(db).doc(job.id), job);
-    const flight = held
-      ? revisedByImport(held, checkedJob)
+    const flight = existing
+      ? revisedByImport(existing, checkedJob)
       : { ...withImport(null, flightId, checkedJob), lastUpdatedUtc: backend.now() };
     return saveFlight(backend, transaction, flight);
   });

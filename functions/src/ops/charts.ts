@@ -39,9 +39,9 @@ export async function publishChart(
     publishedUtc: backend.now(),
   };
   const reference = chartReference(backend.db, flightId, chart.id);
-  const held = (await reference.get()).data();
-  if (held?.version === chart.version && held.kind === kind) {
-    return { chart: chartDocSchema.parse(held), isChanged: false };
+  const existing = (await reference.get()).data();
+  if (existing?.version === chart.version && existing.kind === kind) {
+    return { chart: chartDocSchema.parse(existing), isChanged: false };
   }
 
   refuseIfClosed(requireFlight((await flightsIn(backend.db).doc(flightId).get()).data(), flightId));

@@ -6,7 +6,7 @@ import { filedKindOf } from '@/core/api/ops-messages';
 import type { OpsRequest } from '@/core/api/ops-requests';
 
 import type { Backend } from '../backend/backend';
-import { COLLECTION_OF, messagesIn, messagesInForce } from '../briefing/message-store';
+import { COLLECTION_OF, messageCollection, messagesInForce } from '../briefing/message-store';
 import { faaCodeOf, placeReference, readPlaces } from '../briefing/place-store';
 
 const WRITES_PER_BATCH = 500;
@@ -38,7 +38,7 @@ export async function completeSet(
 
   const kept = new Set(keptIds);
   const inForce = await messagesInForce(
-    messagesIn(db, COLLECTION_OF[filedKind]),
+    messageCollection(db, COLLECTION_OF[filedKind]),
     [...places, ...faaCodes],
     now,
   );

@@ -37,10 +37,13 @@ async function changeFlight(
   change: (flight: Flight) => Flight,
 ): Promise<FlightReceipt> {
   const flight = await backend.db.runTransaction(async (transaction) => {
-    const held = requireFlight((await transaction.get(flightsIn(backend.db).doc(flightId))).data(), flightId);
-    const changed = change(held);
-    if (isEqual(changed, held)) return held;
-    refuseIfClosed(held);
+    const existing = requireFlight(
+      (await transaction.get(flightsIn(backend.db).doc(flightId))).data(),
+      flightId,
+    );
+    const changed = change(existing);
+    if (isEqual(changed, existing)) return existing;
+    refuseIfClosed(existing);
     return saveFlight(backend, transaction, changed);
   });
   return receiptFor(backend.auth, flight);

@@ -9,7 +9,7 @@ import { minimaFrom, minimaReference } from '../briefing/minima-store';
 export function setMinima({ db }: Backend, { icao, thresholds }: OpsRequest<'setMinima'>): Promise<Minima[]> {
   return db.runTransaction(async (transaction) => {
     const others = minimaFrom(await transaction.get(minimaReference(db))).filter(
-      (held) => held.icao !== icao,
+      (existing) => existing.icao !== icao,
     );
     const added: Minima[] = thresholds ? [{ ...thresholds, scope: 'company', icao }] : [];
     const entries = sortBy([...others, ...added], ['icao']);

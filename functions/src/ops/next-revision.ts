@@ -4,7 +4,7 @@ import type { Airfield, PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { withFurtherAirfields } from '@/core/readers/plan/airfields';
 import { opsFlightId, type Flight } from '@/core/records/flight/flight-record';
 
-import { versionOf } from '../backend/digest';
+import { jsonDigest } from '../backend/digest';
 import type { AddedPlaces, StoredRevision } from '../flights/plan-store';
 
 function icaoOf(airfield: Airfield): string {
@@ -43,7 +43,7 @@ export function nextRevision(
   return {
     ...document,
     flightId: opsFlightId(document.flight),
-    revisionId: `${versionOf(document)}-${versionOf(addedCodes).slice(0, 6)}`,
+    revisionId: `${jsonDigest(document)}-${jsonDigest(addedCodes).slice(0, 6)}`,
     airfields: [...document.airfields, ...added.airfields],
     // A folder's list, which takes in the plan's, is the one in flying order.
     firs: union(isSubset(named.firs, document.firs) ? named.firs : document.firs, added.firs),

@@ -5,7 +5,7 @@ import { opsNoticeSchema, type OpsNotice } from '@/core/aviation/briefing/briefi
 import { Refusal } from '@/core/aviation/refusal';
 
 import type { Backend } from '../backend/backend';
-import { digestOf, versionOf } from '../backend/digest';
+import { digestOf, jsonDigest } from '../backend/digest';
 import { NEVER } from '../briefing/message-store';
 import { opsNoticesIn } from '../briefing/ops-notice-store';
 
@@ -17,9 +17,9 @@ export async function publishOpsNotice(
   const now = backend.now();
   if (expiresUtc !== null && expiresUtc <= now) throw new Refusal('That expiry time has already passed.');
   const reference = opsNoticesIn(backend.db).doc(id);
-  const held = (await reference.get()).data();
-  const version = versionOf([title, body]);
-  const publishedUtc = held?.version === version ? held.publishedUtc : now;
+  const existing = (await reference.get()).data();
+  const version = jsonDigest([title, body]);
+  const publishedUtc = existing?.version === version ? existing.publishedUtc : now;
 
   const notice = { id, title, body, version, publishedUtc, expiresUtc };
   await reference.set({ ...notice, endsUtc: expiresUtc ?? NEVER });
@@ -32,9 +32,9 @@ export async function expireOpsNotice(
   request: OpsRequest<'expireOpsNotice'>,
 ): Promise<OpsNotice> {
   const reference = opsNoticesIn(backend.db).doc(request.id);
-  const held = (await reference.get()).data();
-  if (!held) throw new HttpsError('not-found', `There is no ops notice ${request.id}.`);
+  const existing = (await reference.get()).data();
+  if (!existing) throw new HttpsError('not-found', `There is no ops notice ${request.id}.`);
   const expiresUtc = request.expiresUtc ?? backend.now();
   await reference.update({ expiresUtc, endsUtc: expiresUtc });
-  return opsNoticeSchema.parse({ ...held, expiresUtc });
+  return opsNoticeSchema.parse({ ...existing, expiresUtc });
 }

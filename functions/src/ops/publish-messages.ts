@@ -2,16 +2,16 @@ import { uniqBy } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { MessageOutcome } from '@/core/api/ops-answers';
-import { filingOf, type FiledKind, type Message } from '@/core/api/ops-messages';
+import { filingOf, type FiledKind, type FeedMessage } from '@/core/api/ops-messages';
 import type { OpsRequest } from '@/core/api/ops-requests';
 import { quotedIdOf } from '@/core/aviation/notices/ids';
 import type { Instant } from '@/core/aviation/time';
 
 import type { Backend } from '../backend/backend';
 import { readEach, whereIn } from '../backend/queries';
-import { COLLECTION_OF, messagesIn } from '../briefing/message-store';
+import { COLLECTION_OF, messageCollection } from '../briefing/message-store';
 import { placeReference, type PlaceRecord } from '../briefing/place-store';
-import { settleMessage } from './decide-message';
+import { decideMessage } from './decide-message';
 
 // Recorded even when nothing changed, so that a phone can tell a quiet feed from a dead one.
 function recordHeard(
@@ -33,12 +33,12 @@ function recordHeard(
 async function sharingWithdrawnNumbers(
   db: Firestore,
   transaction: Transaction,
-  messages: Message[],
+  messages: FeedMessage[],
 ): Promise<DocumentReference[]> {
   const withdrawals = messages.filter(({ kind }) => kind === 'withdrawal').map(filingOf);
   const searches = (['notices', 'sigmets'] as const).map((name) => {
     const ids = withdrawals.filter(({ filedKind }) => COLLECTION_OF[filedKind] === name).map(({ id }) => id);
-    return whereIn(messagesIn(db, name), 'quotedId', ids, transaction);
+    return whereIn(messageCollection(db, name), 'quotedId', ids, transaction);
   });
   return (await Promise.all(searches)).flat().map(({ ref }) => ref);
 }
@@ -51,7 +51,7 @@ export function publishMessages(
   const now = backend.now();
   const filings = messages.map((message) => {
     const filing = filingOf(message);
-    const collection = messagesIn(db, COLLECTION_OF[filing.filedKind]);
+    const collection = messageCollection(db, COLLECTION_OF[filing.filedKind]);
     return {
       ...filing,
       message,
@@ -69,16 +69,16 @@ export function publishMessages(
 
   return db.runTransaction(async (transaction) => {
     const stored = await readEach(transaction, references);
-    const held = new Map(stored.map((document) => [document.ref.path, document.data()]));
+    const existing = new Map(stored.map((document) => [document.ref.path, document.data()]));
     for (const sharing of await sharingWithdrawnNumbers(db, transaction, messages))
       transaction.delete(sharing);
 
     const outcomes = filings.map(({ message, own, quoted }): MessageOutcome => {
-      const isWithdrawn = withdrawnNow.has(quoted.path) || held.get(quoted.path)?.item === null;
+      const isWithdrawn = withdrawnNow.has(quoted.path) || existing.get(quoted.path)?.item === null;
       if (isWithdrawn && message.kind !== 'withdrawal') return 'withdrawn';
-      const { outcome, replacement } = settleMessage(message, held.get(own.path), now);
+      const { outcome, replacement } = decideMessage(message, existing.get(own.path), now);
       if (replacement) {
-        held.set(own.path, replacement);
+        existing.set(own.path, replacement);
         transaction.set(own, replacement);
       }
       return outcome;

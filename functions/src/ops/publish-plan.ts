@@ -15,30 +15,35 @@ import { planXmlPath, readCurrentRevision, saveRevision, type StoredRevision } f
 import { pilotIdsOf, receiptFor, withCrew } from './crew';
 import { isSuperseded, nextRevision } from './next-revision';
 
-type Held = { flight: Flight; revision: StoredRevision };
+type ExistingFlight = { flight: Flight; revision: StoredRevision };
 
-async function readHeld(
+async function readExisting(
   db: Firestore,
   transaction: Transaction,
   flightId: string,
-): Promise<Held | undefined> {
+): Promise<ExistingFlight | undefined> {
   const flight = (await transaction.get(flightsIn(db).doc(flightId))).data();
   // A revision never changes, so it needs no lock.
   return flight && { flight, revision: await readCurrentRevision(db, flight, null) };
 }
 
-function outcomeOf(revision: StoredRevision, held: Held | undefined): PlanOutcome {
-  if (!held) return 'created';
-  if (revision.revisionId === held.revision.revisionId) return 'unchanged';
-  return isSuperseded(revision, held.revision, held.flight) ? 'superseded' : 'revised';
+function outcomeOf(revision: StoredRevision, existing: ExistingFlight | undefined): PlanOutcome {
+  if (!existing) return 'created';
+  if (revision.revisionId === existing.revision.revisionId) return 'unchanged';
+  return isSuperseded(revision, existing.revision, existing.flight) ? 'superseded' : 'revised';
 }
 
 function flightWith(revision: StoredRevision, flight: Flight | undefined, now: Instant): Flight {
-  const stamp = { revisionId: revision.revisionId, issuedUtc: now, onlyForId: null, header: revision.flight };
+  const summary = {
+    revisionId: revision.revisionId,
+    issuedUtc: now,
+    onlyForId: null,
+    header: revision.flight,
+  };
   if (flight) {
     // Revisions are ordered by this time, and two servers' clocks can differ a little.
     const lastUtc = currentRevision(flight, null).issuedUtc;
-    return withRevision(flight, { ...stamp, issuedUtc: lastUtc > now ? lastUtc : now });
+    return withRevision(flight, { ...summary, issuedUtc: lastUtc > now ? lastUtc : now });
   }
   return {
     ...revision.flight,
@@ -46,7 +51,7 @@ function flightWith(revision: StoredRevision, flight: Flight | undefined, now: I
     ownerId: null,
     crewIds: [],
     everCrewIds: [],
-    revisions: [stamp],
+    revisions: [summary],
     isCancelled: false,
     receivedUtc: null,
     lastUpdatedUtc: now,
@@ -81,15 +86,15 @@ export async function publishPlan(
   const pilotIds = await pilotIdsOf(auth, crew);
 
   const { flight, outcome } = await db.runTransaction(async (transaction) => {
-    const held = await readHeld(db, transaction, opsFlightId(document.flight));
-    const revision = nextRevision(document, named, held?.revision);
-    const outcome = outcomeOf(revision, held);
-    const keepsPlan = held !== undefined && outcome !== 'revised';
+    const existing = await readExisting(db, transaction, opsFlightId(document.flight));
+    const revision = nextRevision(document, named, existing?.revision);
+    const outcome = outcomeOf(revision, existing);
+    const keepsPlan = existing !== undefined && outcome !== 'revised';
     const flight = withCrew(
-      keepsPlan ? held.flight : flightWith(revision, held?.flight, backend.now()),
+      keepsPlan ? existing.flight : flightWith(revision, existing?.flight, backend.now()),
       pilotIds,
     );
-    if (isEqual(flight, held?.flight)) return { flight, outcome };
+    if (isEqual(flight, existing?.flight)) return { flight, outcome };
 
     refuseIfClosed(flight);
     if (!keepsPlan) {

@@ -1,7 +1,7 @@
 import { mapValues, pick, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { FlightStatus, PilotStatus } from '@/core/api/ops-answers';
+import type { FlightProgress, PilotProgress } from '@/core/api/ops-answers';
 import type { OpsRequest } from '@/core/api/ops-requests';
 import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { PART_NAMES } from '@/core/aviation/briefing/parts';
@@ -31,7 +31,7 @@ function unreadBy(
   notices: OpsNotice[],
   marks: Entry[],
   now: Instant,
-): PilotStatus['unreadNotices'] {
+): PilotProgress['unreadNotices'] {
   const own = marks.filter(({ ownerId }) => ownerId === pilotId);
   return opsNoticesInForce(notices, own, now)
     .filter(({ isRead }) => !isRead)
@@ -41,7 +41,7 @@ function unreadBy(
 function progressOf(
   pilotId: string,
   { flight, packages, report }: ReportedFlight,
-): Pick<PilotStatus, 'briefing' | 'signedUtc'> {
+): Pick<PilotProgress, 'briefing' | 'signedUtc'> {
   const gathered = packages.find((record) => record.pilotId === pilotId);
   const signOff = report.signOffs.find((signed) => signed.pilotId === pilotId && signed.isForFlownPlan);
   const briefing = gathered && {
@@ -55,7 +55,7 @@ function progressOf(
 export async function readStatuses(
   backend: Backend,
   { flightIds }: OpsRequest<'readStatuses'>,
-): Promise<FlightStatus[]> {
+): Promise<FlightProgress[]> {
   const { db, auth } = backend;
   const now = backend.now();
   const [flights, notices] = await Promise.all([readFlights(db, flightIds), currentOpsNotices(db, now)]);

@@ -3,7 +3,7 @@ import { needsAttention } from '@/core/review/needs-attention';
 import type { AttentionItem, Review } from '@/core/review/review-types';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 
 // Worst first
 export function useAttention(review: Review): AttentionItem[] {

@@ -7,7 +7,7 @@ import { compareSnapshots } from '@/core/review/what-changed';
 import { createDerived } from '@/store/derived';
 import { useBriefing, useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 import { useMinima, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
 
 export type ChangesSince = 'update' | 'signOff';

@@ -13,13 +13,13 @@ import { usePilot } from '@/store/hooks/use-pilot';
 export function RecalculateRow(): ReactNode {
   const { openPage } = usePageOpener();
   const { figures, warnings, saved } = useCurrentLoad();
-  const source = saved[0] ? `saved ${formatTime(saved[0].madeUtc)}` : 'as planned';
+  const link = saved[0] ? `saved ${formatTime(saved[0].madeUtc)}` : 'as planned';
 
   return (
     <ListRow
       icon="bar-chart-2"
       title="Recalculate"
-      detail={warnings.join('\n') || `Margin ${formatKg(figures.marginKg)} · ${source}`}
+      detail={warnings.join('\n') || `Margin ${formatKg(figures.marginKg)} · ${link}`}
       detailTone={warnings.length > 0 ? 'warning' : 'quiet'}
       onPress={() => openPage('recalculate')}
     />

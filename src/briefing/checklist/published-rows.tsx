@@ -10,9 +10,9 @@ import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
 import { AppText } from '@/components/app-text';
 import { WeatherChip } from '@/components/weather-chip';
 import { observedNow } from '@/core/aviation/weather/judgement';
-import { countHeld } from '@/core/review/coverage';
+import { countCoverage } from '@/core/review/coverage';
 import { useBriefing } from '@/store/hooks/use-briefing';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 import { useOpsNotices } from '@/store/hooks/use-pilot';
 
 export function WeatherRow(): ReactNode {
@@ -43,7 +43,7 @@ export function WeatherRow(): ReactNode {
 
 export function AreaRow(): ReactNode {
   const { openPage } = usePageOpener();
-  const held = useReview().firs.flatMap(({ coverage }) => [
+  const coverages = useReview().firs.flatMap(({ coverage }) => [
     coverage.SIGMET,
     coverage.FIR_NOTAM,
     coverage.ASHTAM,
@@ -54,7 +54,7 @@ export function AreaRow(): ReactNode {
       icon="globe"
       title="Area"
       names={['area', 'sigmets']}
-      detail={keepUnitsOnLine(countHeld(held)) || 'No FIRs are known'}
+      detail={keepUnitsOnLine(countCoverage(coverages)) || 'No FIRs are known'}
       onPress={() => openPage('area')}
     />
   );

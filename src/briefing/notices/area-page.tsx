@@ -18,8 +18,8 @@ import type { FirReview } from '@/core/review/review-types';
 const PARTS = ['area', 'sigmets'] as const;
 
 function asPlace({ fir, coverage, notices, sigmets }: FirReview): NoticePlace {
-  const held = [coverage.SIGMET, coverage.FIR_NOTAM, coverage.ASHTAM];
-  return { icao: fir, title: `${fir} FIR`, coverage: held, notices, sigmets };
+  const coverages = [coverage.SIGMET, coverage.FIR_NOTAM, coverage.ASHTAM];
+  return { icao: fir, title: `${fir} FIR`, coverage: coverages, notices, sigmets };
 }
 
 export function AreaPage(): ReactNode {

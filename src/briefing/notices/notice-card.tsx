@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LEVEL_LOOKS } from '@/briefing/level-looks';
-import type { ListedMessage } from '@/briefing/notices/notice-rows';
+import type { ListedNotice } from '@/briefing/notices/notice-rows';
 import { RunwayThirds } from '@/briefing/notices/runway-thirds';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
@@ -10,9 +10,9 @@ import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { describeValidity } from '@/core/aviation/notices/validity';
 
-type MessageCardProps = { listed: ListedMessage; isHighlighted: boolean };
+type NoticeCardProps = { listed: ListedNotice; isHighlighted: boolean };
 
-export function MessageCard({ listed, isHighlighted }: MessageCardProps): ReactNode {
+export function NoticeCard({ listed, isHighlighted }: NoticeCardProps): ReactNode {
   const { message, label, name, alert, whyNotInForce } = listed;
 
   return (

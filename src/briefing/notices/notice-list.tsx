@@ -3,7 +3,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CoverageCard } from '@/briefing/notices/coverage-card';
-import { MessageCard } from '@/briefing/notices/notice-card';
+import { NoticeCard } from '@/briefing/notices/notice-card';
 import { noticeRows, type NoticePlace, type NoticeRow } from '@/briefing/notices/notice-rows';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
@@ -54,6 +54,6 @@ function RowContent({ row, isHighlighted }: { row: NoticeRow; isHighlighted: boo
     case 'heading':
       return <SectionLabel>{row.text}</SectionLabel>;
     case 'message':
-      return <MessageCard listed={row.listed} isHighlighted={isHighlighted} />;
+      return <NoticeCard listed={row.listed} isHighlighted={isHighlighted} />;
   }
 }

@@ -6,7 +6,7 @@ import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { NoticeGroups, RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { feedName } from '@/core/review/coverage';
 import { alertOfNotice } from '@/core/review/levels';
-import type { FirReview, Held } from '@/core/review/review-types';
+import type { FirReview, PlaceCoverage } from '@/core/review/review-types';
 
 const WORST_FIRST = ['warning', 'caution', null] as const;
 
@@ -15,12 +15,12 @@ export type NoticePlace = {
   icao: string;
   // Left out where the page is about this place alone
   title?: string;
-  coverage: Held[];
+  coverage: PlaceCoverage[];
   notices: NoticeGroups;
   sigmets: FirReview['sigmets'];
 };
 
-export type ListedMessage = {
+export type ListedNotice = {
   message: Notice | Sigmet;
   // "Runway 01/19 closed"
   label: string;
@@ -33,16 +33,16 @@ export type ListedMessage = {
 export type NoticeRow = { key: string } & (
   | { type: 'place'; place: NoticePlace }
   | { type: 'heading'; text: string }
-  | { type: 'message'; listed: ListedMessage }
+  | { type: 'message'; listed: ListedNotice }
 );
 
-function listNotice(ranked: RankedNotice): ListedMessage {
+function listNotice(ranked: RankedNotice): ListedNotice {
   const { notice, label, whyNotInForce } = ranked;
   const name = [notice.location, feedName(notice.type), notice.number].filter(Boolean).join(' ');
   return { message: notice, label, name, alert: whyNotInForce ? null : alertOfNotice(ranked), whyNotInForce };
 }
 
-function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): ListedMessage {
+function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): ListedNotice {
   const alert = isWorstHazard(sigmet.hazard) ? 'warning' : 'caution';
   return {
     message: sigmet,
@@ -55,7 +55,7 @@ function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): Listed
 
 function groupRows(place: NoticePlace, isInForce: boolean, query: string): NoticeRow[] {
   const sigmets = place.sigmets
-    .filter((held) => held.isInForce === isInForce)
+    .filter((reviewed) => reviewed.isInForce === isInForce)
     .filter(({ sigmet }) => matchesQuery(`${sigmet.hazard} ${sigmet.text}`, query));
   const notices = searchNotices(isInForce ? place.notices.inForce : place.notices.notInForce, query);
   const messages = [...sigmets.map(listSigmet), ...notices.map(listNotice)];

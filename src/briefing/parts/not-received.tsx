@@ -5,7 +5,7 @@ import type { PartName } from '@/core/aviation/briefing/parts';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useActivity } from '@/store/hooks/use-flight-list';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useIsOnline } from '@/store/hooks/use-phone';
+import { useIsOnline } from '@/store/hooks/use-app';
 import { useSync } from '@/sync/use-sync';
 
 const TITLE = 'Not received';

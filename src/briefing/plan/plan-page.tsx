@@ -26,8 +26,8 @@ export function PlanPage(): ReactNode {
 
   return (
     <PageFrame title="Flight plan" subtitle={planName(plan) + made}>
-      {plan.sumFaults.map((fault) => (
-        <Banner key={fault} tone="caution" message={fault} />
+      {plan.sumFaults.map((error) => (
+        <Banner key={error} tone="caution" message={error} />
       ))}
       {plan.isReroute && (
         <Banner message="Made in flight: it starts en route, with the fuel on board there." />

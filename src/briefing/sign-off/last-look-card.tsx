@@ -13,7 +13,7 @@ import { formatCount } from '@/core/aviation/figures';
 import { formatAge } from '@/core/aviation/time-format';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 
 // What should give a pilot pause before signing. None of it blocks the sign-off.
 export function LastLookCard(): ReactNode {

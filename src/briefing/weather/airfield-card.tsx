@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { TafLines } from '@/briefing/weather/taf-lines';
-import { ReportBlock } from '@/briefing/weather/weather-block';
+import { WeatherBlock } from '@/briefing/weather/weather-block';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -13,26 +13,26 @@ import { Tappable } from '@/components/tappable';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
 import { observedNow } from '@/core/aviation/weather/judgement';
-import { countHeld, describeCoverage } from '@/core/review/coverage';
+import { countCoverage, describeCoverage } from '@/core/review/coverage';
 import { alertOfNotice } from '@/core/review/levels';
 import type { AirfieldReview } from '@/core/review/review-types';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 
 type AirfieldCardProps = { review: AirfieldReview; isHighlighted: boolean };
 
 export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): ReactNode {
   const { airfield, metar, taf, forecast, window, coverage } = review;
-  const { openSource } = usePageOpener();
+  const { openLink } = usePageOpener();
   const now = useNow();
   const observed = observedNow(review, now);
-  const openNotices = (): void => openSource({ page: 'airfield', place: airfield.icao });
+  const openNotices = (): void => openLink({ page: 'airfield', place: airfield.icao });
 
   return (
     <Card isHighlighted={isHighlighted} className="px-4 pb-1">
       <AirfieldLink review={review} onPress={openNotices} />
       {/* A tap anywhere opens the notices, but a screen reader still steps through the reports. */}
       <Pressable accessible={false} onPress={openNotices}>
-        <ReportBlock
+        <WeatherBlock
           title="METAR"
           judgement={{ ...observed, label: COLOUR_LABELS[observed.colour] }}
           ages={[
@@ -41,14 +41,14 @@ export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): Reac
           ]}
         >
           {metar && <AppText variant="mono">{keepSignsOnLine(metar.raw)}</AppText>}
-        </ReportBlock>
-        <ReportBlock
+        </WeatherBlock>
+        <WeatherBlock
           title={`Forecast for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}
           judgement={forecast}
           ages={[taf && `Issued ${formatAge(taf.obsTimeUtc, now)}`, describeCoverage(coverage.TAF, now).age]}
         >
           {taf && <TafLines forecast={forecast} />}
-        </ReportBlock>
+        </WeatherBlock>
       </Pressable>
     </Card>
   );
@@ -72,7 +72,7 @@ function AirfieldLink({ review, onPress }: { review: AirfieldReview; onPress: ()
           </AppText>
         </View>
         <AppText variant="small" tone="action">
-          {countHeld([coverage.NOTAM, coverage.SNOWTAM])}
+          {countCoverage([coverage.NOTAM, coverage.SNOWTAM])}
         </AppText>
         {worst && alertOfNotice(worst) === 'warning' && (
           <Pill tone="warning" icon="alert-octagon" label={worst.label} />

@@ -6,7 +6,7 @@ import { Banner } from '@/components/banner';
 import { WeatherChip } from '@/components/weather-chip';
 import type { Judgement } from '@/core/aviation/weather/judgement';
 
-type ReportBlockProps = {
+type WeatherBlockProps = {
   title: string;
   judgement: Judgement & { label: string };
   // The report's own age, then its feed's
@@ -15,7 +15,7 @@ type ReportBlockProps = {
   children: ReactNode;
 };
 
-export function ReportBlock({ title, judgement, ages, children }: ReportBlockProps): ReactNode {
+export function WeatherBlock({ title, judgement, ages, children }: WeatherBlockProps): ReactNode {
   return (
     <View className="gap-2 border-t border-rule py-3">
       <View className="flex-row flex-wrap items-center gap-2">

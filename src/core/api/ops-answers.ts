@@ -23,7 +23,7 @@ export type PlanReceipt = FlightReceipt & {
 
 export type MessageOutcome = 'published' | 'unchanged' | 'superseded' | 'withdrawn' | 'ended' | 'postdated';
 
-export type PilotStatus = Pick<User, 'id' | 'email' | 'name'> & {
+export type PilotProgress = Pick<User, 'id' | 'email' | 'name'> & {
   // False once the account is disabled or is no longer crew
   canSignIn: boolean;
   // The last Update data, and what it could not give
@@ -32,9 +32,9 @@ export type PilotStatus = Pick<User, 'id' | 'email' | 'name'> & {
   signedUtc: Instant | null;
 };
 
-export type FlightStatus = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' | 'isCancelled'> &
+export type FlightProgress = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' | 'isCancelled'> &
   Pick<FlightReport, 'flightNumber' | 'date' | 'depIcao' | 'destIcao' | 'ofpNumber'> & {
-    crew: PilotStatus[];
+    crew: PilotProgress[];
     times: Record<TimeFieldName, Instant | null>;
     lastWaypoint: ReportedWaypoint | null;
   };
@@ -62,6 +62,6 @@ export type OpsAnswers = {
   listUsers: Account[];
   // Flight ids, by scheduled departure
   findFlights: string[];
-  readStatuses: FlightStatus[];
+  readStatuses: FlightProgress[];
   readReports: FlightReport[];
 };

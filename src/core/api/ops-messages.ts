@@ -13,7 +13,7 @@ export const placeSchema = z
   .regex(/^[A-Z0-9]{3,4}$/, 'A place is a code of three or four characters');
 
 // One thing from a feed, for one place
-export const messageSchema = z
+export const feedMessageSchema = z
   .discriminatedUnion('kind', [
     z.object({ kind: z.literal('weather'), item: weatherReportSchema }),
     z.object({ kind: z.literal('notice'), item: noticeSchema }),
@@ -21,7 +21,7 @@ export const messageSchema = z
     z.object({ kind: z.literal('withdrawal'), item: withdrawalSchema }),
   ])
   .refine(({ item }) => JSON.stringify(item).length <= MAX_STORED_CHARACTERS, 'it is too long to store');
-export type Message = z.infer<typeof messageSchema>;
+export type FeedMessage = z.infer<typeof feedMessageSchema>;
 
 // Its text does not always tell whether a NOTAM is for an airfield or a FIR, so both are filed alike.
 export type FiledKind = Exclude<FeedKind, 'FIR_NOTAM'>;
@@ -31,7 +31,7 @@ export function filedKindOf(kind: FeedKind): FiledKind {
 }
 
 // Where a message is kept. A withdrawal takes the place of its target.
-export function filingOf({ kind, item }: Message): { id: string; place: string; filedKind: FiledKind } {
+export function filingOf({ kind, item }: FeedMessage): { id: string; place: string; filedKind: FiledKind } {
   switch (kind) {
     case 'weather':
       return { id: `${item.icao}_${item.type}`, place: item.icao, filedKind: item.type };

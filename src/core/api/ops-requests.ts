@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { messageSchema, placeSchema } from '@/core/api/ops-messages';
+import { feedMessageSchema, placeSchema } from '@/core/api/ops-messages';
 import { chartKindSchema, feedKindSchema } from '@/core/aviation/briefing/briefing-schema';
 import { idSchema } from '@/core/aviation/codes';
 import { planDocumentSchema } from '@/core/aviation/plan/plan-schema';
@@ -26,7 +26,7 @@ const flightIdsSchema = z.object({ flightIds: z.array(idSchema).max(MAX_REPORTS_
 export const opsRequestSchemas = {
   publishPlan: placesSchema.extend({ xml: z.string(), crew: z.array(emailSchema) }),
   addPlaces: placesSchema.extend({ flightId: idSchema }),
-  publishMessages: z.object({ messages: z.array(messageSchema).max(MAX_MESSAGES_PER_CALL) }),
+  publishMessages: z.object({ messages: z.array(feedMessageSchema).max(MAX_MESSAGES_PER_CALL) }),
   completeSet: z.object({ kind: feedKindSchema, places: z.array(placeSchema), keptIds: z.array(idSchema) }),
   publishChart: z.object({
     flightId: idSchema,

@@ -7,6 +7,6 @@ export function foldText(text: string): string {
 }
 
 // A few characters that change when the words do.
-export function versionOf(text: string): string {
+export function textHash(text: string): string {
   return hash(foldText(text));
 }

@@ -12,7 +12,7 @@ const FRACTION = /^\d[\d\s,]*[.,]\d*$|^[.,]\d+$/;
 
 type TypedFigureSchema = z.ZodType<number, string>;
 
-function faultIn(text: string, unit: string, max: number): string {
+function errorIn(text: string, unit: string, max: number): string {
   if (POINT_BEFORE_THREE_DIGITS.test(text)) return 'Leave out the point: it could mean decimals or thousands';
   if (!WHOLE.test(text) && FRACTION.test(text)) return `Enter whole ${unit}, with no decimals`;
   return `Enter whole ${unit} from 0 to ${formatFigure(max)}`;
@@ -26,7 +26,7 @@ export function typedFigureSchema(unit: string, max: number): TypedFigureSchema 
     .transform((text, context) => {
       const figure = Number(text.replace(/\D/g, ''));
       if (WHOLE.test(text) && figure <= max) return figure;
-      context.addIssue({ code: 'custom', message: faultIn(text, unit, max) });
+      context.addIssue({ code: 'custom', message: errorIn(text, unit, max) });
       return z.NEVER;
     });
 }

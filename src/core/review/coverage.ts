@@ -4,7 +4,7 @@ import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
 import { formatFigure } from '@/core/aviation/figures';
 import type { Instant } from '@/core/aviation/time';
 import { formatAge } from '@/core/aviation/time-format';
-import type { Held } from '@/core/review/review-types';
+import type { PlaceCoverage } from '@/core/review/review-types';
 
 type CoverageState = 'some' | 'noneInForce' | 'notReceived';
 
@@ -17,20 +17,20 @@ type CoverageWords = {
 };
 
 // An empty list means "none" only when ops said that the set was complete.
-export function coverageState({ count, isComplete, publishedUtc }: Held): CoverageState {
+export function coverageState({ count, isComplete, publishedUtc }: PlaceCoverage): CoverageState {
   if (count > 0) return 'some';
   return isComplete && publishedUtc !== null ? 'noneInForce' : 'notReceived';
 }
 
-export function describeCoverage(held: Held, now: Instant): CoverageWords {
-  const state = coverageState(held);
+export function describeCoverage(coverage: PlaceCoverage, now: Instant): CoverageWords {
+  const state = coverageState(coverage);
   const summaries: Record<CoverageState, string> = {
-    some: `${formatFigure(held.count)} ${held.kind === 'FIR_NOTAM' ? 'NOTAM' : held.kind}`,
+    some: `${formatFigure(coverage.count)} ${coverage.kind === 'FIR_NOTAM' ? 'NOTAM' : coverage.kind}`,
     noneInForce: 'None in force',
     notReceived: 'Not received',
   };
   const event = state === 'notReceived' ? 'no complete set, last message' : 'published';
-  const age = held.publishedUtc && `${event} ${formatAge(held.publishedUtc, now)}`;
+  const age = coverage.publishedUtc && `${event} ${formatAge(coverage.publishedUtc, now)}`;
   return { state, summary: summaries[state], age };
 }
 
@@ -39,17 +39,17 @@ export function feedName(kind: FeedKind): string {
 }
 
 // "No ASHTAM" is said only when every place has had a complete set.
-function countKind(name: string, held: Held[]): string {
-  const count = sumBy(held, (place) => place.count);
+function countKind(name: string, coverage: PlaceCoverage[]): string {
+  const count = sumBy(coverage, (place) => place.count);
   if (count > 0) return `${formatFigure(count)} ${name}`;
-  return held.every((place) => coverageState(place) === 'noneInForce')
+  return coverage.every((place) => coverageState(place) === 'noneInForce')
     ? `no ${name}`
     : `${name} not received`;
 }
 
 // "2 SIGMET · 14 NOTAM · no ASHTAM", summed over the places
-export function countHeld(held: Held[]): string {
-  const byName = groupBy(held, ({ kind }) => feedName(kind));
+export function countCoverage(coverage: PlaceCoverage[]): string {
+  const byName = groupBy(coverage, ({ kind }) => feedName(kind));
   const counts = Object.entries(byName).map(([name, ofKind]) => countKind(name, ofKind));
   return upperFirst(counts.join(' · '));
 }

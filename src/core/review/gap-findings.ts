@@ -6,14 +6,14 @@ import { minutesBetween, type Instant } from '@/core/aviation/time';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { isOldMetar } from '@/core/aviation/weather/judgement';
 import { coverageState } from '@/core/review/coverage';
-import type { Finding, Held, Review, Source } from '@/core/review/review-types';
+import type { Finding, PlaceCoverage, Review, BriefingLink } from '@/core/review/review-types';
 
 // No SIGMET lasts longer, so after this a silent feed says nothing about now.
 const SILENT_AFTER_HOURS = 6;
 // The forecasts and closures are judged for an hour either side.
 const LATE_AFTER_MINUTES = 60;
 
-const PAGE_OF_PART: Record<PartName, Source['page']> = {
+const PAGE_OF_PART: Record<PartName, BriefingLink['page']> = {
   weather: 'weather',
   notices: 'weather',
   area: 'area',
@@ -38,11 +38,11 @@ export function gapFindings(review: Review, parts: PartStatuses, now: Instant): 
   if (Object.values(PART_OF_KIND).every((name) => parts[name].fetchedUtc === null)) {
     return [gap('Briefing not received', 'Press Update data', 'weather')];
   }
-  const held = [...review.airfields, ...review.firs]
-    .flatMap(({ coverage }): Held[] => Object.values(coverage))
+  const coverages = [...review.airfields, ...review.firs]
+    .flatMap(({ coverage }): PlaceCoverage[] => Object.values(coverage))
     .filter(({ kind }) => parts[PART_OF_KIND[kind]].fetchedUtc !== null);
-  const missing = held.filter((entry) => coverageState(entry) === 'notReceived');
-  const silent = held.filter((entry) => coverageState(entry) !== 'notReceived' && isSilent(entry, now));
+  const missing = coverages.filter((entry) => coverageState(entry) === 'notReceived');
+  const silent = coverages.filter((entry) => coverageState(entry) !== 'notReceived' && isSilent(entry, now));
   const noFirs = gap('No FIRs known for this route', 'FIR notices and SIGMETs are not checked', 'area');
 
   return [
@@ -55,8 +55,8 @@ export function gapFindings(review: Review, parts: PartStatuses, now: Instant): 
   ];
 }
 
-function gap(title: string, detail: string, page: Source['page']): Finding {
-  return { key: title, level: 'unknown', title, detail, source: { page }, concerns: 'data' };
+function gap(title: string, detail: string, page: BriefingLink['page']): Finding {
+  return { key: title, level: 'unknown', title, detail, link: { page }, concerns: 'data' };
 }
 
 function partGaps(name: PartName, parts: PartStatuses, now: Instant): Finding[] {
@@ -73,15 +73,15 @@ function partGaps(name: PartName, parts: PartStatuses, now: Instant): Finding[] 
 }
 
 // One line for each kind, naming its places
-function placeGaps(entries: Held[], fault: string): Finding[] {
+function placeGaps(entries: PlaceCoverage[], problem: string): Finding[] {
   return uniq(entries.map(({ kind }) => kind)).map((kind) => {
     const places = uniq(entries.filter((entry) => entry.kind === kind).map(({ place }) => place));
-    return gap(`${kind.replace('_', ' ')} ${fault}`, places.join(', '), PAGE_OF_PART[PART_OF_KIND[kind]]);
+    return gap(`${kind.replace('_', ' ')} ${problem}`, places.join(', '), PAGE_OF_PART[PART_OF_KIND[kind]]);
   });
 }
 
 // Weather reports are left out because they carry their own times.
-function isSilent({ kind, publishedUtc }: Held, now: Instant): boolean {
+function isSilent({ kind, publishedUtc }: PlaceCoverage, now: Instant): boolean {
   if (PART_OF_KIND[kind] === 'weather' || publishedUtc === null) return false;
   return minutesBetween(publishedUtc, now) > SILENT_AFTER_HOURS * 60;
 }

@@ -61,7 +61,7 @@ function weatherFinding(
       level: ALERT_OF_COLOUR[colour] ?? (isByLowerOverride ? 'caution' : 'unknown'),
       title,
       detail: `${roleLabel} · ${reason}${isByLowerOverride ? ' · by your lower minima' : ''}`,
-      source: { page: 'weather', place: airfield.icao },
+      link: { page: 'weather', place: airfield.icao },
       concerns: airfield.role,
     },
   ];
@@ -73,7 +73,7 @@ function limitFinding(warning: string): Finding {
     level: 'warning',
     title: warning,
     detail: 'Weights and fuel',
-    source: { page: 'recalculate' },
+    link: { page: 'recalculate' },
     concerns: 'limits',
   };
 }

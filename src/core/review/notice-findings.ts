@@ -46,7 +46,7 @@ function findingsAt({ code, label: placeLabel, concerns }: Place, notices: Ranke
       level: alertOfNotice(ranked) ?? 'caution',
       title: `${code} ${midSentence(label)}`,
       detail: `${placeLabel} · ${count > 1 ? `${count} notices` : (notice.schedule ?? describeValidity(notice))}`,
-      source: { page: concerns === 'area' ? 'area' : 'airfield', place: code, itemId: notice.id },
+      link: { page: concerns === 'area' ? 'area' : 'airfield', place: code, itemId: notice.id },
       concerns,
     };
   });
@@ -58,7 +58,7 @@ function sigmetFinding(sigmet: Sigmet): Finding {
     level: isWorstHazard(sigmet.hazard) ? 'warning' : 'caution',
     title: `${sigmet.fir} SIGMET: ${midSentence(sigmet.hazard)}`,
     detail: describeValidity(sigmet),
-    source: { page: 'area', place: sigmet.fir, itemId: sigmet.id },
+    link: { page: 'area', place: sigmet.fir, itemId: sigmet.id },
     concerns: 'area',
   };
 }

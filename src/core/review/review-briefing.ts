@@ -16,7 +16,7 @@ import type {
   AirfieldReview,
   FirReview,
   FlightTimes,
-  Held,
+  PlaceCoverage,
   Review,
   Timing,
 } from '@/core/review/review-types';
@@ -69,10 +69,10 @@ function reviewAirfield(airfield: Airfield, context: Context): AirfieldReview {
     forecast: forecastFor(taf, window, minima),
     notices: rankNotices(notices, allWindows),
     coverage: {
-      METAR: held(briefing, icao, 'METAR', metar ? 1 : 0),
-      TAF: held(briefing, icao, 'TAF', taf ? 1 : 0),
-      NOTAM: held(briefing, icao, 'NOTAM', notices.length - snowtamCount),
-      SNOWTAM: held(briefing, icao, 'SNOWTAM', snowtamCount),
+      METAR: coverageAt(briefing, icao, 'METAR', metar ? 1 : 0),
+      TAF: coverageAt(briefing, icao, 'TAF', taf ? 1 : 0),
+      NOTAM: coverageAt(briefing, icao, 'NOTAM', notices.length - snowtamCount),
+      SNOWTAM: coverageAt(briefing, icao, 'SNOWTAM', snowtamCount),
     },
   };
 }
@@ -94,14 +94,14 @@ function reviewFir(fir: string, { briefing, times, noticesAt }: Context): FirRev
       ({ sigmet }) => Number(!isWorstHazard(sigmet.hazard)),
     ]),
     coverage: {
-      FIR_NOTAM: held(briefing, fir, 'FIR_NOTAM', notices.length - ashtamCount),
-      ASHTAM: held(briefing, fir, 'ASHTAM', ashtamCount),
-      SIGMET: held(briefing, fir, 'SIGMET', sigmets.length),
+      FIR_NOTAM: coverageAt(briefing, fir, 'FIR_NOTAM', notices.length - ashtamCount),
+      ASHTAM: coverageAt(briefing, fir, 'ASHTAM', ashtamCount),
+      SIGMET: coverageAt(briefing, fir, 'SIGMET', sigmets.length),
     },
   };
 }
 
-function held({ coverage }: Briefing, place: string, kind: FeedKind, count: number): Held {
+function coverageAt({ coverage }: Briefing, place: string, kind: FeedKind, count: number): PlaceCoverage {
   const published = coverage.find((entry) => entry.place === place && entry.kind === kind);
   return { place, kind, publishedUtc: null, isComplete: false, ...published, count };
 }

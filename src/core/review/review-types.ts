@@ -22,7 +22,7 @@ export type FlightTimes = {
 };
 
 // What was published of one kind for one place, and how many items of it the phone holds
-export type Held = Coverage & { count: number };
+export type PlaceCoverage = Coverage & { count: number };
 
 // One for each role of an airfield
 export type AirfieldReview = {
@@ -34,7 +34,7 @@ export type AirfieldReview = {
   taf: WeatherReport | null;
   forecast: Forecast;
   notices: NoticeGroups;
-  coverage: Record<'METAR' | 'TAF' | 'NOTAM' | 'SNOWTAM', Held>;
+  coverage: Record<'METAR' | 'TAF' | 'NOTAM' | 'SNOWTAM', PlaceCoverage>;
 };
 
 export type FirReview = {
@@ -42,11 +42,11 @@ export type FirReview = {
   window: TimeWindow;
   notices: NoticeGroups;
   sigmets: { sigmet: Sigmet; isInForce: boolean }[];
-  coverage: Record<'FIR_NOTAM' | 'ASHTAM' | 'SIGMET', Held>;
+  coverage: Record<'FIR_NOTAM' | 'ASHTAM' | 'SIGMET', PlaceCoverage>;
 };
 
 // Where in the briefing an item can be read in full
-export type Source = {
+export type BriefingLink = {
   page: 'airfield' | 'weather' | 'area' | 'charts' | 'opsNotices' | 'recalculate' | 'minima';
   // An airfield or a FIR
   place?: string;
@@ -59,7 +59,7 @@ export type AttentionItem = {
   level: 'warning' | 'caution' | 'unknown';
   title: string;
   detail: string;
-  source: Source;
+  link: BriefingLink;
 };
 
 // An attention item with the part of the flight that it concerns, which orders those of one level
@@ -82,7 +82,7 @@ export type Change = {
   level: 'warning' | 'caution' | 'info';
   title: string;
   detail: string;
-  source: Source;
+  link: BriefingLink;
 };
 
 export type Changes = {

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Briefing, ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
-import { versionOf } from '@/core/aviation/message-text';
+import { textHash } from '@/core/aviation/message-text';
 import { classifyNotice } from '@/core/aviation/notices/classify-notice';
 import { isWorstHazard } from '@/core/aviation/notices/hazard';
 import { notamId } from '@/core/aviation/notices/ids';
@@ -65,7 +65,7 @@ function noticeItem(notice: Notice): SnapshotItem {
     place: location,
     id,
     // A notice from a flight folder has its times outside its text.
-    version: versionOf([text, validFrom, validTo, schedule].join()),
+    version: textHash([text, validFrom, validTo, schedule].join()),
     level: alertOfNotice(classification) ?? 'info',
     label: midSentence(classification.label),
     endUtc: firmEndOf(notice),
@@ -78,7 +78,7 @@ function sigmetItem({ id, fir, text, hazard, validTo }: Sigmet): SnapshotItem {
     kind: 'SIGMET',
     place: fir,
     id,
-    version: versionOf(text),
+    version: textHash(text),
     level: isWorstHazard(hazard) ? 'warning' : 'caution',
     label: midSentence(hazard),
     endUtc: validTo,

@@ -2,7 +2,7 @@ import { maxBy, unionBy } from 'es-toolkit';
 
 import { COLOUR_LABELS, SEVERITY } from '@/core/aviation/weather/colour';
 import { forecastFor } from '@/core/aviation/weather/forecast';
-import { splitReport } from '@/core/aviation/weather/heading';
+import { splitHeading } from '@/core/aviation/weather/heading';
 import { judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 import { ALERT_OF_COLOUR, midSentence } from '@/core/review/levels';
@@ -16,7 +16,7 @@ export function weatherChanges(
 ): (Change | null)[] {
   return unionBy(after, before, keyOf).map((report) => {
     const old = before.find((candidate) => keyOf(candidate) === keyOf(report));
-    const common = { key: keyOf(report), source: { page: 'weather', place: report.icao } } as const;
+    const common = { key: keyOf(report), link: { page: 'weather', place: report.icao } } as const;
     if (!after.includes(report)) {
       const title = `${keyOf(report)} withdrawn`;
       return { ...common, kind: 'withdrawn', level: 'info', title, detail: 'No longer in this briefing' };
@@ -40,7 +40,7 @@ function keyOf({ icao, type }: WeatherReport): string {
 
 // One feed writes the keyword METAR and another leaves it out.
 function saysTheSame(first: WeatherReport, second: WeatherReport): boolean {
-  const groupsOf = ({ raw }: WeatherReport): string => splitReport(raw)?.groups ?? raw;
+  const groupsOf = ({ raw }: WeatherReport): string => splitHeading(raw)?.groups ?? raw;
   return first.obsTimeUtc === second.obsTimeUtc && groupsOf(first) === groupsOf(second);
 }
 

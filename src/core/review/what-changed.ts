@@ -2,7 +2,7 @@ import { compact, sortBy, upperFirst } from 'es-toolkit';
 
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
-import type { Change, Changes, Review, Source } from '@/core/review/review-types';
+import type { Change, Changes, Review, BriefingLink } from '@/core/review/review-types';
 import { readSnapshot } from '@/core/review/snapshot';
 import { CHANGE_LEVELS, type SnapshotItem } from '@/core/review/snapshot-items';
 import { weatherChanges } from '@/core/review/weather-changes';
@@ -11,16 +11,17 @@ type Difference = { kind: Change['kind']; item: SnapshotItem; old?: SnapshotItem
 
 const KIND_ORDER: Change['kind'][] = ['new', 'changed', 'withdrawn', 'ended'];
 
-const ITEM_KINDS: Record<SnapshotItem['kind'], { name: string; page: Source['page']; part: PartName }> = {
-  NOTAM: { name: 'NOTAM', page: 'weather', part: 'notices' },
-  SNOWTAM: { name: 'SNOWTAM', page: 'weather', part: 'notices' },
-  FIR_NOTAM: { name: 'NOTAM', page: 'area', part: 'area' },
-  ASHTAM: { name: 'ASHTAM', page: 'area', part: 'area' },
-  SIGMET: { name: 'SIGMET', page: 'area', part: 'sigmets' },
-  chart: { name: 'Charts and docs', page: 'charts', part: 'charts' },
-  opsNotice: { name: 'Ops notice', page: 'opsNotices', part: 'opsNotices' },
-  minima: { name: 'Company minima', page: 'minima', part: 'minima' },
-};
+const ITEM_KINDS: Record<SnapshotItem['kind'], { name: string; page: BriefingLink['page']; part: PartName }> =
+  {
+    NOTAM: { name: 'NOTAM', page: 'weather', part: 'notices' },
+    SNOWTAM: { name: 'SNOWTAM', page: 'weather', part: 'notices' },
+    FIR_NOTAM: { name: 'NOTAM', page: 'area', part: 'area' },
+    ASHTAM: { name: 'ASHTAM', page: 'area', part: 'area' },
+    SIGMET: { name: 'SIGMET', page: 'area', part: 'sigmets' },
+    chart: { name: 'Charts and docs', page: 'charts', part: 'charts' },
+    opsNotice: { name: 'Ops notice', page: 'opsNotices', part: 'opsNotices' },
+    minima: { name: 'Company minima', page: 'minima', part: 'minima' },
+  };
 
 // `review` is that of the later briefing. `now` only tells what ran out from what was withdrawn.
 export function compareSnapshots(
@@ -89,11 +90,11 @@ function describe({ kind, item, old }: Difference, review: Review, isNotInForce:
     level: isGone || isNotInForce ? 'info' : item.level,
     title: `${upperFirst(kind)}: ${item.label}`,
     detail: compact(details).join(' · '),
-    source: { ...pageOf(item, review), ...(isGone ? {} : { itemId: item.id }) },
+    link: { ...pageOf(item, review), ...(isGone ? {} : { itemId: item.id }) },
   };
 }
 
-function pageOf({ kind, place }: SnapshotItem, { airfields, firs }: Review): Source {
+function pageOf({ kind, place }: SnapshotItem, { airfields, firs }: Review): BriefingLink {
   const { page } = ITEM_KINDS[kind];
   const use = airfields.find(({ airfield }) => airfield.icao === place || airfield.iata === place);
   // A few FIRs share their code with an airfield.

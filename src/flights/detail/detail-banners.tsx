@@ -14,7 +14,7 @@ import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatAge } from '@/core/aviation/time-format';
 import { useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
 import { useNewPlanNotice, useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 
 export function DetailBanners(): ReactNode {
   const { flight, state, isReassigned, upload } = useOpenFlight();

@@ -12,7 +12,7 @@ import { UploadMark } from '@/flights/upload-mark';
 import { describeRoute } from '@/flights/wording';
 import { useIsReadyOffline } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 
 export function DetailHeader(): ReactNode {
   const openFlight = useOpenFlight();
@@ -28,7 +28,7 @@ export function DetailHeader(): ReactNode {
       />
       <View className="flex-row items-center gap-2 px-gutter pb-1">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
-          <StatePill standing={openFlight} />
+          <StatePill status={openFlight} />
           {isClosed ? <UploadMark upload={upload} /> : <OfflineReadiness />}
         </View>
         <UtcClock />

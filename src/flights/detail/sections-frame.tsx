@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
 import { Banner } from '@/components/banner';
-import { FailsAlone } from '@/components/error-boundary';
+import { ErrorBoundary } from '@/components/error-boundary';
 import { Pinned } from '@/components/pinned';
 import { ScrollBody } from '@/components/scroll-body';
 import { Segments } from '@/components/segments';
@@ -39,9 +39,11 @@ export function SectionsFrame(): ReactNode {
           value={section}
           onChange={(chosen) => router.replace(sectionLink(flight.id, chosen))}
         />
-        <FailsAlone frame={() => <Banner tone="caution" message="Data could not be checked for changes" />}>
+        <ErrorBoundary
+          frame={() => <Banner tone="caution" message="Data could not be checked for changes" />}
+        >
           <DetailBanners />
-        </FailsAlone>
+        </ErrorBoundary>
       </Pinned>
       <View className="flex-1">
         <Slot unstable_screenErrorBoundary={FailedSection} />

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 
-export function SumFaultsSheet({
+export function SumErrorsSheet({
   document,
   onClose,
 }: {
@@ -18,8 +18,8 @@ export function SumFaultsSheet({
       detail={`${document.flight.flightNumber} is imported with its figures as written. Check them with dispatch.`}
       onClose={onClose}
     >
-      {document.plan.sumFaults.map((fault) => (
-        <Banner key={fault} tone="caution" message={fault} />
+      {document.plan.sumFaults.map((error) => (
+        <Banner key={error} tone="caution" message={error} />
       ))}
       <Button label="Understood" onPress={onClose} />
     </Sheet>

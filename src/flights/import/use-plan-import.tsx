@@ -5,8 +5,8 @@ import { attempt, hideToast, showToast } from '@/components/toast';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { checkFileSize, readPlanFile } from '@/core/readers/plan/read-plan-file';
 import { DuplicateQuestion } from '@/flights/import/duplicate-question';
-import { SumFaultsSheet } from '@/flights/import/sum-errors-sheet';
-import { useServices } from '@/store/hooks/use-phone';
+import { SumErrorsSheet } from '@/flights/import/sum-errors-sheet';
+import { useServices } from '@/store/hooks/use-app';
 import type { Duplicate, PlanToImport } from '@/sync/import-plan';
 import { useSync } from '@/sync/use-sync';
 import { haptic } from '@/utils/haptics';
@@ -18,13 +18,13 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
   const { findDuplicate, importPlan } = useSync();
   const [isReading, setIsReading] = useState(false);
   const [clash, setClash] = useState<{ plan: PlanToImport; duplicate: Duplicate } | null>(null);
-  const [faulty, setFaulty] = useState<PlanDocument | null>(null);
+  const [unbalanced, setUnbalanced] = useState<PlanDocument | null>(null);
 
   function save(plan: PlanToImport, replacedFlightId: string | null): void {
     const { document } = plan;
     onImported(importPlan(plan, replacedFlightId));
     haptic('done');
-    if (document.plan.sumFaults.length > 0) setFaulty(document);
+    if (document.plan.sumFaults.length > 0) setUnbalanced(document);
     else showToast(`${document.flight.flightNumber} ${replacedFlightId ? 'has its new plan' : 'imported'}`);
   }
 
@@ -57,7 +57,7 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
             onClose={() => setClash(null)}
           />
         )}
-        {faulty && <SumFaultsSheet document={faulty} onClose={() => setFaulty(null)} />}
+        {unbalanced && <SumErrorsSheet document={unbalanced} onClose={() => setUnbalanced(null)} />}
       </>
     ),
   };

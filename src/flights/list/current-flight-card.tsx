@@ -15,11 +15,11 @@ import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
 import { useUpdateData } from '@/flights/use-update-data';
 import { describeTimeToGo } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-status';
-import { useIsOnline, useNow } from '@/store/hooks/use-phone';
+import type { FlightStatus } from '@/store/flight-status';
+import { useIsOnline, useNow } from '@/store/hooks/use-app';
 
-export function CurrentFlightCard({ standing }: { standing: FlightStanding }): ReactNode {
-  const { flight, header, state, upload } = standing;
+export function CurrentFlightCard({ status }: { status: FlightStatus }): ReactNode {
+  const { flight, header, state, upload } = status;
 
   return (
     <Card className="gap-4 p-4">
@@ -30,22 +30,22 @@ export function CurrentFlightCard({ standing }: { standing: FlightStanding }): R
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <AppText variant="title">{header.flightNumber}</AppText>
-            <StatePill standing={standing} />
+            <StatePill status={status} />
             <UploadMark upload={upload} />
           </View>
           <Icon name="chevron-right" tone="quiet" />
         </View>
-        <RouteAndTimes standing={standing} />
+        <RouteAndTimes status={status} />
         <View className="border-t border-rule pt-3">
-          <KeyWeather standing={standing} />
+          <KeyWeather status={status} />
         </View>
       </Tappable>
-      <NextStep standing={standing} />
+      <NextStep status={status} />
     </Card>
   );
 }
 
-function RouteAndTimes({ standing: { header, state } }: { standing: FlightStanding }): ReactNode {
+function RouteAndTimes({ status: { header, state } }: { status: FlightStatus }): ReactNode {
   const now = useNow();
 
   return (
@@ -79,7 +79,7 @@ function RouteAndTimes({ standing: { header, state } }: { standing: FlightStandi
   );
 }
 
-function NextStep({ standing: { flight, state } }: { standing: FlightStanding }): ReactNode {
+function NextStep({ status: { flight, state } }: { status: FlightStatus }): ReactNode {
   const { progress, update } = useUpdateData(flight.id);
   const isOnline = useIsOnline();
 

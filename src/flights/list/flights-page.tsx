@@ -9,11 +9,11 @@ import { showToast } from '@/components/toast';
 import { usePlanImport } from '@/flights/import/use-plan-import';
 import type { Filter } from '@/flights/list/roster';
 import { RosterList } from '@/flights/list/roster-list';
-import { useActivity, useFlightStandings } from '@/store/hooks/use-flight-list';
+import { useActivity, useFlightStatuses } from '@/store/hooks/use-flight-list';
 import { useSync } from '@/sync/use-sync';
 
 export function FlightsPage(): ReactNode {
-  const standings = useFlightStandings(useIsFocused());
+  const statuses = useFlightStatuses(useIsFocused());
   const { isRefreshing } = useActivity();
   const { refreshFlights } = useSync();
   const [filter, setFilter] = useState<Filter>('all');
@@ -22,7 +22,7 @@ export function FlightsPage(): ReactNode {
     setFilter('all');
     setImportedId(flightId);
   });
-  const isBlank = standings.length === 0 && !isRefreshing;
+  const isBlank = statuses.length === 0 && !isRefreshing;
 
   async function refresh(): Promise<void> {
     const failure = await refreshFlights();
@@ -40,7 +40,7 @@ export function FlightsPage(): ReactNode {
       }
     >
       <RosterList
-        standings={standings}
+        statuses={statuses}
         filter={filter}
         revealedId={importedId}
         onFilter={setFilter}

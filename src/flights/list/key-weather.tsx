@@ -11,13 +11,13 @@ import {
   observedNow,
   type Judgement,
 } from '@/core/aviation/weather/judgement';
-import type { FlightStanding } from '@/store/flight-status';
+import type { FlightStatus } from '@/store/flight-status';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 import { useMinima } from '@/store/hooks/use-pilot';
 
 // The METAR colours of the departure, the destination and the alternates.
-export function KeyWeather({ standing: { flight, header } }: { standing: FlightStanding }): ReactNode {
+export function KeyWeather({ status: { flight, header } }: { status: FlightStatus }): ReactNode {
   const { keyMetars, parts } = useBriefingStatus(flight.id);
   const minima = useMinima();
   const now = useNow();

@@ -6,7 +6,7 @@ import { QuestionSheet } from '@/components/question-sheet';
 import { attempt } from '@/components/toast';
 import { formatCount } from '@/core/aviation/figures';
 import { useActivity } from '@/store/hooks/use-flight-list';
-import { useDamage, useIsOnline } from '@/store/hooks/use-phone';
+import { useDamage, useIsOnline } from '@/store/hooks/use-app';
 import { useSessionWarning } from '@/store/hooks/use-pilot';
 
 export function ListBanners(): ReactNode {
@@ -14,12 +14,12 @@ export function ListBanners(): ReactNode {
     <>
       <DamageBanner />
       <SessionBanner />
-      <LinkBanner />
+      <ConnectionBanner />
     </>
   );
 }
 
-function LinkBanner(): ReactNode {
+function ConnectionBanner(): ReactNode {
   const isOnline = useIsOnline();
   const { refreshFailure } = useActivity();
   const isAskedToSignIn = useSessionWarning()?.kind === 'rejected';

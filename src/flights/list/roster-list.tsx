@@ -23,15 +23,15 @@ import {
 } from '@/flights/list/roster';
 import { RosterRow } from '@/flights/list/roster-row';
 import { UpdateDayButton } from '@/flights/list/update-day-button';
-import type { FlightStanding } from '@/store/flight-status';
-import { useNow } from '@/store/hooks/use-phone';
+import type { FlightStatus } from '@/store/flight-status';
+import { useNow } from '@/store/hooks/use-app';
 import { useColours } from '@/theme/scheme';
 
 // Time for a new row, and the toast under the list, to take their room
 const LAYOUT_MS = 300;
 
 type RosterListProps = {
-  standings: FlightStanding[];
+  statuses: FlightStatus[];
   filter: Filter;
   // Scrolled to when it changes, since an imported flight can land far down the list
   revealedId: string | null;
@@ -41,7 +41,7 @@ type RosterListProps = {
 };
 
 export function RosterList({
-  standings,
+  statuses,
   filter,
   revealedId,
   onFilter,
@@ -55,11 +55,11 @@ export function RosterList({
   const [isPulled, setIsPulled] = useState(false);
 
   const today = dayOf(now);
-  const shown = standings.filter((standing) => passesFilter(standing, filter));
+  const shown = statuses.filter((status) => passesFilter(status, filter));
   const current = currentFlight(shown, now);
   const ofDay = openFlightsOfDay(shown, now);
   const items = rosterItems(
-    shown.filter((standing) => standing !== current),
+    shown.filter((status) => status !== current),
     today,
   );
 
@@ -100,15 +100,15 @@ export function RosterList({
       ListHeaderComponent={
         <View className="gap-2 pb-3">
           <ListBanners />
-          {standings.length === 0 ? (
+          {statuses.length === 0 ? (
             withNoFlights
           ) : (
             <Segments label="Show flights" options={FILTERS} value={filter} onChange={onFilter} />
           )}
-          {standings.length > 0 && shown.length === 0 && (
+          {statuses.length > 0 && shown.length === 0 && (
             <BlankState icon="filter" title={`No ${filter} flights`} detail="Choose All to see the others." />
           )}
-          {current && <CurrentFlightCard standing={current} />}
+          {current && <CurrentFlightCard status={current} />}
           {ofDay.length > 1 && <UpdateDayButton flights={ofDay} />}
         </View>
       }
@@ -121,7 +121,7 @@ function RosterEntry({ item, index, today }: { item: RosterItem; index: number; 
     <RowEntrance index={index}>
       <View className="pb-2">
         {item.kind === 'flight' ? (
-          <RosterRow standing={item.standing} />
+          <RosterRow status={item.status} />
         ) : (
           <SectionLabel>{describeDay(item.dayUtc, today)}</SectionLabel>
         )}

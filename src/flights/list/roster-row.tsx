@@ -9,10 +9,10 @@ import { openingSection, sectionLink } from '@/flights/sections';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
 import { describeRoute } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-status';
+import type { FlightStatus } from '@/store/flight-status';
 
-export function RosterRow({ standing }: { standing: FlightStanding }): ReactNode {
-  const { flight, header, state, upload } = standing;
+export function RosterRow({ status }: { status: FlightStatus }): ReactNode {
+  const { flight, header, state, upload } = status;
   const isClosed = state === 'closed';
   const tone = isClosed ? 'quiet' : 'plain';
 
@@ -38,7 +38,7 @@ export function RosterRow({ standing }: { standing: FlightStanding }): ReactNode
         </AppText>
       </View>
       <View className="items-end gap-0.5">
-        <StatePill standing={standing} />
+        <StatePill status={status} />
         <UploadMark upload={upload} />
       </View>
     </Card>

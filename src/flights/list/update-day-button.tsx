@@ -3,26 +3,29 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { showToast } from '@/components/toast';
 import { formatCount } from '@/core/aviation/figures';
-import { describeUpdateFault } from '@/flights/wording';
-import type { FlightStanding } from '@/store/flight-status';
+import { describeUpdateProblem } from '@/flights/wording';
+import type { FlightStatus } from '@/store/flight-status';
 import { useSync } from '@/sync/use-sync';
 
-export function UpdateDayButton({ flights }: { flights: FlightStanding[] }): ReactNode {
+export function UpdateDayButton({ flights }: { flights: FlightStatus[] }): ReactNode {
   const { updateData } = useSync();
   const [progress, setProgress] = useState<string | null>(null);
 
   // One at a time, so on a slow link the first departure is complete first.
   async function updateAll(): Promise<void> {
-    const faults: string[] = [];
+    const problems: string[] = [];
     for (const [index, { flight, header }] of flights.entries()) {
       setProgress(`Updating ${header.flightNumber}, ${index + 1} of ${flights.length}`);
-      const fault = describeUpdateFault(await updateData(flight.id));
-      if (fault) faults.push(`${header.flightNumber}: ${fault}`);
+      const problem = describeUpdateProblem(await updateData(flight.id));
+      if (problem) problems.push(`${header.flightNumber}: ${problem}`);
     }
     setProgress(null);
-    if (faults.length === 0) showToast(`${formatCount(flights.length, 'flight')} updated`);
+    if (problems.length === 0) showToast(`${formatCount(flights.length, 'flight')} updated`);
     else
-      showToast([`${formatCount(faults.length, 'flight')} not up to date`, ...faults].join('\n'), 'caution');
+      showToast(
+        [`${formatCount(problems.length, 'flight')} not up to date`, ...problems].join('\n'),
+        'caution',
+      );
   }
 
   return (

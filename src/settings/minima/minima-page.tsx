@@ -18,7 +18,7 @@ import { formatFigure } from '@/core/aviation/figures';
 import { companyMinimaFor, type Minima } from '@/core/aviation/weather/minima';
 import { isBelow, placeName } from '@/settings/minima/minima-rules';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 import { useMinima } from '@/store/hooks/use-pilot';
 
 export function MinimaPage(): ReactNode {

@@ -1,10 +1,10 @@
 import { createContext, use, useSyncExternalStore, type Context } from 'react';
 
-import type { PhoneStores } from '@/store/app-stores';
+import type { AppStores } from '@/store/app-stores';
 import type { PilotStores } from '@/store/pilot-stores';
 import type { Watchable } from '@/store/watchable';
 
-export const PhoneStoresContext = createContext<PhoneStores | null>(null);
+export const AppStoresContext = createContext<AppStores | null>(null);
 export const PilotStoresContext = createContext<PilotStores | null>(null);
 
 export function useProvided<Value>(context: Context<Value | null>, provider: string): Value {
@@ -13,8 +13,8 @@ export function useProvided<Value>(context: Context<Value | null>, provider: str
   return value;
 }
 
-export function usePhoneStores(): PhoneStores {
-  return useProvided(PhoneStoresContext, 'PhoneProvider');
+export function useAppStores(): AppStores {
+  return useProvided(AppStoresContext, 'PhoneProvider');
 }
 
 export function usePilotStores(): PilotStores {

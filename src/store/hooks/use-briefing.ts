@@ -6,7 +6,7 @@ import type { UpdateStatus } from '@/store/briefing-status';
 import type { EarlierSnapshot } from '@/store/briefings-store';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 
 type BriefingStatus = Omit<UpdateStatus, 'parts'> & { parts: PartStatuses };
 
@@ -32,8 +32,8 @@ export function useIsReadyOffline(): boolean {
   const status = useBriefingStatus(flight.id);
   const { charts } = useBriefing();
   return useWatched(briefings.changes, () => {
-    const held = { ...briefings.known(flight.id), ...company.known() };
-    const hasEveryPart = PART_NAMES.every((name) => name in held);
+    const existing = { ...briefings.known(flight.id), ...company.known() };
+    const hasEveryPart = PART_NAMES.every((name) => name in existing);
     return status.briefedRevisionId === revisionId && hasEveryPart && charts.every(chartFiles.has);
   });
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Flight } from '@/core/records/flight/flight-record';
 import { createDerived } from '@/store/derived';
-import { standingOf, type FlightStanding } from '@/store/flight-status';
+import { flightStatusOf, type FlightStatus } from '@/store/flight-status';
 import { usePilotStores, useWatched } from '@/store/hooks/contexts';
 import type { Activity, PilotStores } from '@/store/pilot-stores';
 import { watchAll, type Watchable } from '@/store/watchable';
@@ -12,25 +12,25 @@ const NO_CHANGES = watchAll([]);
 
 type StandingsReader = {
   changes: Watchable;
-  one: (flight: Flight) => FlightStanding;
-  all: () => FlightStanding[];
+  one: (flight: Flight) => FlightStatus;
+  all: () => FlightStatus[];
 };
 
 // An unchanged flight keeps its object, so only the rows that changed are drawn again.
 function createStandingsReader(stores: PilotStores): StandingsReader {
   const { flights, entries, briefings, outbox } = stores;
-  const deriveOne = createDerived<FlightStanding>();
-  const deriveAll = createDerived<FlightStanding[]>();
+  const deriveOne = createDerived<FlightStatus>();
+  const deriveAll = createDerived<FlightStatus[]>();
 
-  function one(flight: Flight): FlightStanding {
-    const standing = standingOf(stores, flight);
-    return deriveOne(flight.id, [flight, standing.state, standing.upload], () => standing);
+  function one(flight: Flight): FlightStatus {
+    const status = flightStatusOf(stores, flight);
+    return deriveOne(flight.id, [flight, status.state, status.upload], () => status);
   }
 
-  function all(): FlightStanding[] {
-    const standings = flights.all().map(one);
-    return deriveAll('all', standings, () =>
-      [...standings].sort((a, b) => Date.parse(a.header.etdUtc) - Date.parse(b.header.etdUtc)),
+  function all(): FlightStatus[] {
+    const statuses = flights.all().map(one);
+    return deriveAll('all', statuses, () =>
+      [...statuses].sort((a, b) => Date.parse(a.header.etdUtc) - Date.parse(b.header.etdUtc)),
     );
   }
 
@@ -43,12 +43,12 @@ function useStandingsReader(): StandingsReader {
 }
 
 // Earliest departure first. A list that is out of sight does not listen, so history adds nothing to a tap.
-export function useFlightStandings(isInSight: boolean): FlightStanding[] {
+export function useFlightStatuses(isInSight: boolean): FlightStatus[] {
   const reader = useStandingsReader();
   return useWatched(isInSight ? reader.changes : NO_CHANGES, reader.all);
 }
 
-export function useFlightStanding(flightId: string): FlightStanding | null {
+export function useFlightStatus(flightId: string): FlightStatus | null {
   const { flights } = usePilotStores();
   const reader = useStandingsReader();
   return useWatched(reader.changes, () => {

@@ -5,11 +5,11 @@ import { useShallow } from 'zustand/react/shallow';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { revisionsFor } from '@/core/records/flight/flight-record';
-import type { FlightStanding } from '@/store/flight-status';
+import type { FlightStatus } from '@/store/flight-status';
 import { usePilotStores, useProvided, useWatched } from '@/store/hooks/contexts';
-import { useFlightStanding } from '@/store/hooks/use-flight-list';
+import { useFlightStatus } from '@/store/hooks/use-flight-list';
 
-export type OpenFlight = FlightStanding & {
+export type OpenFlight = FlightStatus & {
   // The plan that the pilot is flying, which is the last of `revisions`
   revision: PlanRevision;
   revisions: PlanRevision[];
@@ -22,17 +22,17 @@ export const OpenFlightContext = createContext<OpenFlight | null>(null);
 // Null when the phone does not hold the flight or its plan.
 export function useFlightById(flightId: string): OpenFlight | null {
   const { pilot, plans, entries: entriesStore } = usePilotStores();
-  const standing = useFlightStanding(flightId);
+  const status = useFlightStatus(flightId);
   const entries = useWatched(entriesStore.changes, () => entriesStore.of(flightId));
-  const stamps = standing ? revisionsFor(standing.flight, pilot.id) : [];
+  const summaries = status ? revisionsFor(status.flight, pilot.id) : [];
   const revisions = useStore(
     plans.changes,
-    useShallow(() => stamps.flatMap(({ revisionId }) => plans.get(flightId, revisionId) ?? [])),
+    useShallow(() => summaries.flatMap(({ revisionId }) => plans.get(flightId, revisionId) ?? [])),
   );
   return useMemo(() => {
-    const revision = revisions.find(({ revisionId }) => revisionId === standing?.revisionId);
-    return standing && revision ? { ...standing, revision, revisions, entries } : null;
-  }, [standing, revisions, entries]);
+    const revision = revisions.find(({ revisionId }) => revisionId === status?.revisionId);
+    return status && revision ? { ...status, revision, revisions, entries } : null;
+  }, [status, revisions, entries]);
 }
 
 export function useOpenFlight(): OpenFlight {

@@ -8,8 +8,8 @@ import type { Minima } from '@/core/aviation/weather/minima';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/core/records/entries/personal';
 import { createDerived } from '@/store/derived';
-import { usePhoneStores, usePilotStores, useWatched } from '@/store/hooks/contexts';
-import { useNow } from '@/store/hooks/use-phone';
+import { useAppStores, usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { useNow } from '@/store/hooks/use-app';
 import type { SyncJob } from '@/store/outbox-store';
 import type { Records } from '@/store/records';
 import { isSessionEnding, sessionEnd } from '@/store/sign-in-store';
@@ -23,8 +23,8 @@ export function usePilot(): User {
 type SessionWarning = { kind: 'rejected' } | { kind: 'ending'; endUtc: Instant };
 
 export function useSessionWarning(): SessionWarning | null {
-  const { session } = usePhoneStores();
-  const current = useWatched(session.changes, session.get);
+  const { savedSignIn } = useAppStores();
+  const current = useWatched(savedSignIn.changes, savedSignIn.get);
   const now = useNow();
   if (current?.isRejected) return { kind: 'rejected' };
   if (!current || !isSessionEnding(current.acceptedUtc, now)) return null;

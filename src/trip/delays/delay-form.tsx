@@ -10,7 +10,7 @@ import { FormInput } from '@/components/form-input';
 import type { BodyOf } from '@/core/records/entries/entry-schema';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 import { delayAccount, delaysOf } from '@/core/records/trip/delays';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 import { DelayCodeSheet } from '@/trip/delays/delay-code-sheet';
 import { delayFormSchema } from '@/trip/forms/log-forms';
 import { useOpenTrip } from '@/trip/use-open-trip';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import type { Instant } from '@/core/aviation/time';
 import { formatDayFrom } from '@/core/aviation/time-format';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 
 const ARROW = 'min-h-[49px] w-target items-center justify-center';
 

@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
-import { planSlip } from '@/core/aviation/fuel/plausibility';
+import { farFromPlanWarning } from '@/core/aviation/fuel/plausibility';
 import { formatKg, kgAsTyped } from '@/core/aviation/mass';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import { plannedLog } from '@/core/records/trip/trip-log';
-import { tankSlip, upliftSlip } from '@/trip/forms/fuel-warnings';
+import { tankWarning, upliftWarning } from '@/trip/forms/fuel-warnings';
 import { fuelTotalsChanges, fuelTotalsFormSchema, type FuelTotals } from '@/trip/forms/log-forms';
 import { useOpenTrip } from '@/trip/use-open-trip';
 
@@ -23,13 +23,13 @@ export function FuelTotalsForm(): ReactNode {
   const { gaugeUsedKg } = logFigures(log);
   const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatKg(gaugeUsedKg)}`;
 
-  function slipIn(saved: FuelTotals): string | null {
+  function fuelWarning(saved: FuelTotals): string | null {
     const upliftKg = saved.upliftKg === opened.upliftKg ? null : saved.upliftKg;
     const usedKg = saved.fuelUsedKg === opened.fuelUsedKg ? null : saved.fuelUsedKg;
     return (
-      tankSlip(upliftKg, offBlockPlan.plan.tankCapacityKg) ??
-      upliftSlip(upliftKg, log.fobOffBlockKg) ??
-      planSlip(usedKg, plannedLog(offBlockPlan).fuelUsedKg)
+      tankWarning(upliftKg, offBlockPlan.plan.tankCapacityKg) ??
+      upliftWarning(upliftKg, log.fobOffBlockKg) ??
+      farFromPlanWarning(usedKg, plannedLog(offBlockPlan).fuelUsedKg)
     );
   }
 
@@ -39,7 +39,7 @@ export function FuelTotalsForm(): ReactNode {
       subtitle={header.flightNumber}
       form={form}
       saveLabel="Save"
-      doubt={slipIn}
+      plausibilityWarning={fuelWarning}
       onSave={(saved) => record(...fuelTotalsChanges(opened, saved))}
     >
       <FormInput

@@ -1,42 +1,42 @@
 import { minus } from '@/core/aviation/figures';
-import { planSlip } from '@/core/aviation/fuel/plausibility';
+import { farFromPlanWarning } from '@/core/aviation/fuel/plausibility';
 import { formatKg } from '@/core/aviation/mass';
 import { isLogPoint, type TripPoint } from '@/core/records/trip/trip-points';
 
-export function tankSlip(kg: number | null, tankCapacityKg: number | null): string | null {
+export function tankWarning(kg: number | null, tankCapacityKg: number | null): string | null {
   if (kg === null || tankCapacityKg === null || kg <= tankCapacityKg) return null;
   return `${formatKg(kg)} is more than the tanks hold (${formatKg(tankCapacityKg)}).`;
 }
 
-export function upliftSlip(upliftKg: number | null, offBlockKg: number | null): string | null {
+export function upliftWarning(upliftKg: number | null, offBlockKg: number | null): string | null {
   if (upliftKg === null || offBlockKg === null || upliftKg <= offBlockKg) return null;
   return `${formatKg(upliftKg)} is more than the ${formatKg(offBlockKg)} at off-block. Is it in litres?`;
 }
 
-function riseSlip(kg: number, comparison: 'more' | 'less', other: TripPoint): string {
+function riseWarning(kg: number, comparison: 'more' | 'less', other: TripPoint): string {
   const where = isLogPoint(other) ? other.label.toLowerCase() : other.label;
   return `${formatKg(kg)} is ${comparison} than the ${formatKg(other.actualKg)} at ${where}, so fuel would have risen.`;
 }
 
 // Why fuel on board at this point looks mistyped, or null when it is likely.
-export function fuelOnBoardSlip(
+export function fuelOnBoardWarning(
   points: readonly TripPoint[],
   pointKey: string,
   kg: number,
   tankCapacityKg: number | null,
 ): string | null {
-  const overTanks = tankSlip(kg, tankCapacityKg);
+  const overTanks = tankWarning(kg, tankCapacityKg);
   const readings = points.filter(({ key, actualKg }) => key === pointKey || actualKg !== null);
   const index = readings.findIndex(({ key }) => key === pointKey);
   const [earlier, point, later] = [readings[index - 1], readings[index], readings[index + 1]];
   if (overTanks || !point) return overTanks;
 
   // A plan has no figure for on-block, where the one for landing is near enough.
-  const plannedAt = point.place === 'onBlockUtc' ? points.find(({ place }) => place === 'landingUtc') : point;
+  const plannedAt = point.id === 'onBlockUtc' ? points.find(({ id }) => id === 'landingUtc') : point;
   const extraKg = earlier && minus(earlier.actualKg, earlier.plannedKg);
-  const farFromPlan = planSlip(kg, plannedAt?.plannedKg ?? null, extraKg ?? 0);
+  const farFromPlan = farFromPlanWarning(kg, plannedAt?.plannedKg ?? null, extraKg ?? 0);
   if (farFromPlan) return farFromPlan;
-  if (earlier && kg > (earlier.actualKg ?? kg)) return riseSlip(kg, 'more', earlier);
-  if (later && kg < (later.actualKg ?? kg)) return riseSlip(kg, 'less', later);
+  if (earlier && kg > (earlier.actualKg ?? kg)) return riseWarning(kg, 'more', earlier);
+  if (later && kg < (later.actualKg ?? kg)) return riseWarning(kg, 'less', later);
   return null;
 }

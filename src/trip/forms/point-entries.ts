@@ -7,7 +7,7 @@ import { cutToMinute, minutesAfter, type Instant } from '@/core/aviation/time';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import { FUEL_FIELD_AT } from '@/core/records/entries/trip-bodies';
 import { navLogOf } from '@/core/records/trip/nav-log';
-import { timeOrderFault } from '@/core/records/trip/time-order';
+import { timeOrderError } from '@/core/records/trip/time-order';
 import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
 import {
   likelyDayStart,
@@ -35,7 +35,7 @@ export function openPoint(
   const waypoint = navLogOf(newestPlan, entries).find(({ key }) => key === pointKey);
   const document = waypoint ? newestPlan : offBlockPlan;
   const points = tripPoints(document, entries);
-  const point = waypoint ?? points.find(({ place }) => place === pointKey);
+  const point = waypoint ?? points.find(({ id }) => id === pointKey);
   if (!point) return null;
 
   // The log's own times are never filled in, or typing the fuel would record off-block early.
@@ -83,26 +83,26 @@ export function inTimeOrder(
   entries: readonly Entry[],
 ): (saved: PointActuals, context: z.RefinementCtx) => void {
   return (saved, context) => {
-    if (typeof opened.place !== 'string' || saved.actualUtc === opened.actualUtc) return;
+    if (typeof opened.id !== 'string' || saved.actualUtc === opened.actualUtc) return;
     // Times that change date together are checked together, as they are saved.
     if (redatingsOnSave(opened, saved, points).length > 0) return;
-    const message = timeOrderFault(entries, opened.place, saved.actualUtc);
+    const message = timeOrderError(entries, opened.id, saved.actualUtc);
     if (message) context.addIssue({ code: 'custom', path: ['time'], message });
   };
 }
 
-export function timeBody({ place }: TripPoint, value: Instant | null, revisionId: string): EntryBody {
-  if (typeof place === 'string') return { kind: 'time', field: place, value, revisionId };
-  return { kind: 'waypointTime', ...place, value };
+export function timeBody({ id }: TripPoint, value: Instant | null, revisionId: string): EntryBody {
+  if (typeof id === 'string') return { kind: 'time', field: id, value, revisionId };
+  return { kind: 'waypointTime', ...id, value };
 }
 
 export function redatingBodies(redatings: readonly Redating[], revisionId: string): EntryBody[] {
   return redatings.map(({ point, toUtc }) => timeBody(point, toUtc, revisionId));
 }
 
-function fuelBody({ place }: TripPoint, value: number | null): EntryBody {
-  if (typeof place === 'string') return { kind: 'fuel', field: FUEL_FIELD_AT[place], value };
-  return { kind: 'waypointFuel', ...place, value };
+function fuelBody({ id }: TripPoint, value: number | null): EntryBody {
+  if (typeof id === 'string') return { kind: 'fuel', field: FUEL_FIELD_AT[id], value };
+  return { kind: 'waypointFuel', ...id, value };
 }
 
 // Only what the pilot changed is recorded, so a field left blank never hides the other pilot's figure.

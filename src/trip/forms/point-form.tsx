@@ -9,8 +9,8 @@ import { PageFrame } from '@/components/page-frame';
 import { BlankState } from '@/components/states';
 import { kgAsTyped } from '@/core/aviation/mass';
 import { tripPoints } from '@/core/records/trip/trip-points';
-import { useServices } from '@/store/hooks/use-phone';
-import { fuelOnBoardSlip } from '@/trip/forms/fuel-warnings';
+import { useServices } from '@/store/hooks/use-app';
+import { fuelOnBoardWarning } from '@/trip/forms/fuel-warnings';
 import {
   inTimeOrder,
   openPoint,
@@ -42,17 +42,17 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
     record(...pointChanges(point, actuals, revisionId), ...redatingBodies(redatings, revisionId));
   }
 
-  function slipIn({ actualKg }: PointActuals): string | null {
+  function fuelWarning({ actualKg }: PointActuals): string | null {
     if (actualKg === null || actualKg === point.actualKg) return null;
     // A plan that was made in flight knows nothing of the departure.
-    const isDeparture = point.place === 'offBlockUtc' || point.place === 'takeoffUtc';
+    const isDeparture = point.id === 'offBlockUtc' || point.id === 'takeoffUtc';
     const planned = isDeparture ? tripPoints(offBlockPlan, entries) : points;
-    return fuelOnBoardSlip(planned, point.key, actualKg, revision.plan.tankCapacityKg);
+    return fuelOnBoardWarning(planned, point.key, actualKg, revision.plan.tankCapacityKg);
   }
 
-  function doubtsAbout(actuals: PointActuals): string | null {
+  function warningsAbout(actuals: PointActuals): string | null {
     const redating = describeRedatings(redatingsOnSave(point, actuals, points));
-    return compact([redating, slipIn(actuals)]).join('\n\n') || null;
+    return compact([redating, fuelWarning(actuals)]).join('\n\n') || null;
   }
 
   const clearing = {
@@ -68,7 +68,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
       subtitle={header.flightNumber}
       form={form}
       saveLabel="Save"
-      doubt={doubtsAbout}
+      plausibilityWarning={warningsAbout}
       onSave={save}
       deletion={point.timeEntry || point.fuelEntry ? clearing : undefined}
     >

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { formatKg } from '@/core/aviation/mass';
-import { mergedOrderFault } from '@/core/records/trip/time-order';
+import { mergedOrderError } from '@/core/records/trip/time-order';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import type { TripLog } from '@/core/records/trip/trip-log';
 
 // Figures that were each accepted, but do not agree with one another.
 export function LogDoubts({ log }: { log: TripLog }): ReactNode {
-  const orderFault = mergedOrderFault(log);
+  const orderFault = mergedOrderError(log);
   const { usedKg, gaugeUsedKg, usedDiffersFromGauges } = logFigures(log);
 
   return (

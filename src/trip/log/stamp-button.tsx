@@ -5,7 +5,7 @@ import { QuestionSheet } from '@/components/question-sheet';
 import { attempt } from '@/components/toast';
 import { cutToMinute } from '@/core/aviation/time';
 import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
-import { useServices } from '@/store/hooks/use-phone';
+import { useServices } from '@/store/hooks/use-app';
 import { usePilot } from '@/store/hooks/use-pilot';
 import { redatingBodies, timeBody } from '@/trip/forms/point-entries';
 import { redatingsFor } from '@/trip/forms/typed-time';

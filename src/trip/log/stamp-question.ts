@@ -28,8 +28,8 @@ function redateQuestion({ redatings }: Stamp): StampQuestion | null {
 }
 
 // Off-block starts the flight for both pilots, and clearing the time does not undo that.
-function wrongFlightQuestion({ point: { place, plannedUtc }, pressedUtc }: Stamp): StampQuestion | null {
-  if (place !== 'offBlockUtc' || !plannedUtc) return null;
+function wrongFlightQuestion({ point: { id, plannedUtc }, pressedUtc }: Stamp): StampQuestion | null {
+  if (id !== 'offBlockUtc' || !plannedUtc) return null;
   const minutesEarly = minutesBetween(pressedUtc, plannedUtc);
   if (minutesEarly <= MOST_MINUTES_EARLY) return null;
   return {

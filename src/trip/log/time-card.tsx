@@ -10,7 +10,7 @@ import { formatKg } from '@/core/aviation/mass';
 import { minutesLate } from '@/core/aviation/time';
 import { formatDayFrom, formatLateness, formatTime } from '@/core/aviation/time-format';
 import type { TripPoint } from '@/core/records/trip/trip-points';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 import { LogValue } from '@/trip/log/log-value';
 import { StampButton } from '@/trip/log/stamp-button';
 import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';

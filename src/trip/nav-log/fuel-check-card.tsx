@@ -11,7 +11,7 @@ import type { Instant } from '@/core/aviation/time';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { fuelTargets, latestFuelCheck } from '@/core/records/trip/fuel-checks';
 import { tripPoints, unmatchedPoints } from '@/core/records/trip/trip-points';
-import { useNow } from '@/store/hooks/use-phone';
+import { useNow } from '@/store/hooks/use-app';
 import { FuelCheckSheet } from '@/trip/nav-log/fuel-check-sheet';
 import { FuelPlot } from '@/trip/nav-log/fuel-plot';
 import { fuelProfile } from '@/trip/nav-log/fuel-profile';

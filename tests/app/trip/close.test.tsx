@@ -73,7 +73,7 @@ test('sends a failed upload again on Retry', async () => {
   const { app, report } = await onBlocks();
   await app.setOnline(false);
   await closeFlight();
-  const { outbox } = app.phone.state.getState().duty.stores;
+  const { outbox } = app.runtime.state.getState().session.stores;
   const givenUp = { status: 'failed', attempts: 10, lastAttemptUtc: at('13:20'), failure: 'No answer' };
   await act(async () => outbox.change(outbox.jobs()[0].id, givenUp));
   await app.setOnline(true);

@@ -1,6 +1,6 @@
-import { countHeld } from '@/core/review/coverage';
+import { countCoverage } from '@/core/review/coverage';
 
-const held = (kind, count, isComplete = true) => ({
+const coverage = (kind, count, isComplete = true) => ({
   place: 'EGPX',
   kind,
   count,
@@ -9,15 +9,15 @@ const held = (kind, count, isComplete = true) => ({
 });
 
 test('each kind is summed over its places', () => {
-  expect(countHeld([held('SIGMET', 2), held('FIR_NOTAM', 9), held('FIR_NOTAM', 5)])).toBe(
+  expect(countCoverage([coverage('SIGMET', 2), coverage('FIR_NOTAM', 9), coverage('FIR_NOTAM', 5)])).toBe(
     '2 SIGMET · 14 NOTAM',
   );
 });
 
 test('there is none of a kind when every place has a complete, empty set', () => {
-  expect(countHeld([held('ASHTAM', 0), held('ASHTAM', 0)])).toBe('No ASHTAM');
+  expect(countCoverage([coverage('ASHTAM', 0), coverage('ASHTAM', 0)])).toBe('No ASHTAM');
 });
 
 test('one place that was not received keeps a kind from reading as none', () => {
-  expect(countHeld([held('ASHTAM', 0), held('ASHTAM', 0, false)])).toBe('ASHTAM not received');
+  expect(countCoverage([coverage('ASHTAM', 0), coverage('ASHTAM', 0, false)])).toBe('ASHTAM not received');
 });

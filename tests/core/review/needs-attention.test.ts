@@ -77,7 +77,7 @@ test("puts the destination's closed runway first among 2,000 NOTAMs, and points 
   );
   expect(attention(briefingWith(...others, CLOSURE))[0]).toMatchObject({
     title: 'LPFR runway 10/28 closed',
-    source: { page: 'airfield', place: 'LPFR', itemId: 'LPFR_A0001-27' },
+    link: { page: 'airfield', place: 'LPFR', itemId: 'LPFR_A0001-27' },
   });
 });
 

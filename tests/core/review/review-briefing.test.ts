@@ -84,7 +84,7 @@ describe('coverage', () => {
       [notam({ place: 'LPFR', text: 'WIP' })],
     ],
   ])('says "%s" with the age "%s"', (summary, age, coverage, messages) => {
-    const held = destination({ ...briefingWith(...messages), coverage }).coverage.NOTAM;
-    expect(describeCoverage(held, NOW)).toMatchObject({ summary, age });
+    const existing = destination({ ...briefingWith(...messages), coverage }).coverage.NOTAM;
+    expect(describeCoverage(existing, NOW)).toMatchObject({ summary, age });
   });
 });

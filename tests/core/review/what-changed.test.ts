@@ -91,7 +91,7 @@ test('counts what is unchanged', () => {
 });
 
 test('points to the page and the item', () => {
-  expect(compare(data(), data(CLOSURE)).items[0].source).toEqual({
+  expect(compare(data(), data(CLOSURE)).items[0].link).toEqual({
     page: 'airfield',
     place: 'LPFR',
     itemId: 'LPFR_A0001-27',

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
-import { planSlip } from '@/core/aviation/fuel/plausibility';
+import { farFromPlanWarning } from '@/core/aviation/fuel/plausibility';
 import { takeoffFuelOf, type Load } from '@/core/aviation/fuel/recalculate';
 import { formatKg } from '@/core/aviation/mass';
 import type { FlightPlan, PlanDocument, ReserveParts } from '@/core/aviation/plan/plan-schema';
@@ -9,12 +9,12 @@ import { formatMinutes } from '@/core/aviation/time-format';
 
 // Why a result may be wrong although it is inside every limit
 export function recalcCautions({ zfwKg }: Load, { plan, waypoints }: PlanDocument): string[] {
-  const zfwSlip = planSlip(zfwKg, plan.zfwKg);
+  const zfwWarning = farFromPlanWarning(zfwKg, plan.zfwKg);
   return compact([
-    zfwSlip && `Zero fuel weight: ${zfwSlip}`,
+    zfwWarning && `Zero fuel weight: ${zfwWarning}`,
     plan.isReroute &&
       `This plan’s trip fuel starts in flight at ${waypoints[0]?.ident}. As block fuel, enter the fuel on board there.`,
-    ...plan.sumFaults.map((fault) => `The plan does not add up. ${fault}`),
+    ...plan.sumFaults.map((error) => `The plan does not add up. ${error}`),
   ]);
 }
 

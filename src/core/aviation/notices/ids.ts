@@ -1,4 +1,4 @@
-import { foldText, versionOf } from '@/core/aviation/message-text';
+import { foldText, textHash } from '@/core/aviation/message-text';
 import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { Instant } from '@/core/aviation/time';
 
@@ -21,7 +21,7 @@ export function notamNumber(series: string, serial: string, year: string): strin
 export function noticeId(notice: Pick<Notice, 'type' | 'location' | 'number' | 'text'>): string {
   const { type, location, number, text } = notice;
   // SNOWTAM and ASHTAM numbers start again each year, and a correction keeps its number.
-  if (number === null || type === 'SNOWTAM' || type === 'ASHTAM') return idFrom(location, versionOf(text));
+  if (number === null || type === 'SNOWTAM' || type === 'ASHTAM') return idFrom(location, textHash(text));
   const part = partOf(foldText(text));
   return notamId(location, number) + (part === 1 ? '' : SHARED_NUMBER_MARK + part);
 }
@@ -40,9 +40,9 @@ export function notamId(location: string, number: string): string {
 
 export function sigmetId({ fir, text, validTo }: Pick<Sigmet, 'fir' | 'text' | 'validTo'>): string {
   const [message, issuer, sequence] = /\b([A-Z]{4}) SIGMET (.{1,20}?) VALID\b.*/.exec(foldText(text)) ?? [];
-  if (!message || !issuer || !sequence) return idFrom(fir, versionOf(text));
+  if (!message || !issuer || !sequence) return idFrom(fir, textHash(text));
   // Feeds differ in their spaces and stops.
-  const wording = versionOf(message.replace(/\W/g, ''));
+  const wording = textHash(message.replace(/\W/g, ''));
   return quotedSigmetId({ fir, issuer, sequence, validTo }) + SHARED_NUMBER_MARK + wording;
 }
 

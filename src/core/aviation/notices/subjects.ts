@@ -18,15 +18,15 @@ export const NO_FUEL = 'Fuel not available';
 export const POOR_BRAKING = 'Poor braking';
 export const FIR_CLOSED = 'Airspace closed';
 
-const FAULTS = [
+const OUTAGES = [
   'U/S|UNSERVICEABLE|OTS|OUT OF S|INOP|SWITCHED OFF|WITHDRAWN|SUSPENDED',
   'NOT AV|UNAV|UNUSABLE|NOT USABLE|NOT USE|NOT AUTH|NA\\b',
   'UNREL|ON TEST|DOWNGRADED',
 ].join('|');
 
 // One of the names, then a fault in the same sentence. The point in a frequency ends no sentence.
-function faulty(names: string): RegExp {
-  return new RegExp(`\\b(?:${names})\\b(?:[^.]|\\.\\d){0,40}\\b(?:${FAULTS})`);
+function outageOf(names: string): RegExp {
+  return new RegExp(`\\b(?:${names})\\b(?:[^.]|\\.\\d){0,40}\\b(?:${OUTAGES})`);
 }
 
 // In order of consequence. The words for a closure take more than a pattern, and are in closures.ts.
@@ -58,23 +58,23 @@ export const SUBJECTS: Subject[] = [
     rank: 2,
     label: 'Glide path {runway} {state}',
     code: /^IG/,
-    words: faulty('(?<!LOC/)GP|GLIDE ?(?:PATH|SLOPE)'),
+    words: outageOf('(?<!LOC/)GP|GLIDE ?(?:PATH|SLOPE)'),
   },
-  { rank: 2, label: 'ILS {runway} CAT II/III {state}', code: /^I[TU]/, words: faulty('CAT III?') },
+  { rank: 2, label: 'ILS {runway} CAT II/III {state}', code: /^I[TU]/, words: outageOf('CAT III?') },
   {
     rank: 2,
     label: 'ILS {runway} DME or marker {state}',
     code: /^I[DIMOXY]/,
     words: /\bILS [^./]{0,20}\b(?:DME|IM|MM|OM|LOM) U\/S/,
   },
-  { rank: 2, label: 'Localizer {runway} {state}', code: /^I[LN]/, words: faulty('LOC|LLZ|LOCALI[SZ]ER') },
-  { rank: 2, label: 'ILS {runway} {state}', code: /^I/, words: faulty('ILS') },
+  { rank: 2, label: 'Localizer {runway} {state}', code: /^I[LN]/, words: outageOf('LOC|LLZ|LOCALI[SZ]ER') },
+  { rank: 2, label: 'ILS {runway} {state}', code: /^I/, words: outageOf('ILS') },
   {
     rank: 2,
     label: 'Approach {runway} {state}',
-    words: faulty('(?:RNP|RNAV|VOR|NDB)(?: \\(\\w+\\))?(?: [A-Z])? (?:APCH|APPROACH|RWY)'),
+    words: outageOf('(?:RNP|RNAV|VOR|NDB)(?: \\(\\w+\\))?(?: [A-Z])? (?:APCH|APPROACH|RWY)'),
   },
-  { rank: 2, label: 'Low visibility procedures {state}', words: faulty('LVP|LOW VIS\\w* (?:PROC|OP)\\w*') },
+  { rank: 2, label: 'Low visibility procedures {state}', words: outageOf('LVP|LOW VIS\\w* (?:PROC|OP)\\w*') },
   {
     rank: 2,
     label: 'GNSS',
@@ -111,7 +111,7 @@ export const SUBJECTS: Subject[] = [
     rank: 3,
     label: 'Approach lights {runway} {state}',
     code: /^L[AFJKPV]/,
-    words: faulty('ALS|PAPI|VASIS?|APCH (?:LGT|LIGHT\\w*)'),
+    words: outageOf('ALS|PAPI|VASIS?|APCH (?:LGT|LIGHT\\w*)'),
   },
   {
     rank: 3,

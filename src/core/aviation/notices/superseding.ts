@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { foldText, versionOf } from '@/core/aviation/message-text';
+import { foldText, textHash } from '@/core/aviation/message-text';
 import type { Notice } from '@/core/aviation/notices/notice-schema';
 import { volcanoOf } from '@/core/aviation/notices/notice-text';
 
@@ -9,13 +9,13 @@ import { volcanoOf } from '@/core/aviation/notices/notice-text';
 export function seriesOf({ type, location, text }: Notice): string | null {
   if (type === 'SNOWTAM') return `SNOWTAM_${location}`;
   const volcano = type === 'ASHTAM' ? volcanoOf(text) : null;
-  return volcano && `ASHTAM_${location}_${versionOf(volcano)}`;
+  return volcano && `ASHTAM_${location}_${textHash(volcano)}`;
 }
 
 // Of two notices in one series. Every tie is broken, so the order of arrival never matters.
-function supersedes(candidate: Notice, held: Notice): boolean {
+function supersedes(candidate: Notice, existing: Notice): boolean {
   const [, winner] = sortBy(
-    [candidate, held],
+    [candidate, existing],
     [
       'validFrom',
       (notice) => notice.number ?? '',
@@ -23,15 +23,15 @@ function supersedes(candidate: Notice, held: Notice): boolean {
       'text',
     ],
   );
-  return winner !== held;
+  return winner !== existing;
 }
 
 export function withoutSuperseded(notices: Notice[]): Notice[] {
   const newest = new Map<string, Notice>();
   for (const notice of notices) {
     const series = seriesOf(notice) ?? notice.id;
-    const held = newest.get(series);
-    if (!held || supersedes(notice, held)) newest.set(series, notice);
+    const existing = newest.get(series);
+    if (!existing || supersedes(notice, existing)) newest.set(series, notice);
   }
   return [...newest.values()];
 }

@@ -38,24 +38,24 @@ export function isAllFuelExplained(masses: Masses): boolean {
   return unexplainedKg !== null && Math.abs(unexplainedKg) <= TOLERANCE_KG;
 }
 
-function faultOf(name: string, stated: Mass, formula: string, worked: Mass): string[] {
+function errorOf(name: string, stated: Mass, formula: string, worked: Mass): string[] {
   if (stated === null || worked === null || Math.abs(stated - worked) <= TOLERANCE_KG) return [];
   return [`${name} is ${formatKg(stated)}, but ${formula} is ${formatKg(worked)}.`];
 }
 
 // These hold in any sound plan, so a failure is the best sign of a producer that is being misread.
-export function sumFaultsOf(masses: Masses): string[] {
+export function sumErrorsOf(masses: Masses): string[] {
   const { zfwKg, towKg, lwKg, blockFuelKg, taxiFuelKg, tripFuelKg } = masses;
   const takeoffFuelKg = takeoffFuelOf(masses);
   return [
-    ...faultOf('Block fuel', blockFuelKg, 'takeoff fuel plus taxi fuel', plus(takeoffFuelKg, taxiFuelKg)),
-    ...faultOf(
+    ...errorOf('Block fuel', blockFuelKg, 'takeoff fuel plus taxi fuel', plus(takeoffFuelKg, taxiFuelKg)),
+    ...errorOf(
       'Takeoff fuel',
       takeoffFuelKg,
       'the sum of trip, reserve and extra fuel',
       listedFuelOf(masses),
     ),
-    ...faultOf('Takeoff weight', towKg, 'zero fuel weight plus takeoff fuel', plus(zfwKg, takeoffFuelKg)),
-    ...faultOf('Landing weight', lwKg, 'takeoff weight less trip fuel', minus(towKg, tripFuelKg)),
+    ...errorOf('Takeoff weight', towKg, 'zero fuel weight plus takeoff fuel', plus(zfwKg, takeoffFuelKg)),
+    ...errorOf('Landing weight', lwKg, 'takeoff weight less trip fuel', minus(towKg, tripFuelKg)),
   ];
 }

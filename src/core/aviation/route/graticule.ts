@@ -12,7 +12,7 @@ import {
   cosine,
   RADIANS_PER_DEGREE,
   sine,
-  type Place,
+  type Coordinates,
   type Projection,
 } from '@/core/aviation/route/projection';
 
@@ -68,7 +68,7 @@ export function graticuleOf(projection: Projection, size: Size): GridLine[] {
   const west = centre.longitude - longitudeReach(projection);
   const east = centre.longitude + longitudeReach(projection);
 
-  function visibleSegments(places: Place[]): Segment[] {
+  function visibleSegments(places: Coordinates[]): Segment[] {
     const frame = { x: 0, y: 0, ...size };
     return segmentsOf(places.map(pointOf)).filter((ends) => ends.some((end) => holds(frame, end)));
   }

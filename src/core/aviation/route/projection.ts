@@ -3,11 +3,11 @@ import { sumBy } from 'es-toolkit';
 import type { Point, Size } from '@/core/aviation/route/geometry';
 
 // Degrees, north and east positive
-export type Place = { latitude: number; longitude: number };
+export type Coordinates = { latitude: number; longitude: number };
 
 export type Projection = {
-  pointOf: (place: Place) => Point;
-  centre: Place;
+  pointOf: (place: Coordinates) => Point;
+  centre: Coordinates;
   // The length of a degree of latitude at the centre
   pointsPerDegree: number;
   // Nothing on the sketch is more degrees than this from the centre.
@@ -31,7 +31,7 @@ export function cosine(degrees: number): number {
 }
 
 // Averaged as directions from the earth's centre, so 179°E and 179°W give 180° and not 0°.
-function centreOf(places: readonly Place[]): Place {
+function centreOf(places: readonly Coordinates[]): Coordinates {
   const x = sumBy(places, ({ latitude, longitude }) => cosine(latitude) * cosine(longitude));
   const y = sumBy(places, ({ latitude, longitude }) => cosine(latitude) * sine(longitude));
   const z = sumBy(places, ({ latitude }) => sine(latitude));
@@ -42,7 +42,7 @@ function centreOf(places: readonly Place[]): Place {
 }
 
 // In earth radii, with north up at the centre. It keeps angles true, and has no seam at 180° or a pole.
-function stereographic(centre: Place, { latitude, longitude }: Place): Point {
+function stereographic(centre: Coordinates, { latitude, longitude }: Coordinates): Point {
   const east = cosine(latitude) * sine(longitude - centre.longitude);
   const forward = cosine(latitude) * cosine(longitude - centre.longitude);
   const north = cosine(centre.latitude) * sine(latitude) - sine(centre.latitude) * forward;
@@ -57,7 +57,7 @@ function extentOf(values: number[]): { middle: number; span: number } {
   return { middle: (low + high) / 2, span: Math.max(high - low, MIN_SPAN) };
 }
 
-export function fitProjection(places: readonly Place[], { width, height }: Size): Projection {
+export function fitProjection(places: readonly Coordinates[], { width, height }: Size): Projection {
   const centre = centreOf(places);
   const points = places.map((place) => stereographic(centre, place));
   const across = extentOf(points.map(({ x }) => x));

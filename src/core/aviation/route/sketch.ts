@@ -2,11 +2,11 @@ import type { Waypoint } from '@/core/aviation/plan/plan-schema';
 import type { Size } from '@/core/aviation/route/geometry';
 import { graticuleOf, type GridLine } from '@/core/aviation/route/graticule';
 import { placeLabels, type Fix, type Label } from '@/core/aviation/route/labels';
-import { fitProjection, type Place } from '@/core/aviation/route/projection';
+import { fitProjection, type Coordinates } from '@/core/aviation/route/projection';
 
 type Sketch = { fixes: Fix[]; start: Fix; finish: Fix; grid: GridLine[]; labels: Label[] };
 
-export type PlacedWaypoint = Place & { ident: string };
+export type PlacedWaypoint = Coordinates & { ident: string };
 
 export function withPositions(waypoints: readonly Waypoint[]): PlacedWaypoint[] {
   return waypoints.flatMap(({ ident, latitude, longitude }) =>

@@ -41,7 +41,7 @@ export function forecastFor(report: WeatherReport | null, window: TimeWindow, mi
     .filter(({ fromUtc, toUtc }) => fromUtc < toUtc && touches(window, fromUtc, toUtc))
     .flatMap(elementsOf);
   const findings = worstFirst([
-    ...doubtsAbout(taf, window),
+    ...warningsAbout(taf, window),
     ...elements.map((element) => ({
       ...element,
       judgement: judgeConditions({ ...element.conditions, icao: report.icao }, minima),
@@ -80,7 +80,7 @@ function elementsOf({ isPrevailing, visibilityFrom, skyFrom }: TafPeriod): Eleme
 }
 
 // Each is grey, so it beats a green and gives way to an amber or a red.
-function doubtsAbout({ validity, groups }: Taf, window: TimeWindow): Finding[] {
+function warningsAbout({ validity, groups }: Taf, window: TimeWindow): Finding[] {
   const doubts: Finding[] = [];
   if (validity && (validity.fromUtc > window.fromUtc || validity.toUtc < window.toUtc)) {
     const isPartly = touches(window, validity.fromUtc, validity.toUtc);

@@ -1,4 +1,4 @@
-export type ReportParts = {
+export type WeatherParts = {
   // METAR, SPECI or TAF, and any mark of a correction, from wherever in the heading they stood
   keywords: string;
   icao: string;
@@ -10,7 +10,7 @@ export type ReportParts = {
 // METAR COR ESSA 101220Z AUTO: keywords may stand before the station, after it, or after the time.
 const HEADING =
   /^((?:(?:METAR|SPECI|TAF|AMD|COR|RTD|CC[A-Z]) )*)([A-Z][A-Z0-9]{3})((?: (?:TAF|AMD|COR))*)(?: (\d{6})(?:Z|\b)|(?= |$))((?: (?:AUTO|AMD|COR|RTD|CC[A-Z])\b)*)/;
-export function splitReport(raw: string): ReportParts | null {
+export function splitHeading(raw: string): WeatherParts | null {
   const heading = HEADING.exec(raw);
   if (!heading?.[2]) return null;
   return {

@@ -7,7 +7,7 @@ import {
   type Sky,
   type Visibility,
 } from '@/core/aviation/weather/conditions';
-import { splitReport } from '@/core/aviation/weather/heading';
+import { splitHeading } from '@/core/aviation/weather/heading';
 import { isKnownGroup } from '@/core/aviation/weather/known-groups';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 
@@ -42,7 +42,7 @@ const WELL_FORMED_CHANGE = /^(?:FM\d{6}Z?|(?:BECMG|PROB\d\d|(?:PROB\d\d )?(?:TEM
 const FOG = / (?:FZ)?FG\b/;
 
 export function readTaf({ raw, obsTimeUtc }: WeatherReport): Taf {
-  const afterHeading = splitReport(raw)?.groups ?? raw;
+  const afterHeading = splitHeading(raw)?.groups ?? raw;
   const heading = raw.slice(0, raw.length - afterHeading.length);
   const remarksAt = startOfRemarks(afterHeading);
   const [opening = '', ...changes] = afterHeading.slice(0, remarksAt).split(NEXT_CHANGE);

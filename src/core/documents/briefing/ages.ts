@@ -2,31 +2,31 @@ import { describePartAge, PART_LABELS, PART_NAMES, type PartName } from '@/core/
 import { NOT_AVAILABLE } from '@/core/aviation/figures';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import { flag, section, table } from '@/core/documents/blocks';
-import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 
 // A first update that lost one chart has no time, yet it brought the others.
-function holdsAnyOf(name: PartName, { parts, charts }: BriefingPaper): boolean {
+function holdsAnyOf(name: PartName, { parts, charts }: BriefingPdfData): boolean {
   return parts[name].fetchedUtc !== null || (name === 'charts' && charts.length > 0);
 }
 
-function ageOf(name: PartName, paper: BriefingPaper): Content {
-  const { state, text } = describePartAge(paper.parts[name], paper.now);
-  if (state === 'missing') return holdsAnyOf(name, paper) ? 'Received only in part' : NOT_AVAILABLE;
+function ageOf(name: PartName, data: BriefingPdfData): Content {
+  const { state, text } = describePartAge(data.parts[name], data.now);
+  if (state === 'missing') return holdsAnyOf(name, data) ? 'Received only in part' : NOT_AVAILABLE;
   return [state !== 'fresh' && [flag('caution'), ' '], text];
 }
 
-export function agesSection(paper: BriefingPaper): Markup {
+export function agesSection(data: BriefingPdfData): Markup {
   const rows = PART_NAMES.map((name) => {
-    const { fetchedUtc } = paper.parts[name];
-    return [PART_LABELS[name], ageOf(name, paper), fetchedUtc && formatDayAndTime(fetchedUtc)];
+    const { fetchedUtc } = data.parts[name];
+    return [PART_LABELS[name], ageOf(name, data), fetchedUtc && formatDayAndTime(fetchedUtc)];
   });
   return section('Age of the data', table([{ kind: 'text' }, { kind: 'text' }, { kind: 'figure' }], rows));
 }
 
 // A part's section says its age again, since pages get separated. A part that never came says so instead.
-export function partSection(name: PartName, paper: BriefingPaper, contents: Content): Markup {
-  const { fetchedUtc } = paper.parts[name];
-  const age = markup`<p class="lead">${ageOf(name, paper)}${fetchedUtc && ` (${formatDayAndTime(fetchedUtc)})`}</p>`;
-  return section(PART_LABELS[name], age, holdsAnyOf(name, paper) && contents);
+export function partSection(name: PartName, data: BriefingPdfData, contents: Content): Markup {
+  const { fetchedUtc } = data.parts[name];
+  const age = markup`<p class="lead">${ageOf(name, data)}${fetchedUtc && ` (${formatDayAndTime(fetchedUtc)})`}</p>`;
+  return section(PART_LABELS[name], age, holdsAnyOf(name, data) && contents);
 }

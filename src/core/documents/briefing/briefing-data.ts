@@ -7,10 +7,10 @@ import type { MarkedOpsNotice } from '@/core/records/entries/personal';
 import type { AttentionItem, Review } from '@/core/review/review-types';
 
 // What the briefing's screens have worked out. The PDF takes it as it is, so the two can't disagree.
-export type Verdicts = { review: Review; attention: AttentionItem[]; hasChangedSinceSignOff: boolean };
+export type ReviewResults = { review: Review; attention: AttentionItem[]; hasChangedSinceSignOff: boolean };
 
 // All that goes into a briefing PDF
-export type BriefingPaper = Verdicts & {
+export type BriefingPdfData = ReviewResults & {
   revision: PlanRevision;
   entries: Entry[];
   parts: PartStatuses;

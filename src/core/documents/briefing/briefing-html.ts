@@ -1,7 +1,7 @@
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import { item, paragraph } from '@/core/documents/blocks';
 import { agesSection, partSection } from '@/core/documents/briefing/ages';
-import type { AttachedChart, BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { AttachedChart, BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { chartsSection } from '@/core/documents/briefing/charts';
 import { attentionSection, flightFacts, signOffSection } from '@/core/documents/briefing/front';
 import { airfieldNoticesSection, firNoticesSection, sigmetSection } from '@/core/documents/briefing/notices';
@@ -11,27 +11,27 @@ import type { Markup } from '@/core/documents/markup';
 import { mastheadOf, titleOf, type Naming } from '@/core/documents/naming';
 import { pageHtml } from '@/core/documents/page';
 
-function opsNoticesSection(paper: BriefingPaper): Markup {
-  const items = paper.opsNotices.map(({ title, body, publishedUtc, isRead }) =>
+function opsNoticesSection(data: BriefingPdfData): Markup {
+  const items = data.opsNotices.map(({ title, body, publishedUtc, isRead }) =>
     item(title, [formatDayAndTime(publishedUtc), isRead ? 'read' : 'unread'], paragraph(body)),
   );
-  return partSection('opsNotices', paper, items.length > 0 ? items : paragraph('None in force.'));
+  return partSection('opsNotices', data, items.length > 0 ? items : paragraph('None in force.'));
 }
 
-export function briefingHtml(paper: BriefingPaper, attached: AttachedChart[], naming: Naming): string {
+export function briefingHtml(data: BriefingPdfData, attached: AttachedChart[], naming: Naming): string {
   return pageHtml(titleOf(naming), [
     mastheadOf(naming),
-    flightFacts(paper),
-    attentionSection(paper),
-    signOffSection(paper),
-    agesSection(paper),
-    planSection(paper),
-    recalculationsSection(paper),
-    opsNoticesSection(paper),
-    weatherSection(paper),
-    sigmetSection(paper),
-    airfieldNoticesSection(paper),
-    firNoticesSection(paper),
-    chartsSection(paper, attached),
+    flightFacts(data),
+    attentionSection(data),
+    signOffSection(data),
+    agesSection(data),
+    planSection(data),
+    recalculationsSection(data),
+    opsNoticesSection(data),
+    weatherSection(data),
+    sigmetSection(data),
+    airfieldNoticesSection(data),
+    firNoticesSection(data),
+    chartsSection(data, attached),
   ]);
 }

@@ -2,7 +2,7 @@ import { describePublishing, groupCharts } from '@/core/aviation/briefing/charts
 import { formatCount } from '@/core/aviation/figures';
 import { item, notAvailable, paragraph } from '@/core/documents/blocks';
 import { partSection } from '@/core/documents/briefing/ages';
-import type { AttachedChart, BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { AttachedChart, BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Markup } from '@/core/documents/markup';
 
 function chartItem(chart: AttachedChart): Markup {
@@ -13,10 +13,10 @@ function chartItem(chart: AttachedChart): Markup {
   return item(chart.title, [published], paragraph(notAvailable(chart.whyLeftOut)));
 }
 
-export function chartsSection(paper: BriefingPaper, attached: AttachedChart[]): Markup {
+export function chartsSection(data: BriefingPdfData, attached: AttachedChart[]): Markup {
   const groups = groupCharts(attached).map(({ label, charts }) => [
     markup`<h3>${label}</h3>`,
     charts.length > 0 ? charts.map(chartItem) : paragraph(notAvailable('none published')),
   ]);
-  return partSection('charts', paper, groups);
+  return partSection('charts', data, groups);
 }

@@ -2,13 +2,17 @@ import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
 import { planName, plannedAirTime } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime, formatFullInstant } from '@/core/aviation/time-format';
 import { caution, facts, flag, paragraph, section, table, warning } from '@/core/documents/blocks';
-import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { crewSignOffs } from '@/core/records/flight/sign-off';
 import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
 
-export function flightFacts({ revision: { flight, plan }, pilotName, isCancelled }: BriefingPaper): Content {
+export function flightFacts({
+  revision: { flight, plan },
+  pilotName,
+  isCancelled,
+}: BriefingPdfData): Content {
   return [
     isCancelled && warning('Operations have cancelled this flight.'),
     facts({
@@ -24,7 +28,7 @@ export function flightFacts({ revision: { flight, plan }, pilotName, isCancelled
   ];
 }
 
-export function attentionSection({ attention, review: { times } }: BriefingPaper): Markup {
+export function attentionSection({ attention, review: { times } }: BriefingPdfData): Markup {
   const rows = attention.map(({ level, title, detail }) => [
     flag(level),
     markup`<b>${title}</b> &ensp;<small>${detail}</small>`,
@@ -50,7 +54,7 @@ function signature({ name, crewRole, madeUtc, staleParts, missingParts }: EntryO
   ];
 }
 
-export function signOffSection({ entries, revision, hasChangedSinceSignOff }: BriefingPaper): Markup {
+export function signOffSection({ entries, revision, hasChangedSinceSignOff }: BriefingPdfData): Markup {
   const signOffs = crewSignOffs(entries, revision.revisionId);
   return section(
     'Sign-off',

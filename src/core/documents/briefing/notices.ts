@@ -6,17 +6,17 @@ import { describeValidity } from '@/core/aviation/notices/validity';
 import type { Instant } from '@/core/aviation/time';
 import { flag, item, labelled, notAvailable, paragraph } from '@/core/documents/blocks';
 import { partSection } from '@/core/documents/briefing/ages';
-import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { airfieldHeading } from '@/core/documents/briefing/weather';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import { describeCoverage } from '@/core/review/coverage';
 import { alertOfNotice } from '@/core/review/levels';
-import type { FirReview, Held } from '@/core/review/review-types';
+import type { FirReview, PlaceCoverage } from '@/core/review/review-types';
 
 const NOT_IN_FORCE = 'Not in force around our time';
 
-function coverageLine(label: string, held: Held, now: Instant): Markup {
-  const { state, summary, age } = describeCoverage(held, now);
+function coverageLine(label: string, coverage: PlaceCoverage, now: Instant): Markup {
+  const { state, summary, age } = describeCoverage(coverage, now);
   const texts = {
     some: summary,
     noneInForce: `${label}: ${summary}`,
@@ -50,34 +50,34 @@ function noticeItems({ inForce, notInForce }: NoticeGroups): Content {
   ];
 }
 
-export function airfieldNoticesSection(paper: BriefingPaper): Markup {
-  const { review, now } = paper;
+export function airfieldNoticesSection(data: BriefingPdfData): Markup {
+  const { review, now } = data;
   const airfields = uniqBy(review.airfields, ({ airfield }) => airfield.icao).map((reviewed) => [
     airfieldHeading(reviewed),
     coverageLine('NOTAM', reviewed.coverage.NOTAM, now),
     coverageLine('SNOWTAM', reviewed.coverage.SNOWTAM, now),
     noticeItems(reviewed.notices),
   ]);
-  return partSection('notices', paper, airfields);
+  return partSection('notices', data, airfields);
 }
 
-function forEachFir({ review }: BriefingPaper, contentOf: (fir: FirReview) => Content): Content {
+function forEachFir({ review }: BriefingPdfData, contentOf: (fir: FirReview) => Content): Content {
   if (review.firs.length === 0) return paragraph(notAvailable('no FIR is known for this route'));
   return review.firs.map((reviewed) => [markup`<h3>${reviewed.fir} FIR</h3>`, contentOf(reviewed)]);
 }
 
-export function firNoticesSection(paper: BriefingPaper): Markup {
-  const firs = forEachFir(paper, ({ coverage, notices }) => [
-    coverageLine('NOTAM', coverage.FIR_NOTAM, paper.now),
-    coverageLine('ASHTAM', coverage.ASHTAM, paper.now),
+export function firNoticesSection(data: BriefingPdfData): Markup {
+  const firs = forEachFir(data, ({ coverage, notices }) => [
+    coverageLine('NOTAM', coverage.FIR_NOTAM, data.now),
+    coverageLine('ASHTAM', coverage.ASHTAM, data.now),
     noticeItems(notices),
   ]);
-  return partSection('area', paper, firs);
+  return partSection('area', data, firs);
 }
 
-export function sigmetSection(paper: BriefingPaper): Markup {
-  const firs = forEachFir(paper, ({ coverage, sigmets }) => [
-    coverageLine('SIGMET', coverage.SIGMET, paper.now),
+export function sigmetSection(data: BriefingPdfData): Markup {
+  const firs = forEachFir(data, ({ coverage, sigmets }) => [
+    coverageLine('SIGMET', coverage.SIGMET, data.now),
     sigmets.map(({ sigmet, isInForce }) =>
       item(
         [sigmet.hazard, !isInForce && markup` <small>(${NOT_IN_FORCE})</small>`],
@@ -86,5 +86,5 @@ export function sigmetSection(paper: BriefingPaper): Markup {
       ),
     ),
   ]);
-  return partSection('sigmets', paper, firs);
+  return partSection('sigmets', data, firs);
 }

@@ -19,7 +19,7 @@ import {
   table,
   warning,
 } from '@/core/documents/blocks';
-import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
@@ -42,7 +42,7 @@ function limitRow({ label, valueKg, limitLabel, limitKg, spareKg }: LimitCheck):
   ];
 }
 
-export function planSection({ revision: { plan } }: BriefingPaper): Markup {
+export function planSection({ revision: { plan } }: BriefingPdfData): Markup {
   const figures = plannedFigures(plan);
   return section(
     'Flight plan',
@@ -77,7 +77,7 @@ function recalculationItem(recalc: EntryOf<'recalc'>, plan: FlightPlan): Markup 
   </div>`;
 }
 
-export function recalculationsSection({ entries, revision }: BriefingPaper): Markup {
+export function recalculationsSection({ entries, revision }: BriefingPdfData): Markup {
   const recalcs = savedRecalcs(entries, revision.revisionId);
   return section(
     'Recalculations',

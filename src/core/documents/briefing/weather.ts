@@ -7,13 +7,13 @@ import { minimaFor, type Minima } from '@/core/aviation/weather/minima';
 import type { Colour } from '@/core/aviation/weather/weather-schema';
 import { flag, type FlagLevel } from '@/core/documents/blocks';
 import { partSection } from '@/core/documents/briefing/ages';
-import type { BriefingPaper } from '@/core/documents/briefing/briefing-data';
+import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { AirfieldReview } from '@/core/review/review-types';
 
 const FLAG_LEVELS: Partial<Record<Colour, FlagLevel>> = { red: 'warning', amber: 'caution', none: 'unknown' };
 
-function verdict({ colour, reason, isByLowerOverride }: Judgement, label: string): Content {
+function colourLine({ colour, reason, isByLowerOverride }: Judgement, label: string): Content {
   const level = FLAG_LEVELS[colour];
   return [
     level ? flag(level, label) : markup`<b>${label}</b> ·`,
@@ -38,18 +38,18 @@ export function airfieldHeading({ airfield, roleLabel }: AirfieldReview): Markup
   return markup`<h3 class="spread"><span>${airfield.icao} ${airfield.name}</span><small>${roleLabel}</small></h3>`;
 }
 
-function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPaper): Markup {
+function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPdfData): Markup {
   const { airfield, metar, taf, forecast, window } = reviewed;
   const observed = observedNow(reviewed, now);
   return markup`<div class="whole">
     ${airfieldHeading(reviewed)}
     <p class="spread">
-      <span>METAR: ${metar ? verdict(observed, COLOUR_LABELS[observed.colour]) : NOT_AVAILABLE}</span>
+      <span>METAR: ${metar ? colourLine(observed, COLOUR_LABELS[observed.colour]) : NOT_AVAILABLE}</span>
       <small>${metar && `observed ${formatAge(metar.obsTimeUtc, now)}`}</small>
     </p>
     <pre>${metar?.raw}</pre>
     <p class="spread">
-      <span>TAF: ${taf ? verdict(forecast, forecast.label) : NOT_AVAILABLE}</span>
+      <span>TAF: ${taf ? colourLine(forecast, forecast.label) : NOT_AVAILABLE}</span>
       <small>${taf && `judged for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}</small>
     </p>
     <pre>${forecast.lines.map(tafLine)}</pre>
@@ -57,7 +57,7 @@ function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPape
   </div>`;
 }
 
-export function weatherSection(paper: BriefingPaper): Markup {
-  const airfields = paper.review.airfields.map((airfield) => airfieldWeather(airfield, paper));
-  return partSection('weather', paper, airfields);
+export function weatherSection(data: BriefingPdfData): Markup {
+  const airfields = data.review.airfields.map((airfield) => airfieldWeather(airfield, data));
+  return partSection('weather', data, airfields);
 }

@@ -30,14 +30,14 @@ function comparedRow<Value>(
   return [label, textOr(NOT_AVAILABLE, planned, format), actualText, differenceText(difference, unit)];
 }
 
-export function timesSection({ times, blockMinutes, airMinutes, timeOrderFault }: FlightReport): Markup {
+export function timesSection({ times, blockMinutes, airMinutes, timeOrderError }: FlightReport): Markup {
   const rows = [
     ...TIME_FIELDS.map((field) => comparedRow(TIME_LABELS[field], times[field], formatDayAndTime, 'min')),
     comparedRow('Block time', blockMinutes, formatMinutes, 'min'),
     comparedRow('Air time', airMinutes, formatMinutes, 'min'),
   ];
   const columns = figureColumns('', 'Planned', 'Actual', 'Difference');
-  return section('Times', table(columns, rows), timeOrderFault && caution(timeOrderFault));
+  return section('Times', table(columns, rows), timeOrderError && caution(timeOrderError));
 }
 
 export function fuelSection({ fuel }: FlightReport): Markup {

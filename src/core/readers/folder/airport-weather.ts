@@ -3,19 +3,19 @@ import { all, attribute, first, paragraphsOf } from '@/core/readers/files/xml-pa
 import type { XmlElement } from '@/core/readers/files/xml-tree';
 import { instantOf } from '@/core/readers/files/xml-values';
 import { mergeContent, readAlone, type ContentPart } from '@/core/readers/folder/file-content';
-import { reportFromParts } from '@/core/readers/messages/read-weather';
+import { weatherFromParts } from '@/core/readers/messages/read-weather';
 import { airfieldOf, icaoOf } from '@/core/readers/plan/airfields';
 
-const REPORT_KINDS = [
+const WEATHER_KINDS = [
   { type: 'METAR', element: 'Observation', timeAttribute: 'observationTime' },
   { type: 'TAF', element: 'Forecast', timeAttribute: 'forecastTime' },
 ] as const;
-type ReportKind = (typeof REPORT_KINDS)[number];
+type WeatherKind = (typeof WEATHER_KINDS)[number];
 
 // Only the text is read, because the producer's decoded values can contradict it.
-function readReport(
+function readWeather(
   report: XmlElement,
-  { type, element, timeAttribute }: ReportKind,
+  { type, element, timeAttribute }: WeatherKind,
   icao: string,
 ): ContentPart {
   const text = paragraphsOf(first(report, `${element}Text`));
@@ -24,7 +24,7 @@ function readReport(
   if (!obsTimeUtc) throw new Refusal('it has no time');
   const validFrom = instantOf(attribute(report, 'forecastStartTime'));
   const validTo = instantOf(attribute(report, 'forecastEndTime'));
-  return { weather: [reportFromParts({ icao, type, obsTimeUtc, text, validFrom, validTo })] };
+  return { weather: [weatherFromParts({ icao, type, obsTimeUtc, text, validFrom, validTo })] };
 }
 
 function readBulletin(bulletin: XmlElement, index: number): ContentPart {
@@ -32,9 +32,9 @@ function readBulletin(bulletin: XmlElement, index: number): ContentPart {
   const icao = icaoOf(airport);
   if (!icao) return { problems: [`Weather bulletin ${index + 1}: it names no airfield`] };
 
-  const reports = REPORT_KINDS.flatMap((kind) =>
+  const reports = WEATHER_KINDS.flatMap((kind) =>
     all(bulletin, kind.element).map((report) =>
-      readAlone(`${kind.type} ${icao}`, () => readReport(report, kind, icao)),
+      readAlone(`${kind.type} ${icao}`, () => readWeather(report, kind, icao)),
     ),
   );
   const skipped = reports.length > 0 ? [] : [`Weather bulletin for ${icao}: it holds no METAR or TAF`];

@@ -1,18 +1,18 @@
 // What a line of a feed is. Every pattern takes the line in capitals, with single spaces.
 
-export type MessageKind = 'report' | 'notam' | 'faaNotam' | 'snowtam' | 'ashtam' | 'sigmet' | 'unknown';
+export type MessageKind = 'weather' | 'notam' | 'faaNotam' | 'snowtam' | 'ashtam' | 'sigmet' | 'unknown';
 
 // Matched against a line with the next joined on, since a heading may be wrapped. They accept damaged
 // headings too, so that a damaged message is reported and not taken for the tail of the one before.
 const STARTS: [MessageKind, RegExp][] = [
   // TAF AMD ESSA 101100Z
   [
-    'report',
+    'weather',
     /^(?:(?:METAR|SPECI|TAF|AMD|COR) ){1,4}(?!AUTO)[A-Z][A-Z0-9]{3} (?:TAF |AMD |COR )*(?:\d{4}|NIL\b)/,
   ],
   // ESSA 101220Z 24005KT, but not a wrapped line that opens with another four-letter word
   [
-    'report',
+    'weather',
     /^(?!AUTO|FROM|WIND|PROB|FM\d)[A-Z][A-Z0-9]{3} (?:TAF )?\d{4,7}Z? (?:(?:AUTO|AMD|COR|CC[A-Z]) )*(?:\S{4,9}(?:KT|MPS)|\d{4}\/\d{4}|NIL)\b/,
   ],
   // (A1234/27 NOTAMN, LFFA-A1234/27 NOTAM R, A1234/27B02 NOTAMN, A1234/27 Q)
@@ -36,9 +36,9 @@ const STARTS: [MessageKind, RegExp][] = [
 
 // Too loose to look for inside a notice, whose free text may start a line with anything.
 const DAMAGED_STARTS: [MessageKind, RegExp][] = [
-  ['report', /^(?:METAR|SPECI|TAF) (?:AMD |COR )?[A-Z][A-Z0-9]{3}\b/],
+  ['weather', /^(?:METAR|SPECI|TAF) (?:AMD |COR )?[A-Z][A-Z0-9]{3}\b/],
   [
-    'report',
+    'weather',
     /^(?!AUTO|FROM|WIND|NEXT|FCST|STNR|FM\d)[A-Z][A-Z0-9]{3} (?:\d{5,7}Z|\S{5,8}(?:KT|MPS)\b|NIL\b)/,
   ],
   ['sigmet', /^(?!CNCL)(?:[A-Z]{4} ){1,6}SIGMET \S*\d/],

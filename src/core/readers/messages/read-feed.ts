@@ -8,8 +8,8 @@ import { readFaaNotam } from '@/core/readers/messages/read-faa-notam';
 import { readNotam } from '@/core/readers/messages/read-notam';
 import { readSigmet } from '@/core/readers/messages/read-sigmet';
 import { readAshtam, readSnowtam } from '@/core/readers/messages/read-snow-and-ash';
-import { readReport } from '@/core/readers/messages/read-weather';
-import { splitMessages, type Message } from '@/core/readers/messages/split-messages';
+import { readWeather } from '@/core/readers/messages/read-weather';
+import { splitMessages, type RawMessage } from '@/core/readers/messages/split-messages';
 
 const MAX_MESSAGE_CHARACTERS = 20_000;
 const QUOTED_CHARACTERS = 40;
@@ -35,13 +35,13 @@ export function readFeed(text: string, now: Instant): Feed {
   };
 }
 
-function readMessage(message: Message, now: Instant): Partial<Feed> {
+function readMessage(message: RawMessage, now: Instant): Partial<Feed> {
   const { kind, text } = message;
   if (kind === 'unknown') throw new Refusal('it is not a METAR, TAF, NOTAM, SNOWTAM, ASHTAM or ICAO SIGMET');
   if (text.length > MAX_MESSAGE_CHARACTERS) throw new Refusal('it is longer than 20,000 characters');
   switch (kind) {
-    case 'report':
-      return { weather: [readReportInBulletin(message, now)] };
+    case 'weather':
+      return { weather: [readWeatherInBulletin(message, now)] };
     case 'notam':
       return readNotam(text, now);
     case 'faaNotam':
@@ -56,15 +56,15 @@ function readMessage(message: Message, now: Instant): Partial<Feed> {
 }
 
 // NOAA keeps a silent station's last report for years, and only its date line shows that.
-function receiptOf({ dateLine }: Message, now: Instant): Instant {
+function receiptOf({ dateLine }: RawMessage, now: Instant): Instant {
   const dated = dateLine && readFullTime(dateLine.replace(/\D/g, '').slice(2));
   return dated && dated < now ? dated : now;
 }
 
 // A bulletin's heading can mark all of its reports as corrected, and gives "ESSA NIL" its time.
-function readReportInBulletin({ text, bulletin }: Message, now: Instant): WeatherReport {
+function readWeatherInBulletin({ text, bulletin }: RawMessage, now: Instant): WeatherReport {
   const [, dayTime, mark = ''] = BULLETIN_HEADING.exec(bulletin ?? '') ?? [];
-  if (!dayTime) return readReport(text, now);
-  const report = readReport(text.replace(/^([A-Z\s]+)\sNIL$/i, `$1 ${dayTime}Z NIL`), now);
+  if (!dayTime) return readWeather(text, now);
+  const report = readWeather(text.replace(/^([A-Z\s]+)\sNIL$/i, `$1 ${dayTime}Z NIL`), now);
   return { ...report, isCorrection: report.isCorrection || /^[CA]/.test(mark) };
 }

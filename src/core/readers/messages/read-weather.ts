@@ -5,7 +5,7 @@ import { dayTimeDigits, readDayTime } from '@/core/aviation/message-time';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import { readSky, readVisibility, UNKNOWN_SKY, UNKNOWN_VISIBILITY } from '@/core/aviation/weather/conditions';
-import { splitReport, type ReportParts } from '@/core/aviation/weather/heading';
+import { splitHeading, type WeatherParts } from '@/core/aviation/weather/heading';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 
 const CORRECTION = /COR|AMD|CC[A-Z]/;
@@ -16,9 +16,9 @@ const END_OF_CONDITIONS =
   / (?:[QA][\d/]{4}|RMK|TEMPO|BECMG|NOSIG|INTER|PROB|FM ?\d|Q(?:NH|FE|\b)|BLU|WHT|GRN|YLO|AMB|RED\b|BLACK)/;
 
 // A METAR, SPECI or TAF. Throws a Refusal when it has no station or no time.
-export function readReport(text: string, now: Instant): WeatherReport {
+export function readWeather(text: string, now: Instant): WeatherReport {
   const raw = foldText(text);
-  const parts = splitReport(raw);
+  const parts = splitHeading(raw);
   if (!parts) throw new Refusal('it has no four-letter station code');
 
   const isTaf = parts.keywords.includes('TAF') || VALIDITY.test(parts.groups);
@@ -26,13 +26,13 @@ export function readReport(text: string, now: Instant): WeatherReport {
   const obsTimeUtc = dayTime && readDayTime(dayTime, now);
   if (!obsTimeUtc) throw new Refusal('its time is missing or is not a day and time such as 101220Z');
 
-  return reportOf({ icao: parts.icao, type: isTaf ? 'TAF' : 'METAR', raw, obsTimeUtc }, parts);
+  return weatherReportOf({ icao: parts.icao, type: isTaf ? 'TAF' : 'METAR', raw, obsTimeUtc }, parts);
 }
 
 // For a TAF, the visibility and ceiling are those that it opens with.
-export function reportOf(
+export function weatherReportOf(
   { icao, type, raw, obsTimeUtc }: Pick<WeatherReport, 'icao' | 'type' | 'raw' | 'obsTimeUtc'>,
-  { keywords, groups }: Pick<ReportParts, 'keywords' | 'groups'>,
+  { keywords, groups }: Pick<WeatherParts, 'keywords' | 'groups'>,
 ): WeatherReport {
   const stated = groups.slice(0, END_OF_CONDITIONS.exec(groups)?.index);
   const { visibilityM, isVisibilityLessThan } = readVisibility(stated) ?? UNKNOWN_VISIBILITY;
@@ -57,7 +57,7 @@ const HEADING_WORD = /^(?:METAR|SPECI|TAF|SA|SP|FT|FC|AMD|COR|\d{6}Z?)$/;
 
 // An ARINC 633 bulletin gives the station and the times apart from a text that may start "SA 150830"
 // or with the wind. It gets the standard heading, so it reads like the same report from a feed.
-export function reportFromParts(bulletin: Bulletin): WeatherReport {
+export function weatherFromParts(bulletin: Bulletin): WeatherReport {
   const { icao, type, obsTimeUtc, validFrom, validTo } = bulletin;
   const words = foldText(bulletin.text).split(' ');
   const heading = takeWhile(words, (word) => word === icao || HEADING_WORD.test(word));
@@ -70,6 +70,6 @@ export function reportFromParts(bulletin: Bulletin): WeatherReport {
   const marks = heading.filter((word) => word === 'AMD' || word === 'COR');
   const raw = compact([kind, ...marks, icao, `${dayTimeDigits(obsTimeUtc)}Z`, ...groups]).join(' ');
 
-  const parts = splitReport(raw) ?? { keywords: marks.join(' '), groups: ` ${groups.join(' ')}` };
-  return reportOf({ icao, type, raw, obsTimeUtc }, parts);
+  const parts = splitHeading(raw) ?? { keywords: marks.join(' '), groups: ` ${groups.join(' ')}` };
+  return weatherReportOf({ icao, type, raw, obsTimeUtc }, parts);
 }

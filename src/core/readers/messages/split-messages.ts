@@ -11,7 +11,7 @@ import {
 } from '@/core/readers/messages/line-kinds';
 import { readLines, type Line } from '@/core/readers/messages/read-lines';
 
-export type Message = {
+export type RawMessage = {
   kind: MessageKind;
   // Counted from 1
   lineNumber: number;
@@ -21,14 +21,14 @@ export type Message = {
   bulletin: string | null;
 };
 
-type Draft = Pick<Message, 'kind' | 'dateLine' | 'bulletin'> & { lines: [Line, ...Line[]] };
+type Draft = Pick<RawMessage, 'kind' | 'dateLine' | 'bulletin'> & { lines: [Line, ...Line[]] };
 
 // A closing bracket, or an FAA notice's period
 const END_OF_NOTICE = /(?:\)|-\d{10}(?:EST)?|-PERM)$/;
 const NOTICE_KINDS: MessageKind[] = ['notam', 'faaNotam', 'snowtam', 'ashtam'];
 
 // Every line ends up in a message, if only an unknown one, unless it is a heading, framing or a title.
-export function splitMessages(text: string): Message[] {
+export function splitMessages(text: string): RawMessage[] {
   const lines = readLines(text);
   const drafts: Draft[] = [];
   let open: Draft | null = null;
@@ -57,7 +57,7 @@ export function splitMessages(text: string): Message[] {
 function kindStartedBy(line: Line, next: Line | undefined, open: Draft | null): MessageKind | null {
   // A lone METAR is a title when the next line has a keyword of its own, and otherwise that line's keyword.
   if (isFramingOrTitle(line.upper) && /^(?:METAR|SPECI|TAF)\b/.test(next?.upper ?? '')) return null;
-  if (open?.kind === 'report' && open.lines.length === 1 && isFramingOrTitle(lastLineOf(open))) return null;
+  if (open?.kind === 'weather' && open.lines.length === 1 && isFramingOrTitle(lastLineOf(open))) return null;
   // "METAR data" names no station.
   if (/^(?:METAR|TAF) [A-Z]?[a-z]{3}/.test(line.text) && !hasCode(line.upper)) return null;
   const isInNotice = open !== null && NOTICE_KINDS.includes(open.kind);
@@ -100,7 +100,7 @@ function isTitle({ kind, lines }: Draft, isAtTop: boolean): boolean {
   return kind === 'unknown' && lines.every(isTitleLine);
 }
 
-function finish({ lines, ...message }: Draft): Message {
+function finish({ lines, ...message }: Draft): RawMessage {
   // The framing and the title of the next message are not the tail of this one. A title stands apart,
   // since a notice may well end "SEE\nNOTAM".
   const tailStart = dropRightWhile(lines, ({ upper }) => isFramingOrTitle(upper)).length;

@@ -2,7 +2,7 @@ import { maxBy, omit } from 'es-toolkit';
 
 import { totalOf } from '@/core/aviation/figures';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
-import { isAllFuelExplained, sumFaultsOf, type Masses } from '@/core/aviation/plan/sums';
+import { isAllFuelExplained, sumErrorsOf, type Masses } from '@/core/aviation/plan/sums';
 import { all, attribute, first, textAt, type MaybeElement } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
 import { kgOf, minutesOf, wholeOrNull } from '@/core/readers/files/xml-values';
@@ -95,6 +95,6 @@ export function readMasses(plan: XmlElement): PlanMasses {
       finalReserveMinutes: minutesOf(textAt(finalReserve, 'Duration/Value')),
     },
     // From whole kilograms, so that the crew get the same sum from the figures on screen
-    sumFaults: sumFaultsOf(rounded),
+    sumFaults: sumErrorsOf(rounded),
   };
 }

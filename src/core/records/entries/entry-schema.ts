@@ -23,7 +23,7 @@ export const entryBodySchema = z.discriminatedUnion('kind', [
 ]);
 export type EntryBody = z.infer<typeof entryBodySchema>;
 
-const entryStampSchema = z.object({
+const entryHeaderSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   ownerName: z.string().max(200),
@@ -34,7 +34,7 @@ const entryStampSchema = z.object({
   sequence: z.int().min(0).max(1e15),
 });
 
-export const entrySchema = entryStampSchema.and(entryBodySchema);
+export const entrySchema = entryHeaderSchema.and(entryBodySchema);
 export type Entry = z.infer<typeof entrySchema>;
 
 export type EntryKind = Entry['kind'];

@@ -1,7 +1,7 @@
 import { formatCount } from '@/core/aviation/figures';
 import { entryBodySchema, type Entry, type EntryBody } from '@/core/records/entries/entry-schema';
 import { signOffBy } from '@/core/records/flight/sign-off';
-import { timeOrderFault } from '@/core/records/trip/time-order';
+import { timeOrderError } from '@/core/records/trip/time-order';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
 type Circumstances = {
@@ -11,7 +11,7 @@ type Circumstances = {
   countUnreadNotices: () => number;
 };
 
-function signOffFault(
+function signOffError(
   revisionId: string,
   { pilotId, entries, countUnreadNotices }: Circumstances,
 ): string | null {
@@ -22,7 +22,7 @@ function signOffFault(
 }
 
 // Why the pilot can't record this now, or null when they can.
-export function entryFault(body: EntryBody, circumstances: Circumstances): string | null {
+export function entryError(body: EntryBody, circumstances: Circumstances): string | null {
   const { entries, isClosed } = circumstances;
   const issue = entryBodySchema.safeParse(body).error?.issues[0];
   if (issue) return issue.message;
@@ -30,11 +30,11 @@ export function entryFault(body: EntryBody, circumstances: Circumstances): strin
 
   switch (body.kind) {
     case 'time':
-      return body.value && timeOrderFault(entries, body.field, body.value);
+      return body.value && timeOrderError(entries, body.field, body.value);
     case 'close':
       return tripLogOf(entries).onBlockUtc ? null : 'Record the on-block time before you close the flight.';
     case 'signOff':
-      return signOffFault(body.revisionId, circumstances);
+      return signOffError(body.revisionId, circumstances);
     default:
       return null;
   }

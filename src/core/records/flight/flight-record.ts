@@ -6,14 +6,14 @@ import { flightHeaderSchema, type FlightKey } from '@/core/aviation/plan/plan-sc
 import { instantSchema } from '@/core/aviation/time';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 
-const revisionStampSchema = z.object({
+const revisionSummarySchema = z.object({
   revisionId: idSchema,
   issuedUtc: instantSchema,
   // Set when a pilot replaced the plan of a flight that is not theirs: only they fly this revision.
   onlyForId: idSchema.nullable(),
   header: flightHeaderSchema,
 });
-export type RevisionStamp = z.infer<typeof revisionStampSchema>;
+export type RevisionSummary = z.infer<typeof revisionSummarySchema>;
 
 // A document in `flights`. Its header fields are those of the owner's newest revision.
 // The state is not stored: it is worked out from the entries.
@@ -25,7 +25,7 @@ export const flightRecordSchema = flightHeaderSchema.extend({
   // Everyone who is or was on the crew, whose entries count
   everCrewIds: z.array(idSchema),
   // Oldest first
-  revisions: z.array(revisionStampSchema).min(1),
+  revisions: z.array(revisionSummarySchema).min(1),
   isCancelled: z.boolean(),
   // When the ground received the first close
   receivedUtc: instantSchema.nullable(),
@@ -34,19 +34,19 @@ export const flightRecordSchema = flightHeaderSchema.extend({
 export type Flight = z.infer<typeof flightRecordSchema>;
 
 // The revisions that this pilot flies, oldest first. With null, those of the flight's owner.
-export function revisionsFor(flight: Flight, pilotId: string | null): RevisionStamp[] {
+export function revisionsFor(flight: Flight, pilotId: string | null): RevisionSummary[] {
   return flight.revisions.filter(({ onlyForId }) => onlyForId === null || onlyForId === pilotId);
 }
 
-export function currentRevision(flight: Flight, pilotId: string | null): RevisionStamp {
+export function currentRevision(flight: Flight, pilotId: string | null): RevisionSummary {
   const newest = revisionsFor(flight, pilotId).at(-1);
   if (!newest) throw new Error(`Flight ${flight.id} has no plan`);
   return newest;
 }
 
-export function withRevision(flight: Flight, stamp: RevisionStamp): Flight {
-  if (flight.revisions.some(({ revisionId }) => revisionId === stamp.revisionId)) return flight;
-  const revised = { ...flight, revisions: sortBy([...flight.revisions, stamp], ['issuedUtc']) };
+export function withRevision(flight: Flight, summary: RevisionSummary): Flight {
+  if (flight.revisions.some(({ revisionId }) => revisionId === summary.revisionId)) return flight;
+  const revised = { ...flight, revisions: sortBy([...flight.revisions, summary], ['issuedUtc']) };
   return { ...revised, ...currentRevision(revised, null).header };
 }
 

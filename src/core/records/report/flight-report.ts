@@ -14,7 +14,7 @@ import { disagreementsIn, type Disagreement } from '@/core/records/report/disagr
 import { reportedWaypoints, type ReportedWaypoint } from '@/core/records/report/reported-waypoints';
 import { signOffReport, type ReportedSignOff, type SignOffReport } from '@/core/records/report/sign-offs';
 import { delayAccount, delaysOf, type Delay } from '@/core/records/trip/delays';
-import { mergedOrderFault } from '@/core/records/trip/time-order';
+import { mergedOrderError } from '@/core/records/trip/time-order';
 import { compareTrip, type TripComparison } from '@/core/records/trip/trip-comparison';
 import { isDiverted, tripLogOf, type JourneyNotes } from '@/core/records/trip/trip-log';
 
@@ -50,7 +50,7 @@ export type FlightReport = TripComparison &
     receivedUtc: Instant | null;
     disagreements: Disagreement[];
     // Set when two pilots' times are out of order together
-    timeOrderFault: string | null;
+    timeOrderError: string | null;
     skippedEntries: SkippedEntry[];
   };
 
@@ -128,7 +128,7 @@ export function flightReport(source: ReportSource): FlightReport {
     closed: close ? { pilotName: close.ownerName, closedUtc: close.madeUtc } : null,
     receivedUtc: flight.receivedUtc,
     disagreements: disagreementsIn(entries),
-    timeOrderFault: mergedOrderFault(log),
+    timeOrderError: mergedOrderError(log),
     skippedEntries: skipped,
   };
 }

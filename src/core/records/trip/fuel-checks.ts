@@ -25,6 +25,6 @@ export function latestFuelCheck(document: PlanDocument, entries: readonly Entry[
 
   // A later reading, at a waypoint that this plan dropped, may have shown far less fuel.
   const droppedReadings = unmatchedPoints(document, entries).flatMap((dropped) => readingTime(dropped) ?? []);
-  const isOvertaken = point.place !== 'landingUtc' && droppedReadings.some((readUtc) => readUtc > checkedUtc);
+  const isOvertaken = point.id !== 'landingUtc' && droppedReadings.some((readUtc) => readUtc > checkedUtc);
   return isOvertaken ? null : { ...check, point, checkedUtc };
 }

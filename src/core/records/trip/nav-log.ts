@@ -53,7 +53,7 @@ function filledPoints(document: PlanDocument, entries: readonly Entry[]): TripPo
 function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
   const points = filledPoints(document, entries);
   const targets = fuelTargets(document);
-  const takeoffIndex = points.findIndex(({ place }) => place === 'takeoffUtc');
+  const takeoffIndex = points.findIndex(({ id }) => id === 'takeoffUtc');
   const reachedIndex = points.findLastIndex(hasActual);
   const nextIndex = points.findIndex((point, index) => index > reachedIndex && !isLogPoint(point));
 

@@ -11,7 +11,7 @@ export function areADayApart(first: Instant, second: Instant): boolean {
   return Math.abs(minutesBetween(first, second)) >= minutesInDay;
 }
 
-function faultAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): string | null {
+function errorAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): string | null {
   for (const other of TIME_FIELDS) {
     const otherUtc = times[other];
     if (other === field || otherUtc === null || value === null) continue;
@@ -29,15 +29,15 @@ function faultAgainst(times: LogTimes, field: TimeFieldName, value: Instant | nu
 }
 
 // Why this time can't be recorded, or null when it runs in order with all the others.
-export function timeOrderFault(
+export function timeOrderError(
   entries: readonly Entry[],
   field: TimeFieldName,
   value: Instant | null,
 ): string | null {
-  return faultAgainst(tripLogOf(entries), field, value);
+  return errorAgainst(tripLogOf(entries), field, value);
 }
 
 // Two phones that were each in order can be out of order once their entries meet.
-export function mergedOrderFault(times: LogTimes): string | null {
-  return TIME_FIELDS.map((field) => faultAgainst(times, field, times[field])).find(Boolean) ?? null;
+export function mergedOrderError(times: LogTimes): string | null {
+  return TIME_FIELDS.map((field) => errorAgainst(times, field, times[field])).find(Boolean) ?? null;
 }

@@ -12,13 +12,13 @@ import {
 } from '@/core/records/entries/trip-bodies';
 import { plannedLog } from '@/core/records/trip/trip-log';
 
-type WaypointPlace = { ident: string; occurrence: number };
+type WaypointId = { ident: string; occurrence: number };
 
 // A place where the crew records a time and the fuel on board: one of the log's four, or a waypoint.
 export type TripPoint = {
   key: string;
   label: string;
-  place: TimeFieldName | WaypointPlace;
+  id: TimeFieldName | WaypointId;
   plannedUtc: Instant | null;
   plannedKg: number | null;
   actualUtc: Instant | null;
@@ -30,17 +30,17 @@ export type TripPoint = {
 
 type Actuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'timeEntry' | 'fuelEntry'>;
 
-function waypointKey({ ident, occurrence }: WaypointPlace): string {
+function waypointKey({ ident, occurrence }: WaypointId): string {
   return `${occurrence}-${ident}`;
 }
 
 // "NILUG", and "NILUG (2)" when the route passes it again
-export function waypointLabel({ ident, occurrence }: WaypointPlace): string {
+export function waypointLabel({ ident, occurrence }: WaypointId): string {
   return occurrence === 1 ? ident : `${ident} (${occurrence})`;
 }
 
-export function isLogPoint({ place }: TripPoint): boolean {
-  return typeof place === 'string';
+export function isLogPoint({ id }: TripPoint): boolean {
+  return typeof id === 'string';
 }
 
 export function hasActual({ actualUtc, actualKg }: TripPoint): boolean {
@@ -66,25 +66,25 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
   return TIME_FIELDS.map((field) => ({
     key: field,
     label: TIME_LABELS[field],
-    place: field,
+    id: field,
     plannedUtc: planned[field],
     plannedKg: planned[FUEL_FIELD_AT[field]],
     ...actualsFrom(times.get(field), fuel.get(FUEL_FIELD_AT[field])),
   }));
 }
 
-type PlannedWaypoint = WaypointPlace & { etoUtc?: Instant | null; plannedFobKg?: number | null };
+type PlannedWaypoint = WaypointId & { etoUtc?: Instant | null; plannedFobKg?: number | null };
 
 function waypointPoints(waypoints: readonly PlannedWaypoint[], entries: readonly Entry[]): TripPoint[] {
   const times = latestEntries(entries, 'waypointTime', waypointKey);
   const fuel = latestEntries(entries, 'waypointFuel', waypointKey);
   return waypoints.map(({ ident, occurrence, etoUtc = null, plannedFobKg = null }) => {
-    const place = { ident, occurrence };
-    const key = waypointKey(place);
+    const id = { ident, occurrence };
+    const key = waypointKey(id);
     return {
       key,
-      label: waypointLabel(place),
-      place,
+      label: waypointLabel(id),
+      id,
       plannedUtc: etoUtc,
       plannedKg: plannedFobKg,
       ...actualsFrom(times.get(key), fuel.get(key)),

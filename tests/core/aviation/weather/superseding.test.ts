@@ -1,4 +1,4 @@
-import { beatsReport } from '@/core/aviation/weather/superseding';
+import { supersedesWeather } from '@/core/aviation/weather/superseding';
 
 import { METAR, reportFrom } from '../../readers/messages/messages';
 
@@ -12,9 +12,9 @@ test.each([
   ['a cancellation over its TAF', 'TAF AMD ZZZZ 101200Z 1012/1112 CNL', 'TAF ZZZZ 101100Z 1012/1112 CAVOK'],
 ])('keeps %s, whichever arrives first', (_, winnerText, loserText) => {
   const [winner, loser] = [reportFrom(winnerText), reportFrom(loserText)];
-  expect([beatsReport(winner, loser), beatsReport(loser, winner)]).toEqual([true, false]);
+  expect([supersedesWeather(winner, loser), supersedesWeather(loser, winner)]).toEqual([true, false]);
 });
 
 test('does not replace a report with itself', () => {
-  expect(beatsReport(reportFrom(METAR), reportFrom(METAR))).toBe(false);
+  expect(supersedesWeather(reportFrom(METAR), reportFrom(METAR))).toBe(false);
 });

@@ -6,7 +6,7 @@ import { rankNotices } from '@/core/aviation/notices/rank-notices';
 import { forecastFor } from '@/core/aviation/weather/forecast';
 import { judgeConditions } from '@/core/aviation/weather/judgement';
 import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
-import { reportFromParts } from '@/core/readers/messages/read-weather';
+import { weatherFromParts } from '@/core/readers/messages/read-weather';
 
 import { ALL_KINDS, between, NOTAM, noticeFrom, NOW, read, reportFrom, TAF } from './messages';
 
@@ -55,7 +55,7 @@ test.each(ALL_KINDS.map((text) => [text.slice(0, 16), text]))(
 test('shows every word of a damaged TAF', () => {
   fc.assert(
     fc.property(damaged(TAF), (text) => {
-      const report = reportFromParts({ icao: 'ZZZA', type: 'TAF', obsTimeUtc: NOW, text });
+      const report = weatherFromParts({ icao: 'ZZZA', type: 'TAF', obsTimeUtc: NOW, text });
       const shown = forecastFor(report, WINDOW, []).lines.map((line) => line.text);
       expect(shown.join(' ')).toBe(report.raw);
     }),

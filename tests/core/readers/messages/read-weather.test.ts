@@ -1,5 +1,5 @@
 import { judgeConditions } from '@/core/aviation/weather/judgement';
-import { reportFromParts } from '@/core/readers/messages/read-weather';
+import { weatherFromParts } from '@/core/readers/messages/read-weather';
 
 import { at, read, reportFrom } from './messages';
 
@@ -143,7 +143,7 @@ describe('a report from an ARINC 633 bulletin', () => {
   test.each(['SA 101100 ', '', 'METAR ZZZZ 101100Z '])(
     'that starts "%s" equals the one from a feed',
     (start) => {
-      const report = reportFromParts({
+      const report = weatherFromParts({
         ...bulletin,
         type: 'METAR',
         text: `${start}24005KT 0600\nFG OVC001=`,
@@ -154,7 +154,12 @@ describe('a report from an ARINC 633 bulletin', () => {
 
   test.each(['FT 101100 1012/1112 ', ''])('that starts "%s" has its validity once', (start) => {
     const validity = { validFrom: at('10 12:00'), validTo: at('11 12:00') };
-    const report = reportFromParts({ ...bulletin, ...validity, type: 'TAF', text: `${start}24005KT CAVOK=` });
+    const report = weatherFromParts({
+      ...bulletin,
+      ...validity,
+      type: 'TAF',
+      text: `${start}24005KT CAVOK=`,
+    });
     expect(report.raw).toBe('TAF ZZZZ 101100Z 1012/1112 24005KT CAVOK');
   });
 });

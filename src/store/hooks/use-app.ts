@@ -4,15 +4,15 @@ import { useStore } from 'zustand';
 import type { Instant } from '@/core/aviation/time';
 import type { Services } from '@/services/types';
 import type { Preferences } from '@/store/app-stores';
-import { usePhoneStores, useWatched } from '@/store/hooks/contexts';
+import { useAppStores, useWatched } from '@/store/hooks/contexts';
 
 export function useServices(): Services {
-  return usePhoneStores().services;
+  return useAppStores().services;
 }
 
 // Moves once a minute. To stamp a time, call `services.now()` at the tap.
 export function useNow(): Instant {
-  return useStore(usePhoneStores().clock);
+  return useStore(useAppStores().clock);
 }
 
 export function useIsOnline(): boolean {
@@ -21,13 +21,13 @@ export function useIsOnline(): boolean {
 }
 
 export function usePreferences(): [Preferences, (change: Partial<Preferences>) => void] {
-  const { preferences } = usePhoneStores();
+  const { preferences } = useAppStores();
   const current = useWatched(preferences.changes, preferences.get);
   return [current, (change) => preferences.set({ ...preferences.get(), ...change })];
 }
 
 // Stored records that could not be read, and that the pilot has not been told of.
 export function useDamage(): { count: number; dismiss: () => void } {
-  const { damage } = usePhoneStores();
+  const { damage } = useAppStores();
   return { count: useStore(damage.state).unseenCount, dismiss: damage.markSeen };
 }
