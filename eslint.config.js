@@ -22,7 +22,6 @@ const CORE = [
   'api',
   'documents',
   'documents/briefing',
-  'documents/journey-log',
 ];
 const SUBJECTS = ['auth', 'charts', 'pdf', 'briefing', 'scratch-pad', 'trip', 'flights', 'settings'];
 

@@ -12,6 +12,7 @@ import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import type { OpsAnswers } from '@/core/api/ops-answers';
 import type { OpsAction, OpsRequest } from '@/core/api/ops-requests';
+import { mismatchBehind, withProtocol } from '@/core/api/protocol';
 import { Refusal } from '@/core/aviation/refusal';
 
 const REQUIRED_SETTINGS = ['CHOCKS_PROJECT_ID', 'CHOCKS_API_KEY', 'CHOCKS_EMAIL', 'CHOCKS_PASSWORD'];
@@ -31,6 +32,7 @@ function refusalFor(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error;
   const { code, message } = error;
   if (code.startsWith('auth/')) return new Refusal(`Sign-in failed (${code}).`);
+
   if (NO_ANSWER_CODES.includes(code)) {
     return new Refusal(`The server failed or could not be reached (${code}). It is safe to run this again.`);
   }
@@ -38,7 +40,7 @@ function refusalFor(error: unknown): unknown {
   const sentence = message.replace(/ \[\d+\]$/, '');
   // An answer that did not come from our function has only its code.
   if (code.endsWith(sentence)) return new Refusal(`The function did not answer (${code}). See DEPLOY.md.`);
-  return new Refusal(sentence);
+  return new Refusal(mismatchBehind(error) ?? sentence);
 }
 
 export async function openOpsSession(env: Record<string, string | undefined>): Promise<OpsSession> {
@@ -61,7 +63,7 @@ export async function openOpsSession(env: Record<string, string | undefined>): P
     call: async (action, request) => {
       try {
         // The SDK would send an option that was not given as null.
-        const { data } = await runOpsAction({ action, request: omitBy(request, isUndefined) });
+        const { data } = await runOpsAction(withProtocol({ action, request: omitBy(request, isUndefined) }));
         return data as OpsAnswers[typeof action];
       } catch (error) {
         throw refusalFor(error);

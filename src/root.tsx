@@ -10,7 +10,7 @@ import type { Services } from '@/services/types';
 import { runtimeOf, type AppRuntime } from '@/sync/app-runtime';
 import { RuntimeProvider } from '@/sync/providers';
 import { FONT_FILES } from '@/theme/fonts';
-import { messageOf } from '@/utils/error-message';
+import { ErrorLogContext, messageOf } from '@/utils/error-message';
 
 import '@/theme/global.css';
 const routes = require.context('./app');
@@ -20,17 +20,18 @@ const LEFT_TO_RIGHT = { flex: 1, direction: 'ltr' } as const;
 
 void SplashScreen.preventAutoHideAsync();
 
-function openPhone(services: Services): { runtime: AppRuntime } | { failure: string } {
+function openRuntime(services: Services): { runtime: AppRuntime } | { failure: string } {
   try {
     return { runtime: runtimeOf(services) };
   } catch (error) {
+    services.log.write('Storage could not be opened', error);
     return { failure: messageOf(error) };
   }
 }
 
 // The whole app, on whichever services the entry file hands it.
 export function Root({ services }: { services: Services }): ReactNode {
-  const [opened, setOpened] = useState(() => openPhone(services));
+  const [opened, setOpened] = useState(() => openRuntime(services));
   const [hasFonts, fontFailure] = useFonts(FONT_FILES);
   const canDraw = hasFonts || fontFailure !== null;
 
@@ -40,13 +41,15 @@ export function Root({ services }: { services: Services }): ReactNode {
 
   if (!canDraw) return null;
   if ('failure' in opened) {
-    return <StorageFailure reason={opened.failure} onRetry={() => setOpened(openPhone(services))} />;
+    return <StorageFailure reason={opened.failure} onRetry={() => setOpened(openRuntime(services))} />;
   }
   return (
     <GestureHandlerRootView style={LEFT_TO_RIGHT}>
       <KeyboardProvider preload={false}>
         <RuntimeProvider runtime={opened.runtime}>
-          <ExpoRoot context={routes} />
+          <ErrorLogContext value={services.log.write}>
+            <ExpoRoot context={routes} />
+          </ErrorLogContext>
         </RuntimeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

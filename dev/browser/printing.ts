@@ -1,5 +1,7 @@
 import { PageSizes, PDFDocument } from '@cantoo/pdf-lib';
 
+import type { SharedFile } from '@/services/types';
+
 const MARGIN_POINTS = 40;
 const PIXELS_PER_POINT = 96 / 72;
 const SHARPNESS = 2;
@@ -61,9 +63,9 @@ export async function printToPdf(html: string, orientation: 'portrait' | 'landsc
 }
 
 // The browser's share sheet is its download.
-export async function sharePdf(fileName: string, pdf: Uint8Array): Promise<void> {
+export async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([pdf.slice()], { type: 'application/pdf' }));
-  link.download = fileName;
+  link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+  link.download = name;
   link.click();
 }

@@ -4,9 +4,11 @@ import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
+import type { Instant } from '@/core/aviation/time';
 import type { FirebaseClients } from '@/services/firebase';
 import { onForeground } from '@/services/foreground';
 import { location } from '@/services/location';
+import { createLog } from '@/services/log';
 import { serverServices } from '@/services/server-services';
 import type { Network, Services } from '@/services/types';
 
@@ -15,7 +17,7 @@ import { browserChartFiles } from './chart-files';
 import { forgetEarlierRuns } from './kept-map';
 import { PdfView } from './pdf-view';
 import { pickPlanFile } from './plan-picker';
-import { printToPdf, sharePdf } from './printing';
+import { printToPdf, shareFile } from './printing';
 import { browserStorage } from './storage';
 
 // Metro would fetch this at the first PDF, which fails offline. A phone has it in its one bundle.
@@ -48,17 +50,20 @@ function connect(): FirebaseClients {
 export async function devServices(): Promise<Services> {
   await forgetEarlierRuns();
   const openStore = await browserStorage();
+  const now = (): Instant => new Date().toISOString();
   return {
     ...serverServices(connect, openStore),
-    now: () => new Date().toISOString(),
+    now,
     newId: randomUUID,
     openStore,
+    freeBytes: () => Infinity,
+    log: createLog(openStore, now),
     network,
     onForeground,
     chartFiles: await browserChartFiles(),
     pickPlanFile,
     printToPdf,
-    sharePdf,
+    shareFile,
     PdfView,
     location,
   };

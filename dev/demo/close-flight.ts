@@ -2,6 +2,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
+import { withProtocol } from '@/core/api/protocol';
 import type { Entry } from '@/core/records/entries/entry-schema';
 
 import type { EmulatorAddresses } from '../emulators/addresses';
@@ -20,7 +21,7 @@ export async function closeFlight(
     connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
     await signInWithEmailAndPassword(auth, pilot.email, pilot.password);
     const ingest = httpsCallable(getFunctions(app, functionsUrl(addresses)), 'ingestTripUpload');
-    await ingest({ job: entries.at(-1), entries: entries.slice(0, -1) });
+    await ingest(withProtocol({ job: entries.at(-1), entries: entries.slice(0, -1) }));
   } finally {
     await deleteApp(app);
   }

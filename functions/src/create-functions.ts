@@ -7,6 +7,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import type { Backend, Clock, FileStore } from './backend/backend';
 import { chartFile } from './calls/chart-file';
 import { fetchCrewUpdates } from './calls/fetch-crew-updates';
+import { fetchPlan } from './calls/fetch-plan';
 import { fetchTripData } from './calls/fetch-trip-data';
 import { importPlan } from './calls/import-plan';
 import { ingestTripUpload } from './calls/ingest-trip-upload';
@@ -22,6 +23,7 @@ export function createFunctions(files: FileStore, now: Clock): Record<string, Ht
   return {
     chartFile: chartFile(backend),
     fetchCrewUpdates: fetchCrewUpdates(backend),
+    fetchPlan: fetchPlan(backend),
     fetchTripData: fetchTripData(backend),
     importPlan: importPlan(backend),
     ingestTripUpload: ingestTripUpload(backend),

@@ -1,12 +1,13 @@
 import type { Command } from 'commander';
 
+import { planAsJson } from '@/core/api/json';
 import type { FeedMessage } from '@/core/api/ops-messages';
 import { formatCount } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import { classifyNotice } from '@/core/aviation/notices/classify-notice';
 import { describeValidity, hasEnded } from '@/core/aviation/notices/validity';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
-import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
+import { describeFlightKey, describeSumErrors } from '@/core/aviation/plan/plan-wording';
 import type { Instant } from '@/core/aviation/time';
 import { formatTime } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
@@ -26,7 +27,7 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
     file,
     problems,
     skipped,
-    ...plan?.document,
+    ...(plan && planAsJson(plan.document)),
     airfields,
     firs,
     weather: weather.map((report) => ({
@@ -40,12 +41,12 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
   };
 }
 
-function describePlan({ flight, plan, waypoints }: PlanDocument): string {
+function describePlan({ header, plan, waypoints }: PlanDocument): string {
   return lines(
-    `Plan ${describeFlightKey(flight)} at ${formatTime(flight.etdUtc)}, ${formatCount(waypoints.length, 'waypoint')}`,
-    `ZFW ${formatKg(plan.zfwKg)}, TOW ${formatKg(plan.towKg)}, LW ${formatKg(plan.lwKg)}`,
-    `Block ${formatKg(plan.blockFuelKg)}, trip ${formatKg(plan.tripFuelKg)}, reserve ${formatKg(plan.reserveFuelKg)}`,
-    ...plan.sumFaults.map((error) => `Warning: ${error}`),
+    `Plan ${describeFlightKey(header)} at ${formatTime(header.etdUtc)}, ${formatCount(waypoints.length, 'waypoint')}`,
+    `ZFW ${formatMass(plan.zfwKg)}, TOW ${formatMass(plan.towKg)}, LW ${formatMass(plan.lwKg)}`,
+    `Block ${formatMass(plan.blockFuelKg)}, trip ${formatMass(plan.tripFuelKg)}, reserve ${formatMass(plan.reserveFuelKg)}`,
+    ...describeSumErrors(plan).map((error) => `Warning: ${error}`),
   );
 }
 

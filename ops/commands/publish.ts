@@ -7,7 +7,7 @@ import { feedKindSchema, type FeedKind } from '@/core/aviation/briefing/briefing
 import { icaoSchema } from '@/core/aviation/codes';
 import { Refusal } from '@/core/aviation/refusal';
 
-import { pathAsTyped, inputFilesAt } from '../input-files';
+import { inputFilesAt, pathAsTyped } from '../input-files';
 import { progressPrinter } from '../output/progress';
 import { labelled, lines, printFailure, table } from '../output/terminal';
 import type { PublishOutcome } from '../publish/outcome';

@@ -1,7 +1,8 @@
 import { Option, type Command } from 'commander';
 
+import { reportAsJson } from '@/core/api/json';
 import { Refusal } from '@/core/aviation/refusal';
-import type { FlightReport } from '@/core/records/report/flight-report';
+import type { FlightReport } from '@/core/records/report/report-types';
 import { reportTotals, type ReportTotals } from '@/core/records/report/totals';
 
 import { CSV_SHEETS, reportCsv, type CsvSheet } from '../report/csv';
@@ -45,6 +46,7 @@ export function addReportCommand(program: Command): void {
         program,
         (ops) => readReport(ops, options),
         (report) => describeReport(report, options),
+        ({ flights, totals }) => ({ flights: flights.map(reportAsJson), totals }),
       );
     });
 }

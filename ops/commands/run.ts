@@ -12,13 +12,14 @@ export async function runSignedIn<Result>(
   command: Command,
   work: (ops: OpsSession) => Promise<Result>,
   describe: (result: Result) => string,
+  asJson: (result: Result) => unknown = (result) => result,
 ): Promise<Result> {
   // Loaded here, so that `check` and `--help` start without the Firebase SDK.
   const { openOpsSession } = await import('../session');
   const ops = await openOpsSession(process.env);
   try {
     const result = await work(ops);
-    if (wantsJson(command)) printJson(result);
+    if (wantsJson(command)) printJson(asJson(result));
     else printText(describe(result));
     return result;
   } finally {

@@ -2,13 +2,13 @@ import type { Command } from 'commander';
 import { compact } from 'es-toolkit';
 
 import type { FlightProgress, PilotProgress } from '@/core/api/ops-answers';
-import { formatCount } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import { formatCount, orBlank } from '@/core/aviation/figures';
+import { formatMass } from '@/core/aviation/mass';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
+import { describeState } from '@/core/records/report/report-wording';
 
 import { lines, stacked, table, type Cell } from '../output/terminal';
-import { stateCell, timeCell } from '../report/cells';
 import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 
@@ -27,7 +27,12 @@ function latestTimes({ times, lastWaypoint: point }: FlightProgress): string {
     (field) => times[field] && `${TIME_LABELS[field]} ${formatTime(times[field])}`,
   );
   const position =
-    point && compact([point.ident, timeCell(point.ataUtc), point.fobKg !== null && formatKg(point.fobKg)]);
+    point &&
+    compact([
+      point.ident,
+      orBlank(point.ataUtc, formatTime),
+      point.fobKg !== null && formatMass(point.fobKg),
+    ]);
   return lines(...logged, !times.landingUtc && position && position.join(' '));
 }
 
@@ -36,13 +41,13 @@ function statusRow(status: FlightProgress): Cell[] {
   const perPilot = (cellOf: (pilot: PilotProgress) => string): Cell => stacked(...crew.map(cellOf));
   return [
     stacked(`${flightNumber} ${depIcao}-${destIcao}`, `STD ${formatDayAndTime(etdUtc)}`, flightId),
-    stateCell(status),
+    describeState(status),
     perPilot(({ name, canSignIn }) => (canSignIn ? name : `${name} (can't sign in)`)),
     perPilot(briefingCell),
     perPilot(({ unreadNotices }) =>
       unreadNotices.length > 0 ? `${unreadNotices.length} unread` : 'all read',
     ),
-    perPilot(({ signedUtc }) => timeCell(signedUtc) ?? 'no'),
+    perPilot(({ signedUtc }) => (signedUtc ? formatTime(signedUtc) : 'no')),
     latestTimes(status) || null,
   ];
 }

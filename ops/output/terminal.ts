@@ -1,13 +1,13 @@
 import Table from 'cli-table3';
 import { chunk, compact } from 'es-toolkit';
 
+import { BLANK } from '@/core/aviation/figures';
+
 // Control codes can drive a terminal, and direction marks can make one figure read as another.
 const UNSAFE_CHARACTERS = /(?!\n)[\p{Cc}\p{Bidi_Control}]/gu;
 
 // The table library's layout time grows with the square of the rows, so a long table is drawn in pieces.
 const ROWS_PER_TABLE = 50;
-
-const BLANK = '–';
 
 export type Cell = string | number | null;
 

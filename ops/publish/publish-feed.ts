@@ -1,8 +1,7 @@
 import { chunk, sortBy, zip } from 'es-toolkit';
 
-import type { MessageOutcome } from '@/core/api/ops-answers';
-import { filedKindOf, filingOf, feedMessageSchema, type FeedMessage } from '@/core/api/ops-messages';
-import { MAX_MESSAGES_PER_CALL } from '@/core/api/ops-requests';
+import { MAX_MESSAGES_PER_CALL, type MessageOutcome } from '@/core/api/ops-feed-calls';
+import { feedMessageSchema, filedKindOf, filingOf, type FeedMessage } from '@/core/api/ops-messages';
 import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
 import { Refusal } from '@/core/aviation/refusal';
 import { formatDayAndTime } from '@/core/aviation/time-format';

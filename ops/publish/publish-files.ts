@@ -3,10 +3,10 @@ import type { Instant } from '@/core/aviation/time';
 import { contentOf, type InputFile } from '../input-files';
 import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';
-import { noteFailure, emptyOutcome, type PublishOutcome } from './outcome';
+import { emptyOutcome, noteFailure, type PublishOutcome } from './outcome';
 import {
-  markComplete,
   feedMessagesOf,
+  markComplete,
   publishFeed,
   type CompleteSet,
   type FileMessage,

@@ -1,36 +1,17 @@
-import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
+import { describeFlightKey, describeSumErrors } from '@/core/aviation/plan/plan-wording';
 import { Refusal } from '@/core/aviation/refusal';
-import type { ChartFile, FileContent } from '@/core/readers/folder/file-content';
+import type { FileContent } from '@/core/readers/folder/file-content';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 import { opsFlightId } from '@/core/records/flight/flight-record';
 
 import type { OpsSession } from '../session';
-import { noteFailure, tally, type PublishOutcome } from './outcome';
-import { publishChart } from './publish-chart';
+import type { PublishOutcome } from './outcome';
+import { publishFolderCharts, replaceFolderCharts } from './publish-chart';
 
 // What one file holds for a flight, besides its plan
-export type FlightDocuments = Pick<FileContent, 'flight' | 'airfields' | 'firs' | 'charts'> & {
+export type FlightDocuments = Pick<FileContent, 'flightKey' | 'airfields' | 'firs' | 'charts'> & {
   file: string;
 };
-
-async function publishFolderCharts(
-  ops: OpsSession,
-  flightId: string,
-  { file, charts }: FlightDocuments,
-  outcome: PublishOutcome,
-): Promise<void> {
-  for (const chart of charts) {
-    const title = titleOf(chart, file);
-    await noteFailure(outcome, `${file}, ${title}`, async () => {
-      const { isChanged } = await publishChart(ops, flightId, { ...chart, title, isFromFolder: true });
-      tally(outcome, 'Chart', isChanged ? 'published' : 'unchanged');
-    });
-  }
-}
-
-function titleOf(chart: ChartFile, file: string): string {
-  return chart.title ?? file;
-}
 
 export async function publishPlanFile(
   ops: OpsSession,
@@ -51,14 +32,8 @@ export async function publishPlanFile(
     outcome.skipped.push(`${file}: ${subject}: ${flightId} already has a newer plan`);
     return;
   }
-  outcome.warnings.push(...plan.document.plan.sumFaults.map((error) => `${file}: ${error}`));
-  if (charts.length === 0) return;
-
-  await publishFolderCharts(ops, flightId, documents, outcome);
-  // An earlier folder's winds and paper plan must not stay beside the new plan.
-  const titles = charts.map((chart) => titleOf(chart, file));
-  const { removedCount } = await ops.call('keepFolderCharts', { flightId, titles });
-  tally(outcome, 'Chart', 'withdrawn', removedCount);
+  outcome.warnings.push(...describeSumErrors(plan.document.plan).map((error) => `${file}: ${error}`));
+  await replaceFolderCharts(ops, receipt, documents, outcome);
 }
 
 // ARINC 633 documents that came without their plan
@@ -67,20 +42,20 @@ export async function publishLooseDocuments(
   documents: FlightDocuments,
   outcome: PublishOutcome,
 ): Promise<void> {
-  const { file, flight, airfields, firs, charts } = documents;
-  if (!flight) {
+  const { file, flightKey, airfields, firs, charts } = documents;
+  if (!flightKey) {
     if (charts.length > 0)
       throw new Refusal('It names no flight. Add charts and documents with `chart add`.');
     return;
   }
-  const flightId = opsFlightId(flight);
+  const flightId = opsFlightId(flightKey);
   if (!(await ops.call('findFlights', { flight: flightId })).includes(flightId)) {
-    const reason = `${describeFlightKey(flight)} has not been published`;
+    const reason = `${describeFlightKey(flightKey)} has not been published`;
     if (charts.length > 0) throw new Refusal(`${reason}.`);
     outcome.skipped.push(`${file}: its list of airfields and FIRs: ${reason}`);
     return;
   }
   const receipt = await ops.call('addPlaces', { flightId, airfields, firs });
   if (receipt.outcome === 'revised') outcome.plans.push({ ...receipt, file });
-  await publishFolderCharts(ops, flightId, documents, outcome);
+  await publishFolderCharts(ops, receipt, documents, outcome);
 }

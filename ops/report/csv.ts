@@ -1,12 +1,14 @@
 import { stringify } from 'csv-stringify/sync';
 
-import type { FlightReport } from '@/core/records/report/flight-report';
+import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
+import { describeDelay } from '@/core/records/entries/entry-wording';
+import type { FlightReport } from '@/core/records/report/report-types';
+import { describeFlag, describeSignOff } from '@/core/records/report/report-wording';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 import type { Delay } from '@/core/records/trip/delays';
 
 import { printable } from '../output/terminal';
-import { describeDelay, describeSignOff, flagsOf } from './remarks';
 
 // A column's heading, and how to get its cell
 type Columns<Row> = Record<string, (row: Row) => string | number | boolean | null>;
@@ -48,7 +50,7 @@ const FLIGHT_COLUMNS: Columns<FlightReport> = {
   remarks: ({ journey }) => journey.remarks,
   isDiverted: ({ journey }) => journey.isDiverted,
   receivedUtc: (report) => report.receivedUtc,
-  flags: (report) => flagsOf(report).join(' | '),
+  flags: (report) => report.flags.map(describeFlag).join(' | '),
 };
 
 const DELAY_COLUMNS: Columns<Delay> = {
@@ -69,7 +71,7 @@ const WAYPOINT_COLUMNS: Columns<ReportedWaypoint> = {
   fobKg: (point) => point.fobKg,
   differenceKg: (point) => point.differenceKg,
   expectedLandingKg: (point) => point.expectedLandingKg,
-  shortfall: (point) => point.shortfall,
+  shortfall: ({ shortOf }) => shortOf && describeShortfall(shortOf),
 };
 
 function sheetOf<Row>(columns: Columns<Row>, rowsIn: (report: FlightReport) => Row[]): Sheet {

@@ -1,39 +1,39 @@
-import { formatCount, formatDifference } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import { formatCount, orBlank } from '@/core/aviation/figures';
+import { formatMass, formatMassDifference } from '@/core/aviation/mass';
 import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
-import { formatMinutes } from '@/core/aviation/time-format';
-import type { FlightReport } from '@/core/records/report/flight-report';
+import { formatMinutes, formatTime } from '@/core/aviation/time-format';
+import type { FlightReport } from '@/core/records/report/report-types';
+import { describeFlag, describeState } from '@/core/records/report/report-wording';
 import { ON_TIME_WITHIN_MINUTES, type ReportTotals } from '@/core/records/report/totals';
 
 import { labelled, lines, stacked, table, type Cell } from '../output/terminal';
-import { figureCell, minutesCell, stateCell, timeCell } from './cells';
-import { flagsOf } from './remarks';
 
 const COLUMNS: Record<string, (report: FlightReport) => Cell> = {
   Flight: ({ flightNumber, date, depIcao, destIcao }) =>
     stacked(`${flightNumber} ${depIcao}-${destIcao}`, date),
   State: (report) =>
     stacked(
-      stateCell(report),
+      describeState(report),
       `${report.signOffs.filter(({ isForFlownPlan }) => isForFlownPlan).length} signed`,
     ),
   'Off-block\nOn-block': ({ times }) =>
-    stacked(timeCell(times.offBlockUtc.actual), timeCell(times.onBlockUtc.actual)),
+    stacked(orBlank(times.offBlockUtc.actual, formatTime), orBlank(times.onBlockUtc.actual, formatTime)),
   'Takeoff\nLanding': ({ times }) =>
-    stacked(timeCell(times.takeoffUtc.actual), timeCell(times.landingUtc.actual)),
+    stacked(orBlank(times.takeoffUtc.actual, formatTime), orBlank(times.landingUtc.actual, formatTime)),
   'Block\nAir': ({ blockMinutes, airMinutes }) =>
-    stacked(minutesCell(blockMinutes.actual), minutesCell(airMinutes.actual)),
-  'Off-block kg\nOn-block kg': ({ fuel }) =>
-    stacked(figureCell(fuel.offBlockKg.actual), figureCell(fuel.onBlockKg.actual)),
-  'Used kg\nPlan kg': ({ fuel }) => stacked(figureCell(fuel.usedKg.actual), figureCell(fuel.usedKg.planned)),
-  'Uplift\nkg': ({ fuel }) => figureCell(fuel.upliftKg),
+    stacked(orBlank(blockMinutes.actual, formatMinutes), orBlank(airMinutes.actual, formatMinutes)),
+  'Off-block fuel\nOn-block fuel': ({ fuel }) =>
+    stacked(orBlank(fuel.offBlockKg.actual, formatMass), orBlank(fuel.onBlockKg.actual, formatMass)),
+  'Used\nPlanned': ({ fuel }) =>
+    stacked(orBlank(fuel.usedKg.actual, formatMass), orBlank(fuel.usedKg.planned, formatMass)),
+  Uplift: ({ fuel }) => orBlank(fuel.upliftKg, formatMass),
   Delays: ({ delays }) => stacked(...delays.map(({ code, minutes }) => `${code}: ${minutes} min`)),
 };
 
 export function describeFlights(reports: FlightReport[]): string {
   const rows = reports.map((report) => Object.values(COLUMNS).map((cellOf) => cellOf(report)));
   const flags = reports.flatMap((report) =>
-    flagsOf(report).map((flag) => `${describeFlightKey(report)}: ${flag}`),
+    report.flags.map((flag) => `${describeFlightKey(report)}: ${describeFlag(flag)}`),
   );
   return lines(table(Object.keys(COLUMNS), rows), labelled('Check', flags));
 }
@@ -44,8 +44,8 @@ function punctualityCell({ flights, onTime, onTimePercent }: ReportTotals['depar
 
 function fuelCell({ flights, plannedKg, actualKg, differenceKg }: ReportTotals['fuelUsed']): Cell {
   if (flights === 0) return null;
-  const difference = formatDifference(differenceKg, 'kg');
-  return `${formatKg(actualKg)} against ${formatKg(plannedKg)} planned (${difference}), ${formatCount(flights, 'flight')}`;
+  const difference = formatMassDifference(differenceKg);
+  return `${formatMass(actualKg)} against ${formatMass(plannedKg)} planned (${difference}), ${formatCount(flights, 'flight')}`;
 }
 
 export function describeTotals(totals: ReportTotals): string {
@@ -60,11 +60,11 @@ export function describeTotals(totals: ReportTotals): string {
         ],
         [`Departures within ${ON_TIME_WITHIN_MINUTES} min`, punctualityCell(totals.departures)],
         [`Arrivals within ${ON_TIME_WITHIN_MINUTES} min`, punctualityCell(totals.arrivals)],
-        ['Block time', minutesCell(totals.blockMinutes)],
-        ['Air time', minutesCell(totals.airMinutes)],
+        ['Block time', orBlank(totals.blockMinutes, formatMinutes)],
+        ['Air time', orBlank(totals.airMinutes, formatMinutes)],
         ['Fuel used', fuelCell(totals.fuelUsed)],
         ['Trip fuel', fuelCell(totals.tripFuel)],
-        ['Uplift', totals.upliftKg === null ? null : formatKg(totals.upliftKg)],
+        ['Uplift', orBlank(totals.upliftKg, formatMass)],
         ['Late with no delay code', formatMinutes(totals.unexplainedMinutes)],
       ],
     ),

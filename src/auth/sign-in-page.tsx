@@ -5,9 +5,11 @@ import { useForm, useFormState } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import { credentialsSchema, type Credentials } from '@/auth/credentials-schema';
+import { useShareLog } from '@/auth/use-share-log';
 import { AppText } from '@/components/app-text';
 import { Backdrop } from '@/components/backdrop';
 import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { FailureNote } from '@/components/failure-note';
 import { FormBody } from '@/components/form-body';
 import { FormInput } from '@/components/form-input';
@@ -25,6 +27,7 @@ const REASONS: Record<SignInReason, string> = {
 export function SignInPage(): ReactNode {
   const { signIn, lapsed } = useAccess();
   const isOnline = useIsOnline();
+  const shareLog = useShareLog();
   const [hasFailed, setHasFailed] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
@@ -43,7 +46,12 @@ export function SignInPage(): ReactNode {
 
   return (
     <Backdrop>
-      <FormBody submit={{ label: 'Sign in', isBusy: isSubmitting, onPress: submit }}>
+      <FormBody
+        submit={{ label: 'Sign in', isBusy: isSubmitting, onPress: submit }}
+        underSubmit={
+          hasFailed && <Button isCompact variant="text" label="Share the app log" onPress={shareLog} />
+        }
+      >
         <View className="grow items-center justify-center py-4">
           <Image
             source={require('../../assets/mark.png')}

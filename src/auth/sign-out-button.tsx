@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { QuestionSheet } from '@/components/question-sheet';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { formatCount } from '@/core/aviation/figures';
 import { useAccess } from '@/sync/use-access';
 
 const WHAT_GOES = 'Flights and briefings leave this phone, and signing in again needs a connection.';
 
 export function SignOutButton(): ReactNode {
+  const { runOrToast } = useToasts();
   const { signOut, sendBeforeSignOut } = useAccess();
   const [isSending, setIsSending] = useState(false);
   const [unsentCount, setUnsentCount] = useState<number | null>(null);
@@ -42,7 +43,7 @@ export function SignOutButton(): ReactNode {
             {
               label: unsentCount > 0 ? 'Sign out anyway' : 'Sign out now',
               variant: unsentCount > 0 ? 'destructive' : 'filled',
-              onPress: () => attempt(signOut),
+              onPress: () => runOrToast(signOut),
             },
           ]}
           cancelLabel="Stay signed in"

@@ -1,25 +1,35 @@
+import { weakMapMemoize } from 'reselect';
+
 import { useWhatIfDelay } from '@/briefing/late/what-if-delay';
+import type { Briefing } from '@/core/aviation/briefing/briefing-schema';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { Instant } from '@/core/aviation/time';
+import type { Minima } from '@/core/aviation/weather/minima';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 import { reviewBriefing } from '@/core/review/review-briefing';
 import type { Review } from '@/core/review/review-types';
-import { createDerived } from '@/store/derived';
 import { useBriefing } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useMinima } from '@/store/hooks/use-pilot';
 
 // Shared by every screen, so thousands of notices are ranked once for each change of data.
-const deriveReview = createDerived<Review>();
+const sharedReview = weakMapMemoize(
+  (
+    revision: PlanRevision,
+    briefing: Briefing,
+    minima: Minima[],
+    delayMinutes: number,
+    offBlockUtc: Instant | null,
+    takeoffUtc: Instant | null,
+  ) => reviewBriefing({ revision, briefing, minima, timing: { delayMinutes, offBlockUtc, takeoffUtc } }),
+);
 
 function useReviewWith(delayMinutes: number): Review {
   const { revision, entries } = useOpenFlight();
   const briefing = useBriefing();
   const minima = useMinima();
   const { offBlockUtc, takeoffUtc } = tripLogOf(entries);
-  return deriveReview(
-    delayMinutes === 0 ? 'asFlown' : 'whatIf',
-    [revision, briefing, minima, delayMinutes, offBlockUtc, takeoffUtc],
-    () => reviewBriefing({ revision, briefing, minima, timing: { delayMinutes, offBlockUtc, takeoffUtc } }),
-  );
+  return sharedReview(revision, briefing, minima, delayMinutes, offBlockUtc, takeoffUtc);
 }
 
 // At the planned times, or the actual ones once they are recorded. This is what is printed and signed.

@@ -12,8 +12,8 @@ import { ScrollBody } from '@/components/scroll-body';
 import { BlankState, FailedState } from '@/components/states';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { describePublishing } from '@/core/aviation/briefing/charts';
-import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useServices } from '@/store/hooks/use-app';
+import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 
 function ChartViewer({ chart, notReceived }: { chart: ChartDoc; notReceived: ReactNode }): ReactNode {
   const { chartFiles, PdfView } = useServices();

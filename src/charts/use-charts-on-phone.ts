@@ -1,5 +1,7 @@
+import { useStore } from 'zustand';
+
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import { usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { usePilotStores } from '@/store/hooks/contexts';
 import { useServices } from '@/store/hooks/use-app';
 
 type ChartsOnPhone = { stored: number; total: number; text: string };
@@ -8,7 +10,7 @@ export function useChartsOnPhone(charts: readonly ChartDoc[]): ChartsOnPhone {
   const { chartFiles } = useServices();
   const { briefings } = usePilotStores();
   // An update can bring a missing file and leave the list as it was.
-  const stored = useWatched(briefings.changes, () => charts.filter(chartFiles.has).length);
+  const stored = useStore(briefings.updates.state, () => charts.filter(chartFiles.has).length);
   return { stored, total: charts.length, text: `${stored} of ${charts.length} on this phone` };
 }
 

@@ -1,7 +1,8 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ContextType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FailedState } from '@/components/states';
+import { ErrorLogContext } from '@/utils/error-message';
 
 type ErrorBoundaryProps = {
   children: ReactNode;
@@ -9,12 +10,19 @@ type ErrorBoundaryProps = {
   frame?: (message: ReactNode) => ReactNode;
 };
 
-// An error boundary: what is inside may fail, and the rest of the app carries on.
+// What is inside may fail, and the rest of the app carries on.
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: boolean }> {
+  static override contextType = ErrorLogContext;
+
   override state = { hasFailed: false };
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
     return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    const logError = this.context as ContextType<typeof ErrorLogContext>;
+    logError('A screen failed', error);
   }
 
   override render(): ReactNode {

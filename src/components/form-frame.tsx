@@ -7,7 +7,7 @@ import { FormBody } from '@/components/form-body';
 import { QuestionSheet } from '@/components/question-sheet';
 import { TitleBar } from '@/components/title-bar';
 import { useDiscardGuard } from '@/components/use-discard-guard';
-import { messageOf } from '@/utils/error-message';
+import { useErrorMessage } from '@/utils/error-message';
 import { haptic } from '@/utils/haptics';
 
 type FormFrameProps<Typed extends FieldValues, Parsed> = {
@@ -43,6 +43,7 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
   } = props;
   const { isDirty } = useFormState({ control: form.control });
   const { leave, discardQuestion } = useDiscardGuard(isDirty, onDiscard);
+  const errorMessage = useErrorMessage();
   const [failure, setFailure] = useState<string | null>(null);
   const [questioned, setQuestioned] = useState<{ sentence: string; values: Parsed } | null>(null);
   // A second tap while the form slides away must not save twice.
@@ -59,7 +60,7 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
     } catch (error) {
       isFinishing.current = false;
       haptic('danger');
-      setFailure(messageOf(error));
+      setFailure(errorMessage(error));
     }
   }
 

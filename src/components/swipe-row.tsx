@@ -4,7 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { haptic } from '@/utils/haptics';
 
 type SwipeRowProps = {
@@ -17,6 +17,7 @@ type SwipeRowProps = {
 
 // Swiping left uncovers Delete. The library lays its right-hand panel over the left one, which then gets no taps.
 export function SwipeRow({ deleteLabel, onDelete, children }: SwipeRowProps): ReactNode {
+  const { runOrToast } = useToasts();
   return (
     <Swipeable
       overshootRight={false}
@@ -29,7 +30,7 @@ export function SwipeRow({ deleteLabel, onDelete, children }: SwipeRowProps): Re
           className="ml-2 w-24 items-center justify-center gap-1 rounded-card bg-warning active:opacity-70"
           onPress={() => {
             row.close();
-            void attempt(onDelete);
+            void runOrToast(onDelete);
           }}
         >
           <Icon name="trash-2" tone="inverse" />
@@ -42,7 +43,7 @@ export function SwipeRow({ deleteLabel, onDelete, children }: SwipeRowProps): Re
       {children({
         accessibilityActions: [{ name: 'delete', label: deleteLabel }],
         onAccessibilityAction: ({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') void attempt(onDelete);
+          if (nativeEvent.actionName === 'delete') void runOrToast(onDelete);
         },
       })}
     </Swipeable>

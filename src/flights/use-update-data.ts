@@ -1,4 +1,4 @@
-import { showToast } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { describeUpdateProblem } from '@/flights/wording';
 import { useActivity } from '@/store/hooks/use-flight-list';
 import type { UpdateProgress } from '@/store/pilot-stores';
@@ -10,6 +10,7 @@ export function useUpdateData(flightId: string): {
   progress: UpdateProgress | null;
   update: () => Promise<void>;
 } {
+  const { showToast } = useToasts();
   const { updateData } = useSync();
   const progress = useActivity().updates[flightId] ?? null;
 

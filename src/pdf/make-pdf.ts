@@ -1,13 +1,12 @@
 import { groupCharts } from '@/core/aviation/briefing/charts';
 import type { AttachedChart, BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { briefingHtml } from '@/core/documents/briefing/briefing-html';
-import { journeyLogHtml } from '@/core/documents/journey-log/journey-log-html';
+import { journeyLogHtml } from '@/core/documents/journey-log-html';
 import { fileNameOf, titleOf, type Naming } from '@/core/documents/naming';
-import type { FlightReport } from '@/core/records/report/flight-report';
+import type { FlightReport } from '@/core/records/report/report-types';
 import { attachChart, type Printer } from '@/pdf/attach-chart';
 import type { PdfMerger } from '@/pdf/pdf-merger';
-import type { PdfFile } from '@/pdf/use-pdf-sharing';
-import type { Services } from '@/services/types';
+import type { Services, SharedFile } from '@/services/types';
 
 // The PDF library is large, so none of it runs until a pilot asks for a PDF.
 export async function loadPdfMerger(): Promise<PdfMerger> {
@@ -20,8 +19,8 @@ export async function makeBriefingPdf(
   data: BriefingPdfData,
   printer: Printer,
   onProgress: (attached: AttachedChart[]) => void,
-): Promise<PdfFile> {
-  const naming: Naming = { kind: 'Briefing', flight: data.revision.flight, madeUtc: data.now };
+): Promise<SharedFile> {
+  const naming: Naming = { kind: 'Briefing', flightKey: data.revision.header, madeUtc: data.now };
   const merger = await loadPdfMerger();
 
   let attached: AttachedChart[] = [];
@@ -31,15 +30,23 @@ export async function makeBriefingPdf(
   }
 
   const front = await printer.printToPdf(briefingHtml(data, attached, naming), 'portrait');
-  return { name: fileNameOf(naming), bytes: await merger.finish(front, titleOf(naming)) };
+  return {
+    name: fileNameOf(naming),
+    mimeType: 'application/pdf',
+    bytes: await merger.finish(front, titleOf(naming)),
+  };
 }
 
 export async function makeJourneyLogPdf(
   report: FlightReport,
   { now, printToPdf }: Pick<Services, 'now' | 'printToPdf'>,
-): Promise<PdfFile> {
-  const naming: Naming = { kind: 'Journey log', flight: report, madeUtc: now() };
+): Promise<SharedFile> {
+  const naming: Naming = { kind: 'Journey log', flightKey: report, madeUtc: now() };
   const merger = await loadPdfMerger();
   const printed = await printToPdf(journeyLogHtml(report, naming), 'portrait');
-  return { name: fileNameOf(naming), bytes: await merger.finish(printed, titleOf(naming)) };
+  return {
+    name: fileNameOf(naming),
+    mimeType: 'application/pdf',
+    bytes: await merger.finish(printed, titleOf(naming)),
+  };
 }

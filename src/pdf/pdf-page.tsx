@@ -14,9 +14,9 @@ import type { AttachedChart, BriefingPdfData, ReviewResults } from '@/core/docum
 import { ContentsCard } from '@/pdf/contents-card';
 import { makeBriefingPdf } from '@/pdf/make-pdf';
 import { usePdfSharing } from '@/pdf/use-pdf-sharing';
+import { useNow, useServices } from '@/store/hooks/use-app';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow, useServices } from '@/store/hooks/use-app';
 import { useOpsNotices, usePilot } from '@/store/hooks/use-pilot';
 
 function useBriefingPdfData(results: ReviewResults): BriefingPdfData {
@@ -59,7 +59,7 @@ export function PdfPage(results: ReviewResults): ReactNode {
     return makeBriefingPdf(data, services, setAttached);
   });
 
-  const { flightNumber, depIcao, destIcao } = data.revision.flight;
+  const { flightNumber, depIcao, destIcao } = data.revision.header;
   const chartCount = data.charts.length;
   const progress =
     attached.length < chartCount ? `Adding chart ${attached.length + 1} of ${chartCount}` : 'Making the PDF';

@@ -1,22 +1,22 @@
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
+import type { SharedFile } from '@/services/types';
 import { useServices } from '@/store/hooks/use-app';
 
-export type PdfFile = { name: string; bytes: Uint8Array };
-
-export function usePdfSharing(make: () => Promise<PdfFile>): { isMaking: boolean; share: () => void } {
-  const { sharePdf } = useServices();
+export function usePdfSharing(make: () => Promise<SharedFile>): { isMaking: boolean; share: () => void } {
+  const { runOrToast } = useToasts();
+  const { shareFile } = useServices();
   const navigation = useNavigation();
   const [isMaking, setIsMaking] = useState(false);
 
   async function makeAndShare(): Promise<void> {
     setIsMaking(true);
-    const { name, bytes } = await make().finally(() => setIsMaking(false));
+    const file = await make().finally(() => setIsMaking(false));
     // A pilot who has moved on does not want the sheet over another screen.
-    if (navigation.isFocused()) await sharePdf(name, bytes);
+    if (navigation.isFocused()) await shareFile(file);
   }
 
-  return { isMaking, share: () => void attempt(makeAndShare) };
+  return { isMaking, share: () => void runOrToast(makeAndShare) };
 }

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { Measured } from '@/components/measured';
 import { PageFrame } from '@/components/page-frame';
 import { Segments } from '@/components/segments';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { DeleteDrawingButton } from '@/scratch-pad/delete-drawing-button';
 import { hasInk, roomIn, sheetHeightFor, type Drawing, type Room, type Tool } from '@/scratch-pad/drawing';
@@ -34,6 +34,7 @@ function RoomNotice({ room }: { room: Room }): ReactNode {
 }
 
 export function DrawingEditor({ editor, opened }: { editor: NoteEditor; opened: Drawing | null }): ReactNode {
+  const { runOrToast } = useToasts();
   const { history, sheetHeight, strokesJson, addStroke, undo, clear } = useDrawing(opened, editor.keepDraft);
   const { leave, discardQuestion } = useDiscardGuard(strokesJson !== editor.savedBody, editor.discardDraft);
   const [tool, setTool] = useState<Tool>('pen');
@@ -44,7 +45,7 @@ export function DrawingEditor({ editor, opened }: { editor: NoteEditor; opened: 
 
   function leaveAfter(work: () => void): void {
     if (isLeaving.current) return;
-    void attempt(() => {
+    void runOrToast(() => {
       work();
       isLeaving.current = true;
       haptic('done');

@@ -4,7 +4,7 @@ import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { compareEntries, latestEntries } from '@/core/records/entries/merge';
 import { noteTextSchema, type NoteContent } from '@/core/records/entries/note-bodies';
-import type { Records } from '@/store/records';
+import { rowIn, type Rows } from '@/store/saved-stores';
 
 export type NoteKind = NoteContent['kind'];
 
@@ -22,7 +22,7 @@ export function contentOf(kind: NoteKind, body: string): NoteContent {
 
 // The last one saved comes first. A phone holds no notes but its own pilot's.
 export function notesOf(entries: readonly Entry[]): Note[] {
-  return [...latestEntries(entries, 'note', ({ noteId }) => noteId).values()]
+  return [...latestEntries(entries, 'note').values()]
     .sort((a, b) => compareEntries(b, a))
     .flatMap(({ noteId, value, madeUtc }) => (value ? { ...value, id: noteId, updatedUtc: madeUtc } : []));
 }
@@ -36,11 +36,11 @@ export function draftPrefix(flightId: string, kind: NoteKind): string {
   return `${flightId}/${kind}/`;
 }
 
-export function draftNotes(drafts: Records<string>, flightId: string): Note[] {
+export function draftNotes(drafts: Rows<string>, flightId: string): Note[] {
   return NOTE_KINDS.flatMap((kind) => {
     const prefix = draftPrefix(flightId, kind);
-    return drafts.ids().flatMap((draftId) => {
-      const body = draftId.startsWith(prefix) && drafts.read(draftId);
+    return [...drafts.keys()].flatMap((draftId) => {
+      const body = draftId.startsWith(prefix) && rowIn(drafts, draftId);
       return body ? { ...contentOf(kind, body), id: draftId.slice(prefix.length), updatedUtc: null } : [];
     });
   });

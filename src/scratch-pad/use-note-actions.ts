@@ -23,7 +23,7 @@ export function useNoteActions(kind: NoteKind, noteId: string): NoteActions {
   }
 
   return {
-    keepDraft: (body) => drafts.write(draftId, body),
+    keepDraft: (body) => drafts.save(draftId, body),
     discardDraft: () => drafts.remove(draftId),
     save: recordNote,
     remove: () => recordNote(null),

@@ -17,12 +17,12 @@ import type { z } from 'zod';
 import {
   crewUpdatesSchema,
   importAnswerSchema,
-  planDocumentId,
   tripDataSchema,
   tripUploadAnswerSchema,
 } from '@/core/api/crew-calls';
+import { withProtocol } from '@/core/api/protocol';
 import { planRevisionSchema } from '@/core/aviation/plan/plan-schema';
-import { flightRecordSchema } from '@/core/records/flight/flight-record';
+import { storedFlightSchema } from '@/core/records/flight/flight-record';
 import { crewMember, signedInAs } from '@/services/accounts';
 import { downloadChart } from '@/services/chart-download';
 import type { FirebaseClients } from '@/services/firebase';
@@ -40,7 +40,10 @@ export async function callFunction(
   name: string,
   request: unknown,
 ): Promise<unknown> {
-  const { data } = await httpsCallableFromURL(clients.functions, `${clients.functionsUrl}/${name}`)(request);
+  const { data } = await httpsCallableFromURL(
+    clients.functions,
+    `${clients.functionsUrl}/${name}`,
+  )(withProtocol(request));
   return data;
 }
 
@@ -63,10 +66,6 @@ export function createApiClient(firebase: () => FirebaseClients, userId: string)
     return asPilot(async (clients) => schema.parse(await callFunction(clients, name, request)));
   }
 
-  function read<Answer>(path: string, schema: z.ZodType<Answer>): Promise<Answer> {
-    return asPilot(async ({ firestore }) => schema.parse((await getDoc(doc(firestore, path))).data()));
-  }
-
   return {
     listFlights: (sinceUtc) =>
       asPilot(async ({ firestore }) => {
@@ -74,11 +73,13 @@ export function createApiClient(firebase: () => FirebaseClients, userId: string)
         const { docs } = await getDocs(
           sinceUtc ? query(assigned, where('lastUpdatedUtc', '>=', sinceUtc)) : assigned,
         );
-        return docs.map((flight) => flightRecordSchema.parse(flight.data()));
+        return docs.map((flight) => storedFlightSchema.parse(flight.data()));
       }),
-    getFlight: (flightId) => read(`flights/${flightId}`, flightRecordSchema),
-    getPlan: (flightId, revisionId) =>
-      read(`plans/${planDocumentId(flightId, revisionId)}`, planRevisionSchema),
+    getFlight: (flightId) =>
+      asPilot(async ({ firestore }) =>
+        storedFlightSchema.parse((await getDoc(doc(firestore, 'flights', flightId))).data()),
+      ),
+    getPlan: (flightId, revisionId) => call('fetchPlan', { flightId, revisionId }, planRevisionSchema),
     listOwnEntries: (after) =>
       asPilot(async ({ firestore }) => {
         const own = query(

@@ -5,7 +5,7 @@ export function chartsFolder(): Directory {
   return new Directory(Paths.document, 'charts');
 }
 
-// Holds the last PDF that was shared. The receiving app may read it after the share sheet has closed.
+// Holds the last file that was shared. The receiving app may read it after the share sheet has closed.
 export function sharedFolder(): Directory {
   return new Directory(Paths.cache, 'shared');
 }

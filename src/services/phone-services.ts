@@ -1,28 +1,35 @@
 import { randomUUID } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
 
+import type { Instant } from '@/core/aviation/time';
 import { chartFiles } from '@/services/chart-files';
 import { openEncryptedStore } from '@/services/encrypted-storage';
 import { onForeground } from '@/services/foreground';
 import { location } from '@/services/location';
+import { createLog } from '@/services/log';
 import { watchNetwork } from '@/services/network';
 import { PdfView } from '@/services/pdf-view';
 import { pickPlanFile } from '@/services/plan-picker';
-import { printToPdf, sharePdf } from '@/services/printing';
+import { printToPdf } from '@/services/printing';
 import { serverServices, type ConnectFirebase } from '@/services/server-services';
+import { shareFile } from '@/services/sharing';
 import type { Services } from '@/services/types';
 
 export function phoneServices(connect: ConnectFirebase): Services {
+  const now = (): Instant => new Date().toISOString();
   return {
     ...serverServices(connect, openEncryptedStore),
-    now: () => new Date().toISOString(),
+    now,
     newId: randomUUID,
     openStore: openEncryptedStore,
+    freeBytes: () => Paths.availableDiskSpace,
+    log: createLog(openEncryptedStore, now),
     network: watchNetwork(),
     onForeground,
     chartFiles,
     pickPlanFile,
     printToPdf,
-    sharePdf,
+    shareFile,
     PdfView,
     location,
   };

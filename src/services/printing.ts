@@ -1,9 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { removeFolder, sharedFolder } from '@/services/folders';
 import type { PaperOrientation } from '@/services/types';
 
 // In points. Left alone, both systems print on US Letter with no margins.
@@ -23,13 +21,4 @@ export async function printToPdf(html: string, orientation: PaperOrientation): P
   const { uri } = await printToFileAsync({ ...A4[orientation], ...withMargins(html), textZoom: 100 });
   const printed = new File(uri);
   return printed.bytes().finally(() => printed.delete());
-}
-
-export async function sharePdf(fileName: string, pdf: Uint8Array): Promise<void> {
-  const folder = sharedFolder();
-  removeFolder(folder);
-  folder.create();
-  const file = new File(folder, fileName);
-  file.write(pdf);
-  await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName });
 }

@@ -2,7 +2,7 @@ import { createAccounts } from '@/services/accounts';
 import { callFunction, createApiClient } from '@/services/api-client';
 import type { FirebaseClients } from '@/services/firebase';
 import { timedCall } from '@/services/timed-call';
-import type { OpenStore, Services, KeyValueStore } from '@/services/types';
+import type { KeyValueStore, OpenStore, Services } from '@/services/types';
 
 export type ConnectFirebase = (tokens: KeyValueStore) => FirebaseClients;
 

@@ -1,6 +1,8 @@
 import { FirebaseError } from 'firebase/app';
 
-import { CALL_TIMEOUT_MS, CallFailure, sessionEnded } from '@/core/api/call-failure';
+import { CALL_TIMEOUT_MS, CallFailure, sessionEnded, unreachable } from '@/core/api/call-failure';
+import { mismatchBehind } from '@/core/api/protocol';
+import { Refusal } from '@/core/aviation/refusal';
 
 const REFUSALS = [
   'permission-denied',
@@ -17,19 +19,34 @@ const ENDED_SESSIONS = [
   'invalid-refresh-token',
 ];
 
+function isUnanswered({ code, message }: FirebaseError): boolean {
+  // The SDK ends a function's error with its HTTP status, which is 0 when nothing came back.
+  if (code.startsWith('functions/')) return message.endsWith('[0]') || code === 'functions/deadline-exceeded';
+  return code === 'auth/network-request-failed' || code === 'unknown';
+}
+
 // Whatever is not known to be final is worth another try.
 function failureOf(error: unknown): CallFailure {
   if (error instanceof CallFailure) return error;
-  if (error instanceof FirebaseError) {
-    const code = error.code.replace(/^\w+\//, '');
-    if (ENDED_SESSIONS.includes(code)) return sessionEnded();
-    // Our functions word their refusals for people, and the SDK adds " [403]".
-    const reason = error.code.startsWith('functions/')
-      ? error.message.replace(/ \[\d+\]$/, '')
-      : 'The ground refused it.';
-    if (REFUSALS.includes(code)) return new CallFailure('refused', reason);
-  }
-  return new CallFailure('unreachable', 'The ground could not be reached.');
+  if (error instanceof Refusal) return new CallFailure('broken', error.message, error);
+  if (!(error instanceof FirebaseError))
+    return new CallFailure('broken', 'The ground’s answer could not be read.', error);
+  if (isUnanswered(error)) return unreachable(error);
+
+  const mismatch = mismatchBehind(error);
+  if (mismatch) return new CallFailure('mismatch', mismatch, error);
+  const code = error.code.replace(/^\w+\//, '');
+  if (ENDED_SESSIONS.includes(code)) return sessionEnded(error);
+  if (!REFUSALS.includes(code))
+    return new CallFailure('broken', `The ground answered with an error (${code}).`, error);
+
+  // Our functions word their refusals for people, and the SDK adds " [403]".
+  const isOurs = error.code.startsWith('functions/');
+  return new CallFailure(
+    'refused',
+    isOurs ? error.message.replace(/ \[\d+\]$/, '') : 'The ground refused it.',
+    error,
+  );
 }
 
 type Timeout = {

@@ -23,6 +23,7 @@ export type KeyValueStore = {
 export type StoreName =
   | 'device'
   | 'token'
+  | 'log'
   | 'outbox'
   | 'imports'
   | 'drafts'
@@ -63,6 +64,11 @@ export type ApiClient = {
   sendClose: (job: EntryOf<'close'>, entries: Entry[]) => Promise<Instant>;
 };
 
+// What the app did and why things failed. An event names no person, flight or figure.
+export type Log = { write: (event: string, error?: unknown) => void; read: () => string };
+
+export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array };
+
 export type Network = {
   isOnline: () => boolean;
   onChange: (listener: () => void) => Unsubscribe;
@@ -92,6 +98,8 @@ export type Services = {
   now: () => Instant;
   newId: () => string;
   openStore: OpenStore;
+  freeBytes: () => number;
+  log: Log;
   accounts: Accounts;
   apiFor: (userId: string) => ApiClient;
   sendDiagnostics: (diagnostics: Diagnostics) => Promise<void>;
@@ -102,7 +110,7 @@ export type Services = {
   pickPlanFile: () => Promise<PickedFile | null>;
   // Lays the HTML out on A4 pages.
   printToPdf: (html: string, orientation: PaperOrientation) => Promise<Uint8Array>;
-  sharePdf: (fileName: string, pdf: Uint8Array) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
   PdfView: ComponentType<PdfViewProps>;
   location: {
     askPermission: () => Promise<void>;

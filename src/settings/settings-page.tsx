@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { SessionBanner } from '@/auth/session-banner';
 import { SignOutButton } from '@/auth/sign-out-button';
+import { useShareLog } from '@/auth/use-share-log';
 import { AppText } from '@/components/app-text';
 import { Card, RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -11,7 +12,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { Segments } from '@/components/segments';
 import { TabFrame } from '@/components/tab-frame';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { Toggle } from '@/components/toggle';
 import { formatCount } from '@/core/aviation/figures';
 import { UploadsCard } from '@/settings/uploads-card';
@@ -25,9 +26,11 @@ const APPEARANCES = [
 ] as const;
 
 export function SettingsPage(): ReactNode {
+  const { runOrToast } = useToasts();
   const pilot = usePilot();
   const { location } = useServices();
   const [{ appearance, sendsDiagnostics }, changePreferences] = usePreferences();
+  const shareLog = useShareLog();
   const overrideCount = useMinima().filter(({ scope }) => scope === 'user').length;
 
   async function switchDiagnostics(isOn: boolean): Promise<void> {
@@ -63,7 +66,7 @@ export function SettingsPage(): ReactNode {
             label="Theme"
             options={APPEARANCES}
             value={appearance}
-            onChange={(chosen) => attempt(() => changePreferences({ appearance: chosen }))}
+            onChange={(chosen) => runOrToast(() => changePreferences({ appearance: chosen }))}
           />
         </Card>
         <RowsCard>
@@ -71,7 +74,12 @@ export function SettingsPage(): ReactNode {
             label="Anonymous diagnostics"
             detail="Sends counts of failed uploads and a position rounded to about 60 NM. Never who you are or what you fly."
             isOn={sendsDiagnostics}
-            onChange={(isOn) => attempt(() => switchDiagnostics(isOn))}
+            onChange={(isOn) => runOrToast(() => switchDiagnostics(isOn))}
+          />
+          <ListRow
+            title="Share the app log"
+            detail="What failed and why, for whoever helps you. It holds no notes or positions."
+            onPress={shareLog}
           />
         </RowsCard>
 

@@ -4,9 +4,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Instant } from '@/core/aviation/time';
 import type { Services } from '@/services/types';
 import type { DamageStore } from '@/store/damage-store';
+import { createSavedValue, type SavedValue } from '@/store/saved-stores';
 import type { SignInStore } from '@/store/sign-in-store';
 import type { Storage } from '@/store/storage';
-import { createStoredValue, type StoredValue } from '@/store/stored-value';
 
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
@@ -14,8 +14,8 @@ const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export function createPreferencesStore(storage: Storage): StoredValue<Preferences> {
-  return createStoredValue<Preferences>(storage, 'device', 'preferences', preferencesSchema, {
+export function createPreferencesStore(storage: Storage): SavedValue<Preferences> {
+  return createSavedValue<Preferences>(storage, 'device', 'preferences', preferencesSchema, {
     appearance: 'system',
     sendsDiagnostics: false,
   });
@@ -25,7 +25,7 @@ export function createPreferencesStore(storage: Storage): StoredValue<Preference
 export type AppStores = {
   services: Services;
   savedSignIn: SignInStore;
-  preferences: StoredValue<Preferences>;
+  preferences: SavedValue<Preferences>;
   damage: DamageStore;
   clock: StoreApi<Instant>;
 };

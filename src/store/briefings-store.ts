@@ -1,4 +1,5 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, union } from 'es-toolkit';
+import { weakMapMemoize } from 'reselect';
 import { z } from 'zod';
 
 import type { KnownParts } from '@/core/api/crew-calls';
@@ -7,80 +8,90 @@ import { noticeSchema, sigmetSchema, type Notice, type Sigmet } from '@/core/avi
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { weatherReportSchema, type WeatherReport } from '@/core/aviation/weather/weather-schema';
 import { NEVER_UPDATED, updateStatusSchema, type UpdateStatus } from '@/store/briefing-status';
-import { createDerived } from '@/store/derived';
-import { createPartStore, knownVersions, type PartStore } from '@/store/part-store';
-import { createRecords, type Records } from '@/store/records';
+import { createPartTable, knownVersions, type PartTable, type StoredPart } from '@/store/part-store';
+import { createTable, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
-import { watchAll, type Watchable } from '@/store/watchable';
 
 // The briefing as it was before the updates that last changed it.
 const earlierSnapshotSchema = z.object({ itemsJson: z.string(), isSeen: z.boolean() });
 export type EarlierSnapshot = z.infer<typeof earlierSnapshotSchema>;
 
+// Each table is by flight.
 export type BriefingsStore = {
-  changes: Watchable;
   parts: {
-    weather: PartStore<WeatherReport>;
-    notices: PartStore<Notice>;
-    area: PartStore<Notice>;
-    sigmets: PartStore<Sigmet>;
-    charts: PartStore<ChartDoc>;
+    weather: PartTable<WeatherReport>;
+    notices: PartTable<Notice>;
+    area: PartTable<Notice>;
+    sigmets: PartTable<Sigmet>;
+    charts: PartTable<ChartDoc>;
   };
-  earlier: Records<EarlierSnapshot>;
-  // Gives the same object until a part or the revision changes.
+  earlier: Table<EarlierSnapshot>;
+  updates: Table<UpdateStatus>;
   briefingOf: (revision: PlanRevision) => Briefing;
   known: (flightId: string) => KnownParts;
   statusOf: (flightId: string) => UpdateStatus;
   changeStatus: (flightId: string, change: Partial<UpdateStatus>) => void;
-  flightIds: () => string[];
   remove: (flightId: string) => void;
 };
 
+// Gives every screen the same object until a part or the revision changes.
+export const assembleBriefing = weakMapMemoize(
+  (
+    revision: PlanRevision,
+    weather: StoredPart<WeatherReport> | null,
+    notices: StoredPart<Notice> | null,
+    area: StoredPart<Notice> | null,
+    sigmets: StoredPart<Sigmet> | null,
+    charts: StoredPart<ChartDoc> | null,
+  ): Briefing => {
+    // The ground knows FIRs that the plan leaves out.
+    const covered = [area, sigmets].flatMap((part) => part?.coverage ?? []).map(({ place }) => place);
+    return {
+      airfields: revision.airfields,
+      firs: union(covered, revision.firs),
+      weather: weather?.items ?? [],
+      notices: [notices, area].flatMap((part) => part?.items ?? []),
+      sigmets: sigmets?.items ?? [],
+      charts: charts?.items ?? [],
+      coverage: [weather, notices, area, sigmets].flatMap((part) => part?.coverage ?? []),
+    };
+  },
+);
+
 export function createBriefingsStore(storage: Storage): BriefingsStore {
   const parts = {
-    weather: createPartStore(storage, 'briefings', 'weather', weatherReportSchema),
-    notices: createPartStore(storage, 'briefings', 'notices', noticeSchema),
-    area: createPartStore(storage, 'briefings', 'area', noticeSchema),
-    sigmets: createPartStore(storage, 'briefings', 'sigmets', sigmetSchema),
-    charts: createPartStore(storage, 'briefings', 'charts', chartDocSchema),
+    weather: createPartTable(storage, 'briefings', 'weather', weatherReportSchema),
+    notices: createPartTable(storage, 'briefings', 'notices', noticeSchema),
+    area: createPartTable(storage, 'briefings', 'area', noticeSchema),
+    sigmets: createPartTable(storage, 'briefings', 'sigmets', sigmetSchema),
+    charts: createPartTable(storage, 'briefings', 'charts', chartDocSchema),
   };
-  const earlier = createRecords(storage, 'briefings', 'earlier', earlierSnapshotSchema);
-  const statuses = createRecords(storage, 'status', 'update', updateStatusSchema);
-  const everyRecord = [...Object.values(parts), earlier, statuses];
-  const derive = createDerived<Briefing>();
-  const statusOf = (flightId: string): UpdateStatus => statuses.read(flightId) ?? NEVER_UPDATED;
+  const earlier = createTable(storage, 'briefings', 'earlier', earlierSnapshotSchema);
+  const updates = createTable(storage, 'status', 'update', updateStatusSchema);
+  const statusOf = (flightId: string): UpdateStatus => updates.get(flightId) ?? NEVER_UPDATED;
 
   function briefingOf(revision: PlanRevision): Briefing {
-    const { flightId, airfields } = revision;
-    const weather = parts.weather.read(flightId);
-    const notices = parts.notices.read(flightId);
-    const area = parts.area.read(flightId);
-    const sigmets = parts.sigmets.read(flightId);
-    const charts = parts.charts.read(flightId);
-    return derive(flightId, [revision, weather, notices, area, sigmets, charts], () => {
-      // The ground knows FIRs that the plan leaves out.
-      const covered = [area, sigmets].flatMap((part) => part?.coverage ?? []).map(({ place }) => place);
-      return {
-        airfields,
-        firs: [...new Set([...covered, ...revision.firs])],
-        weather: weather?.items ?? [],
-        notices: [notices, area].flatMap((part) => part?.items ?? []),
-        sigmets: sigmets?.items ?? [],
-        charts: charts?.items ?? [],
-        coverage: [weather, notices, area, sigmets].flatMap((part) => part?.coverage ?? []),
-      };
-    });
+    const { weather, notices, area, sigmets, charts } = parts;
+    const id = revision.flightId;
+    return assembleBriefing(
+      revision,
+      weather.get(id),
+      notices.get(id),
+      area.get(id),
+      sigmets.get(id),
+      charts.get(id),
+    );
   }
 
   return {
-    changes: watchAll(everyRecord.map(({ changes }) => changes)),
     parts,
     earlier,
+    updates,
     briefingOf,
-    known: (flightId) => knownVersions(mapValues(parts, (part) => part.read(flightId))),
+    known: (flightId) => knownVersions(mapValues(parts, (part) => part.get(flightId))),
     statusOf,
-    changeStatus: (flightId, change) => statuses.write(flightId, { ...statusOf(flightId), ...change }),
-    flightIds: statuses.ids,
-    remove: (flightId) => everyRecord.forEach((records) => records.remove(flightId)),
+    changeStatus: (flightId, change) => updates.save(flightId, { ...statusOf(flightId), ...change }),
+    remove: (flightId) =>
+      [...Object.values(parts), earlier, updates].forEach((table) => table.remove(flightId)),
   };
 }

@@ -1,39 +1,39 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { KeyValueStore, StoreName } from '@/services/types';
+
+type DamagedRecord = { store: StoreName; key: string; isSeen: boolean };
 
 // Stored records that could not be read. They are skipped and left as they are.
 export type DamageStore = {
-  state: StoreApi<{ unseenCount: number }>;
-  report: (store: StoreName, key: string) => void;
+  state: StoreApi<{ records: DamagedRecord[] }>;
+  add: (store: StoreName, key: string) => void;
   forget: (store: StoreName, key: string) => void;
-  isIn: (store: StoreName) => boolean;
   markSeen: () => void;
 };
 
 export function createDamageStore(device: KeyValueStore): DamageStore {
-  const state = createStore(() => ({ unseenCount: 0 }));
-  const places = new Set<string>();
-  const seenKey = (place: string): string => `damage-seen/${place}`;
+  const state: DamageStore['state'] = createStore(() => ({ records: [] as DamagedRecord[] }));
+  const seenKey = (store: StoreName, key: string): string => `damage-seen/${store}/${key}`;
 
-  function recount(): void {
-    state.setState({ unseenCount: [...places].filter((place) => !device.get(seenKey(place))).length });
+  function replace(store: StoreName, key: string, replacements: DamagedRecord[]): void {
+    // Records are read while a screen renders, when React allows no change of state.
+    void Promise.resolve().then(() => {
+      const others = state
+        .getState()
+        .records.filter((record) => record.store !== store || record.key !== key);
+      state.setState({ records: [...others, ...replacements] });
+    });
   }
 
   return {
     state,
-    report(store, key) {
-      places.add(`${store}/${key}`);
-      // Records are read while a screen renders, when React allows no change of state.
-      void Promise.resolve().then(recount);
-    },
-    forget(store, key) {
-      if (places.delete(`${store}/${key}`)) recount();
-    },
-    isIn: (store) => [...places].some((place) => place.startsWith(`${store}/`)),
+    add: (store, key) =>
+      replace(store, key, [{ store, key, isSeen: Boolean(device.get(seenKey(store, key))) }]),
+    forget: (store, key) => replace(store, key, []),
     markSeen() {
-      for (const place of places) device.set(seenKey(place), 'yes');
-      recount();
+      const { records } = state.getState();
+      for (const { store, key } of records) device.set(seenKey(store, key), 'yes');
+      state.setState({ records: records.map((record) => ({ ...record, isSeen: true })) });
     },
   };
 }

@@ -1,8 +1,14 @@
 import type { FlightHeader } from '@/core/aviation/plan/plan-schema';
-import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import type { Flight } from '@/core/records/flight/flight-record';
 import { flightState, type FlightState } from '@/core/records/flight/flight-state';
+import { currentRevision } from '@/core/records/flight/revisions';
+import { signOffBy } from '@/core/records/flight/sign-off';
+import type { UpdateStatus } from '@/store/briefing-status';
+import { joinEntries, unsentEntries } from '@/store/entries-store';
 import type { SyncJob } from '@/store/outbox-store';
 import type { PilotStores } from '@/store/pilot-stores';
+import { rowIn, type Rows } from '@/store/saved-stores';
 
 export type UploadStatus = SyncJob['status'] | 'sent';
 
@@ -23,23 +29,47 @@ function uploadStatus(jobs: SyncJob[]): UploadStatus {
   return jobs.some(({ status }) => status === 'failed') ? 'failed' : 'pending';
 }
 
-export function flightStatusOf(stores: PilotStores, flight: Flight): FlightStatus {
-  const { pilot, entries, briefings, outbox } = stores;
-  const { header, revisionId } = currentRevision(flight, pilot.id);
+// The state of each store that a flight's status depends on
+export type StatusInputs = {
+  pilotId: string;
+  entries: Rows<Entry[]>;
+  updates: Rows<UpdateStatus>;
+  jobs: SyncJob[];
+};
+
+function stateOf(
+  flight: Flight,
+  revisionId: string,
+  { pilotId, entries: synced, updates, jobs }: StatusInputs,
+): FlightState {
   // A flight that the ground has received needs no entries read, so history costs the list little.
-  const state = flight.receivedUtc
-    ? 'closed'
-    : flightState(entries.of(flight.id), {
-        pilotId: pilot.id,
-        revisionId,
-        isBriefed: briefings.statusOf(flight.id).briefedRevisionId === revisionId,
-      });
+  if (flight.receivedUtc) return 'closed';
+  const entries = joinEntries(rowIn(synced, flight.id), unsentEntries(jobs, flight.id));
+  return flightState(entries, {
+    isBriefed: rowIn(updates, flight.id)?.briefedRevisionId === revisionId,
+    isSigned: signOffBy(entries, pilotId, revisionId) !== null,
+  });
+}
+
+export function statusFrom(inputs: StatusInputs, flight: Flight): FlightStatus {
+  const { header, revisionId } = currentRevision(flight, inputs.pilotId);
   return {
     flight,
     header,
     revisionId,
-    state,
-    isReassigned: !flight.crewIds.includes(pilot.id),
-    upload: uploadStatus(outbox.jobs().filter(({ entityId }) => entityId === flight.id)),
+    state: stateOf(flight, revisionId, inputs),
+    isReassigned: !flight.crewIds.includes(inputs.pilotId),
+    upload: uploadStatus(inputs.jobs.filter(({ entityId }) => entityId === flight.id)),
   };
+}
+
+export function flightStatusOf(
+  { pilot, entries, briefings, outbox }: PilotStores,
+  flight: Flight,
+): FlightStatus {
+  const updates = briefings.updates.state.getState();
+  return statusFrom(
+    { pilotId: pilot.id, entries: entries.state.getState(), updates, jobs: outbox.jobs() },
+    flight,
+  );
 }

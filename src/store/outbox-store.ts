@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { instantSchema } from '@/core/aviation/time';
-import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
+import { entrySchema, type Entry, type RawEntry } from '@/core/records/entries/entry-schema';
 import { compareEntries } from '@/core/records/entries/merge';
-import { createRecords } from '@/store/records';
 import type { Storage } from '@/store/storage';
 
 // A job that is sent leaves the outbox, so "sent" is never stored.
@@ -33,14 +32,16 @@ export type OutboxStore = {
 export const NOT_YET_TRIED = { status: 'pending', attempts: 0, lastAttemptUtc: null, failure: null } as const;
 
 // An entry belongs to its flight, or else to the pilot.
-export function entityIdOf(entry: Entry): string {
+export function entityIdOf(entry: RawEntry): string {
   return entry.flightId ?? entry.ownerId;
 }
 
 // One pilot's unsent entries. They outlast sign-out, under keys that no other pilot's store reads.
 export function createOutboxStore(storage: Storage, pilotId: string): OutboxStore {
-  const records = createRecords(storage, 'outbox', pilotId, syncJobSchema);
-  const stored = records.ids().flatMap((id) => records.read(id) ?? []);
+  const keyOf = (id: string): string => `${pilotId}/${id}`;
+  const stored = storage
+    .keys('outbox', pilotId)
+    .flatMap((id) => storage.read('outbox', keyOf(id), syncJobSchema) ?? []);
   const state = createStore(() => ({ jobs: stored.sort((a, b) => compareEntries(a.entry, b.entry)) }));
   const jobs = (): SyncJob[] => state.getState().jobs;
 
@@ -50,7 +51,7 @@ export function createOutboxStore(storage: Storage, pilotId: string): OutboxStor
     add(entry) {
       const entity = entry.flightId ? 'flight' : 'user';
       const job: SyncJob = { id: entry.id, entity, entityId: entityIdOf(entry), entry, ...NOT_YET_TRIED };
-      records.write(job.id, job);
+      storage.write('outbox', keyOf(job.id), job);
       state.setState({ jobs: [...jobs(), job] });
     },
     change(id, progress) {
@@ -59,11 +60,11 @@ export function createOutboxStore(storage: Storage, pilotId: string): OutboxStor
       const changed = { ...job, ...progress };
       // Memory comes first, so the backoff holds even when storage is full.
       state.setState({ jobs: jobs().map((existing) => (existing === job ? changed : existing)) });
-      records.write(id, changed);
+      storage.write('outbox', keyOf(id), changed);
     },
     remove(id) {
       if (!jobs().some((job) => job.id === id)) return;
-      records.remove(id);
+      storage.remove('outbox', keyOf(id));
       state.setState({ jobs: jobs().filter((job) => job.id !== id) });
     },
   };

@@ -9,44 +9,39 @@ import {
 import { coverageSchema, type Coverage } from '@/core/aviation/briefing/briefing-schema';
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { StoreName } from '@/services/types';
-import { createRecords, type Records } from '@/store/records';
+import { createTable, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
 
 // The versions are stored with what they describe, so a lost part is never claimed as known.
-type StoredPart<Item> = { versions: PartVersions; items: Item[]; coverage: Coverage[] };
+export type StoredPart<Item> = { versions: PartVersions; items: Item[]; coverage: Coverage[] };
 
-export type PartStore<Item> = Records<StoredPart<Item>> & {
-  // False when the part failed, which leaves the earlier copy.
-  accept: (id: string, answer: PartAnswer<Item>) => boolean;
-};
+export type PartTable<Item> = Table<StoredPart<Item>>;
 
-export function createPartStore<Item>(
+export function createPartTable<Item>(
   storage: Storage,
-  storeName: StoreName,
+  store: StoreName,
   name: PartName,
   itemSchema: z.ZodType<Item>,
-): PartStore<Item> {
+): PartTable<Item> {
   const schema = z.object({
     versions: partVersionsSchema,
     items: z.array(itemSchema),
     coverage: z.array(coverageSchema),
   });
-  const records = createRecords<StoredPart<Item>>(storage, storeName, name, schema);
+  return createTable<StoredPart<Item>>(storage, store, name, schema);
+}
 
-  function accept(id: string, answer: PartAnswer<Item>): boolean {
-    if (!answer) return false;
-    const { versions } = answer;
-    const existing = records.read(id);
-    // Another answer may have replaced the copy that this one calls unchanged.
-    const items = existing?.versions.items === versions.items ? existing.items : answer.items;
-    const coverage = existing?.versions.coverage === versions.coverage ? existing.coverage : answer.coverage;
-    if (!items || !coverage) return false;
-    if (items !== existing?.items || coverage !== existing.coverage)
-      records.write(id, { versions, items, coverage });
-    return true;
-  }
-
-  return { ...records, accept };
+// False when the part failed, which leaves the earlier copy.
+export function acceptPart<Item>(table: PartTable<Item>, id: string, answer: PartAnswer<Item>): boolean {
+  if (!answer) return false;
+  const { versions } = answer;
+  const stored = table.get(id);
+  // Another answer may have replaced the copy that this one calls unchanged.
+  const items = stored?.versions.items === versions.items ? stored.items : answer.items;
+  const coverage = stored?.versions.coverage === versions.coverage ? stored.coverage : answer.coverage;
+  if (!items || !coverage) return false;
+  if (items !== stored?.items || coverage !== stored.coverage) table.save(id, { versions, items, coverage });
+  return true;
 }
 
 export function knownVersions(parts: Partial<Record<PartName, StoredPart<unknown> | null>>): KnownParts {

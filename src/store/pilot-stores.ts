@@ -8,7 +8,7 @@ import { createEntriesStore, type EntriesStore } from '@/store/entries-store';
 import { createFlightsStore, type FlightsStore } from '@/store/flights-store';
 import { createOutboxStore, type OutboxStore } from '@/store/outbox-store';
 import { createPlansStore, type PlansStore } from '@/store/plans-store';
-import { createRecords, type Records } from '@/store/records';
+import { createTable, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
 import { createSyncCursors, type SyncCursors } from '@/store/sync-cursors';
 
@@ -33,9 +33,9 @@ export type PilotStores = {
   company: CompanyStore;
   cursors: SyncCursors;
   // By flight, the newest revision that has been announced to the pilot
-  seenRevisions: Records<string>;
+  seenRevisions: Table<string>;
   // Notes being written, under "<flight id>/…". They are unsent work, and outlast sign-out.
-  drafts: Records<string>;
+  drafts: Table<string>;
   activity: StoreApi<Activity>;
 };
 
@@ -50,8 +50,8 @@ export function createPilotStores(storage: Storage, pilot: User): PilotStores {
     briefings: createBriefingsStore(storage),
     company: createCompanyStore(storage),
     cursors: createSyncCursors(storage),
-    seenRevisions: createRecords(storage, 'status', 'seen-revision', z.string()),
-    drafts: createRecords(storage, 'drafts', pilot.id, z.string()),
+    seenRevisions: createTable(storage, 'status', 'seen-revision', z.string()),
+    drafts: createTable(storage, 'drafts', pilot.id, z.string()),
     activity: createStore<Activity>(() => ({ isRefreshing: false, refreshFailure: null, updates: {} })),
   };
 }

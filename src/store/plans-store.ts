@@ -1,40 +1,46 @@
 import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
 
 import { planDocumentId } from '@/core/api/crew-calls';
-import { planRevisionSchema, type PlanRevision } from '@/core/aviation/plan/plan-schema';
-import { createRecords } from '@/store/records';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { storedPlanSchema } from '@/core/records/flight/flight-record';
+import { createTable, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
 
 export type PlansStore = {
-  changes: StoreApi<number>;
+  // The ground's copies
+  cached: Table<PlanRevision>;
   get: (flightId: string, revisionId: string) => PlanRevision | null;
+  // Does not open the plan, so it knows only of damage that a read has found.
   has: (flightId: string, revisionId: string) => boolean;
   save: (revision: PlanRevision) => void;
   remove: (flightId: string, revisionId: string) => void;
   // Until the ground has an import, its file is unsent work and outlasts sign-out.
-  holdImport: (revision: PlanRevision, xml: string) => void;
+  keepImport: (revision: PlanRevision, xml: string) => void;
   importedXml: (revisionId: string) => string | null;
   releaseImport: (revisionId: string) => void;
 };
 
 export function createPlansStore(storage: Storage, pilotId: string): PlansStore {
-  const cached = createRecords(storage, 'plans', 'plan', planRevisionSchema);
-  const imported = createRecords(storage, 'imports', `${pilotId}/plan`, planRevisionSchema);
-  const files = createRecords(storage, 'imports', `${pilotId}/xml`, z.string());
+  const cached = createTable(storage, 'plans', 'plan', storedPlanSchema);
+  const imported = createTable(storage, 'imports', `${pilotId}/plan`, storedPlanSchema);
+  const files = createTable(storage, 'imports', `${pilotId}/xml`, z.string());
 
   return {
-    changes: cached.changes,
+    cached,
     get: (flightId, revisionId) =>
-      cached.read(planDocumentId(flightId, revisionId)) ?? imported.read(revisionId),
-    has: (flightId, revisionId) => cached.has(planDocumentId(flightId, revisionId)),
-    save: (revision) => cached.write(planDocumentId(revision.flightId, revision.revisionId), revision),
-    remove: (flightId, revisionId) => cached.remove(planDocumentId(flightId, revisionId)),
-    holdImport(revision, xml) {
-      files.write(revision.revisionId, xml);
-      imported.write(revision.revisionId, revision);
+      cached.get(planDocumentId(flightId, revisionId)) ?? imported.get(revisionId),
+    has(flightId, revisionId) {
+      const id = planDocumentId(flightId, revisionId);
+      const isDamaged = storage.damage.state.getState().records.some(({ key }) => key === `plan/${id}`);
+      return cached.state.getState().has(id) && !isDamaged;
     },
-    importedXml: files.read,
+    save: (revision) => cached.save(planDocumentId(revision.flightId, revision.revisionId), revision),
+    remove: (flightId, revisionId) => cached.remove(planDocumentId(flightId, revisionId)),
+    keepImport(revision, xml) {
+      files.save(revision.revisionId, xml);
+      imported.save(revision.revisionId, revision);
+    },
+    importedXml: files.get,
     releaseImport(revisionId) {
       files.remove(revisionId);
       imported.remove(revisionId);

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { instantSchema, minutesAfter, type Instant } from '@/core/aviation/time';
 import { userSchema } from '@/core/aviation/user';
+import { createSavedValue, type SavedValue } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
-import { createStoredValue, type StoredValue } from '@/store/stored-value';
 
 const SESSION_DAYS = 7;
 const NOTICE_FROM_DAY = 5;
@@ -27,12 +27,12 @@ const signInSchema = z.object({
 });
 type SavedSignIn = z.infer<typeof signInSchema>;
 
-export type SignInStore = StoredValue<SavedSignIn | null>;
+export type SignInStore = SavedValue<SavedSignIn | null>;
 
 export type SignInReason = 'expired' | 'rejected';
 
 export function createSignInStore(storage: Storage): SignInStore {
-  return createStoredValue<SavedSignIn | null>(storage, 'device', 'session', signInSchema, null);
+  return createSavedValue<SavedSignIn | null>(storage, 'device', 'session', signInSchema, null);
 }
 
 export function signInReason(savedSignIn: SavedSignIn, now: Instant): SignInReason | null {

@@ -1,10 +1,11 @@
+import { weakMapMemoize } from 'reselect';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services, Unsubscribe } from '@/services/types';
 import { createPreferencesStore, type AppStores } from '@/store/app-stores';
 import { keepTime } from '@/store/clock-store';
 import { createSignInStore, signInReason } from '@/store/sign-in-store';
-import { clearCache, openStorage } from '@/store/storage';
+import { openStorage } from '@/store/storage';
 import { startSession, type PilotSession } from '@/sync/pilot-session';
 
 // The whole app but its screens.
@@ -22,7 +23,7 @@ export type AppRuntime = {
 };
 
 function createRuntime(services: Services): AppRuntime {
-  const storage = openStorage(services.openStore);
+  const storage = openStorage(services);
   const savedSignIn = createSignInStore(storage);
   const stores: AppStores = {
     services,
@@ -51,7 +52,7 @@ function createRuntime(services: Services): AppRuntime {
   function forgetPilot(): void {
     savedSignIn.reset();
     followSession();
-    clearCache(storage);
+    storage.clearCache();
     services.chartFiles.clear();
   }
 
@@ -74,9 +75,12 @@ function createRuntime(services: Services): AppRuntime {
     checkSession,
     run,
     async signIn(email, password) {
-      const user = await services.accounts.signIn(email, password);
+      const user = await services.accounts.signIn(email, password).catch((error: unknown) => {
+        services.log.write('Sign-in failed', error);
+        throw error;
+      });
       if (savedSignIn.get()?.user.id !== user.id) forgetPilot();
-      savedSignIn.set({ user, acceptedUtc: services.now(), isRejected: false });
+      savedSignIn.save({ user, acceptedUtc: services.now(), isRejected: false });
       followSession();
     },
     signOut() {
@@ -86,15 +90,9 @@ function createRuntime(services: Services): AppRuntime {
   };
 }
 
-const phones = new WeakMap<Services, AppRuntime>();
-
-// The screens and the background task share one phone, so there is only ever one queue.
+// The screens and the background task share one runtime, so there is only ever one queue.
 // Throws a Refusal when the storage can't be opened.
-export function runtimeOf(services: Services): AppRuntime {
-  const runtime = phones.get(services) ?? createRuntime(services);
-  phones.set(services, runtime);
-  return runtime;
-}
+export const runtimeOf = weakMapMemoize(createRuntime);
 
 export async function sendInBackground(services: Services): Promise<void> {
   await runtimeOf(services).state.getState().session?.sync.drain();

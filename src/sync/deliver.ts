@@ -1,5 +1,3 @@
-import { attemptAsync } from 'es-toolkit';
-
 import { CallFailure } from '@/core/api/call-failure';
 import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
 import { entityIdOf } from '@/store/outbox-store';
@@ -38,7 +36,10 @@ async function deliverClose(context: SyncContext, close: EntryOf<'close'>): Prom
   entries.markSynced([close]);
   // A job leaves the outbox only once the ground shows its entry. If asking fails, the next refresh asks.
   const hasJobsLeft = outbox.jobs().some(({ entityId }) => entityId === flightId);
-  if (flight && hasJobsLeft) await attemptAsync(() => fetchCrewUpdates(context, [flight]));
+  if (flight && hasJobsLeft)
+    await fetchCrewUpdates(context, [flight]).catch((error: unknown) =>
+      context.services.log.write('Entries were not read back after a close', error),
+    );
 }
 
 // Sends one entry and takes it out of the outbox. Safe to repeat.

@@ -1,13 +1,13 @@
 import type { AppStores } from '@/store/app-stores';
 import type { SyncJob } from '@/store/outbox-store';
 
-export type DiagnosticsReporter = {
+export type DiagnosticsSender = {
   countFailedAttempt: () => void;
   // Sends what has been counted. It never rejects: the counts wait for the next time.
-  report: (jobs: SyncJob[]) => Promise<void>;
+  send: (jobs: SyncJob[]) => Promise<void>;
 };
 
-export function createDiagnosticsReporter({ services, preferences }: AppStores): DiagnosticsReporter {
+export function createDiagnosticsSender({ services, preferences }: AppStores): DiagnosticsSender {
   const isOn = (): boolean => preferences.get().sendsDiagnostics;
   let unreportedAttempts = 0;
 
@@ -15,7 +15,7 @@ export function createDiagnosticsReporter({ services, preferences }: AppStores):
     countFailedAttempt() {
       if (isOn()) unreportedAttempts += 1;
     },
-    async report(jobs) {
+    async send(jobs) {
       const failedAttempts = unreportedAttempts;
       if (!isOn() || failedAttempts === 0) return;
       unreportedAttempts = 0;

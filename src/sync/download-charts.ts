@@ -1,7 +1,6 @@
-import { attemptAsync } from 'es-toolkit';
-
 import type { PartAnswer } from '@/core/api/crew-calls';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { acceptPart } from '@/store/part-store';
 import type { SyncContext } from '@/sync/sync-context';
 
 // Matches no version of the ground's, so the whole list is sent again at the next update.
@@ -19,20 +18,21 @@ export async function downloadCharts(
   answer: PartAnswer<ChartDoc>,
   onProgress: (done: number, total: number) => void,
 ): Promise<boolean> {
-  const { chartFiles } = context.services;
+  const { chartFiles, log } = context.services;
   const store = context.stores.briefings.parts.charts;
-  const existing = store.read(flightId)?.items ?? [];
+  const existing = store.get(flightId)?.items ?? [];
   if (!answer) return false;
 
   const wanted = answer.items ?? existing;
   const missing = wanted.filter((chart) => !chartFiles.has(chart));
   for (const [done, chart] of missing.entries()) {
     onProgress(done, missing.length);
-    if (context.canCall()) await attemptAsync(() => download(context, chart));
+    if (context.canCall())
+      await download(context, chart).catch((error: unknown) => log.write('A chart was not fetched', error));
   }
 
   if (missing.every(chartFiles.has)) {
-    const isAccepted = store.accept(flightId, answer);
+    const isAccepted = acceptPart(store, flightId, answer);
     if (isAccepted) chartFiles.keepOnly(flightId, wanted);
     return isAccepted;
   }
@@ -42,6 +42,6 @@ export async function downloadCharts(
       ? chart
       : (existing.find((earlier) => earlier.id === chart.id && chartFiles.has(earlier)) ?? chart),
   );
-  store.write(flightId, { versions: { items: UNFINISHED, coverage: UNFINISHED }, items, coverage: [] });
+  store.save(flightId, { versions: { items: UNFINISHED, coverage: UNFINISHED }, items, coverage: [] });
   return false;
 }

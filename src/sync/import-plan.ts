@@ -1,12 +1,12 @@
-import type { FlightHeader, PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { FlightHeader, PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
-import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import type { PlanFile } from '@/core/readers/plan/read-plan-file';
+import type { Flight } from '@/core/records/flight/flight-record';
+import { currentRevision, newRevision } from '@/core/records/flight/revisions';
 import { flightStatusOf, type FlightStatus } from '@/store/flight-status';
 import type { PilotStores } from '@/store/pilot-stores';
 import { makeEntries } from '@/sync/record';
 import type { SyncContext } from '@/sync/sync-context';
-
-export type PlanToImport = { xml: string; document: PlanDocument };
 
 export type Duplicate = FlightStatus & { revision: PlanRevision | null; isSameRoute: boolean };
 
@@ -37,24 +37,24 @@ function issueTime({ services, stores }: SyncContext, replaced: Flight | null): 
 // Adds the plan as a new flight, or as a revision of `replacedId`, and gives the flight's id.
 export function importPlan(
   context: SyncContext,
-  { xml, document }: PlanToImport,
+  { xml, document }: PlanFile,
   replacedId: string | null,
 ): string {
-  const { flights, plans, entries } = context.stores;
+  const { flights, plans, outbox } = context.stores;
   const flightId = replacedId ?? context.services.newId();
   const issuedUtc = issueTime(context, flights.get(flightId));
   for (const entry of makeEntries(context, flightId, [
-    { kind: 'import', header: document.flight, issuedUtc },
+    { kind: 'import', header: document.header, issuedUtc },
   ])) {
     try {
       // The file comes first, so no job ever exists without it.
-      plans.holdImport({ ...document, flightId, revisionId: entry.id }, xml);
-      entries.add(entry);
+      plans.keepImport(newRevision({ xml, document }, flightId, entry.id), xml);
+      outbox.add(entry);
     } catch (error) {
       plans.releaseImport(entry.id);
       throw error;
     }
   }
-  flights.showImport(flightId);
+
   return flightId;
 }

@@ -1,10 +1,8 @@
-import { attempt } from 'es-toolkit';
-
 import type { User } from '@/core/aviation/user';
 import type { AppStores } from '@/store/app-stores';
 import { createPilotStores, type PilotStores } from '@/store/pilot-stores';
-import { writableWhile, type Storage } from '@/store/storage';
-import { createDiagnosticsReporter } from '@/sync/diagnostics';
+import { ifStorageAllows, writableWhile, type Storage } from '@/store/storage';
+import { createDiagnosticsSender } from '@/sync/diagnostics';
 import { createPilotSync, type PilotSync } from '@/sync/pilot-sync';
 import type { SyncContext } from '@/sync/sync-context';
 
@@ -26,19 +24,19 @@ export function startSession(runtime: AppStores, storage: Storage, pilot: User):
     canCall: () => !hasEnded && !isRejected && services.network.isOnline(),
     async confirmSession() {
       const user = await services.accounts.confirm(pilot.id);
-      if (!hasEnded) savedSignIn.set({ user, acceptedUtc: services.now(), isRejected });
+      if (!hasEnded) savedSignIn.save({ user, acceptedUtc: services.now(), isRejected });
     },
     rejectSession() {
       isRejected = true;
       const current = savedSignIn.get();
       // If storage is full, the server says so again at the next launch.
-      if (current && !hasEnded) attempt(() => savedSignIn.set({ ...current, isRejected }));
+      if (current && !hasEnded) ifStorageAllows(() => savedSignIn.save({ ...current, isRejected }));
     },
   };
 
   return {
     stores,
-    sync: createPilotSync(context, createDiagnosticsReporter(runtime)),
+    sync: createPilotSync(context, createDiagnosticsSender(runtime)),
     end() {
       hasEnded = true;
     },

@@ -1,13 +1,14 @@
 import type { FlightHeader } from '@/core/aviation/plan/plan-schema';
+import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import type { Unsubscribe } from '@/services/types';
 import type { UpdateProgress } from '@/store/pilot-stores';
-import type { DiagnosticsReporter } from '@/sync/diagnostics';
-import { findDuplicate, importPlan, type Duplicate, type PlanToImport } from '@/sync/import-plan';
+import type { DiagnosticsSender } from '@/sync/diagnostics';
+import { findDuplicate, importPlan, type Duplicate } from '@/sync/import-plan';
 import { pruneCache } from '@/sync/prune-cache';
 import { record } from '@/sync/record';
 import { refreshFlights } from '@/sync/refresh-flights';
-import { asCallFailure, type SyncContext } from '@/sync/sync-context';
+import { handleFailure, type SyncContext } from '@/sync/sync-context';
 import { updateData, type UpdateOutcome } from '@/sync/update-data';
 import { createUploadQueue, type UploadQueue } from '@/sync/upload-queue';
 
@@ -16,7 +17,7 @@ export type PilotSync = Pick<UploadQueue, 'drain' | 'retry'> & {
   // Saves and queues, or throws a Refusal. Read marks and minima have no flight.
   record: (flightId: string | null, ...bodies: EntryBody[]) => Entry[];
   findDuplicate: (header: FlightHeader) => Duplicate | null;
-  importPlan: (plan: PlanToImport, replacedFlightId: string | null) => string;
+  importPlan: (plan: PlanFile, replacedFlightId: string | null) => string;
   // Resolves to why it failed, or null.
   refreshFlights: () => Promise<string | null>;
   updateData: (flightId: string) => Promise<UpdateOutcome>;
@@ -24,7 +25,7 @@ export type PilotSync = Pick<UploadQueue, 'drain' | 'retry'> & {
   startAutoSync: () => Unsubscribe;
 };
 
-export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsReporter): PilotSync {
+export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsSender): PilotSync {
   const { services, stores } = context;
   const { activity, outbox } = stores;
   const queue = createUploadQueue(context, diagnostics.countFailedAttempt);
@@ -36,11 +37,10 @@ export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsRe
     try {
       await refreshFlights(context);
       pruneCache(context);
-      void diagnostics.report(outbox.jobs());
+      void diagnostics.send(outbox.jobs());
       activity.setState({ isRefreshing: false, refreshFailure: null });
     } catch (error) {
-      const failure = asCallFailure(error);
-      if (failure.kind === 'signedOut') context.rejectSession();
+      const failure = handleFailure(context, 'A refresh failed', error);
       activity.setState({ isRefreshing: false, refreshFailure: failure.message });
     }
     return activity.getState().refreshFailure;

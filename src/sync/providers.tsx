@@ -25,7 +25,7 @@ export function RuntimeProvider({
 
 // Draws nothing from the moment of sign-out, while the navigator is still leaving the pilot's screens.
 export function PilotProvider({ children }: { children: ReactNode }): ReactNode {
-  const { session } = useStore(useProvided(RuntimeContext, 'PhoneProvider').state);
+  const { session } = useStore(useProvided(RuntimeContext, 'RuntimeProvider').state);
   if (!session) return null;
   return (
     <PilotSyncContext value={session.sync}>

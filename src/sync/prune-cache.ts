@@ -15,7 +15,7 @@ export function pruneCache({ stores, services }: SyncContext): void {
     briefings.remove(flightId);
   }
 
-  for (const flight of briefings.flightIds().flatMap((id) => flights.get(id) ?? [])) {
+  for (const flight of briefings.updates.ids().flatMap((id) => flights.get(id) ?? [])) {
     const isLongClosed = flight.receivedUtc && now > minutesAfter(flight.receivedUtc, KEEP_BRIEFING_MINUTES);
     if (isLongClosed && flightStatusOf(stores, flight).upload === 'sent') removeBriefing(flight.id);
   }

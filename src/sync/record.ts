@@ -46,6 +46,6 @@ export function makeEntries(context: SyncContext, flightId: string | null, bodie
 // Once this returns, the entries are on the phone and queued. Otherwise it throws a Refusal.
 export function record(context: SyncContext, flightId: string | null, bodies: EntryBody[]): Entry[] {
   const entries = makeEntries(context, flightId, bodies);
-  entries.forEach(context.stores.entries.add);
+  entries.forEach(context.stores.outbox.add);
   return entries;
 }

@@ -12,11 +12,11 @@ const FLIGHTS_PER_CALL = 10;
 
 // Notes, read marks and minima, which no other call brings.
 async function fetchOwnEntries({ api, stores }: SyncContext): Promise<void> {
-  const mark = stores.cursors.ownEntriesThrough;
-  let page = await api.listOwnEntries(mark.get());
+  const cursor = stores.cursors.ownEntriesThrough;
+  let page = await api.listOwnEntries(cursor.get());
   while (page.next) {
     receiveEntries(stores, page.entries);
-    mark.set(page.next);
+    cursor.save(page.next);
     page = await api.listOwnEntries(page.next);
   }
 }
@@ -57,6 +57,6 @@ export async function refreshFlights(context: SyncContext): Promise<void> {
     .map(({ lastUpdatedUtc }) => lastUpdatedUtc)
     .sort()
     .at(-1);
-  if (newestChange) cursors.flightsThrough.set(newestChange);
+  if (newestChange) cursors.flightsThrough.save(newestChange);
   await fetchOwnEntries(context);
 }

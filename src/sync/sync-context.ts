@@ -24,10 +24,17 @@ export function requireConnection(context: SyncContext): void {
     : new CallFailure('unreachable', 'You are offline.');
 }
 
-export function asCallFailure(error: unknown): CallFailure {
-  if (error instanceof CallFailure) return error;
-  return new CallFailure(
-    'unreachable',
-    error instanceof Refusal ? error.message : 'Something went wrong. Try again.',
-  );
+export function isRefused(error: unknown): boolean {
+  return error instanceof CallFailure && error.kind === 'refused';
+}
+
+// Logs the cause, stops the sending if the session has ended, and gives words for the pilot.
+export function handleFailure(context: SyncContext, event: string, error: unknown): CallFailure {
+  context.services.log.write(event, error);
+  if (error instanceof CallFailure) {
+    if (error.kind === 'signedOut') context.rejectSession();
+    return error;
+  }
+  const message = error instanceof Refusal ? error.message : 'The app failed. Settings has its log.';
+  return new CallFailure('broken', message, error);
 }

@@ -1,16 +1,19 @@
-import { attempt, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
 import { CallFailure } from '@/core/api/call-failure';
 import type { TripData } from '@/core/api/crew-calls';
 import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
 import { minimaInUse } from '@/core/records/entries/personal';
-import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import type { Flight } from '@/core/records/flight/flight-record';
+import { currentRevision } from '@/core/records/flight/revisions';
 import { snapshotOf } from '@/core/review/snapshot';
 import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
+import { acceptPart } from '@/store/part-store';
 import type { PilotStores, UpdateProgress } from '@/store/pilot-stores';
+import { ifStorageAllows } from '@/store/storage';
 import { downloadCharts } from '@/sync/download-charts';
 import { receiveCrewEntries, rereadFlight } from '@/sync/receive';
-import { asCallFailure, requireConnection, type SyncContext } from '@/sync/sync-context';
+import { handleFailure, isRefused, requireConnection, type SyncContext } from '@/sync/sync-context';
 import type { UploadQueue } from '@/sync/upload-queue';
 
 export type UpdateOutcome = {
@@ -39,10 +42,10 @@ async function fetchTripData(context: SyncContext, flight: Flight): Promise<Trip
     .fetchTripData({
       flightId: flight.id,
       known: { ...briefings.known(flight.id), ...company.known() },
-      knownEntries: cursors.crewEntries.read(flight.id),
+      knownEntries: cursors.crewEntries.get(flight.id),
     })
     .catch(async (error: unknown) => {
-      if (asCallFailure(error).kind === 'refused') await rereadFlight(context, flight);
+      if (isRefused(error)) await rereadFlight(context, flight);
       throw error;
     });
   if (data.flightUpdatedUtc !== flight.lastUpdatedUtc) await rereadFlight(context, flight);
@@ -55,14 +58,13 @@ function keepEarlierSnapshot(stores: PilotStores, flight: Flight, data: TripData
   const revision = plans.get(flight.id, currentRevision(flight, pilot.id).revisionId);
   const bringsNews = PART_NAMES.some((name) => data[name]?.items);
   const isFirstUpdate = briefings.statusOf(flight.id).lastUpdatedUtc === null;
-  if (!revision || !bringsNews || isFirstUpdate || briefings.earlier.read(flight.id)?.isSeen === false)
-    return;
+  if (!revision || !bringsNews || isFirstUpdate || briefings.earlier.get(flight.id)?.isSeen === false) return;
   const itemsJson = snapshotOf({
     briefing: briefings.briefingOf(revision),
     opsNotices: company.opsNotices(),
     minima: minimaInUse(company.minima(), entries.of(pilot.id)),
   });
-  briefings.earlier.write(flight.id, { itemsJson, isSeen: false });
+  briefings.earlier.save(flight.id, { itemsJson, isSeen: false });
 }
 
 function markParts(
@@ -81,10 +83,10 @@ function storeParts(context: SyncContext, flightId: string, data: TripData): voi
   const { weather, notices, area, sigmets } = briefings.parts;
   company.accept(data, context.services.now());
   markParts(context, flightId, {
-    weather: weather.accept(flightId, data.weather),
-    notices: notices.accept(flightId, data.notices),
-    area: area.accept(flightId, data.area),
-    sigmets: sigmets.accept(flightId, data.sigmets),
+    weather: acceptPart(weather, flightId, data.weather),
+    notices: acceptPart(notices, flightId, data.notices),
+    area: acceptPart(area, flightId, data.area),
+    sigmets: acceptPart(sigmets, flightId, data.sigmets),
   });
   if (data.crewEntries) receiveCrewEntries(context.stores, flightId, data.crewEntries);
 }
@@ -93,7 +95,7 @@ function storeStatus({ stores, services }: SyncContext, flight: Flight, data: Tr
   const { pilot, briefings } = stores;
   const { revisionId, header } = currentRevision(flight, pilot.id);
   const keyIcaos = [header.depIcao, header.destIcao, ...header.altIcaos];
-  const reports = briefings.parts.weather.read(flight.id)?.items ?? [];
+  const reports = briefings.parts.weather.get(flight.id)?.items ?? [];
   const before = briefings.statusOf(flight.id);
   // The flight may have been revised since the ground gathered this answer.
   const isBriefed = PART_NAMES.every((name) => data[name]) && flight.lastUpdatedUtc === data.flightUpdatedUtc;
@@ -123,13 +125,14 @@ export async function updateData(
       onProgress({ done: done + 1, total: total + 1 }),
     );
     markParts(context, flightId, { charts });
-    const parts = { ...briefings.statusOf(flightId).parts, ...company.status() };
-    return { failedParts: PART_NAMES.filter((name) => parts[name].isStale), failure: null };
+    const parts = { ...briefings.statusOf(flightId).parts, ...company.status.get() };
+    const failedParts = PART_NAMES.filter((name) => parts[name].isStale);
+    if (failedParts.length > 0) context.services.log.write(`An update lacked ${failedParts.join(', ')}`);
+    return { failedParts, failure: null };
   } catch (error) {
-    const failure = asCallFailure(error);
-    if (failure.kind === 'signedOut') context.rejectSession();
+    const failure = handleFailure(context, 'An update failed', error);
     // Storage may be the very thing that failed.
-    attempt(() => {
+    ifStorageAllows(() => {
       markParts(
         context,
         flightId,

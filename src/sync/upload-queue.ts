@@ -1,11 +1,11 @@
-import { attempt, Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit';
 
-import type { CallFailure } from '@/core/api/call-failure';
 import type { Instant } from '@/core/aviation/time';
 import type { Unsubscribe } from '@/services/types';
 import { NOT_YET_TRIED, type SyncJob } from '@/store/outbox-store';
+import { ifStorageAllows } from '@/store/storage';
 import { deliver } from '@/sync/deliver';
-import { asCallFailure, type SyncContext } from '@/sync/sync-context';
+import { handleFailure, type SyncContext } from '@/sync/sync-context';
 
 export const MAX_ATTEMPTS = 10;
 
@@ -32,18 +32,21 @@ export type UploadQueue = {
 
 export function createUploadQueue(context: SyncContext, onFailedAttempt: () => void): UploadQueue {
   const { outbox } = context.stores;
-  const { now } = context.services;
+  const { now, log } = context.services;
   const oneAtATime = new Mutex();
   const pendingJobs = (): SyncJob[] =>
     context.canCall() ? outbox.jobs().filter(({ status }) => status === 'pending') : [];
 
-  function countFailure(job: SyncJob, failure: CallFailure): void {
-    if (failure.kind === 'signedOut') return context.rejectSession();
-    const attempts = job.attempts + 1;
+  function countFailure(job: SyncJob, error: unknown): void {
+    const failure = handleFailure(context, `Attempt ${job.attempts + 1} failed: ${job.entry.kind}`, error);
+    if (failure.kind === 'signedOut') return;
+
+    // A job that waits for an update never runs out of attempts.
+    const attempts = Math.min(job.attempts + 1, failure.kind === 'mismatch' ? MAX_ATTEMPTS - 1 : Infinity);
     const status = failure.kind === 'refused' || attempts >= MAX_ATTEMPTS ? 'failed' : 'pending';
     onFailedAttempt();
     // Full storage loses only the count: the entry was saved before.
-    attempt(() =>
+    ifStorageAllows(() =>
       outbox.change(job.id, { status, attempts, lastAttemptUtc: now(), failure: failure.message }),
     );
   }
@@ -55,7 +58,10 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
         // The link and the job may both have changed while the last one was being sent.
         const job = pendingJobs().find((pending) => pending.id === id);
         if (!job || msUntilDue(job, now()) > 0) continue;
-        await deliver(context, job.entry).catch((error: unknown) => countFailure(job, asCallFailure(error)));
+        await deliver(context, job.entry).then(
+          () => log.write(`Sent: ${job.entry.kind}`),
+          (error: unknown) => countFailure(job, error),
+        );
       }
     } finally {
       oneAtATime.release();
@@ -87,7 +93,7 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
     drain,
     keepDraining,
     retry(jobIds) {
-      for (const id of jobIds) attempt(() => outbox.change(id, NOT_YET_TRIED));
+      for (const id of jobIds) ifStorageAllows(() => outbox.change(id, NOT_YET_TRIED));
       return drain();
     },
   };

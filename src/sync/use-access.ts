@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit';
 import { useStore } from 'zustand';
 
 import { CALL_TIMEOUT_MS } from '@/core/api/call-failure';
-import { useProvided, useWatched } from '@/store/hooks/contexts';
+import { useProvided } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-app';
 import { signInReason, type SignInReason } from '@/store/sign-in-store';
 import type { AppRuntime } from '@/sync/app-runtime';
@@ -25,9 +25,9 @@ async function sendBeforeSignOut({ stores, sync }: PilotSession): Promise<number
 }
 
 export function useAccess(): Access {
-  const { stores, state, signIn, signOut, checkSession } = useProvided(RuntimeContext, 'PhoneProvider');
+  const { stores, state, signIn, signOut, checkSession } = useProvided(RuntimeContext, 'RuntimeProvider');
   const { session } = useStore(state);
-  const savedSignIn = useWatched(stores.savedSignIn.changes, stores.savedSignIn.get);
+  const savedSignIn = useStore(stores.savedSignIn.state);
   const now = useNow();
   const reason = savedSignIn && signInReason(savedSignIn, now);
   return {

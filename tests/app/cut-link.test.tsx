@@ -96,7 +96,7 @@ test('a new phone gets back the flight, the figures, the notes and the minima', 
 test('an account that is disabled keeps its entry pending', async () => {
   await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
   await record(UPLIFT);
-  await waitFor(() => expect(app.runtime.stores.session.get().isRejected).toBe(true));
+  await waitFor(() => expect(app.runtime.stores.savedSignIn.get().isRejected).toBe(true));
   expect(session().stores.outbox.jobs()).toMatchObject([{ status: 'pending', attempts: 0 }]);
 });
 

@@ -47,6 +47,7 @@ test('a double tap saves once', async () => {
 });
 
 test('a save that fails says why and keeps what was typed', async () => {
+  app.device.freeBytes = 0;
   app.device.beforeWrite = () => {
     throw new Error('No space left on device');
   };

@@ -5,6 +5,7 @@ import * as groundService from '@/services/api-client';
 
 import { launchApp, press, see, type App } from '../support/app';
 import { resetGround, storedDocuments } from '../support/ground';
+import { CAPTAIN } from '../support/people';
 
 async function openSettings(options?: Parameters<typeof launchApp>[0]) {
   const app = await launchApp(options);
@@ -19,7 +20,7 @@ function saveMinima(app: App) {
 
 function refuseFirstUpload() {
   const { createApiClient } = groundService;
-  jest.spyOn(groundService, 'createGround').mockImplementation((...settings) => {
+  jest.spyOn(groundService, 'createApiClient').mockImplementation((...settings) => {
     const ground = createApiClient(...settings);
     const refusal = new CallFailure('refused', 'The ground refused it.');
     return { ...ground, sendEntry: jest.fn(ground.sendEntry).mockRejectedValueOnce(refusal) };
@@ -27,7 +28,7 @@ function refuseFirstUpload() {
 }
 
 beforeEach(() => resetGround('2027-01-15T08:00:00.000Z'));
-afterEach(() => jest.spyOn(groundService, 'createGround').mockRestore());
+afterEach(() => jest.spyOn(groundService, 'createApiClient').mockRestore());
 
 test('an entry made offline is listed as pending, in a pilot’s words', async () => {
   const app = await openSettings();
@@ -98,4 +99,16 @@ test('with unsent work, signing out says how much and offers to stay', async () 
   await press('Stay signed in');
 
   expect(app.pathname()).toBe('/settings');
+});
+
+test('the app log is shared with the cause of a failed sign-in', async () => {
+  await resetGround();
+  const app = await launchApp({ pilot: null });
+  await act(() => app.runtime.signIn(CAPTAIN.email, 'not-the-password').catch(() => {}));
+  await act(() => app.runtime.signIn(CAPTAIN.email, CAPTAIN.password));
+  await app.open('/settings');
+
+  await press(/^Share the app log/);
+
+  expect(Buffer.from(app.shared[0].bytes).toString()).toMatch(/Sign-in failed.*auth\/wrong-password/s);
 });

@@ -2,7 +2,7 @@ import { Refusal } from '@/core/aviation/refusal';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { groundWithFlight, PLAN, flushPromises } from '../support/test-app';
+import { flushPromises, groundWithFlight, PLAN } from '../support/test-app';
 import { faultyPhone } from './faulty-phone';
 
 const CREW = [CAPTAIN, FIRST_OFFICER];

@@ -4,8 +4,8 @@ import { opsRequestSchemas } from '@/core/api/ops-requests';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { addChart, asOps, callAs, publishPlan, resetGround } from '../support/ground';
-import { downloadAs, tokenOf } from '../support/ground-direct';
-import { closeRequest, importRequest, NOW } from '../support/ground-trip';
+import { callBare, downloadAs, tokenOf } from '../support/ground-direct';
+import { closeRequest, importRequest, NOW, storedFlight } from '../support/ground-trip';
 import { CAPTAIN, NO_ROLE, OPS, OTHER_PILOT } from '../support/people';
 
 const CALLERS = [
@@ -20,10 +20,12 @@ const [OK, SIGN_IN, DENIED] = ['an answer', 'unauthenticated', 'permission-denie
 
 let flightId: string;
 let chartId: string;
+let revisionId: string;
 
 async function seed() {
   await resetGround(NOW);
   flightId = await publishPlan(planXml());
+  revisionId = (await storedFlight(flightId)).revisions[0].revisionId;
   chartId = (await addChart(flightId)).id;
 }
 
@@ -32,6 +34,7 @@ beforeAll(seed);
 // The results are in the order of CALLERS.
 describe.each([
   ['fetchTripData', [SIGN_IN, DENIED, DENIED, OK, DENIED], () => ({ flightId })],
+  ['fetchPlan', [SIGN_IN, DENIED, DENIED, OK, DENIED], () => ({ flightId, revisionId })],
   ['fetchCrewUpdates', [SIGN_IN, DENIED, OK, OK, DENIED], () => ({ known: {}, flights: [] })],
   ['importPlan', [SIGN_IN, DENIED, DENIED, OK, DENIED], (by) => importRequest(by, flightId, planXml())],
   ['ingestTripUpload', [SIGN_IN, DENIED, DENIED, OK, DENIED], (by) => closeRequest(by, flightId)],
@@ -46,7 +49,8 @@ describe.each([
   const cases = CALLERS.map((caller, index) => ({ ...caller, result: results[index] }));
 
   test.each(cases)('gives $who $result', async ({ person, result }) => {
-    const call = callAs(person, name, requestBy(person ?? CAPTAIN));
+    const send = name === 'parseArinc633' ? callBare : callAs;
+    const call = send(person, name, requestBy(person ?? CAPTAIN));
     expect(
       await call.then(
         () => OK,

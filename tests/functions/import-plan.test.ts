@@ -1,7 +1,9 @@
+import { planAsJson } from '@/core/api/json';
 import { readPlan } from '@/core/readers/plan/read-plan';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { asOps, callAs, publishPlan, readReport, resetGround, storedDocuments } from '../support/ground';
+import { callBare } from '../support/ground-direct';
 import { closeAs, importRequest, NOW } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { at } from '../support/trip-entries';
@@ -93,11 +95,11 @@ describe('importPlan', () => {
 
 describe('parseArinc633', () => {
   test("gives what the phone's reader gives", async () => {
-    expect(await callAs(CAPTAIN, 'parseArinc633', { xml: XML })).toEqual(readPlan(XML));
+    expect(await callBare(CAPTAIN, 'parseArinc633', { xml: XML })).toEqual(planAsJson(readPlan(XML)));
   });
 
   test('refuses a file that is not a plan, with the cause on a second line', async () => {
-    await expect(callAs(CAPTAIN, 'parseArinc633', { xml: 'CK101' })).rejects.toMatchObject({
+    await expect(callBare(CAPTAIN, 'parseArinc633', { xml: 'CK101' })).rejects.toMatchObject({
       code: 'invalid-argument',
       message: expect.stringMatching(/^Invalid flight plan file\n.+/),
     });

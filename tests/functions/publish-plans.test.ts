@@ -40,10 +40,15 @@ describe('publishing a plan', () => {
     expect(await storedFlight(flightId)).toMatchObject({ altIcaos: ['LPPT'], crewIds: [CAPTAIN.id] });
   });
 
-  test('that was computed earlier leaves the newer one, and says so', async () => {
-    const flightId = await publishPlan(SECOND);
+  test('that was computed earlier is listed as skipped', async () => {
+    await publishPlan(SECOND);
     const { skipped } = await publishContents([FIRST]);
     expect(skipped).toEqual([expect.stringContaining('already has a newer plan')]);
+  });
+
+  test('that was computed earlier leaves the newer one', async () => {
+    const flightId = await publishPlan(SECOND);
+    await publishContents([FIRST]);
     expect((await currentPlan(flightId)).plan.ofpNumber).toBe('2');
   });
 

@@ -54,16 +54,25 @@ test('an unchanged report still shows that the feed is alive', async () => {
   expect(await metarCoverage()).toMatchObject({ publishedUtc: at('08:10') });
 });
 
-test('a report dated in the future fails, and does not shut out true ones', async () => {
+test('a report dated in the future fails', async () => {
   const { failures } = await publishContents([EARLIER.replace('150720Z', '151220Z')]);
-  await publishText(LATER);
+
   expect(failures).toEqual(['file-1: METAR EGPH of 15 Jan 12:20Z: its time is in the future']);
+});
+
+test('a report dated in the future does not shut out true ones', async () => {
+  await publishContents([EARLIER.replace('150720Z', '151220Z')]);
+  await publishText(LATER);
   expect(await rawWeather()).toEqual([LATER]);
 });
 
-test('one unreadable message is named, and the rest go in', async () => {
+test('an unreadable message is named', async () => {
   const { failures } = await publishContents([`METAR LPFR 24005KT=\n${LATER}=`]);
   expect(failures).toEqual([expect.stringMatching(/^file-1: Line 1.*LPFR/)]);
+});
+
+test('an unreadable message does not keep the rest out', async () => {
+  await publishContents([`METAR LPFR 24005KT=\n${LATER}=`]);
   expect(await rawWeather()).toEqual([LATER]);
 });
 

@@ -24,12 +24,16 @@ test('a folder of mixed files reaches the pilot, each told by its content', asyn
   expect((await tripData(FLIGHT_ID)).area!.items).toMatchObject([{ location: 'LECM' }]);
 });
 
-test('a file that fails gives a failing exit code, and the rest go in', async () => {
+test('a file that fails gives a failing exit code', async () => {
   const run = await ops('publish', saveFile('wind.png', ONE_PIXEL_PNG), saveFile('plan.xml', planXml()));
   expect(run).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('Failed: wind.png: It names no flight'),
   });
+});
+
+test('a file that fails does not keep the rest out', async () => {
+  await ops('publish', saveFile('wind.png', ONE_PIXEL_PNG), saveFile('plan.xml', planXml()));
   expect(await storedDocuments('flights')).toHaveLength(1);
 });
 

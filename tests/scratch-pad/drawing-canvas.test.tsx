@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Profiler } from 'react';
 
 import { DrawingCanvas } from '@/scratch-pad/drawing-canvas';
@@ -23,15 +24,20 @@ function showCanvas(space = { width: 500, height: 750 }) {
 }
 
 test('a finger move causes no React render', async () => {
-  const { onStroke, onRender, points } = showCanvas();
+  const { onStroke, onRender } = showCanvas();
   await finger.down([0, 0]);
   onRender.mockClear();
 
   for (let step = 1; step <= 100; step += 1) await finger.move([step * 4, step * 4]);
   expect(onRender).not.toHaveBeenCalled();
   expect(onStroke).not.toHaveBeenCalled();
+});
 
-  await finger.up();
+test('every move of the finger is in the stroke once it lifts', async () => {
+  const { points } = showCanvas();
+
+  await drawStroke(...range(101).map((step) => [step * 4, step * 4]));
+
   expect(points()).toHaveLength(2 * 101);
 });
 

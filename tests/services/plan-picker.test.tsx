@@ -7,24 +7,27 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const BYTES = Uint8Array.of(80, 75, 3, 4);
 
-// As on both systems, the picker hands over a copy in the cache.
-function pickCopy() {
+// As on both systems, the picker greys out a file of another type, and hands over a copy in the cache.
+function pickCopy(typeOfFile = 'application/octet-stream') {
   const copy = new File(Paths.cache, 'copy.eff');
   copy.write(BYTES);
-  getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{ uri: copy.uri, name: 'CK101.eff', size: null }],
+  getDocumentAsync.mockImplementation(async ({ type }) => {
+    const canBePicked = [type]
+      .flat()
+      .some((wanted) => new RegExp(wanted.replaceAll('*', '.+')).test(typeOfFile));
+    return { assets: canBePicked ? [{ uri: copy.uri, name: 'CK101.eff', size: null }] : null };
   });
   return copy;
 }
 
-test('the picker offers every type of file, since .eff has none', async () => {
-  pickCopy();
+test.each(['application/octet-stream', 'application/zip', 'text/xml'])(
+  'a file that the system calls %s can be picked',
+  async (typeOfFile) => {
+    pickCopy(typeOfFile);
 
-  await pickPlanFile();
-
-  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
-});
+    expect(await pickPlanFile()).toMatchObject({ name: 'CK101.eff' });
+  },
+);
 
 test('cancelling picks nothing', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });

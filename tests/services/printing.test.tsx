@@ -4,7 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { sharedFolder } from '@/services/folders';
-import { printToPdf, sharePdf } from '@/services/printing';
+import { printToPdf } from '@/services/printing';
+import { shareFile } from '@/services/sharing';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -18,6 +19,8 @@ async function optionsOn(system, orientation = 'portrait') {
   await printToPdf(HTML, orientation);
   return printToFileAsync.mock.lastCall[0];
 }
+
+const sharePdf = (name, bytes) => shareFile({ name, mimeType: 'application/pdf', bytes });
 
 beforeEach(() => {
   printToFileAsync.mockImplementation(async () => {
@@ -50,7 +53,18 @@ test('Android gets its margins in the page', async () => {
 });
 
 test('the phone’s text size does not change an Android print', async () => {
-  expect((await optionsOn('android')).textZoom).toBe(100);
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  // Android's web view takes the phone's text size unless it is given one.
+  function printWithTextSize(percent) {
+    printToFileAsync.mockImplementation(async ({ textZoom = percent }) => {
+      printed.write(Uint8Array.of(textZoom));
+      return { uri: printed.uri };
+    });
+    return printToPdf(HTML, 'portrait');
+  }
+
+  expect(await printWithTextSize(180)).toEqual(await printWithTextSize(100));
 });
 
 test('the share sheet gets a local PDF under the name given', async () => {

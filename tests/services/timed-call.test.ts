@@ -1,6 +1,8 @@
 import { delay } from 'es-toolkit';
 import { FirebaseError } from 'firebase/app';
+import { z } from 'zod';
 
+import { PROTOCOL } from '@/core/api/protocol';
 import { timedCall } from '@/services/timed-call';
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,13 +38,46 @@ test.each([
   ['functions/invalid-argument', 'refused'],
   ['functions/failed-precondition', 'refused'],
   ['unknown', 'unreachable'],
-  ['functions/internal', 'unreachable'],
-  ['functions/unavailable', 'unreachable'],
+  ['functions/internal', 'broken'],
+  ['functions/unavailable', 'broken'],
   ['functions/deadline-exceeded', 'unreachable'],
-  ['functions/unauthenticated', 'unreachable'],
+  ['functions/unauthenticated', 'broken'],
   ['auth/network-request-failed', 'unreachable'],
   ['auth/user-disabled', 'signedOut'],
   ['auth/user-token-expired', 'signedOut'],
 ])('%s counts as %s', async (code, kind) => {
-  expect(await outcomeAfter(0, () => Promise.reject(new FirebaseError(code, 'No')))).toBe(kind);
+  expect(
+    await outcomeAfter(0, () =>
+      Promise.reject(Object.assign(new FirebaseError(code, 'No'), { details: { protocol: PROTOCOL } })),
+    ),
+  ).toBe(kind);
+});
+
+const failureAfter = (error) => timedCall(() => Promise.reject(error)).catch((failure) => failure);
+
+test('a function that gave no answer could not be reached', async () => {
+  expect((await failureAfter(new FirebaseError('functions/internal', 'internal [0]'))).kind).toBe(
+    'unreachable',
+  );
+});
+
+test('an answer of the wrong shape is not called a lost connection', async () => {
+  expect((await failureAfter(z.string().safeParse(1).error)).message).toBe(
+    'The ground’s answer could not be read.',
+  );
+});
+
+test('a refusal with no protocol number is from an older ground', async () => {
+  const failure = await failureAfter(new FirebaseError('functions/invalid-argument', 'Invalid input [400]'));
+
+  expect(failure).toMatchObject({
+    kind: 'mismatch',
+    message: expect.stringContaining('The ground runs an older version'),
+  });
+});
+
+test('a failure keeps its cause', async () => {
+  const cause = new FirebaseError('unknown', 'Connection reset');
+
+  expect((await failureAfter(cause)).cause).toBe(cause);
 });

@@ -5,7 +5,7 @@ import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore/lite';
 
 import { openFirebase } from '@/services/firebase';
 import { serverServices } from '@/services/server-services';
-import type { ApiClient, OpenStore, KeyValueStore } from '@/services/types';
+import type { ApiClient, KeyValueStore, OpenStore } from '@/services/types';
 
 import type { EmulatorAddresses } from '../../dev/emulators/addresses';
 import { functionsUrl } from '../../dev/emulators/admin';

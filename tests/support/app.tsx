@@ -5,9 +5,8 @@ import { store as routerStore } from 'expo-router/build/global-state/router-stor
 import { View } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { hideToast } from '@/components/toast';
 import { Root } from '@/root';
-import type { PickedFile, Services } from '@/services/types';
+import type { PickedFile, Services, SharedFile } from '@/services/types';
 import { runtimeOf } from '@/sync/app-runtime';
 
 import { addressesFromEnv, type EmulatorAddresses } from '../../dev/emulators/addresses';
@@ -42,7 +41,7 @@ export async function launchApp({
   services: overrides,
 }: LaunchOptions = {}) {
   const printed: string[] = [];
-  const shared: { fileName: string; pdf: Uint8Array }[] = [];
+  const shared: SharedFile[] = [];
   let pickedFile: PickedFile | null = null;
   let services: Services;
 
@@ -62,7 +61,7 @@ export async function launchApp({
         pdf.addPage();
         return pdf.save();
       },
-      sharePdf: async (fileName, pdf) => void shared.push({ fileName, pdf }),
+      shareFile: async (file) => void shared.push(file),
       PdfView: (props) => <View testID="pdf-view" {...props} />,
       location: { askPermission: async () => {}, roughPosition: async () => null },
       ...overrides,
@@ -72,7 +71,6 @@ export async function launchApp({
       isRunning = false;
       await cleanupAsync();
       await server.close();
-      hideToast();
     };
     render(<Root services={services} />);
     await act(async () => {});

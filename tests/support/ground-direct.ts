@@ -8,6 +8,8 @@ import {
   setDoc,
 } from 'firebase/firestore/lite';
 
+import { withProtocol } from '@/core/api/protocol';
+
 import { addressesFromEnv } from '../../dev/emulators/addresses';
 import { functionsUrl, type Login } from '../../dev/emulators/admin';
 
@@ -39,11 +41,15 @@ async function headersFor(caller: Caller): Promise<Record<string, string>> {
 }
 
 // Rejects with the function's message, and its code such as 'permission-denied'.
-export async function callAs(caller: Caller, functionName: string, data: unknown) {
+export async function callBare(caller: Caller, functionName: string, data: unknown) {
   const url = `${functionsUrl(addressesFromEnv())}/${functionName}`;
   const { result, error } = await post(url, { data }, await headersFor(caller));
   if (!error) return result;
   throw Object.assign(new Error(error.message), { code: error.status.toLowerCase().replace('_', '-') });
+}
+
+export function callAs(caller: Caller, functionName: string, request: unknown) {
+  return callBare(caller, functionName, withProtocol(request));
 }
 
 export async function downloadAs(caller: Caller, flightId: string, chartId: string) {

@@ -33,7 +33,7 @@ export function importRequest(
   xml: string,
   madeUtc = NOW,
 ) {
-  const body = { kind: 'import', header: readPlan(xml).flight, issuedUtc: madeUtc } as const;
+  const body = { kind: 'import', header: readPlan(xml).header, issuedUtc: madeUtc } as const;
   return { entry: { ...entryBy(pilot, flightId, body), madeUtc }, xml };
 }
 

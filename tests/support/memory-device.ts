@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
+import { createLog } from '@/services/log';
 import type { ChartFiles, KeyValueStore } from '@/services/types';
 
 function listeners() {
@@ -42,6 +43,7 @@ export function memoryDevice(now = '2027-01-07T09:00:00.000Z') {
   const device = {
     now,
     isOnline: true,
+    freeBytes: Infinity,
     storage: {} as Record<string, Map<string, string>>,
     files: new Map<string, Uint8Array>(),
     // Runs before each change to storage. Throw from it to fail the change.
@@ -80,6 +82,8 @@ export function memoryDevice(now = '2027-01-07T09:00:00.000Z') {
     now: () => device.now,
     newId: () => randomUUID() as string,
     openStore,
+    freeBytes: () => device.freeBytes,
+    log: createLog(openStore, () => device.now),
     network: { isOnline: () => device.isOnline, onChange: network.add },
     onForeground: foreground.add,
     chartFiles: memoryChartFiles(device.files),

@@ -4,15 +4,18 @@ import { CallFailure } from '@/core/api/call-failure';
 import type { KnownParts } from '@/core/api/crew-calls';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
-import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { readPlan } from '@/core/readers/plan/read-plan';
+import type { PlanFile } from '@/core/readers/plan/read-plan-file';
+import { isSharedKind } from '@/core/records/entries/entry-kinds';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { compareEntries } from '@/core/records/entries/merge';
-import { withImport, withRevision, type Flight } from '@/core/records/flight/flight-record';
+import { newFlight, type Flight } from '@/core/records/flight/flight-record';
+import { newRevision, withImport, withRevision } from '@/core/records/flight/revisions';
 import type { ApiClient } from '@/services/types';
 
 // The server in memory, for tests that need thousands of runs or an exact order of events.
-// tests/app/cut-link.test.tsx proves the same promises against the emulators.
+// tests/contract holds it to the same behaviour as the emulators.
 export function memoryGround() {
   const flights = new Map<string, Flight>();
   const plans = new Map<string, PlanRevision>();
@@ -31,19 +34,11 @@ export function memoryGround() {
     return flights.get(flightId);
   }
 
-  function publish(flightId: string, document: PlanDocument, crewIds: string[]) {
+  function publish(flightId: string, file: PlanFile, crewIds: string[]) {
     const revisionId = `revision-${plans.size + 1}`;
-    const summary = { revisionId, issuedUtc: tick(), onlyForId: null, header: document.flight };
-    const blank = {
-      id: flightId,
-      ownerId: null,
-      crewIds,
-      everCrewIds: crewIds,
-      revisions: [],
-      isCancelled: false,
-      receivedUtc: null,
-    };
-    plans.set(revisionId, { ...document, flightId, revisionId });
+    const summary = { revisionId, issuedUtc: tick(), onlyForId: null, header: file.document.header };
+    const blank = { ...newFlight(flightId, null, summary), crewIds, everCrewIds: crewIds };
+    plans.set(revisionId, newRevision(file, flightId, revisionId));
     change(flightId, withRevision(flights.get(flightId) ?? blank, summary));
   }
 
@@ -70,7 +65,12 @@ export function memoryGround() {
   }
 
   const entriesOf = (flightId: string) =>
-    [...uploads.values()].filter((entry) => entry.flightId === flightId && entry.kind !== 'note');
+    [...uploads.values()].filter(
+      (entry) =>
+        entry.flightId === flightId &&
+        isSharedKind(entry.kind) &&
+        flights.get(flightId)?.everCrewIds.includes(entry.ownerId),
+    );
 
   function crewEntries(flightId: string, known: string | null) {
     const entries = entriesOf(flightId);
@@ -113,12 +113,16 @@ export function memoryGround() {
       async sendImport(entry, xml) {
         const { flightId, id: revisionId } = entry;
         store(entry, userId);
-        plans.set(revisionId, plans.get(revisionId) ?? { ...readPlan(xml), flightId, revisionId });
+        plans.set(
+          revisionId,
+          plans.get(revisionId) ?? newRevision({ xml, document: readPlan(xml) }, flightId, revisionId),
+        );
         return change(flightId, withImport(flights.get(flightId) ?? null, flightId, entry));
       },
       async sendClose(job, entries) {
         const flight = flights.get(job.flightId);
-        if (!flight) throw new CallFailure('unreachable', 'Not registered yet');
+        if (!flight) throw new CallFailure('broken', 'Not registered yet');
+        if (!flight.everCrewIds.includes(userId)) throw new CallFailure('refused', 'Not your flight');
         for (const entry of [...entries, job]) store(entry, userId);
         return flight.receivedUtc ?? change(flight.id, { receivedUtc: tick() }).receivedUtc;
       },

@@ -11,11 +11,17 @@ import { memoryGround, type MemoryGround } from './memory-ground';
 import { CAPTAIN, FIRST_OFFICER } from './people';
 
 export const FLIGHT_ID = 'flight-1';
-export const PLAN = { xml: planXml(), document: readPlan(planXml()) };
+
+export function planFile(overrides = {}) {
+  const xml = planXml(overrides);
+  return { xml, document: readPlan(xml) };
+}
+
+export const PLAN = planFile();
 
 export function groundWithFlight() {
   const ground = memoryGround();
-  ground.publish(FLIGHT_ID, PLAN.document, [CAPTAIN.id, FIRST_OFFICER.id]);
+  ground.publish(FLIGHT_ID, PLAN, [CAPTAIN.id, FIRST_OFFICER.id]);
   return ground;
 }
 

@@ -82,7 +82,7 @@ type Issue = { revision: PlanRevision; issuedUtc?: string; onlyForId?: string };
 
 export function flightWith(...issues: Issue[]) {
   const flight: Flight = {
-    ...issues[0].revision.flight,
+    ...issues[0].revision.header,
     id: FLIGHT_ID,
     ownerId: null,
     crewIds: [CAPTAIN.id, FIRST_OFFICER.id],
@@ -91,7 +91,7 @@ export function flightWith(...issues: Issue[]) {
       revisionId: revision.revisionId,
       issuedUtc,
       onlyForId,
-      header: revision.flight,
+      header: revision.header,
     })),
     isCancelled: false,
     receivedUtc: null,

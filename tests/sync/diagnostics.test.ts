@@ -11,7 +11,7 @@ async function failOnceThenReconnect(app) {
 
 async function withDiagnosticsOn() {
   const app = await signedInApp();
-  app.runtime.stores.preferences.set({ appearance: 'system', sendsDiagnostics: true });
+  app.runtime.stores.preferences.save({ appearance: 'system', sendsDiagnostics: true });
   return app;
 }
 

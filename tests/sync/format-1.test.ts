@@ -1,3 +1,5 @@
+import { attempt, omit, range } from 'es-toolkit';
+
 import { minimaInUse, opsNoticesInForce } from '@/core/records/entries/personal';
 import { signOffBy } from '@/core/records/flight/sign-off';
 import { flightReport } from '@/core/records/report/flight-report';
@@ -5,15 +7,20 @@ import { readSnapshot } from '@/core/review/snapshot';
 import { readDrawing } from '@/scratch-pad/drawing';
 import { draftNotes, notesOf } from '@/scratch-pad/notes';
 
+import stored from '../fixtures/format-1/phone.json';
 import { CAPTAIN } from '../support/people';
-import { testApp, FLIGHT_ID } from '../support/test-app';
-import stored from './format-1.json';
+import { FLIGHT_ID, flushPromises, testApp } from '../support/test-app';
 
 // A phone's storage as format 1 wrote it, with every kind of record. Every later version must open it whole.
-function openStoredPhone() {
+function storedPhone() {
   const app = testApp();
   for (const [store, records] of Object.entries(stored))
     app.device.storage[store] = new Map(Object.entries(records));
+  return app;
+}
+
+function openStoredPhone() {
+  const app = storedPhone();
   app.launch();
   return Object.assign(app, { revision: app.stores.plans.get(FLIGHT_ID, app.status().revisionId) });
 }
@@ -87,7 +94,9 @@ test('notes open', () => {
 });
 
 test('a draft opens', () => {
-  expect(draftNotes(openStoredPhone().stores.drafts, FLIGHT_ID)).toMatchObject([{ text: 'Hotel bus at' }]);
+  expect(draftNotes(openStoredPhone().stores.drafts.state.getState(), FLIGHT_ID)).toMatchObject([
+    { text: 'Hotel bus at' },
+  ]);
 });
 
 test('all the unsent work can be sent, an imported plan included', async () => {
@@ -95,4 +104,51 @@ test('all the unsent work can be sent, an imported plan included', async () => {
   const storedIds = Object.values(stored.outbox).map((job) => JSON.parse(job).id);
   await app.sync.retry(storedIds);
   expect([...app.ground.uploads.keys()]).toEqual(expect.arrayContaining(storedIds));
+});
+
+test('no record is damaged', async () => {
+  const app = openStoredPhone();
+  app.entries();
+  await flushPromises();
+
+  expect(app.runtime.stores.damage.state.getState().records).toEqual([]);
+});
+
+test('a kill at any write of the migration ends the same as no kill', () => {
+  const storageOf = ({ device }) => omit(device.storage, ['log']);
+  const undisturbed = storedPhone();
+  undisturbed.device.beforeWrite = jest.fn();
+  undisturbed.launch();
+
+  for (const writesBeforeKill of range(undisturbed.device.beforeWrite.mock.calls.length)) {
+    const app = storedPhone();
+    let writes = 0;
+    app.device.beforeWrite = () => {
+      if (writes++ >= writesBeforeKill) throw new Error('The app was killed');
+    };
+    attempt(() => app.launch());
+    app.device.beforeWrite = () => {};
+    app.launch();
+
+    expect(storageOf(app)).toEqual(storageOf(undisturbed));
+  }
+});
+
+test('entries that format 1 skipped are asked for again', () => {
+  const { cursors } = openStoredPhone().stores;
+
+  expect([cursors.crewEntries.ids(), cursors.ownEntriesThrough.get()]).toEqual([[], null]);
+});
+
+test('a job that a newer ground refused is tried again unasked', () => {
+  const app = storedPhone();
+  const { outbox } = app.device.storage;
+  outbox.set(
+    'captain/id-15',
+    JSON.stringify({ ...JSON.parse(outbox.get('captain/id-15')), status: 'failed' }),
+  );
+
+  app.launch();
+
+  expect(app.jobs().find(({ id }) => id === 'id-15').status).toBe('pending');
 });

@@ -25,6 +25,6 @@ test('it stays when the pilot recorded on it', async () => {
 
 test('it stays while it has an unsaved note', async () => {
   const app = await signedInApp();
-  app.stores.drafts.write(`${draftPrefix(FLIGHT_ID, 'text')}note-1`, 'Half a thought');
+  app.stores.drafts.save(`${draftPrefix(FLIGHT_ID, 'text')}note-1`, 'Half a thought');
   expect(await isListedTwoDaysAfterReassignment(app)).toBe(true);
 });

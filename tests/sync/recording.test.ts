@@ -99,7 +99,7 @@ describe('sign-off', () => {
 
   test('is needed again for a plan that was revised while the phone was offline', async () => {
     const app = await signedInApp();
-    app.ground.publish(FLIGHT_ID, PLAN.document, [CAPTAIN.id]);
+    app.ground.publish(FLIGHT_ID, PLAN, [CAPTAIN.id]);
     signOff(app);
     await app.sync.refreshFlights();
     expect(app.status().state).toBe('assigned');

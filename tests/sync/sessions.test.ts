@@ -1,7 +1,7 @@
 import { isSessionEnding } from '@/store/sign-in-store';
 
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { FLIGHT_ID, PLAN, flushPromises, signedInApp } from '../support/test-app';
+import { FLIGHT_ID, flushPromises, PLAN, signedInApp } from '../support/test-app';
 
 const DAY = 1440;
 const CACHE = ['flights', 'entries', 'status', 'plans', 'briefings'];
@@ -37,10 +37,18 @@ describe('the seven days', () => {
     expect(isSessionEnding('2027-01-15T08:00:00.000Z', now)).toBe(isGiven);
   });
 
-  test('their end locks nobody out between two taps', async () => {
+  test('their end locks nobody out while the app stays in front', async () => {
     const app = await signedInApp();
+    app.device.setOnline(false);
+    jest.useFakeTimers();
+    const stop = app.runtime.run();
+
     app.device.passMinutes(8 * DAY);
+    jest.advanceTimersByTime(5 * 60_000);
+    stop();
+    jest.useRealTimers();
     app.recordUplift();
+
     expect(app.entries()).toHaveLength(1);
   });
 

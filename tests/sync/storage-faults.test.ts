@@ -1,6 +1,11 @@
-import { FLIGHT_ID, PLAN, flushPromises, signedInApp } from '../support/test-app';
+import { attempt } from 'es-toolkit';
+
+import { FORMAT } from '@/core/records/flight/migrations';
+
+import { FLIGHT_ID, flushPromises, PLAN, signedInApp } from '../support/test-app';
 
 function fillStorage(app, fullStore) {
+  app.device.freeBytes = 0;
   app.device.beforeWrite = (store, _key, value) => {
     if (store === fullStore && value !== null) throw new Error('No space left on device');
   };
@@ -12,6 +17,34 @@ function damage(app, storeName, keyEnd) {
   store.set(key, store.get(key).slice(0, 20));
   app.launch();
 }
+
+function unseenDamage(app) {
+  return app.runtime.stores.damage.state.getState().records.filter(({ isSeen }) => !isSeen);
+}
+
+describe('a write that fails with space to spare', () => {
+  async function withBrokenOutbox() {
+    const app = await signedInApp();
+    app.device.beforeWrite = (store) => {
+      if (store === 'outbox') throw new Error('Read-only file system');
+    };
+    return app;
+  }
+
+  test('is not called full storage', async () => {
+    const app = await withBrokenOutbox();
+
+    expect(() => app.recordUplift()).toThrow('Not saved: this phone could not write to its storage');
+  });
+
+  test('has its cause in the log', async () => {
+    const app = await withBrokenOutbox();
+
+    attempt(() => app.recordUplift());
+
+    expect(app.services.log.read()).toMatch(/A write to outbox failed\s+Error: Read-only file system/);
+  });
+});
 
 describe('full storage', () => {
   test('says that the entry was not saved, and does not show it', async () => {
@@ -56,16 +89,17 @@ describe('a damaged record', () => {
     const app = await signedInApp();
     damage(app, 'outbox', app.recordUplift().id);
     await flushPromises();
-    expect(app.runtime.stores.damage.state.getState().unseenCount).toBe(1);
+    expect(unseenDamage(app)).toHaveLength(1);
   });
 
   test('is not reported again once the pilot has been told', async () => {
     const app = await signedInApp();
     damage(app, 'outbox', app.recordUplift().id);
+    await flushPromises();
     app.runtime.stores.damage.markSeen();
     app.launch();
     await flushPromises();
-    expect(app.runtime.stores.damage.state.getState().unseenCount).toBe(0);
+    expect(unseenDamage(app)).toHaveLength(0);
   });
 
   test('comes back with a refresh when the ground has it', async () => {
@@ -99,7 +133,7 @@ describe('a damaged record', () => {
 test('data from a newer format is refused and left untouched', async () => {
   const app = await signedInApp();
   app.recordUplift();
-  app.device.storage.device.set('format', '2');
+  app.device.storage.device.set('format', String(FORMAT + 1));
   app.device.beforeWrite = jest.fn();
   expect(() => app.launch()).toThrow('A newer version of Chocks');
   expect(app.device.beforeWrite).not.toHaveBeenCalled();

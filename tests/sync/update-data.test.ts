@@ -1,5 +1,5 @@
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { deadLink, FLIGHT_ID, PLAN, flushPromises, signedInApp } from '../support/test-app';
+import { deadLink, FLIGHT_ID, flushPromises, PLAN, signedInApp } from '../support/test-app';
 
 const DAY = 1440;
 
@@ -56,7 +56,7 @@ test('a failed part keeps the time of its last fetch, and the others move on', a
 
 test('an update brings a plan that ops have revised, and briefs it', async () => {
   const app = await updatedWithChart();
-  app.ground.publish(FLIGHT_ID, PLAN.document, [CAPTAIN.id]);
+  app.ground.publish(FLIGHT_ID, PLAN, [CAPTAIN.id]);
   await app.sync.updateData(FLIGHT_ID);
   expect(app.status()).toMatchObject({ revisionId: 'revision-2', state: 'briefed' });
 });
@@ -96,7 +96,7 @@ describe('chart files', () => {
     publishCharts(app, { winds: 'a2' });
     app.ground.files.delete('a2');
     await app.sync.updateData(FLIGHT_ID);
-    expect(app.stores.briefings.parts.charts.read(FLIGHT_ID).items).toMatchObject([{ version: 'a1' }]);
+    expect(app.stores.briefings.parts.charts.get(FLIGHT_ID).items).toMatchObject([{ version: 'a1' }]);
   });
 
   test('a new file that failed once replaces the earlier one at the next update', async () => {

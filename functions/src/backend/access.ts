@@ -1,7 +1,8 @@
 import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
 import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { PROTOCOL, protocolMismatch, protocolSchema } from '@/core/api/protocol';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Role } from '@/core/aviation/user';
 
@@ -9,6 +10,8 @@ import { accountOf } from './accounts';
 import type { Backend } from './backend';
 
 export type Callable = CallableFunction<unknown, unknown>;
+type Options = CallableOptions & { roles: Role[] };
+type Answer = (data: unknown, callerId: string) => unknown;
 
 function isSessionEnded(user: UserRecord, token: DecodedIdToken): boolean {
   const validFrom = user.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
@@ -43,18 +46,33 @@ export function readRequest<Schema extends z.ZodType>(schema: Schema, data: unkn
   throw new HttpsError('invalid-argument', errors.join('; '));
 }
 
+function checkingProtocol(answer: Answer): Answer {
+  return (data, callerId) => {
+    const mismatch = protocolMismatch(protocolSchema.parse(data).protocol, PROTOCOL);
+    if (mismatch) throw new HttpsError('failed-precondition', mismatch);
+    return answer(readRequest(z.object({ request: z.unknown() }), data).request, callerId);
+  };
+}
+
 // Every callable function is made here, so none can forget to check its caller.
-export function callableFor(
+export function unversionedCallableFor(
   backend: Backend,
-  { roles, ...options }: CallableOptions & { roles: Role[] },
-  answer: (data: unknown, callerId: string) => unknown,
+  { roles, ...options }: Options,
+  answer: Answer,
 ): Callable {
   return onCall(options, async ({ auth, data }) => {
     const callerId = await admitCaller(backend, auth?.token, roles);
     try {
       return await answer(data, callerId);
     } catch (error) {
-      throw error instanceof Refusal ? new HttpsError('invalid-argument', error.message) : error;
+      const details = { protocol: PROTOCOL };
+      if (error instanceof Refusal) throw new HttpsError('invalid-argument', error.message, details);
+      throw error instanceof HttpsError ? new HttpsError(error.code, error.message, details) : error;
     }
   });
+}
+
+// For the app and the command line, which must speak this server's protocol
+export function callableFor(backend: Backend, options: Options, answer: Answer): Callable {
+  return unversionedCallableFor(backend, options, checkingProtocol(answer));
 }

@@ -1,5 +1,7 @@
 import { chunk, uniq } from 'es-toolkit';
 import type {
+  CollectionReference,
+  DocumentData,
   DocumentReference,
   DocumentSnapshot,
   Firestore,
@@ -7,6 +9,7 @@ import type {
   QueryDocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 
 const MAX_VALUES_PER_FILTER = 30;
 
@@ -33,4 +36,20 @@ export async function readEach<Data>(
 ): Promise<DocumentSnapshot<Data>[]> {
   if (references.length === 0) return [];
   return (await reader.getAll(...(references as DocumentReference[]))) as DocumentSnapshot<Data>[];
+}
+
+// Each document is read through the schema, which brings an older format up to date.
+export function collectionOf<Data extends DocumentData>(
+  db: Firestore,
+  name: string,
+  schema: z.ZodType<Data>,
+): CollectionReference<Data> {
+  return db.collection(name).withConverter<Data>({
+    toFirestore: (data: Data) => data,
+    fromFirestore: (stored) => schema.parse(stored.data()),
+  });
+}
+
+export function dataOf<Data>(documents: DocumentSnapshot<Data>[]): Data[] {
+  return documents.flatMap((document) => document.data() ?? []);
 }

@@ -7,6 +7,7 @@ import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
 import { weatherReportSchema, type WeatherReport } from '@/core/aviation/weather/weather-schema';
 
+import { nullOnFailure } from '../backend/backend';
 import { chartsOf } from './chart-store';
 import {
   messageCollection,
@@ -17,8 +18,8 @@ import {
 import { companyMinima } from './minima-store';
 import { AIRFIELD_NOTICE_KINDS, AREA_NOTICE_KINDS, noticesFor, type NoticeKinds } from './notice-parts';
 import { currentOpsNotices } from './ops-notice-store';
-import { nullOnFailure, withoutCoverage, type Part } from './part-answer';
-import { coverageOf, readPlaces, type RoutePlace, type PlaceRecord } from './place-store';
+import { withoutCoverage, type Part } from './part-answer';
+import { coverageOf, readPlaces, type PlaceRecord, type RoutePlace } from './place-store';
 import { airfieldPlaces, firPlaces } from './route-places';
 
 type Parts = {

@@ -1,5 +1,3 @@
-import { error as logError } from 'firebase-functions/logger';
-
 import type { PartAnswer, PartVersions } from '@/core/api/crew-calls';
 import type { Coverage } from '@/core/aviation/briefing/briefing-schema';
 
@@ -9,16 +7,6 @@ export type Part<Item> = { items: Item[]; coverage: Coverage[] };
 
 export async function withoutCoverage<Item>(items: Promise<Item[]>): Promise<Part<Item>> {
   return { items: await items, coverage: [] };
-}
-
-// One part that fails must not take the rest of the briefing with it.
-export async function nullOnFailure<Value>(work: Promise<Value>): Promise<Value | null> {
-  try {
-    return await work;
-  } catch (error) {
-    logError(error);
-    return null;
-  }
 }
 
 // Leaves out what the phone already has.

@@ -29,9 +29,9 @@ export function firPlaces(
   const firsAt = (icao: string): string[] =>
     firsNamedIn(airfieldNotices.filter((stored) => stored.get('place') === icao));
   const firs = [
-    ...firsAt(plan.flight.depIcao),
+    ...firsAt(plan.header.depIcao),
     ...plan.firs,
-    ...firsAt(plan.flight.destIcao),
+    ...firsAt(plan.header.destIcao),
     ...firsNamedIn(airfieldNotices).sort(),
   ];
   return uniq(firs).map((icao) => ({ icao, codes: [icao] }));

@@ -4,11 +4,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { crewUpdatesRequestSchema, type CrewUpdates, type CrewUpdatesRequest } from '@/core/api/crew-calls';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
-import type { Backend } from '../backend/backend';
+import { nullOnFailure, type Backend } from '../backend/backend';
 import { readEach } from '../backend/queries';
 import { companyMinima } from '../briefing/minima-store';
 import { currentOpsNotices } from '../briefing/ops-notice-store';
-import { answerPart, nullOnFailure, withoutCoverage } from '../briefing/part-answer';
+import { answerPart, withoutCoverage } from '../briefing/part-answer';
 import { crewEntriesOf } from '../entries/crew-entries';
 import { flightsIn } from '../flights/flight-store';
 

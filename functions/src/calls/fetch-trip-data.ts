@@ -1,24 +1,24 @@
 import { union } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
 
 import { tripDataRequestSchema, type TripData, type TripDataRequest } from '@/core/api/crew-calls';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
-import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import type { Flight } from '@/core/records/flight/flight-record';
+import { currentRevision } from '@/core/records/flight/revisions';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
-import type { Backend } from '../backend/backend';
+import { nullOnFailure, type Backend } from '../backend/backend';
 import { gatherParts } from '../briefing/gather-parts';
 import { recordPackage } from '../briefing/package-record';
-import { answerPart, nullOnFailure } from '../briefing/part-answer';
+import { answerPart } from '../briefing/part-answer';
 import { crewEntriesOf } from '../entries/crew-entries';
 import { assignedFlight } from '../flights/flight-store';
 import { readCurrentRevision } from '../flights/plan-store';
 
 // A pilot who imported their own plan still gets the FIRs that ops or the flight folder added.
-async function planToBrief(db: Firestore, flight: Flight, pilotId: string): Promise<PlanRevision> {
-  const flown = await readCurrentRevision(db, flight, pilotId);
+async function planToBrief(backend: Backend, flight: Flight, pilotId: string): Promise<PlanRevision> {
+  const flown = await readCurrentRevision(backend, flight, pilotId);
   if (flown.revisionId === currentRevision(flight, null).revisionId) return flown;
-  const { added } = await readCurrentRevision(db, flight, null);
+  const { added } = await readCurrentRevision(backend, flight, null);
   return { ...flown, firs: union(flown.firs, added?.firs ?? []) };
 }
 
@@ -31,7 +31,7 @@ export async function tripDataFor(
   const { flightId, known, knownEntries } = request;
   const now = backend.now();
   const flight = await assignedFlight(db, flightId, pilotId);
-  const revision = await planToBrief(db, flight, pilotId);
+  const revision = await planToBrief(backend, flight, pilotId);
   const { revisionId } = revision;
 
   const [parts, crewEntries] = await Promise.all([

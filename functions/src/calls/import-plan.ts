@@ -2,7 +2,8 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { importRequestSchema } from '@/core/api/crew-calls';
 import { readPlan } from '@/core/readers/plan/read-plan';
-import { isReservedForOps, withImport, type Flight } from '@/core/records/flight/flight-record';
+import { isReservedForOps, type Flight } from '@/core/records/flight/flight-record';
+import { newRevision, withImport } from '@/core/records/flight/revisions';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
@@ -22,7 +23,7 @@ function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string):
   const { db } = backend;
   const { id: revisionId, flightId } = job;
   const document = readPlan(xml);
-  const checkedJob = { ...job, header: document.flight };
+  const checkedJob = { ...job, header: document.header };
 
   return db.runTransaction(async (transaction) => {
     const existing = (await transaction.get(flightsIn(db).doc(flightId))).data();
@@ -34,7 +35,7 @@ function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string):
     const isStored = await isJobStored(db, transaction, job);
     if (existing?.revisions.some((summary) => summary.revisionId === revisionId)) return existing;
 
-    await saveRevision(backend, transaction, { ...document, flightId, revisionId }, xml);
+    await saveRevision(backend, transaction, newRevision({ xml, document }, flightId, revisionId), xml);
     if (!isStored) transaction.create(uploadsIn(db).doc(job.id), job);
     const flight = existing
       ? revisedByImport(existing, checkedJob)

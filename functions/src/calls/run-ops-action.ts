@@ -6,16 +6,13 @@ import { opsRequestSchemas, type OpsAction, type OpsRequest } from '@/core/api/o
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
-import { chartsOf } from '../briefing/chart-store';
 import { companyMinima } from '../briefing/minima-store';
 import { currentOpsNotices } from '../briefing/ops-notice-store';
-import { keepFolderCharts, publishChart, removeChart } from '../ops/charts';
-import { completeSet } from '../ops/complete-set';
 import { assign, setCancelled, unassign } from '../ops/crew';
+import { feedHandlers } from '../ops/feed-handlers';
 import { findFlights } from '../ops/find-flights';
 import { setMinima } from '../ops/minima';
 import { expireOpsNotice, publishOpsNotice } from '../ops/ops-notices';
-import { publishMessages } from '../ops/publish-messages';
 import { addPlaces, publishPlan } from '../ops/publish-plan';
 import { readReports } from '../ops/read-reports';
 import { readStatuses } from '../ops/read-statuses';
@@ -32,12 +29,7 @@ type Handlers = {
 const HANDLERS: Handlers = {
   publishPlan,
   addPlaces,
-  publishMessages,
-  completeSet,
-  publishChart,
-  keepFolderCharts,
-  removeChart,
-  listCharts: ({ db }, { flightId }) => chartsOf(db, flightId),
+  ...feedHandlers,
   publishOpsNotice,
   expireOpsNotice,
   listOpsNotices: ({ db, now }) => currentOpsNotices(db, now()),

@@ -1,14 +1,16 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CrewEntries } from '@/core/api/crew-calls';
+import { PROTOCOL } from '@/core/api/protocol';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { countedEntries } from '@/core/records/report/counted-entries';
 
 import { sharedUploadsIn } from './entry-store';
 
 // Entries and past crew are only ever added, so their counts make a version that costs one read.
+// A newer server can read entries that the last one could not.
 function entriesVersion(flight: Flight, uploadCount: number): string {
-  return `${uploadCount}.${flight.everCrewIds.length}`;
+  return `${PROTOCOL}.${uploadCount}.${flight.everCrewIds.length}`;
 }
 
 export async function crewEntriesOf(

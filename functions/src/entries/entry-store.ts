@@ -16,7 +16,7 @@ export function uploadsIn(db: Firestore): CollectionReference {
   return db.collection('uploads');
 }
 
-// Notes are private to their owner.
+// Notes are private, and drawings are large, so they are not even read. isSharedKind decides for the rest.
 export function sharedUploadsIn(db: Firestore): Query {
   return uploadsIn(db).where('kind', '!=', 'note');
 }

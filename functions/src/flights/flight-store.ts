@@ -1,16 +1,23 @@
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
 
-import type { Flight } from '@/core/records/flight/flight-record';
+import { flightRecordSchema, type Flight } from '@/core/records/flight/flight-record';
+import { migrate } from '@/core/records/flight/migrations';
 import type { SkippedEntry } from '@/core/records/report/counted-entries';
 
 import type { Backend } from '../backend/backend';
+import { collectionOf } from '../backend/queries';
 
 // `skippedAtClose` names the entries that came with a close and could not be stored.
-type StoredFlight = Flight & { skippedAtClose?: SkippedEntry[] };
+const documentSchema = z.preprocess(
+  (stored) => migrate('flight', stored),
+  flightRecordSchema.extend({ skippedAtClose: z.array(z.custom<SkippedEntry>()).optional() }),
+);
+type StoredFlight = z.infer<typeof documentSchema>;
 
 export function flightsIn(db: Firestore): CollectionReference<StoredFlight> {
-  return db.collection('flights') as CollectionReference<StoredFlight>;
+  return collectionOf(db, 'flights', documentSchema);
 }
 
 // A phone keeps the copy with the later time, so it must rise even within one millisecond.

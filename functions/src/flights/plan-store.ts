@@ -1,40 +1,90 @@
+import { union } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { planDocumentId } from '@/core/api/crew-calls';
-import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
-import { currentRevision, type Flight } from '@/core/records/flight/flight-record';
+import { planDocumentSchema, planRevisionSchema, type PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { withFurtherAirfields } from '@/core/readers/plan/airfields';
+import { readPlan } from '@/core/readers/plan/read-plan';
+import type { Flight, RevisionSummary } from '@/core/records/flight/flight-record';
+import { migrate } from '@/core/records/flight/migrations';
+import { currentRevision, needsRereading, newRevision } from '@/core/records/flight/revisions';
 
-import type { Backend } from '../backend/backend';
+import { nullOnFailure, type Backend } from '../backend/backend';
+import { collectionOf, dataOf, readEach } from '../backend/queries';
 
 // The places that ops or a flight folder added to those in the plan itself
-export type AddedPlaces = Pick<PlanDocument, 'airfields' | 'firs'>;
+const addedPlacesSchema = planDocumentSchema.pick({ airfields: true, firs: true });
+export type AddedPlaces = z.infer<typeof addedPlacesSchema>;
 
-export type StoredRevision = PlanRevision & { added?: AddedPlaces };
+const documentSchema = z.preprocess(
+  (stored) => migrate('plan', stored),
+  planRevisionSchema.extend({ added: addedPlacesSchema.optional() }),
+);
+export type StoredRevision = z.infer<typeof documentSchema>;
 
-export function revisionReference(
+type RevisionKey = Pick<PlanRevision, 'flightId' | 'revisionId'>;
+
+function revisionReference(
   db: Firestore,
-  flightId: string,
-  revisionId: string,
+  { flightId, revisionId }: RevisionKey,
 ): DocumentReference<StoredRevision> {
-  return db
-    .collection('plans')
-    .doc(planDocumentId(flightId, revisionId)) as DocumentReference<StoredRevision>;
+  return collectionOf(db, 'plans', documentSchema).doc(planDocumentId(flightId, revisionId));
+}
+
+function xmlPath({ flightId, revisionId }: RevisionKey): string {
+  return `plans/${flightId}/${revisionId}.xml`;
+}
+
+export async function readPlanXml({ files }: Backend, key: RevisionKey): Promise<string> {
+  return (await files.read(xmlPath(key))).toString();
+}
+
+// It keeps its id, and so its sign-offs.
+async function reread(backend: Backend, stored: StoredRevision): Promise<StoredRevision> {
+  const xml = await readPlanXml(backend, stored);
+  const document = readPlan(xml);
+  const revision = {
+    ...stored,
+    ...newRevision({ xml, document }, stored.flightId, stored.revisionId),
+    airfields: withFurtherAirfields(document.airfields, stored.added?.airfields ?? []),
+    firs: union(stored.firs, document.firs),
+  };
+  await revisionReference(backend.db, stored).set(revision);
+  return revision;
+}
+
+// As today's reader gives them. One that can't be read again still opens as it was stored.
+export async function readRevisions(backend: Backend, keys: RevisionKey[]): Promise<StoredRevision[]> {
+  const documents = await readEach(
+    backend.db,
+    keys.map((key) => revisionReference(backend.db, key)),
+  );
+
+  return Promise.all(
+    dataOf(documents).map(async (revision) => {
+      if (!needsRereading(revision)) return revision;
+      return (await nullOnFailure(reread(backend, revision))) ?? revision;
+    }),
+  );
+}
+
+export function revisionKeysOf(
+  flight: Flight,
+  summaries: RevisionSummary[] = flight.revisions,
+): RevisionKey[] {
+  return summaries.map(({ revisionId }) => ({ flightId: flight.id, revisionId }));
 }
 
 // The revision that this pilot flies, or with null the owner's.
 export async function readCurrentRevision(
-  db: Firestore,
+  backend: Backend,
   flight: Flight,
   pilotId: string | null,
 ): Promise<StoredRevision> {
-  const { revisionId } = currentRevision(flight, pilotId);
-  const revision = (await revisionReference(db, flight.id, revisionId).get()).data();
-  if (!revision) throw new Error(`Plan ${revisionId} of ${flight.id} is missing`);
+  const [revision] = await readRevisions(backend, revisionKeysOf(flight, [currentRevision(flight, pilotId)]));
+  if (!revision) throw new Error(`The current plan of ${flight.id} is missing`);
   return revision;
-}
-
-export function planXmlPath(flightId: string, revisionId: string): string {
-  return `plans/${flightId}/${revisionId}.xml`;
 }
 
 // The file goes first, so no revision is ever without its XML.
@@ -44,7 +94,6 @@ export async function saveRevision(
   revision: StoredRevision,
   xml: string,
 ): Promise<void> {
-  const { flightId, revisionId } = revision;
-  await backend.files.save(planXmlPath(flightId, revisionId), Buffer.from(xml));
-  transaction.create(revisionReference(backend.db, flightId, revisionId), revision);
+  await backend.files.save(xmlPath(revision), Buffer.from(xml));
+  transaction.create(revisionReference(backend.db, revision), revision);
 }

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import type { MessageOutcome } from '@/core/api/ops-answers';
+import type { MessageOutcome } from '@/core/api/ops-feed-calls';
 import { filingOf, type FeedMessage } from '@/core/api/ops-messages';
 import { quotedIdOf } from '@/core/aviation/notices/ids';
 import { noticeSchema } from '@/core/aviation/notices/notice-schema';

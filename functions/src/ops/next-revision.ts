@@ -1,19 +1,17 @@
-import { difference, differenceBy, isSubset, union } from 'es-toolkit';
+import { difference, differenceBy, isEqual, isSubset, union } from 'es-toolkit';
 
+import type { PlanOutcome } from '@/core/api/ops-answers';
 import type { Airfield, PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { withFurtherAirfields } from '@/core/readers/plan/airfields';
-import { opsFlightId, type Flight } from '@/core/records/flight/flight-record';
+import type { PlanFile } from '@/core/readers/plan/read-plan-file';
+import { opsFlightId } from '@/core/records/flight/flight-record';
+import { newRevision } from '@/core/records/flight/revisions';
 
 import { jsonDigest } from '../backend/digest';
 import type { AddedPlaces, StoredRevision } from '../flights/plan-store';
 
 function icaoOf(airfield: Airfield): string {
   return airfield.icao;
-}
-
-// An id is the plan's version and then that of the places added to it.
-function planVersionIn(revisionId: string): string | undefined {
-  return revisionId.split('-')[0];
 }
 
 // Places added to one revision stay with the next, so a bare plan after a folder loses no NOTAMs.
@@ -32,30 +30,36 @@ function addedPlaces(
   };
 }
 
-// The id comes from what was read and not from the XML, so the same plan saved another way is no revision.
+function addedCodes({ added }: StoredRevision): string[][] {
+  return [added?.airfields.map(icaoOf) ?? [], added?.firs ?? []].map((codes) => [...codes].sort());
+}
+
 export function nextRevision(
-  document: PlanDocument,
+  file: PlanFile,
   named: AddedPlaces,
   current: StoredRevision | undefined,
 ): StoredRevision {
+  const { document } = file;
   const added = addedPlaces(document, named, current?.added);
-  const addedCodes = [added.airfields.map(icaoOf).sort(), [...added.firs].sort()];
-  return {
-    ...document,
-    flightId: opsFlightId(document.flight),
-    revisionId: `${jsonDigest(document)}-${jsonDigest(addedCodes).slice(0, 6)}`,
+  const revision = {
+    ...newRevision(file, opsFlightId(document.header), ''),
     airfields: [...document.airfields, ...added.airfields],
     // A folder's list, which takes in the plan's, is the one in flying order.
     firs: union(isSubset(named.firs, document.firs) ? named.firs : document.firs, added.firs),
     added,
   };
+  return { ...revision, revisionId: jsonDigest([revision.fingerprint, addedCodes(revision)]) };
 }
 
-// True for a plan that was computed before the current one, or that the current one has replaced.
-export function isSuperseded(revision: StoredRevision, current: StoredRevision, flight: Flight): boolean {
-  const version = planVersionIn(revision.revisionId);
-  if (version === planVersionIn(current.revisionId)) return false;
+// `earlier` are the flight's revisions, oldest first.
+export function outcomeOf(revision: StoredRevision, earlier: StoredRevision[]): PlanOutcome {
+  const current = earlier.at(-1);
+  if (!current) return 'created';
+  if (revision.fingerprint === current.fingerprint) {
+    return isEqual(addedCodes(revision), addedCodes(current)) ? 'unchanged' : 'revised';
+  }
   const { computedUtc } = revision.plan;
   const isOlder = computedUtc !== null && computedUtc < (current.plan.computedUtc ?? '');
-  return isOlder || flight.revisions.some(({ revisionId }) => planVersionIn(revisionId) === version);
+  const wasReplaced = earlier.some(({ fingerprint }) => fingerprint === revision.fingerprint);
+  return isOlder || wasReplaced ? 'superseded' : 'revised';
 }

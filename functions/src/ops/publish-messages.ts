@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import type { MessageOutcome } from '@/core/api/ops-answers';
-import { filingOf, type FiledKind, type FeedMessage } from '@/core/api/ops-messages';
+import type { MessageOutcome } from '@/core/api/ops-feed-calls';
+import { filingOf, type FeedMessage, type FiledKind } from '@/core/api/ops-messages';
 import type { OpsRequest } from '@/core/api/ops-requests';
 import { quotedIdOf } from '@/core/aviation/notices/ids';
 import type { Instant } from '@/core/aviation/time';

@@ -1,61 +1,41 @@
 import { isEqual } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
-import type { FlightReceipt, PlanOutcome, PlanReceipt } from '@/core/api/ops-answers';
+import type { FlightReceipt, PlanReceipt } from '@/core/api/ops-answers';
 import type { OpsRequest } from '@/core/api/ops-requests';
 import type { Airfield } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import { readPlan } from '@/core/readers/plan/read-plan';
-import { currentRevision, opsFlightId, withRevision, type Flight } from '@/core/records/flight/flight-record';
+import { newFlight, opsFlightId, type Flight } from '@/core/records/flight/flight-record';
+import { currentRevision, needsRereading, revisionsFor, withRevision } from '@/core/records/flight/revisions';
 
 import type { Backend } from '../backend/backend';
 import { faaCodeOf, placeReference } from '../briefing/place-store';
 import { flightsIn, refuseIfClosed, requireFlight, saveFlight } from '../flights/flight-store';
-import { planXmlPath, readCurrentRevision, saveRevision, type StoredRevision } from '../flights/plan-store';
+import {
+  readPlanXml,
+  readRevisions,
+  revisionKeysOf,
+  saveRevision,
+  type StoredRevision,
+} from '../flights/plan-store';
 import { pilotIdsOf, receiptFor, withCrew } from './crew';
-import { isSuperseded, nextRevision } from './next-revision';
-
-type ExistingFlight = { flight: Flight; revision: StoredRevision };
-
-async function readExisting(
-  db: Firestore,
-  transaction: Transaction,
-  flightId: string,
-): Promise<ExistingFlight | undefined> {
-  const flight = (await transaction.get(flightsIn(db).doc(flightId))).data();
-  // A revision never changes, so it needs no lock.
-  return flight && { flight, revision: await readCurrentRevision(db, flight, null) };
-}
-
-function outcomeOf(revision: StoredRevision, existing: ExistingFlight | undefined): PlanOutcome {
-  if (!existing) return 'created';
-  if (revision.revisionId === existing.revision.revisionId) return 'unchanged';
-  return isSuperseded(revision, existing.revision, existing.flight) ? 'superseded' : 'revised';
-}
+import { nextRevision, outcomeOf } from './next-revision';
 
 function flightWith(revision: StoredRevision, flight: Flight | undefined, now: Instant): Flight {
   const summary = {
     revisionId: revision.revisionId,
     issuedUtc: now,
     onlyForId: null,
-    header: revision.flight,
+    header: revision.header,
   };
   if (flight) {
     // Revisions are ordered by this time, and two servers' clocks can differ a little.
     const lastUtc = currentRevision(flight, null).issuedUtc;
     return withRevision(flight, { ...summary, issuedUtc: lastUtc > now ? lastUtc : now });
   }
-  return {
-    ...revision.flight,
-    id: revision.flightId,
-    ownerId: null,
-    crewIds: [],
-    everCrewIds: [],
-    revisions: [summary],
-    isCancelled: false,
-    receivedUtc: null,
-    lastUpdatedUtc: now,
-  };
+  return newFlight(revision.flightId, null, summary);
 }
 
 // A complete set for PHOG must also withdraw what is filed under OGG.
@@ -86,15 +66,18 @@ export async function publishPlan(
   const pilotIds = await pilotIdsOf(auth, crew);
 
   const { flight, outcome } = await db.runTransaction(async (transaction) => {
-    const existing = await readExisting(db, transaction, opsFlightId(document.flight));
-    const revision = nextRevision(document, named, existing?.revision);
-    const outcome = outcomeOf(revision, existing);
+    const existing = (await transaction.get(flightsIn(db).doc(opsFlightId(document.header)))).data();
+    // A revision's XML never changes, so it needs no lock.
+    const earlier = existing
+      ? await readRevisions(backend, revisionKeysOf(existing, revisionsFor(existing, null)))
+      : [];
+    if (earlier.some(needsRereading))
+      throw new HttpsError('unavailable', 'An earlier plan could not be read.');
+    const revision = nextRevision({ xml, document }, named, earlier.at(-1));
+    const outcome = outcomeOf(revision, earlier);
     const keepsPlan = existing !== undefined && outcome !== 'revised';
-    const flight = withCrew(
-      keepsPlan ? existing.flight : flightWith(revision, existing?.flight, backend.now()),
-      pilotIds,
-    );
-    if (isEqual(flight, existing?.flight)) return { flight, outcome };
+    const flight = withCrew(keepsPlan ? existing : flightWith(revision, existing, backend.now()), pilotIds);
+    if (isEqual(flight, existing)) return { flight, outcome };
 
     refuseIfClosed(flight);
     if (!keepsPlan) {
@@ -119,6 +102,6 @@ export async function addPlaces(
   const stored = (await flightsIn(backend.db).doc(flightId).get()).data();
   // A flight that a pilot imported has no plan of ops' to add to.
   const flight = requireFlight(stored?.ownerId === null ? stored : undefined, flightId);
-  const xml = await backend.files.read(planXmlPath(flightId, currentRevision(flight, null).revisionId));
-  return publishPlan(backend, { ...named, xml: xml.toString(), crew: [] });
+  const xml = await readPlanXml(backend, { flightId, revisionId: currentRevision(flight, null).revisionId });
+  return publishPlan(backend, { ...named, xml, crew: [] });
 }

@@ -58,7 +58,7 @@ export async function readStatuses(
 ): Promise<FlightProgress[]> {
   const { db, auth } = backend;
   const now = backend.now();
-  const [flights, notices] = await Promise.all([readFlights(db, flightIds), currentOpsNotices(db, now)]);
+  const [flights, notices] = await Promise.all([readFlights(backend, flightIds), currentOpsNotices(db, now)]);
   const pilotIds = uniq(flights.flatMap(({ flight }) => flight.crewIds));
   const [accounts, marks] = await Promise.all([
     accountsById(auth, pilotIds),

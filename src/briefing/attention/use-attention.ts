@@ -1,9 +1,9 @@
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { needsAttention } from '@/core/review/needs-attention';
 import type { AttentionItem, Review } from '@/core/review/review-types';
+import { useNow } from '@/store/hooks/use-app';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-app';
 
 // Worst first
 export function useAttention(review: Review): AttentionItem[] {

@@ -12,7 +12,7 @@ import { PageHead } from '@/briefing/page-head';
 import { PageFrame } from '@/components/page-frame';
 import { Segments } from '@/components/segments';
 import { BlankState } from '@/components/states';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { formatCount, formatFigure } from '@/core/aviation/figures';
 import type { Changes } from '@/core/review/review-types';
 import { useEarlierSnapshot } from '@/store/hooks/use-briefing';
@@ -28,6 +28,7 @@ export function countChanges({ items, unchangedCount }: Changes): string {
 }
 
 export function ChangesPage(): ReactNode {
+  const { runOrToast } = useToasts();
   const { since } = useLocalSearchParams<{ since?: ChangesSince }>();
   const sinceSignOff = useChangesSinceSignOff();
   const fromUpdate = useChangesFromLastUpdate();
@@ -38,8 +39,8 @@ export function ChangesPage(): ReactNode {
     differenceBy(fromUpdate?.items ?? [], changes?.items ?? [], ({ key }) => key).length === 0;
 
   useEffect(() => {
-    if (showsWholeUpdate) void attempt(markSeen);
-  }, [showsWholeUpdate, markSeen]);
+    if (showsWholeUpdate) void runOrToast(markSeen);
+  }, [showsWholeUpdate, markSeen, runOrToast]);
 
   return (
     <PageFrame isBare title="What changed" subtitle={changes ? countChanges(changes) : undefined}>

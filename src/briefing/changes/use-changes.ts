@@ -1,29 +1,36 @@
+import { weakMapMemoize } from 'reselect';
+
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { useReview } from '@/briefing/use-review';
-import { missingPartsOf } from '@/core/aviation/briefing/parts';
-import type { Changes } from '@/core/review/review-types';
+import type { Briefing, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import { missingPartsOf, type PartName } from '@/core/aviation/briefing/parts';
+import type { Instant } from '@/core/aviation/time';
+import type { Minima } from '@/core/aviation/weather/minima';
+import type { Changes, Review } from '@/core/review/review-types';
 import { snapshotOf } from '@/core/review/snapshot';
 import { compareSnapshots } from '@/core/review/what-changed';
-import { createDerived } from '@/store/derived';
+import { useServices } from '@/store/hooks/use-app';
 import { useBriefing, useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useServices } from '@/store/hooks/use-app';
 import { useMinima, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
 
 export type ChangesSince = 'update' | 'signOff';
 
-const deriveSnapshot = createDerived<string>();
-const deriveChanges = createDerived<Changes>();
+// Shared by every screen, since each walks all the notices.
+const sharedSnapshot = weakMapMemoize((briefing: Briefing, opsNotices: OpsNotice[], minima: Minima[]) =>
+  snapshotOf({ briefing, opsNotices, minima }),
+);
+const sharedChanges = weakMapMemoize(
+  (review: Review, before: string, after: string, now: () => Instant, ...missing: PartName[]) =>
+    compareSnapshots(before, after, review, now(), missing),
+);
 
 // Gives a function, so that no snapshot is taken until one is signed or compared.
 export function useSnapshotTaker(): () => string {
   const briefing = useBriefing();
   const opsNotices = usePublishedOpsNotices();
   const minima = useMinima();
-  return () =>
-    deriveSnapshot('current', [briefing, opsNotices, minima], () =>
-      snapshotOf({ briefing, opsNotices, minima }),
-    );
+  return () => sharedSnapshot(briefing, opsNotices, minima);
 }
 
 function useChanges(since: ChangesSince, before: string | undefined): Changes | null {
@@ -32,10 +39,7 @@ function useChanges(since: ChangesSince, before: string | undefined): Changes | 
   const missing = missingPartsOf(useBriefingStatus(useOpenFlight().flight.id).parts);
   const { now } = useServices();
   if (before === undefined) return null;
-  const after = takeSnapshot();
-  return deriveChanges(since, [before, after, review, ...missing], () =>
-    compareSnapshots(before, after, review, now(), missing),
-  );
+  return sharedChanges(review, before, takeSnapshot(), now, ...missing);
 }
 
 // Null until this pilot has signed.

@@ -5,7 +5,6 @@ import { ChangesLink } from '@/briefing/changes/changes-link';
 import { RecalculateRow, SignOffRow } from '@/briefing/checklist/crew-rows';
 import { AreaRow, ChartsRow, OpsNoticesRow, WeatherRow } from '@/briefing/checklist/published-rows';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
-import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { PageHead } from '@/briefing/page-head';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { Banner } from '@/components/banner';
@@ -15,12 +14,13 @@ import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { planHeadline } from '@/core/aviation/plan/plan-wording';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { keepUnitsOnLine } from '@/utils/line-breaks';
 
 export function BriefingChecklist(): ReactNode {
   const { revision, state } = useOpenFlight();
   const { plan } = revision;
   const { openPage } = usePageOpener();
-  const addsUp = plan.sumFaults.length === 0;
+  const addsUp = plan.sumErrors.length === 0;
 
   return (
     <>

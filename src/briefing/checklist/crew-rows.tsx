@@ -5,7 +5,7 @@ import { describeSignOffs } from '@/briefing/sign-off/signature';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { ListRow } from '@/components/list-row';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import { formatTime } from '@/core/aviation/time-format';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { usePilot } from '@/store/hooks/use-pilot';
@@ -19,7 +19,7 @@ export function RecalculateRow(): ReactNode {
     <ListRow
       icon="bar-chart-2"
       title="Recalculate"
-      detail={warnings.join('\n') || `Margin ${formatKg(figures.marginKg)} · ${link}`}
+      detail={warnings.join('\n') || `Margin ${formatMass(figures.marginKg)} · ${link}`}
       detailTone={warnings.length > 0 ? 'warning' : 'quiet'}
       onPress={() => openPage('recalculate')}
     />

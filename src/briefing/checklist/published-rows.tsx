@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PartRow } from '@/briefing/checklist/part-row';
-import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
@@ -11,9 +10,10 @@ import { AppText } from '@/components/app-text';
 import { WeatherChip } from '@/components/weather-chip';
 import { observedNow } from '@/core/aviation/weather/judgement';
 import { countCoverage } from '@/core/review/coverage';
-import { useBriefing } from '@/store/hooks/use-briefing';
 import { useNow } from '@/store/hooks/use-app';
+import { useBriefing } from '@/store/hooks/use-briefing';
 import { useOpsNotices } from '@/store/hooks/use-pilot';
+import { keepUnitsOnLine } from '@/utils/line-breaks';
 
 export function WeatherRow(): ReactNode {
   const { openPage } = usePageOpener();

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import { matchesQuery, searchNotices } from '@/briefing/notices/search';
-import { isWorstHazard } from '@/core/aviation/notices/hazard';
+import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { NoticeGroups, RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { feedName } from '@/core/review/coverage';
@@ -43,7 +43,7 @@ function listNotice(ranked: RankedNotice): ListedNotice {
 }
 
 function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): ListedNotice {
-  const alert = isWorstHazard(sigmet.hazard) ? 'warning' : 'caution';
+  const alert = alertOfSigmet(sigmet);
   return {
     message: sigmet,
     label: sigmet.hazard,

@@ -12,7 +12,7 @@ import { Pill } from '@/components/pill';
 import { RowEntrance } from '@/components/row-entrance';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState } from '@/components/states';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { MarkedOpsNotice } from '@/core/records/entries/personal';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
@@ -48,6 +48,7 @@ export function OpsNoticesPage(): ReactNode {
 }
 
 function OpsNoticeCard({ notice }: { notice: MarkedOpsNotice }): ReactNode {
+  const { runOrToast } = useToasts();
   const { id: noticeId, version, title, body, publishedUtc, expiresUtc } = notice;
   const { record } = useSync();
   const hasSigned = useOwnSignOff() !== null;
@@ -74,7 +75,7 @@ function OpsNoticeCard({ notice }: { notice: MarkedOpsNotice }): ReactNode {
               spokenLabel={`Read: ${title}`}
               isChecked={notice.isRead}
               onChange={(isRead) =>
-                void attempt(() => record(null, { kind: 'readMark', noticeId, version, isRead }))
+                void runOrToast(() => record(null, { kind: 'readMark', noticeId, version, isRead }))
               }
             />
           )}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { BlankState, LoadingState } from '@/components/states';
 import type { PartName } from '@/core/aviation/briefing/parts';
+import { useIsOnline } from '@/store/hooks/use-app';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useActivity } from '@/store/hooks/use-flight-list';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useIsOnline } from '@/store/hooks/use-app';
 import { useSync } from '@/sync/use-sync';
 
 const TITLE = 'Not received';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
 import { fuelBreakdown, type FuelLine } from '@/core/aviation/fuel/fuel-wording';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 export function FuelCard({ plan }: { plan: FlightPlan }): ReactNode {
@@ -19,7 +19,7 @@ export function FuelCard({ plan }: { plan: FlightPlan }): ReactNode {
             key={line.label}
             className={line.kind === 'total' ? 'mt-1 border-t border-rule pb-1 pt-2' : 'py-1'}
           >
-            <FigureRow label={line.label} value={formatKg(line.kg)} isTotal={line.kind === 'total'} />
+            <FigureRow label={line.label} value={formatMass(line.kg)} isTotal={line.kind === 'total'} />
           </View>
         ),
       )}
@@ -34,14 +34,14 @@ function ReservePart({ line: { label, detail, kg } }: { line: FuelLine }): React
   return (
     <View
       accessible
-      aria-label={`${name}, ${formatKg(kg)}`}
+      aria-label={`${name}, ${formatMass(kg)}`}
       className="ml-1 flex-row gap-3 border-l-2 border-rule py-0.5 pl-3"
     >
       <AppText variant="small" tone="quiet" className="flex-1">
         {name}
       </AppText>
       <AppText variant="mono" tone="quiet">
-        {formatKg(kg)}
+        {formatMass(kg)}
       </AppText>
     </View>
   );

@@ -12,7 +12,13 @@ import { SectionLabel } from '@/components/section-label';
 import { NOT_AVAILABLE } from '@/core/aviation/figures';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import type { Airfield, FlightPlan } from '@/core/aviation/plan/plan-schema';
-import { planName, plannedAirTime, plannedDistance, plannedLevels } from '@/core/aviation/plan/plan-wording';
+import {
+  describeSumErrors,
+  planName,
+  plannedAirTime,
+  plannedDistance,
+  plannedLevels,
+} from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime, formatMinutes, formatTime } from '@/core/aviation/time-format';
 import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
 import { plannedLog } from '@/core/records/trip/trip-log';
@@ -26,7 +32,7 @@ export function PlanPage(): ReactNode {
 
   return (
     <PageFrame title="Flight plan" subtitle={planName(plan) + made}>
-      {plan.sumFaults.map((error) => (
+      {describeSumErrors(plan).map((error) => (
         <Banner key={error} tone="caution" message={error} />
       ))}
       {plan.isReroute && (

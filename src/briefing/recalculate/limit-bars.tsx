@@ -7,7 +7,7 @@ import { RowsCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { checkLimits, type LimitCheck, type LimitName } from '@/core/aviation/fuel/limits';
 import type { LoadFigures } from '@/core/aviation/fuel/recalculate';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 // The three results come before the two figures that were typed.
@@ -29,15 +29,15 @@ export function LimitBars({ figures, plan }: { figures: LoadFigures; plan: Fligh
 
 function captionOf({ name, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): string {
   if (spareKg === null) return `Not checked against ${limitLabel}`;
-  if (name === 'margin') return `${formatKg(valueKg)} at takeoff · ${formatKg(limitKg)} needed`;
-  if (spareKg === 0) return `At ${limitLabel} of ${formatKg(limitKg)}`;
-  return `${formatKg(Math.abs(spareKg))} ${spareKg < 0 ? 'above' : 'below'} ${limitLabel} of ${formatKg(limitKg)}`;
+  if (name === 'margin') return `${formatMass(valueKg)} at takeoff · ${formatMass(limitKg)} needed`;
+  if (spareKg === 0) return `At ${limitLabel} of ${formatMass(limitKg)}`;
+  return `${formatMass(Math.abs(spareKg))} ${spareKg < 0 ? 'above' : 'below'} ${limitLabel} of ${formatMass(limitKg)}`;
 }
 
 function LimitRow({ check }: { check: LimitCheck }): ReactNode {
   const isMargin = check.name === 'margin';
   const label = isMargin ? 'Fuel margin' : check.label;
-  const figure = formatKg(isMargin ? check.spareKg : check.valueKg);
+  const figure = formatMass(isMargin ? check.spareKg : check.valueKg);
   const caption = captionOf(check);
 
   return (
@@ -46,20 +46,20 @@ function LimitRow({ check }: { check: LimitCheck }): ReactNode {
         <AppText variant="strong" className="flex-1">
           {label}
         </AppText>
-        {check.warning !== null && <Icon name="alert-octagon" tone="warning" size={16} />}
-        <AppText variant="figure" tone={check.warning ? 'warning' : 'plain'}>
+        {check.isExceeded && <Icon name="alert-octagon" tone="warning" size={16} />}
+        <AppText variant="figure" tone={check.isExceeded ? 'warning' : 'plain'}>
           {figure}
         </AppText>
       </View>
       <LimitBar check={check} />
-      <AppText variant="small" tone={check.warning ? 'warning' : 'quiet'}>
+      <AppText variant="small" tone={check.isExceeded ? 'warning' : 'quiet'}>
         {caption}
       </AppText>
     </View>
   );
 }
 
-function LimitBar({ check: { name, valueKg, limitKg, warning } }: { check: LimitCheck }): ReactNode {
+function LimitBar({ check: { name, valueKg, limitKg, isExceeded } }: { check: LimitCheck }): ReactNode {
   if (valueKg === null || !limitKg) return null;
   const percent = Math.min(100, Math.max(0, (valueKg / limitKg) * MARK_PERCENT));
 
@@ -67,11 +67,11 @@ function LimitBar({ check: { name, valueKg, limitKg, warning } }: { check: Limit
     <View className="h-3.5 justify-center">
       <View className="h-1.5 overflow-hidden rounded-full bg-well">
         <View
-          className={`h-full rounded-full ${warning ? 'bg-warning' : 'bg-action'}`}
+          className={`h-full rounded-full ${isExceeded ? 'bg-warning' : 'bg-action'}`}
           style={{ width: `${percent}%` }}
         />
         {/* The fuel that is needed is greyed, so that what stands out past the mark is the margin. */}
-        {name === 'margin' && !warning && (
+        {name === 'margin' && !isExceeded && (
           <View className="absolute h-full bg-outline" style={{ width: `${MARK_PERCENT}%` }} />
         )}
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { LimitBars } from '@/briefing/recalculate/limit-bars';
 import { Banner } from '@/components/banner';
-import { limitWarnings } from '@/core/aviation/fuel/limits';
+import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import type { LoadFigures } from '@/core/aviation/fuel/recalculate';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 

@@ -11,14 +11,14 @@ import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function RecalculatePage(): ReactNode {
   const { revision, state } = useOpenFlight();
   const isReadOnly = useOwnSignOff() !== null || state === 'closed';
-  const subtitle = `${planName(revision.plan)} · trip fuel ${formatKg(revision.plan.tripFuelKg)}`;
+  const subtitle = `${planName(revision.plan)} · trip fuel ${formatMass(revision.plan.tripFuelKg)}`;
 
   return (
     <PageFrame isBare title="Recalculate" subtitle={subtitle}>

@@ -20,15 +20,19 @@ import {
   type LoadFigures,
   type TypedLoad,
 } from '@/core/aviation/fuel/recalculate';
-import { kgAsTyped } from '@/core/aviation/mass';
+import { MASS_UNIT, massAsTyped } from '@/core/aviation/mass';
 import { recalcBody } from '@/core/records/flight/recalculations';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useSync } from '@/sync/use-sync';
-import { messageOf } from '@/utils/error-message';
+import { useErrorMessage } from '@/utils/error-message';
 import { haptic } from '@/utils/haptics';
 
 function asTyped({ zfwKg, blockFuelKg, taxiFuelKg }: Pick<LoadFigures, keyof Load>): TypedLoad {
-  return { zfwKg: kgAsTyped(zfwKg), blockFuelKg: kgAsTyped(blockFuelKg), taxiFuelKg: kgAsTyped(taxiFuelKg) };
+  return {
+    zfwKg: massAsTyped(zfwKg),
+    blockFuelKg: massAsTyped(blockFuelKg),
+    taxiFuelKg: massAsTyped(taxiFuelKg),
+  };
 }
 
 // The result is worked out from the fields on every keystroke, so it can never belong to other inputs.
@@ -36,6 +40,7 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
   const { flight, revision } = useOpenFlight();
   const { figures, saved } = useCurrentLoad();
   const { record } = useSync();
+  const errorMessage = useErrorMessage();
   const [failure, setFailure] = useState<string | null>(null);
   const form = useForm({ resolver: zodResolver(loadFormSchema), defaultValues: asTyped(figures) });
   const typed = useWatch({ control: form.control });
@@ -49,7 +54,7 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
     try {
       record(flight.id, recalcBody(checked, revision));
     } catch (error) {
-      return setFailure(messageOf(error));
+      return setFailure(errorMessage(error));
     }
     haptic('done');
     setFailure(null);
@@ -60,7 +65,7 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
   // Every field is checked on each change, because a new block fuel can make or mend the taxi fuel's error.
   const kgInput = {
     control: form.control,
-    unit: 'kg',
+    unit: MASS_UNIT,
     isFigure: true,
     selectTextOnFocus: true,
     onChangeText: () => void form.trigger(),

@@ -8,8 +8,8 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
-import { limitWarnings } from '@/core/aviation/fuel/limits';
-import { formatKg } from '@/core/aviation/mass';
+import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { formatMass } from '@/core/aviation/mass';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
@@ -54,13 +54,13 @@ function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
           <View
             key={figure}
             accessible
-            aria-label={`${label}, ${formatKg(recalc[figure])}`}
+            aria-label={`${label}, ${formatMass(recalc[figure])}`}
             className="w-1/3"
           >
             <AppText variant="caption" tone="quiet">
               {label}
             </AppText>
-            <AppText variant="mono">{formatKg(recalc[figure])}</AppText>
+            <AppText variant="mono">{formatMass(recalc[figure])}</AppText>
           </View>
         ))}
       </View>

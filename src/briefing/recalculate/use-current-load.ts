@@ -1,4 +1,4 @@
-import { limitWarnings } from '@/core/aviation/fuel/limits';
+import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { savedRecalcs } from '@/core/records/flight/recalculations';

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
-import { limitWarnings } from '@/core/aviation/fuel/limits';
+import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import { planHeadline } from '@/core/aviation/plan/plan-wording';
 import { formatTime } from '@/core/aviation/time-format';
 import type { SignedBasis } from '@/core/records/flight/sign-off';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { keepUnitsOnLine } from '@/utils/line-breaks';
 
 function listOf(parts: PartName[]): string {
   return parts.map((name) => PART_LABELS[name]).join('\n');
@@ -43,7 +43,7 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
         icon="bar-chart-2"
         iconTone="quiet"
         title={recalc ? `Recalculation of ${formatTime(recalc.madeUtc)}` : 'Load as planned'}
-        detail={keepUnitsOnLine(`TOW ${formatKg(figures.towKg)} · margin ${formatKg(figures.marginKg)}`)}
+        detail={keepUnitsOnLine(`TOW ${formatMass(figures.towKg)} · margin ${formatMass(figures.marginKg)}`)}
       >
         {limitWarnings(figures, plan).map((warning) => (
           <AppText key={warning} variant="label" tone="warning">

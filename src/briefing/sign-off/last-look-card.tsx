@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { useAttention } from '@/briefing/attention/use-attention';
 import { LEVEL_LOOKS } from '@/briefing/level-looks';
-import { keepUnitsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
 import { RowsCard } from '@/components/card';
@@ -11,9 +10,10 @@ import { ListRow } from '@/components/list-row';
 import { isOld, oldestFetch } from '@/core/aviation/briefing/parts';
 import { formatCount } from '@/core/aviation/figures';
 import { formatAge } from '@/core/aviation/time-format';
+import { useNow } from '@/store/hooks/use-app';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-app';
+import { keepUnitsOnLine } from '@/utils/line-breaks';
 
 // What should give a pilot pause before signing. None of it blocks the sign-off.
 export function LastLookCard(): ReactNode {

@@ -17,7 +17,7 @@ import { FormInput } from '@/components/form-input';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
 import { Segments } from '@/components/segments';
-import { showToast } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { formatCount } from '@/core/aviation/figures';
 import { signedBasis } from '@/core/records/flight/sign-off';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
@@ -28,6 +28,7 @@ import { useSync } from '@/sync/use-sync';
 const ROLE_OPTIONS = CREW_ROLES.map((role) => ({ value: role, label: role }));
 
 export function SignOffForm(): ReactNode {
+  const { showToast } = useToasts();
   const { flight, header, revisionId, entries } = useOpenFlight();
   const basis = signedBasis(revisionId, entries, useBriefingStatus(flight.id).parts);
   const takeSnapshot = useSnapshotTaker();

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { TafLines } from '@/briefing/weather/taf-lines';
 import { WeatherBlock } from '@/briefing/weather/weather-block';
@@ -17,6 +16,7 @@ import { countCoverage, describeCoverage } from '@/core/review/coverage';
 import { alertOfNotice } from '@/core/review/levels';
 import type { AirfieldReview } from '@/core/review/review-types';
 import { useNow } from '@/store/hooks/use-app';
+import { keepSignsOnLine } from '@/utils/line-breaks';
 
 type AirfieldCardProps = { review: AirfieldReview; isHighlighted: boolean };
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { COLOUR_TONES } from '@/briefing/level-looks';
-import { keepSignsOnLine } from '@/briefing/line-breaks';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import type { Forecast } from '@/core/aviation/weather/forecast';
 import { WASH_CLASSES, type Tone } from '@/theme/tones';
+import { keepSignsOnLine } from '@/utils/line-breaks';
 
 export function TafLines({ forecast }: { forecast: Forecast }): ReactNode {
   return (

@@ -18,6 +18,8 @@ export function planDocumentId(flightId: string, revisionId: string): string {
   return `${flightId}_${revisionId}`;
 }
 
+export const planRequestSchema = z.object({ flightId: idSchema, revisionId: idSchema });
+
 // Coverage moves with every run of a feed, so it has its own version and does not drag the items along.
 export const partVersionsSchema = z.object({ items: z.string(), coverage: z.string() });
 export type PartVersions = z.infer<typeof partVersionsSchema>;

@@ -1,10 +1,11 @@
-import type { ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
+import type { FeedAnswers } from '@/core/api/ops-feed-calls';
+import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
 import type { Role, User } from '@/core/aviation/user';
 import type { Minima } from '@/core/aviation/weather/minima';
 import type { TimeFieldName } from '@/core/records/entries/trip-bodies';
-import type { FlightReport } from '@/core/records/report/flight-report';
+import type { FlightReport } from '@/core/records/report/report-types';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
 
 export type Account = Omit<User, 'role'> & { role: Role | null; isDisabled: boolean };
@@ -20,8 +21,6 @@ export type PlanReceipt = FlightReceipt & {
   // The same flight as pilots imported it for themselves, unless cancelled
   importedCopies: FlightReceipt[];
 };
-
-export type MessageOutcome = 'published' | 'unchanged' | 'superseded' | 'withdrawn' | 'ended' | 'postdated';
 
 export type PilotProgress = Pick<User, 'id' | 'email' | 'name'> & {
   // False once the account is disabled or is no longer crew
@@ -39,16 +38,9 @@ export type FlightProgress = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' 
     lastWaypoint: ReportedWaypoint | null;
   };
 
-export type OpsAnswers = {
+export type OpsAnswers = FeedAnswers & {
   publishPlan: PlanReceipt;
   addPlaces: PlanReceipt;
-  // In the order of the request
-  publishMessages: MessageOutcome[];
-  completeSet: { withdrawnCount: number };
-  publishChart: { chart: ChartDoc; isChanged: boolean };
-  keepFolderCharts: { removedCount: number };
-  removeChart: null;
-  listCharts: ChartDoc[];
   publishOpsNotice: OpsNotice;
   expireOpsNotice: OpsNotice;
   listOpsNotices: OpsNotice[];

@@ -1,20 +1,17 @@
 import { z } from 'zod';
 
-import { feedMessageSchema, placeSchema } from '@/core/api/ops-messages';
-import { chartKindSchema, feedKindSchema } from '@/core/aviation/briefing/briefing-schema';
+import { feedRequestSchemas, titleSchema } from '@/core/api/ops-feed-calls';
 import { idSchema } from '@/core/aviation/codes';
 import { planDocumentSchema } from '@/core/aviation/plan/plan-schema';
 import { instantSchema } from '@/core/aviation/time';
 import { roleSchema } from '@/core/aviation/user';
 import { minimaPlaceSchema, thresholdsSchema } from '@/core/aviation/weather/minima';
 
-// Each call is one Firestore transaction, which also has a write for each place.
-export const MAX_MESSAGES_PER_CALL = 250;
 export const MAX_REPORTS_PER_CALL = 90;
 
 const emailSchema = z.string().trim().toLowerCase().pipe(z.email('Give an e-mail address'));
 const passwordSchema = z.string().min(8, 'A password needs at least 8 characters');
-const titleSchema = z.string().trim().min(1, 'Give a title').max(200, 'Keep a title to 200 characters');
+
 const noticeIdSchema = z
   .string()
   .refine((id) => idSchema.safeParse(id).success, 'Use only letters, digits and dashes');
@@ -26,18 +23,7 @@ const flightIdsSchema = z.object({ flightIds: z.array(idSchema).max(MAX_REPORTS_
 export const opsRequestSchemas = {
   publishPlan: placesSchema.extend({ xml: z.string(), crew: z.array(emailSchema) }),
   addPlaces: placesSchema.extend({ flightId: idSchema }),
-  publishMessages: z.object({ messages: z.array(feedMessageSchema).max(MAX_MESSAGES_PER_CALL) }),
-  completeSet: z.object({ kind: feedKindSchema, places: z.array(placeSchema), keptIds: z.array(idSchema) }),
-  publishChart: z.object({
-    flightId: idSchema,
-    kind: chartKindSchema,
-    title: titleSchema,
-    base64: z.string(),
-    isFromFolder: z.boolean(),
-  }),
-  keepFolderCharts: z.object({ flightId: idSchema, titles: z.array(z.string().trim()) }),
-  removeChart: z.object({ flightId: idSchema, title: titleSchema }),
-  listCharts: z.object({ flightId: idSchema }),
+  ...feedRequestSchemas,
   publishOpsNotice: z.object({
     id: noticeIdSchema.optional(),
     title: titleSchema,

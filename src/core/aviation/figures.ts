@@ -12,6 +12,7 @@ export function totalOf(figures: (number | null)[]): number | null {
 }
 
 export const NOT_AVAILABLE = 'not available';
+export const BLANK = '–';
 
 const MINUS = '\u2212';
 
@@ -23,9 +24,14 @@ export function formatFigure(value: number): string {
   return (value < 0 ? MINUS : '') + thousands.format(Math.abs(value));
 }
 
-// (-4, 'min') -> "−4 min", (120, 'kg') -> "+120 kg"
-export function formatDifference(value: number, unit: 'min' | 'days' | 'kg'): string {
-  return `${value > 0 ? '+' : ''}${formatFigure(value)} ${unit}`;
+// -4 -> "−4", 120 -> "+120"
+export function formatSigned(value: number): string {
+  return (value > 0 ? '+' : '') + formatFigure(value);
+}
+
+// A figure that the crew has yet to record. One that the plan lacks is "not available" instead.
+export function orBlank<Value>(value: Value | null, format: (value: Value) => string): string {
+  return value === null ? BLANK : format(value);
 }
 
 // (1, 'entry', 'entries') -> "1 entry", (3, 'notice') -> "3 notices"

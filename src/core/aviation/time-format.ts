@@ -3,7 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { formatDifference, formatFigure } from '@/core/aviation/figures';
+import { formatFigure, formatSigned } from '@/core/aviation/figures';
 import { minutesBetween, type Instant } from '@/core/aviation/time';
 
 const COUNTED_IN_DAYS_FROM = 2 * minutesInDay;
@@ -49,8 +49,8 @@ export function formatSpan(minutes: number): string {
 
 // "−4 min", "+960 min", "+3 days"
 export function formatLateness(minutes: number): string {
-  if (Math.abs(minutes) < COUNTED_IN_DAYS_FROM) return formatDifference(minutes, 'min');
-  return formatDifference(Math.trunc(minutes / minutesInDay), 'days');
+  if (Math.abs(minutes) < COUNTED_IN_DAYS_FROM) return `${formatSigned(minutes)} min`;
+  return `${formatSigned(Math.trunc(minutes / minutesInDay))} days`;
 }
 
 // "just now", "12 min ago", "3 h 05 ago", "2 days ago"

@@ -1,10 +1,11 @@
+import type { Alert } from '@/core/aviation/alert';
 import { NOT_AVAILABLE } from '@/core/aviation/figures';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 
 // Figures are set flush right. A narrow column is only as wide as its words.
 export type Column = { title?: string; kind: 'text' | 'figure' | 'narrow' };
 
-export type FlagLevel = 'warning' | 'caution' | 'unknown';
+export type FlagLevel = Alert | 'info' | 'unknown';
 
 export function section(title: string, ...contents: Content[]): Markup {
   return markup`<section><h2>${title}</h2>${contents}</section>`;

@@ -33,7 +33,7 @@ const STYLE = markup`
 
   .flag { border: 1pt solid #000; display: inline-block; font-size: 7.5pt; font-weight: bold; margin-right: 2pt; padding: 0 3pt; }
   .flag.warning { background: #000; color: #fff; }
-  .flag.unknown { border-style: dashed; font-weight: normal; }
+  .flag.info, .flag.unknown { border-style: dashed; font-weight: normal; }
 
   img { display: block; margin: 6pt auto 0; object-fit: contain; object-position: top; width: 100%; }
   img.portrait { height: 640pt; }

@@ -9,7 +9,7 @@ const LONGEST_FLIGHT_MINUTES = 18 * 60;
 
 export function flightTimesOf(revision: PlanDocument, timing: Timing): FlightTimes {
   const { estimated } = revision.plan;
-  const offBlock = estimated.offBlockUtc ?? revision.flight.etdUtc;
+  const offBlock = estimated.offBlockUtc ?? revision.header.etdUtc;
   const takeoff = estimated.takeoffUtc ?? revision.waypoints[0]?.etoUtc ?? offBlock;
   const landing = plannedLanding(revision) ?? minutesAfter(takeoff, LONGEST_FLIGHT_MINUTES);
 
@@ -39,8 +39,8 @@ export function windowOfFlight({ takeoffUtc, landingUtc }: FlightTimes): TimeWin
   return around(takeoffUtc, landingUtc);
 }
 
-function plannedLanding({ plan, waypoints, flight }: PlanDocument): Instant | null {
-  return plan.estimated.landingUtc ?? waypoints[waypoints.length - 1]?.etoUtc ?? flight.staUtc;
+function plannedLanding({ plan, waypoints, header }: PlanDocument): Instant | null {
+  return plan.estimated.landingUtc ?? waypoints[waypoints.length - 1]?.etoUtc ?? header.staUtc;
 }
 
 function shiftOf(

@@ -6,7 +6,7 @@ import { minutesBetween, type Instant } from '@/core/aviation/time';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { isOldMetar } from '@/core/aviation/weather/judgement';
 import { coverageState } from '@/core/review/coverage';
-import type { Finding, PlaceCoverage, Review, BriefingLink } from '@/core/review/review-types';
+import type { BriefingLink, Finding, PlaceCoverage, Review } from '@/core/review/review-types';
 
 // No SIGMET lasts longer, so after this a silent feed says nothing about now.
 const SILENT_AFTER_HOURS = 6;

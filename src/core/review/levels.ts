@@ -1,8 +1,7 @@
+import type { Alert } from '@/core/aviation/alert';
 import type { Classification } from '@/core/aviation/notices/classify-notice';
 import { runwayCodeColour } from '@/core/aviation/notices/runway-codes';
 import type { Colour } from '@/core/aviation/weather/weather-schema';
-
-type Alert = 'warning' | 'caution';
 
 export const ALERT_OF_COLOUR: Partial<Record<Colour, Alert>> = { red: 'warning', amber: 'caution' };
 

@@ -1,6 +1,6 @@
 import { countBy, uniqBy } from 'es-toolkit';
 
-import { isWorstHazard } from '@/core/aviation/notices/hazard';
+import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { FIR_CLOSED, POOR_BRAKING, VOLCANIC_ACTIVITY } from '@/core/aviation/notices/subjects';
@@ -55,7 +55,7 @@ function findingsAt({ code, label: placeLabel, concerns }: Place, notices: Ranke
 function sigmetFinding(sigmet: Sigmet): Finding {
   return {
     key: sigmet.id,
-    level: isWorstHazard(sigmet.hazard) ? 'warning' : 'caution',
+    level: alertOfSigmet(sigmet),
     title: `${sigmet.fir} SIGMET: ${midSentence(sigmet.hazard)}`,
     detail: describeValidity(sigmet),
     link: { page: 'area', place: sigmet.fir, itemId: sigmet.id },

@@ -1,7 +1,7 @@
 import { compact, groupBy, sortBy, union } from 'es-toolkit';
 
 import type { Briefing, FeedKind } from '@/core/aviation/briefing/briefing-schema';
-import { isWorstHazard } from '@/core/aviation/notices/hazard';
+import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { Notice } from '@/core/aviation/notices/notice-schema';
 import { rankNotices } from '@/core/aviation/notices/rank-notices';
 import { withoutSuperseded } from '@/core/aviation/notices/superseding';
@@ -91,7 +91,7 @@ function reviewFir(fir: string, { briefing, times, noticesAt }: Context): FirRev
     notices: rankNotices(notices, [window]),
     sigmets: sortBy(sigmets, [
       ({ isInForce }) => Number(!isInForce),
-      ({ sigmet }) => Number(!isWorstHazard(sigmet.hazard)),
+      ({ sigmet }) => Number(alertOfSigmet(sigmet) !== 'warning'),
     ]),
     coverage: {
       FIR_NOTAM: coverageAt(briefing, fir, 'FIR_NOTAM', notices.length - ashtamCount),

@@ -1,3 +1,4 @@
+import type { Alert } from '@/core/aviation/alert';
 import type { Coverage } from '@/core/aviation/briefing/briefing-schema';
 import type { Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { NoticeGroups } from '@/core/aviation/notices/rank-notices';
@@ -56,7 +57,7 @@ export type BriefingLink = {
 export type AttentionItem = {
   key: string;
   // Red, amber and grey
-  level: 'warning' | 'caution' | 'unknown';
+  level: Alert | 'unknown';
   title: string;
   detail: string;
   link: BriefingLink;
@@ -79,7 +80,7 @@ export type Change = {
   key: string;
   // "ended" ran out as it said it would, and "withdrawn" went before its time.
   kind: 'new' | 'changed' | 'withdrawn' | 'ended';
-  level: 'warning' | 'caution' | 'info';
+  level: Alert | 'info';
   title: string;
   detail: string;
   link: BriefingLink;

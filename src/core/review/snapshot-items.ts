@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Briefing, ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { textHash } from '@/core/aviation/message-text';
 import { classifyNotice } from '@/core/aviation/notices/classify-notice';
-import { isWorstHazard } from '@/core/aviation/notices/hazard';
+import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import { notamId } from '@/core/aviation/notices/ids';
 import { noticeSchema, type Notice, type Sigmet } from '@/core/aviation/notices/notice-schema';
 import { seriesOf, withoutSuperseded } from '@/core/aviation/notices/superseding';
@@ -73,13 +73,14 @@ function noticeItem(notice: Notice): SnapshotItem {
   };
 }
 
-function sigmetItem({ id, fir, text, hazard, validTo }: Sigmet): SnapshotItem {
+function sigmetItem(sigmet: Sigmet): SnapshotItem {
+  const { id, fir, text, hazard, validTo } = sigmet;
   return {
     kind: 'SIGMET',
     place: fir,
     id,
     version: textHash(text),
-    level: isWorstHazard(hazard) ? 'warning' : 'caution',
+    level: alertOfSigmet(sigmet),
     label: midSentence(hazard),
     endUtc: validTo,
     lineage: '',

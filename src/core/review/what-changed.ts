@@ -2,7 +2,7 @@ import { compact, sortBy, upperFirst } from 'es-toolkit';
 
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
-import type { Change, Changes, Review, BriefingLink } from '@/core/review/review-types';
+import type { BriefingLink, Change, Changes, Review } from '@/core/review/review-types';
 import { readSnapshot } from '@/core/review/snapshot';
 import { CHANGE_LEVELS, type SnapshotItem } from '@/core/review/snapshot-items';
 import { weatherChanges } from '@/core/review/weather-changes';

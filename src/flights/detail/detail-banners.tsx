@@ -7,14 +7,14 @@ import {
   type ChangesSince,
 } from '@/briefing/changes/use-changes';
 import { Banner } from '@/components/banner';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { isOld, oldestFetch } from '@/core/aviation/briefing/parts';
 import { formatCount } from '@/core/aviation/figures';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatAge } from '@/core/aviation/time-format';
+import { useNow } from '@/store/hooks/use-app';
 import { useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
 import { useNewPlanNotice, useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-app';
 
 export function DetailBanners(): ReactNode {
   const { flight, state, isReassigned, upload } = useOpenFlight();
@@ -46,13 +46,14 @@ export function DetailBanners(): ReactNode {
 }
 
 function NewPlanBanner(): ReactNode {
+  const { runOrToast } = useToasts();
   const { flight, revision } = useOpenFlight();
   const { isNew, dismiss } = useNewPlanNotice();
   const { plan } = revision;
 
   function review(): void {
     router.navigate(`/flights/${flight.id}/plan`);
-    void attempt(dismiss);
+    void runOrToast(dismiss);
   }
 
   if (!isNew) return null;

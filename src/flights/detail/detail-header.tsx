@@ -10,9 +10,9 @@ import { UpdateDataButton } from '@/flights/detail/update-data-button';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
 import { describeRoute } from '@/flights/wording';
+import { useNow } from '@/store/hooks/use-app';
 import { useIsReadyOffline } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-app';
 
 export function DetailHeader(): ReactNode {
   const openFlight = useOpenFlight();

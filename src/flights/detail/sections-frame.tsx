@@ -1,5 +1,5 @@
 import { router, Slot, useSegments, type ErrorBoundaryProps } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Backdrop } from '@/components/backdrop';
@@ -12,6 +12,7 @@ import { FailedState } from '@/components/states';
 import { DetailBanners } from '@/flights/detail/detail-banners';
 import { DetailHeader } from '@/flights/detail/detail-header';
 import { sectionLink, SECTIONS, type Section } from '@/flights/sections';
+import { useServices } from '@/store/hooks/use-app';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 // Stays as it was while a page or a form lies over the sections.
@@ -52,7 +53,10 @@ export function SectionsFrame(): ReactNode {
   );
 }
 
-function FailedSection({ retry }: ErrorBoundaryProps): ReactNode {
+function FailedSection({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { log } = useServices();
+  useEffect(() => log.write('A section failed', error), [log, error]);
+
   return (
     <ScrollBody>
       <FailedState

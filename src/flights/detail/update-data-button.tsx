@@ -7,9 +7,9 @@ import { Tappable } from '@/components/tappable';
 import { minutesBetween, type Instant } from '@/core/aviation/time';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { useUpdateData } from '@/flights/use-update-data';
+import { useNow } from '@/store/hooks/use-app';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useNow } from '@/store/hooks/use-app';
 import type { UpdateProgress } from '@/store/pilot-stores';
 import { useColours } from '@/theme/scheme';
 

@@ -49,7 +49,7 @@ export function DuplicateQuestion({
     >
       <View className="flex-row gap-2">
         <PlanFacts heading="On this phone" header={header} plan={revision?.plan} />
-        <PlanFacts heading="In the file" header={incoming.flight} plan={incoming.plan} />
+        <PlanFacts heading="In the file" header={incoming.header} plan={incoming.plan} />
       </View>
     </QuestionSheet>
   );

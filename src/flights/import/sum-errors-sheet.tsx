@@ -4,6 +4,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
 
 export function SumErrorsSheet({
   document,
@@ -15,10 +16,10 @@ export function SumErrorsSheet({
   return (
     <Sheet
       title="This plan does not add up"
-      detail={`${document.flight.flightNumber} is imported with its figures as written. Check them with dispatch.`}
+      detail={`${document.header.flightNumber} is imported with its figures as written. Check them with dispatch.`}
       onClose={onClose}
     >
-      {document.plan.sumFaults.map((error) => (
+      {describeSumErrors(document.plan).map((error) => (
         <Banner key={error} tone="caution" message={error} />
       ))}
       <Button label="Understood" onPress={onClose} />

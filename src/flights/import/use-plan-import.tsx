@@ -1,31 +1,32 @@
 import { useState, type ReactNode } from 'react';
 
 import type { ButtonProps } from '@/components/button';
-import { attempt, hideToast, showToast } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
-import { checkFileSize, readPlanFile } from '@/core/readers/plan/read-plan-file';
+import { checkFileSize, readPlanFile, type PlanFile } from '@/core/readers/plan/read-plan-file';
 import { DuplicateQuestion } from '@/flights/import/duplicate-question';
 import { SumErrorsSheet } from '@/flights/import/sum-errors-sheet';
 import { useServices } from '@/store/hooks/use-app';
-import type { Duplicate, PlanToImport } from '@/sync/import-plan';
+import type { Duplicate } from '@/sync/import-plan';
 import { useSync } from '@/sync/use-sync';
 import { haptic } from '@/utils/haptics';
 
 type PlanImport = { importButton: ButtonProps; importQuestion: ReactNode };
 
 export function usePlanImport(onImported: (flightId: string) => void): PlanImport {
+  const { showToast, hideToast, runOrToast } = useToasts();
   const { pickPlanFile } = useServices();
   const { findDuplicate, importPlan } = useSync();
   const [isReading, setIsReading] = useState(false);
-  const [clash, setClash] = useState<{ plan: PlanToImport; duplicate: Duplicate } | null>(null);
+  const [clash, setClash] = useState<{ plan: PlanFile; duplicate: Duplicate } | null>(null);
   const [unbalanced, setUnbalanced] = useState<PlanDocument | null>(null);
 
-  function save(plan: PlanToImport, replacedFlightId: string | null): void {
+  function save(plan: PlanFile, replacedFlightId: string | null): void {
     const { document } = plan;
     onImported(importPlan(plan, replacedFlightId));
     haptic('done');
-    if (document.plan.sumFaults.length > 0) setUnbalanced(document);
-    else showToast(`${document.flight.flightNumber} ${replacedFlightId ? 'has its new plan' : 'imported'}`);
+    if (document.plan.sumErrors.length > 0) setUnbalanced(document);
+    else showToast(`${document.header.flightNumber} ${replacedFlightId ? 'has its new plan' : 'imported'}`);
   }
 
   async function pickAndRead(): Promise<void> {
@@ -33,7 +34,7 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
     if (!file) return;
     checkFileSize(file.sizeBytes);
     const plan = readPlanFile(await file.read());
-    const duplicate = findDuplicate(plan.document.flight);
+    const duplicate = findDuplicate(plan.document.header);
     if (duplicate) setClash({ plan, duplicate });
     else save(plan, null);
   }
@@ -41,7 +42,7 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
   async function start(): Promise<void> {
     hideToast();
     setIsReading(true);
-    await attempt(pickAndRead);
+    await runOrToast(pickAndRead);
     setIsReading(false);
   }
 
@@ -53,7 +54,7 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
           <DuplicateQuestion
             incoming={clash.plan.document}
             duplicate={clash.duplicate}
-            onImport={(replacedFlightId) => attempt(() => save(clash.plan, replacedFlightId))}
+            onImport={(replacedFlightId) => runOrToast(() => save(clash.plan, replacedFlightId))}
             onClose={() => setClash(null)}
           />
         )}

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { BlankState, LoadingState } from '@/components/states';
 import { TabFrame } from '@/components/tab-frame';
-import { showToast } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { usePlanImport } from '@/flights/import/use-plan-import';
 import type { Filter } from '@/flights/list/roster';
 import { RosterList } from '@/flights/list/roster-list';
@@ -13,6 +13,7 @@ import { useActivity, useFlightStatuses } from '@/store/hooks/use-flight-list';
 import { useSync } from '@/sync/use-sync';
 
 export function FlightsPage(): ReactNode {
+  const { showToast } = useToasts();
   const statuses = useFlightStatuses(useIsFocused());
   const { isRefreshing } = useActivity();
   const { refreshFlights } = useSync();

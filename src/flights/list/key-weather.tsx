@@ -12,8 +12,8 @@ import {
   type Judgement,
 } from '@/core/aviation/weather/judgement';
 import type { FlightStatus } from '@/store/flight-status';
-import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useNow } from '@/store/hooks/use-app';
+import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useMinima } from '@/store/hooks/use-pilot';
 
 // The METAR colours of the departure, the destination and the alternates.

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { SessionBanner } from '@/auth/session-banner';
 import { Banner } from '@/components/banner';
 import { QuestionSheet } from '@/components/question-sheet';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { formatCount } from '@/core/aviation/figures';
-import { useActivity } from '@/store/hooks/use-flight-list';
 import { useDamage, useIsOnline } from '@/store/hooks/use-app';
+import { useActivity } from '@/store/hooks/use-flight-list';
 import { useSessionWarning } from '@/store/hooks/use-pilot';
 
 export function ListBanners(): ReactNode {
@@ -31,6 +31,7 @@ function ConnectionBanner(): ReactNode {
 }
 
 function DamageBanner(): ReactNode {
+  const { runOrToast } = useToasts();
   const { count, dismiss } = useDamage();
   const [isExplaining, setIsExplaining] = useState(false);
 
@@ -46,7 +47,7 @@ function DamageBanner(): ReactNode {
         <QuestionSheet
           title="Some storage is damaged"
           detail="The rest is safe, and whatever had reached the ground comes back with a refresh. Check your open flights, and enter again anything that is missing."
-          answers={[{ label: 'I have checked', onPress: () => attempt(dismiss) }]}
+          answers={[{ label: 'I have checked', onPress: () => runOrToast(dismiss) }]}
           cancelLabel="Keep the reminder"
           onClose={() => setIsExplaining(false)}
         />

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
-import { showToast } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { formatCount } from '@/core/aviation/figures';
 import { describeUpdateProblem } from '@/flights/wording';
 import type { FlightStatus } from '@/store/flight-status';
 import { useSync } from '@/sync/use-sync';
 
 export function UpdateDayButton({ flights }: { flights: FlightStatus[] }): ReactNode {
+  const { showToast } = useToasts();
   const { updateData } = useSync();
   const [progress, setProgress] = useState<string | null>(null);
 

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
@@ -17,7 +18,7 @@ import { describePartAge } from '@/core/aviation/briefing/parts';
 import { formatFigure } from '@/core/aviation/figures';
 import { companyMinimaFor, type Minima } from '@/core/aviation/weather/minima';
 import { isBelow, placeName } from '@/settings/minima/minima-rules';
-import { usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { usePilotStores } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-app';
 import { useMinima } from '@/store/hooks/use-pilot';
 
@@ -76,7 +77,7 @@ export function MinimaPage(): ReactNode {
 
 function CompanyAgeBanner(): ReactNode {
   const { company } = usePilotStores();
-  const { state, text } = describePartAge(useWatched(company.changes, company.status).minima, useNow());
+  const { state, text } = describePartAge(useStore(company.status.state).minima, useNow());
   if (state === 'fresh') return null;
 
   const message = state === 'missing' ? 'Not received, so these are the app’s defaults.' : text;

@@ -1,8 +1,12 @@
-import { createContext, use, useSyncExternalStore, type Context } from 'react';
+import { identity } from 'es-toolkit';
+import { createContext, use, type Context } from 'react';
+import { useStore } from 'zustand';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppStores } from '@/store/app-stores';
 import type { PilotStores } from '@/store/pilot-stores';
-import type { Watchable } from '@/store/watchable';
+import { rowIn, type Rows } from '@/store/saved-stores';
 
 export const AppStoresContext = createContext<AppStores | null>(null);
 export const PilotStoresContext = createContext<PilotStores | null>(null);
@@ -14,14 +18,18 @@ export function useProvided<Value>(context: Context<Value | null>, provider: str
 }
 
 export function useAppStores(): AppStores {
-  return useProvided(AppStoresContext, 'PhoneProvider');
+  return useProvided(AppStoresContext, 'RuntimeProvider');
 }
 
 export function usePilotStores(): PilotStores {
   return useProvided(PilotStoresContext, 'PilotProvider');
 }
 
-// `read` must give the same value until the source changes.
-export function useWatched<Value>(source: Watchable, read: () => Value): Value {
-  return useSyncExternalStore(source.subscribe, read);
+export function useRow<Value>({ state }: { state: StoreApi<Rows<Value>> }, id: string): Value | null {
+  return useStore(state, (rows) => rowIn(rows, id));
+}
+
+// Out of sight it keeps what it last saw, so a long list under another screen adds nothing to a tap.
+export function useWhileInSight<State>(store: StoreApi<State>, isInSight: boolean): State {
+  return useStoreWithEqualityFn(store, identity, (before, after) => before === after || !isInSight);
 }

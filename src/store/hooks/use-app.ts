@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { Instant } from '@/core/aviation/time';
 import type { Services } from '@/services/types';
 import type { Preferences } from '@/store/app-stores';
-import { useAppStores, useWatched } from '@/store/hooks/contexts';
+import { useAppStores } from '@/store/hooks/contexts';
 
 export function useServices(): Services {
   return useAppStores().services;
@@ -22,12 +22,13 @@ export function useIsOnline(): boolean {
 
 export function usePreferences(): [Preferences, (change: Partial<Preferences>) => void] {
   const { preferences } = useAppStores();
-  const current = useWatched(preferences.changes, preferences.get);
-  return [current, (change) => preferences.set({ ...preferences.get(), ...change })];
+  const current = useStore(preferences.state);
+  return [current, (change) => preferences.save({ ...preferences.get(), ...change })];
 }
 
 // Stored records that could not be read, and that the pilot has not been told of.
 export function useDamage(): { count: number; dismiss: () => void } {
   const { damage } = useAppStores();
-  return { count: useStore(damage.state).unseenCount, dismiss: damage.markSeen };
+  const count = useStore(damage.state, ({ records }) => records.filter(({ isSeen }) => !isSeen).length);
+  return { count, dismiss: damage.markSeen };
 }

@@ -1,26 +1,37 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { Briefing } from '@/core/aviation/briefing/briefing-schema';
 import { PART_NAMES, type PartStatuses } from '@/core/aviation/briefing/parts';
-import type { UpdateStatus } from '@/store/briefing-status';
-import type { EarlierSnapshot } from '@/store/briefings-store';
-import { usePilotStores, useWatched } from '@/store/hooks/contexts';
-import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { NEVER_UPDATED, type UpdateStatus } from '@/store/briefing-status';
+import { assembleBriefing, type EarlierSnapshot } from '@/store/briefings-store';
+import { usePilotStores, useRow } from '@/store/hooks/contexts';
 import { useServices } from '@/store/hooks/use-app';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 type BriefingStatus = Omit<UpdateStatus, 'parts'> & { parts: PartStatuses };
 
 // Before the first update its lists are empty and nothing is covered.
 export function useBriefing(): Briefing {
-  const { briefings } = usePilotStores();
-  const { revision } = useOpenFlight();
-  return useWatched(briefings.changes, () => briefings.briefingOf(revision));
+  const { weather, notices, area, sigmets, charts } = usePilotStores().briefings.parts;
+  const {
+    flight: { id },
+    revision,
+  } = useOpenFlight();
+  return assembleBriefing(
+    revision,
+    useRow(weather, id),
+    useRow(notices, id),
+    useRow(area, id),
+    useRow(sigmets, id),
+    useRow(charts, id),
+  );
 }
 
 export function useBriefingStatus(flightId: string): BriefingStatus {
   const { briefings, company } = usePilotStores();
-  const status = useWatched(briefings.changes, () => briefings.statusOf(flightId));
-  const companyParts = useWatched(company.changes, company.status);
+  const status = useRow(briefings.updates, flightId) ?? NEVER_UPDATED;
+  const companyParts = useStore(company.status.state);
   return useMemo(() => ({ ...status, parts: { ...status.parts, ...companyParts } }), [status, companyParts]);
 }
 
@@ -31,7 +42,7 @@ export function useIsReadyOffline(): boolean {
   const { flight, revisionId } = useOpenFlight();
   const status = useBriefingStatus(flight.id);
   const { charts } = useBriefing();
-  return useWatched(briefings.changes, () => {
+  return useStore(briefings.updates.state, () => {
     const existing = { ...briefings.known(flight.id), ...company.known() };
     const hasEveryPart = PART_NAMES.every((name) => name in existing);
     return status.briefedRevisionId === revisionId && hasEveryPart && charts.every(chartFiles.has);
@@ -42,9 +53,9 @@ export function useIsReadyOffline(): boolean {
 export function useEarlierSnapshot(): { snapshot: EarlierSnapshot | null; markSeen: () => void } {
   const { earlier } = usePilotStores().briefings;
   const flightId = useOpenFlight().flight.id;
-  const snapshot = useWatched(earlier.changes, () => earlier.read(flightId));
+  const snapshot = useRow(earlier, flightId);
   function markSeen(): void {
-    if (snapshot && !snapshot.isSeen) earlier.write(flightId, { ...snapshot, isSeen: true });
+    if (snapshot && !snapshot.isSeen) earlier.save(flightId, { ...snapshot, isSeen: true });
   }
   return { snapshot, markSeen };
 }

@@ -4,10 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { revisionsFor } from '@/core/records/flight/flight-record';
+import { revisionsFor } from '@/core/records/flight/revisions';
 import type { FlightStatus } from '@/store/flight-status';
-import { usePilotStores, useProvided, useWatched } from '@/store/hooks/contexts';
+import { usePilotStores, useProvided, useRow } from '@/store/hooks/contexts';
 import { useFlightStatus } from '@/store/hooks/use-flight-list';
+import { useEntries } from '@/store/hooks/use-pilot';
 
 export type OpenFlight = FlightStatus & {
   // The plan that the pilot is flying, which is the last of `revisions`
@@ -21,12 +22,12 @@ export const OpenFlightContext = createContext<OpenFlight | null>(null);
 
 // Null when the phone does not hold the flight or its plan.
 export function useFlightById(flightId: string): OpenFlight | null {
-  const { pilot, plans, entries: entriesStore } = usePilotStores();
+  const { pilot, plans } = usePilotStores();
   const status = useFlightStatus(flightId);
-  const entries = useWatched(entriesStore.changes, () => entriesStore.of(flightId));
+  const entries = useEntries(flightId);
   const summaries = status ? revisionsFor(status.flight, pilot.id) : [];
   const revisions = useStore(
-    plans.changes,
+    plans.cached.state,
     useShallow(() => summaries.flatMap(({ revisionId }) => plans.get(flightId, revisionId) ?? [])),
   );
   return useMemo(() => {
@@ -43,9 +44,9 @@ export function useOpenFlight(): OpenFlight {
 export function useNewPlanNotice(): { isNew: boolean; dismiss: () => void } {
   const { seenRevisions } = usePilotStores();
   const { flight, revisionId, revisions, state } = useOpenFlight();
-  const seenId = useWatched(seenRevisions.changes, () => seenRevisions.read(flight.id));
+  const seenId = useRow(seenRevisions, flight.id);
   return {
     isNew: revisions.length > 1 && seenId !== revisionId && state !== 'closed',
-    dismiss: () => seenRevisions.write(flight.id, revisionId),
+    dismiss: () => seenRevisions.save(flight.id, revisionId),
   };
 }

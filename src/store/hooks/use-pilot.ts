@@ -1,20 +1,22 @@
 import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { User } from '@/core/aviation/user';
 import type { Minima } from '@/core/aviation/weather/minima';
 import type { Entry } from '@/core/records/entries/entry-schema';
+import { entriesOfKind } from '@/core/records/entries/merge';
 import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/core/records/entries/personal';
-import { createDerived } from '@/store/derived';
-import { useAppStores, usePilotStores, useWatched } from '@/store/hooks/contexts';
+import { companyItems } from '@/store/company-store';
+import { joinEntries, unsentEntries } from '@/store/entries-store';
+import { useAppStores, usePilotStores, useRow } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-app';
 import type { SyncJob } from '@/store/outbox-store';
-import type { Records } from '@/store/records';
+import type { Table } from '@/store/saved-stores';
 import { isSessionEnding, sessionEnd } from '@/store/sign-in-store';
-
-const deriveMinima = createDerived<Minima[]>();
 
 export function usePilot(): User {
   return usePilotStores().pilot;
@@ -24,36 +26,44 @@ type SessionWarning = { kind: 'rejected' } | { kind: 'ending'; endUtc: Instant }
 
 export function useSessionWarning(): SessionWarning | null {
   const { savedSignIn } = useAppStores();
-  const current = useWatched(savedSignIn.changes, savedSignIn.get);
+  const current = useStore(savedSignIn.state);
   const now = useNow();
   if (current?.isRejected) return { kind: 'rejected' };
   if (!current || !isSessionEnding(current.acceptedUtc, now)) return null;
   return { kind: 'ending', endUtc: sessionEnd(current.acceptedUtc) };
 }
 
-function useOwnEntries(): Entry[] {
-  const { entries, pilot } = usePilotStores();
-  return useWatched(entries.changes, () => entries.of(pilot.id));
+// A flight's or the pilot's own entries, sent and unsent
+export function useEntries(entityId: string): Entry[] {
+  const { entries, outbox } = usePilotStores();
+  const synced = useRow(entries, entityId);
+  return useStore(
+    outbox.state,
+    useShallow(({ jobs }) => joinEntries(synced, unsentEntries(jobs, entityId))),
+  );
 }
+
+const sharedMinima = weakMapMemoize((company: Minima[], ...overrides: Entry[]) =>
+  minimaInUse(company, overrides),
+);
 
 // Every screen gets the same array until a value changes, so a read mark does not judge a briefing again.
 export function useMinima(): Minima[] {
-  const { company } = usePilotStores();
-  const companyMinima = useWatched(company.changes, company.minima);
-  const ownEntries = useOwnEntries();
-  const overrides = ownEntries.filter(({ kind }) => kind === 'minima');
-  return deriveMinima('minima', [companyMinima, ...overrides], () => minimaInUse(companyMinima, overrides));
+  const { company, pilot } = usePilotStores();
+  const companyMinima = useStore(company.parts.minima.state, companyItems);
+  const overrides = entriesOfKind(useEntries(pilot.id), 'minima');
+  return sharedMinima(companyMinima, ...overrides);
 }
 
 // As the ground last sent them, whatever the time and the read marks
 export function usePublishedOpsNotices(): OpsNotice[] {
   const { company } = usePilotStores();
-  return useWatched(company.changes, company.opsNotices);
+  return useStore(company.parts.opsNotices.state, companyItems);
 }
 
 export function useOpsNotices(): MarkedOpsNotice[] {
   const notices = usePublishedOpsNotices();
-  const ownEntries = useOwnEntries();
+  const ownEntries = useEntries(usePilot().id);
   const now = useNow();
   return useMemo(() => opsNoticesInForce(notices, ownEntries, now), [notices, ownEntries, now]);
 }
@@ -63,6 +73,6 @@ export function useSyncJobs(): SyncJob[] {
   return useStore(usePilotStores().outbox.state).jobs;
 }
 
-export function useDrafts(): Records<string> {
+export function useDrafts(): Table<string> {
   return usePilotStores().drafts;
 }

@@ -5,17 +5,18 @@ import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
 import { QuestionSheet } from '@/components/question-sheet';
 import { ScrollBody } from '@/components/scroll-body';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { GapRows } from '@/trip/close/gap-rows';
 import { gapsAtClose } from '@/trip/close/log-gaps';
+import { ContradictionBanners } from '@/trip/flag-banners';
 import { JourneyRows } from '@/trip/log/journey-rows';
-import { LogDoubts } from '@/trip/log/log-doubts';
 import { LogTotals } from '@/trip/log/log-totals';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 import { haptic } from '@/utils/haptics';
 
 export function CloseReview(): ReactNode {
+  const { runOrToast } = useToasts();
   const { header, offBlockPlan, revision, entries, log, record } = useOpenTrip();
   const { show } = useTripRoutes();
   const [isAsking, setIsAsking] = useState(false);
@@ -23,7 +24,7 @@ export function CloseReview(): ReactNode {
   const blanks = gaps.length > 0 ? ' What is blank stays blank.' : '';
 
   async function close(): Promise<void> {
-    if (await attempt(() => record({ kind: 'close' }))) haptic('done');
+    if (await runOrToast(() => record({ kind: 'close' }))) haptic('done');
   }
 
   return (
@@ -34,7 +35,7 @@ export function CloseReview(): ReactNode {
         ) : (
           <Banner icon="clock" message="Closing needs the on-block time" onPress={() => show('log')} />
         )}
-        <LogDoubts log={log} />
+        <ContradictionBanners />
         <GapRows gaps={gaps} />
         <JourneyRows />
       </ScrollBody>

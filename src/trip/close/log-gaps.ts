@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { formatCount, minus } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import {
@@ -40,12 +40,12 @@ function extraFuelGap(log: TripLog, offBlockPlan: PlanDocument): LogGap | null {
   const plannedKg = plannedLog(offBlockPlan).fobOffBlockKg;
   const extraKg = minus(log.fobOffBlockKg, plannedKg);
   if (log.extraFuelReason || !plannedKg || !extraKg || extraKg <= plannedKg * FUELLING_TOLERANCE) return null;
-  const detail = `None given for ${formatKg(extraKg)} over plan`;
+  const detail = `None given for ${formatMass(extraKg)} over plan`;
   return { subject: 'extraFuel', title: JOURNEY_LABELS.extraFuelReason, detail };
 }
 
 function delaysGap(log: TripLog, offBlockPlan: PlanDocument, entries: readonly Entry[]): LogGap | null {
-  const { unexplainedMinutes } = delayAccount(delaysOf(entries), offBlockPlan.flight.etdUtc, log.offBlockUtc);
+  const { unexplainedMinutes } = delayAccount(delaysOf(entries), offBlockPlan.header.etdUtc, log.offBlockUtc);
   if (unexplainedMinutes === 0) return null;
   return { subject: 'delays', title: 'Delays', detail: `${unexplainedMinutes} min unexplained` };
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { formatDayAndTime } from '@/core/aviation/time-format';
-import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useIsOnline } from '@/store/hooks/use-app';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useSessionWarning, useSyncJobs } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';
 

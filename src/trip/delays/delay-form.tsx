@@ -34,7 +34,7 @@ export function DelayForm(): ReactNode {
   });
   const { control } = form;
   const typedCode = useWatch({ control, name: 'code' });
-  const { unexplainedMinutes } = delayAccount(delays, offBlockPlan.flight.etdUtc, log.offBlockUtc);
+  const { unexplainedMinutes } = delayAccount(delays, offBlockPlan.header.etdUtc, log.offBlockUtc);
 
   function save(value: BodyOf<'delay'>['value']): void {
     if (opened && isEqual(value, pick(opened, ['code', 'minutes', 'remark']))) return;

@@ -22,7 +22,7 @@ export function DelaysPage(): ReactNode {
       <ScrollBody>
         <DepartureCard
           delays={delays}
-          scheduledUtc={offBlockPlan.flight.etdUtc}
+          scheduledUtc={offBlockPlan.header.etdUtc}
           offBlockUtc={log.offBlockUtc}
         />
         {delays.length === 0 && (

@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
-import { farFromPlanWarning } from '@/core/aviation/fuel/plausibility';
-import { formatKg, kgAsTyped } from '@/core/aviation/mass';
+import { describeFarFromPlan } from '@/core/aviation/fuel/fuel-wording';
+import { farFromPlan } from '@/core/aviation/fuel/plausibility';
+import { formatMass, MASS_UNIT, massAsTyped } from '@/core/aviation/mass';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import { plannedLog } from '@/core/records/trip/trip-log';
@@ -18,10 +19,10 @@ export function FuelTotalsForm(): ReactNode {
   const [opened] = useState(log);
   const form = useForm({
     resolver: zodResolver(fuelTotalsFormSchema),
-    defaultValues: { upliftKg: kgAsTyped(opened.upliftKg), fuelUsedKg: kgAsTyped(opened.fuelUsedKg) },
+    defaultValues: { upliftKg: massAsTyped(opened.upliftKg), fuelUsedKg: massAsTyped(opened.fuelUsedKg) },
   });
   const { gaugeUsedKg } = logFigures(log);
-  const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatKg(gaugeUsedKg)}`;
+  const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatMass(gaugeUsedKg)}`;
 
   function fuelWarning(saved: FuelTotals): string | null {
     const upliftKg = saved.upliftKg === opened.upliftKg ? null : saved.upliftKg;
@@ -29,7 +30,7 @@ export function FuelTotalsForm(): ReactNode {
     return (
       tankWarning(upliftKg, offBlockPlan.plan.tankCapacityKg) ??
       upliftWarning(upliftKg, log.fobOffBlockKg) ??
-      farFromPlanWarning(usedKg, plannedLog(offBlockPlan).fuelUsedKg)
+      describeFarFromPlan(farFromPlan(usedKg, plannedLog(offBlockPlan).fuelUsedKg))
     );
   }
 
@@ -47,7 +48,7 @@ export function FuelTotalsForm(): ReactNode {
         name="upliftKg"
         label={FUEL_LABELS.upliftKg}
         hint="Enter 0 if no fuel was taken."
-        unit="kg"
+        unit={MASS_UNIT}
         isFigure
         autoFocus={opened.upliftKg === null}
       />
@@ -56,7 +57,7 @@ export function FuelTotalsForm(): ReactNode {
         name="fuelUsedKg"
         label={FUEL_LABELS.fuelUsedKg}
         hint={`Leave blank to use off-block less on-block fuel${gaugeFigure}.`}
-        unit="kg"
+        unit={MASS_UNIT}
         isFigure
       />
     </FormFrame>

@@ -1,21 +1,22 @@
 import { minus } from '@/core/aviation/figures';
-import { farFromPlanWarning } from '@/core/aviation/fuel/plausibility';
-import { formatKg } from '@/core/aviation/mass';
+import { describeFarFromPlan } from '@/core/aviation/fuel/fuel-wording';
+import { farFromPlan } from '@/core/aviation/fuel/plausibility';
+import { formatMass } from '@/core/aviation/mass';
 import { isLogPoint, type TripPoint } from '@/core/records/trip/trip-points';
 
 export function tankWarning(kg: number | null, tankCapacityKg: number | null): string | null {
   if (kg === null || tankCapacityKg === null || kg <= tankCapacityKg) return null;
-  return `${formatKg(kg)} is more than the tanks hold (${formatKg(tankCapacityKg)}).`;
+  return `${formatMass(kg)} is more than the tanks hold (${formatMass(tankCapacityKg)}).`;
 }
 
 export function upliftWarning(upliftKg: number | null, offBlockKg: number | null): string | null {
   if (upliftKg === null || offBlockKg === null || upliftKg <= offBlockKg) return null;
-  return `${formatKg(upliftKg)} is more than the ${formatKg(offBlockKg)} at off-block. Is it in litres?`;
+  return `${formatMass(upliftKg)} is more than the ${formatMass(offBlockKg)} at off-block. Is it in litres?`;
 }
 
 function riseWarning(kg: number, comparison: 'more' | 'less', other: TripPoint): string {
   const where = isLogPoint(other) ? other.label.toLowerCase() : other.label;
-  return `${formatKg(kg)} is ${comparison} than the ${formatKg(other.actualKg)} at ${where}, so fuel would have risen.`;
+  return `${formatMass(kg)} is ${comparison} than the ${formatMass(other.actualKg)} at ${where}, so fuel would have risen.`;
 }
 
 // Why fuel on board at this point looks mistyped, or null when it is likely.
@@ -34,8 +35,8 @@ export function fuelOnBoardWarning(
   // A plan has no figure for on-block, where the one for landing is near enough.
   const plannedAt = point.id === 'onBlockUtc' ? points.find(({ id }) => id === 'landingUtc') : point;
   const extraKg = earlier && minus(earlier.actualKg, earlier.plannedKg);
-  const farFromPlan = farFromPlanWarning(kg, plannedAt?.plannedKg ?? null, extraKg ?? 0);
-  if (farFromPlan) return farFromPlan;
+  const far = farFromPlan(kg, plannedAt?.plannedKg ?? null, extraKg ?? 0);
+  if (far) return describeFarFromPlan(far);
   if (earlier && kg > (earlier.actualKg ?? kg)) return riseWarning(kg, 'more', earlier);
   if (later && kg < (later.actualKg ?? kg)) return riseWarning(kg, 'less', later);
   return null;

@@ -32,7 +32,7 @@ export function JourneyForm(): ReactNode {
         control={form.control}
         name="arrivalIcao"
         label={JOURNEY_LABELS.arrivalIcao}
-        hint={`Its ICAO code, if you did not land at ${offBlockPlan.flight.destIcao}.`}
+        hint={`Its ICAO code, if you did not land at ${offBlockPlan.header.destIcao}.`}
         autoCapitalize="characters"
         autoCorrect={false}
       />

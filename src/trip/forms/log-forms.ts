@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { icaoSchema } from '@/core/aviation/codes';
-import { optionalTypedKgSchema } from '@/core/aviation/mass';
+import { optionalTypedMassSchema } from '@/core/aviation/mass';
 import type { EntryBody } from '@/core/records/entries/entry-schema';
 import { delaySchema, remarkSchema } from '@/core/records/entries/trip-bodies';
 import type { JourneyNotes } from '@/core/records/trip/trip-log';
@@ -10,8 +10,8 @@ const typedText = z.string().trim();
 const optionalRemark = typedText.pipe(remarkSchema).transform((text) => text || null);
 
 export const fuelTotalsFormSchema = z.object({
-  upliftKg: optionalTypedKgSchema,
-  fuelUsedKg: optionalTypedKgSchema,
+  upliftKg: optionalTypedMassSchema,
+  fuelUsedKg: optionalTypedMassSchema,
 });
 export type FuelTotals = z.output<typeof fuelTotalsFormSchema>;
 

@@ -1,13 +1,13 @@
 import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { optionalTypedKgSchema } from '@/core/aviation/mass';
+import { optionalTypedMassSchema } from '@/core/aviation/mass';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, minutesAfter, type Instant } from '@/core/aviation/time';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import { FUEL_FIELD_AT } from '@/core/records/entries/trip-bodies';
 import { navLogOf } from '@/core/records/trip/nav-log';
-import { timeOrderError } from '@/core/records/trip/time-order';
+import { describeOrderError, timeOrderError } from '@/core/records/trip/time-order';
 import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
 import {
   likelyDayStart,
@@ -43,7 +43,7 @@ export function openPoint(
   return {
     point,
     startingUtc: isOverhead ? cutToMinute(now) : point.actualUtc,
-    dayStartUtc: likelyDayStart(points, point, document.flight.etdUtc),
+    dayStartUtc: likelyDayStart(points, point, document.header.etdUtc),
   };
 }
 
@@ -59,7 +59,7 @@ function likelyInstant(minutesIntoDay: number, { startingUtc, dayStartUtc }: Ope
 
 export function pointFormSchema(opened: OpenedPoint): z.ZodType<PointActuals, TypedPoint> {
   return z
-    .object({ time: typedClockSchema, dayShift: z.int(), fuel: optionalTypedKgSchema })
+    .object({ time: typedClockSchema, dayShift: z.int(), fuel: optionalTypedMassSchema })
     .transform(({ time, dayShift, fuel }) => ({
       actualUtc: time === null ? null : minutesAfter(likelyInstant(time, opened), dayShift * minutesInDay),
       actualKg: fuel,
@@ -86,8 +86,8 @@ export function inTimeOrder(
     if (typeof opened.id !== 'string' || saved.actualUtc === opened.actualUtc) return;
     // Times that change date together are checked together, as they are saved.
     if (redatingsOnSave(opened, saved, points).length > 0) return;
-    const message = timeOrderError(entries, opened.id, saved.actualUtc);
-    if (message) context.addIssue({ code: 'custom', path: ['time'], message });
+    const error = timeOrderError(entries, opened.id, saved.actualUtc);
+    if (error) context.addIssue({ code: 'custom', path: ['time'], message: describeOrderError(error) });
   };
 }
 

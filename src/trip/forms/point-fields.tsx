@@ -3,8 +3,8 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { FormInput } from '@/components/form-input';
-import { formatDifference, minus } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import { minus } from '@/core/aviation/figures';
+import { formatMass, formatMassDifference, MASS_UNIT } from '@/core/aviation/mass';
 import { minutesLate } from '@/core/aviation/time';
 import { formatLateness, formatTime } from '@/core/aviation/time-format';
 import type { TripPoint } from '@/core/records/trip/trip-points';
@@ -60,13 +60,13 @@ export function PointFields({ point, form, schema, focus }: PointFieldsProps): R
         control={control}
         name="fuel"
         label="Fuel on board"
-        unit="kg"
+        unit={MASS_UNIT}
         isFigure
         selectTextOnFocus
         autoFocus={focus === 'fuel'}
         hint={planHint(
-          plannedKg === null ? null : formatKg(plannedKg),
-          overPlanKg === null ? null : formatDifference(overPlanKg, 'kg'),
+          plannedKg === null ? null : formatMass(plannedKg),
+          overPlanKg === null ? null : formatMassDifference(overPlanKg),
         )}
       />
     </>

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { FormFrame } from '@/components/form-frame';
 import { PageFrame } from '@/components/page-frame';
 import { BlankState } from '@/components/states';
-import { kgAsTyped } from '@/core/aviation/mass';
+import { massAsTyped } from '@/core/aviation/mass';
 import { tripPoints } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-app';
 import { fuelOnBoardWarning } from '@/trip/forms/fuel-warnings';
@@ -34,7 +34,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
   const schema = pointFormSchema(opened);
   const form = useForm({
     resolver: zodResolver(schema.superRefine(inTimeOrder(point, points, entries))),
-    defaultValues: { time: clockAsTyped(startingUtc), dayShift: 0, fuel: kgAsTyped(point.actualKg) },
+    defaultValues: { time: clockAsTyped(startingUtc), dayShift: 0, fuel: massAsTyped(point.actualKg) },
   });
 
   function save(actuals: PointActuals): void {

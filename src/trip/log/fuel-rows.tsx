@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
-import { formatKg } from '@/core/aviation/mass';
+import { orBlank } from '@/core/aviation/figures';
+import { formatMass } from '@/core/aviation/mass';
 import { latestEntries } from '@/core/records/entries/merge';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { logFigures } from '@/core/records/trip/trip-comparison';
-import { orBlank } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
@@ -15,7 +15,7 @@ import { useTripRoutes } from '@/trip/use-trip-routes';
 export function FuelRows(): ReactNode {
   const { log, entries, isClosed } = useOpenTrip();
   const { openForm } = useTripRoutes();
-  const latest = latestEntries(entries, 'fuel', ({ field }) => field);
+  const latest = latestEntries(entries, 'fuel');
   const rows = [
     { field: 'upliftKg', kg: log.upliftKg, detail: undefined },
     {
@@ -32,7 +32,7 @@ export function FuelRows(): ReactNode {
           key={field}
           title={FUEL_LABELS[field]}
           detail={detail}
-          trailing={<AppText variant="figure">{orBlank(kg, formatKg)}</AppText>}
+          trailing={<AppText variant="figure">{orBlank(kg, formatMass)}</AppText>}
           onPress={isClosed ? undefined : () => openForm('fuel')}
         >
           {log[field] !== null && <RecordedBy entry={latest.get(field)} />}

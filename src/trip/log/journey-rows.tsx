@@ -13,8 +13,8 @@ import { useTripRoutes } from '@/trip/use-trip-routes';
 export function JourneyRows(): ReactNode {
   const { log, entries, offBlockPlan, isClosed } = useOpenTrip();
   const { openForm } = useTripRoutes();
-  const { destIcao } = offBlockPlan.flight;
-  const remarks = latestEntries(entries, 'remark', ({ field }) => field);
+  const { destIcao } = offBlockPlan.header;
+  const remarks = latestEntries(entries, 'remark');
   const edit = isClosed ? undefined : () => openForm('journey');
 
   return (

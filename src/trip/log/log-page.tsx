@@ -6,9 +6,9 @@ import { SectionLabel } from '@/components/section-label';
 import { checkFuel } from '@/core/aviation/fuel/fuel-check';
 import { fuelTargets } from '@/core/records/trip/fuel-checks';
 import { logPoints } from '@/core/records/trip/trip-points';
+import { ContradictionBanners } from '@/trip/flag-banners';
 import { FuelRows } from '@/trip/log/fuel-rows';
 import { JourneyRows } from '@/trip/log/journey-rows';
-import { LogDoubts } from '@/trip/log/log-doubts';
 import { LogTotals } from '@/trip/log/log-totals';
 import { TimeCard } from '@/trip/log/time-card';
 import { useOpenTrip } from '@/trip/use-open-trip';
@@ -48,7 +48,7 @@ export function LogPage(): ReactNode {
         </View>
       ))}
       <LogTotals log={log} />
-      <LogDoubts log={log} />
+      <ContradictionBanners />
       <SectionLabel>Fuel</SectionLabel>
       <FuelRows />
       <JourneyRows />

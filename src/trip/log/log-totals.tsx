@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
-import { formatKg } from '@/core/aviation/mass';
+import { orBlank } from '@/core/aviation/figures';
+import { formatMass } from '@/core/aviation/mass';
 import { formatMinutes } from '@/core/aviation/time-format';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import type { TripLog } from '@/core/records/trip/trip-log';
-import { orBlank } from '@/trip/format-recorded';
 
 export function LogTotals({ log }: { log: TripLog }): ReactNode {
   const { blockMinutes, airMinutes, usedKg } = logFigures(log);
   const totals = [
     { label: 'Block time', value: orBlank(blockMinutes, formatMinutes) },
     { label: 'Air time', value: orBlank(airMinutes, formatMinutes) },
-    { label: 'Fuel used', value: orBlank(usedKg, formatKg) },
+    { label: 'Fuel used', value: orBlank(usedKg, formatMass) },
   ];
 
   return (

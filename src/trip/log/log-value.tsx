@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
+import { BLANK } from '@/core/aviation/figures';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { BLANK } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 
 type LogValueProps = {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { QuestionSheet } from '@/components/question-sheet';
-import { attempt } from '@/components/toast';
+import { useToasts } from '@/components/toasts';
 import { cutToMinute } from '@/core/aviation/time';
 import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-app';
@@ -14,6 +14,7 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 import { haptic } from '@/utils/haptics';
 
 export function StampButton({ point, isDue }: { point: TripPoint; isDue: boolean }): ReactNode {
+  const { runOrToast } = useToasts();
   const { revision, revisionId, entries, record } = useOpenTrip();
   const services = useServices();
   const pilot = usePilot();
@@ -24,7 +25,7 @@ export function StampButton({ point, isDue }: { point: TripPoint; isDue: boolean
 
   async function save({ pressedUtc, redatings }: Stamp): Promise<void> {
     const bodies = [timeBody(point, pressedUtc, revisionId), ...redatingBodies(redatings, revisionId)];
-    if (await attempt(() => record(...bodies))) haptic('done');
+    if (await runOrToast(() => record(...bodies))) haptic('done');
   }
 
   function press(): void {

@@ -27,7 +27,7 @@ function redateQuestion({ redatings }: Stamp): StampQuestion | null {
   return { title: 'Move the log to today?', detail, stampLabel: 'Move and save', cancelLabel: 'Cancel' };
 }
 
-// Off-block starts the flight for both pilots, and clearing the time does not undo that.
+// Off-block starts the flight for both pilots.
 function wrongFlightQuestion({ point: { id, plannedUtc }, pressedUtc }: Stamp): StampQuestion | null {
   if (id !== 'offBlockUtc' || !plannedUtc) return null;
   const minutesEarly = minutesBetween(pressedUtc, plannedUtc);

@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import type { FuelCheck } from '@/core/aviation/fuel/fuel-check';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import { minutesLate } from '@/core/aviation/time';
 import { formatDayFrom, formatLateness, formatTime } from '@/core/aviation/time-format';
 import type { TripPoint } from '@/core/records/trip/trip-points';
@@ -46,8 +46,8 @@ export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps)
         <LogValue
           name={`${label} fuel`}
           prompt="Add fuel"
-          value={actualKg === null ? null : formatKg(actualKg)}
-          detail={plannedKg === null ? 'On board' : `Plan ${formatKg(plannedKg)}`}
+          value={actualKg === null ? null : formatMass(actualKg)}
+          detail={plannedKg === null ? 'On board' : `Plan ${formatMass(plannedKg)}`}
           entry={point.fuelEntry}
           onPress={isReadOnly ? undefined : () => editPoint(key, 'fuel')}
         />

@@ -5,8 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
-import { formatDifference } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass, formatMassDifference } from '@/core/aviation/mass';
 import type { Instant } from '@/core/aviation/time';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { fuelTargets, latestFuelCheck } from '@/core/records/trip/fuel-checks';
@@ -34,7 +33,7 @@ export function FuelCheckCard(): ReactNode {
   const check = latestFuelCheck(revision, entries);
   const hasLanded = (log.landingUtc ?? log.onBlockUtc) !== null;
   const needsNewCheck = !check && !hasLanded && unmatchedPoints(revision, entries).length > 0;
-  const heading = log.fobLandingKg === null ? `Expected at ${revision.flight.destIcao}` : 'Landed with';
+  const heading = log.fobLandingKg === null ? `Expected at ${revision.header.destIcao}` : 'Landed with';
 
   return (
     <>
@@ -46,13 +45,13 @@ export function FuelCheckCard(): ReactNode {
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <AppText variant="caption" tone="quiet">
-              {check ? heading : `Planned at ${revision.flight.destIcao}`}
+              {check ? heading : `Planned at ${revision.header.destIcao}`}
             </AppText>
             <View className="flex-row flex-wrap items-baseline gap-x-2">
               <AppText variant="figureTitle" tone={check?.shortOf?.level}>
-                {formatKg(check?.expectedLandingKg ?? targets.landingKg)}
+                {formatMass(check?.expectedLandingKg ?? targets.landingKg)}
               </AppText>
-              {check && <AppText variant="mono">{formatDifference(check.differenceKg, 'kg')}</AppText>}
+              {check && <AppText variant="mono">{formatMassDifference(check.differenceKg)}</AppText>}
             </View>
             <AppText variant="caption" tone="quiet">
               {!check && 'No fuel check on this plan yet'}

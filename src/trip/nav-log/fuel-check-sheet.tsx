@@ -8,7 +8,7 @@ import { FigureRow } from '@/components/figure-row';
 import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import type { FuelTargets } from '@/core/aviation/fuel/fuel-check';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import { formatTime } from '@/core/aviation/time-format';
 import type { LatestFuelCheck } from '@/core/records/trip/fuel-checks';
 import type { TripPoint } from '@/core/records/trip/trip-points';
@@ -41,14 +41,16 @@ export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckShe
         </View>
       </View>
       <View className="gap-2">
-        {check && <FigureRow isTotal label="Expected at landing" value={formatKg(check.expectedLandingKg)} />}
-        <FigureRow label="Planned at landing" value={formatKg(targets.landingKg)} />
+        {check && (
+          <FigureRow isTotal label="Expected at landing" value={formatMass(check.expectedLandingKg)} />
+        )}
+        <FigureRow label="Planned at landing" value={formatMass(targets.landingKg)} />
         {[...targets.limits].reverse().map(({ level, name, kg }) => (
           <FigureRow
             key={level}
             label={`${upperFirst(level)} below`}
             detail={upperFirst(name)}
-            value={formatKg(kg)}
+            value={formatMass(kg)}
             tone={level}
           />
         ))}

@@ -6,11 +6,11 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
-import { formatKg } from '@/core/aviation/mass';
+import { orBlank } from '@/core/aviation/figures';
+import { formatMass } from '@/core/aviation/mass';
 import { formatTime } from '@/core/aviation/time-format';
 import { revisedEstimate, type NavLogRow } from '@/core/records/trip/nav-log';
 import { hasActual } from '@/core/records/trip/trip-points';
-import { orBlank } from '@/trip/format-recorded';
 import { WaypointActuals } from '@/trip/nav-log/waypoint-actuals';
 import type { TripRoutes } from '@/trip/use-trip-routes';
 
@@ -60,7 +60,7 @@ function TimelineRow({ row, isLast, onEdit }: WaypointRowProps): ReactNode {
               <AppText variant="small" tone="quiet">{`Revised ${formatTime(revisedUtc)}`}</AppText>
             )}
             {row.plannedKg !== null && (
-              <AppText variant="small" tone="quiet">{`Plan ${formatKg(row.plannedKg)}`}</AppText>
+              <AppText variant="small" tone="quiet">{`Plan ${formatMass(row.plannedKg)}`}</AppText>
             )}
           </View>
           {hasActual(row) && <WaypointActuals row={row} />}

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
-import { TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
-import { checkLimits, limitWarnings, type LimitName } from '@/core/aviation/fuel/limits';
+import { BLANK } from '@/core/aviation/figures';
+import { limitWarnings, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import { checkLimits, type LimitName } from '@/core/aviation/fuel/limits';
 import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 import { formatTime } from '@/core/aviation/time-format';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
-import { BLANK } from '@/trip/format-recorded';
 import { RecordedBy } from '@/trip/recorded-by';
 import { FigureTable, type Cell } from '@/trip/summary/figure-table';
 import { useOpenTrip } from '@/trip/use-open-trip';
@@ -28,8 +28,8 @@ const LINES: Line[] = [
 ];
 
 function cellOf({ figure, limit }: Line, figures: LoadFigures, plan: FlightPlan): Cell {
-  const isExceeded = checkLimits(figures, plan).some(({ name, warning }) => name === limit && warning);
-  return { text: formatKg({ ...plan, ...figures }[figure]), tone: isExceeded ? 'warning' : 'plain' };
+  const isExceeded = checkLimits(figures, plan).some((check) => check.name === limit && check.isExceeded);
+  return { text: formatMass({ ...plan, ...figures }[figure]), tone: isExceeded ? 'warning' : 'plain' };
 }
 
 export function LoadTable(): ReactNode {

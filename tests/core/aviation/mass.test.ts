@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { formatFigure } from '@/core/aviation/figures';
-import { kgAsTyped, optionalTypedKgSchema, typedKgSchema } from '@/core/aviation/mass';
+import { massAsTyped, optionalTypedMassSchema, typedMassSchema } from '@/core/aviation/mass';
 
-const reasonFor = (text: string) => typedKgSchema.safeParse(text).error?.issues[0].message;
+const reasonFor = (text: string) => typedMassSchema.safeParse(text).error?.issues[0].message;
 
 test.each([
   '60000',
@@ -16,14 +16,14 @@ test.each([
   "60'000",
   '60’000',
 ])('%j is sixty thousand kg', (text) => {
-  expect(typedKgSchema.parse(text)).toBe(60_000);
+  expect(typedMassSchema.parse(text)).toBe(60_000);
 });
 
 test.each([
   ['0', 0],
   ['999,999', 999_999],
 ])('%j is inside the range', (text, kg) => {
-  expect(typedKgSchema.parse(text)).toBe(kg);
+  expect(typedMassSchema.parse(text)).toBe(kg);
 });
 
 test.each(['60.5', '60,5', '60,50', '0,500', '6000,000', '60,000.5', '60.', '.5'])(
@@ -46,21 +46,21 @@ test.each(['', '-1', '1000000', '1,000,000', '6e4', '0x10', '60 00', '132000 lb'
 
 test('every figure that the app shows can be typed back', () => {
   fc.assert(
-    fc.property(fc.nat(999_999), (kg) => typedKgSchema.parse(formatFigure(kg)) === kg),
+    fc.property(fc.nat(999_999), (kg) => typedMassSchema.parse(formatFigure(kg)) === kg),
     { seed: 1 },
   );
 });
 
 describe('a field that may be left blank', () => {
   test('reads spaces as no figure', () => {
-    expect(optionalTypedKgSchema.parse('  ')).toBeNull();
+    expect(optionalTypedMassSchema.parse('  ')).toBeNull();
   });
 
   test.each([null, 0, 5400])('gives back the %p that it started with', (kg) => {
-    expect(optionalTypedKgSchema.parse(kgAsTyped(kg))).toBe(kg);
+    expect(optionalTypedMassSchema.parse(massAsTyped(kg))).toBe(kg);
   });
 
   test('still refuses decimals', () => {
-    expect(optionalTypedKgSchema.safeParse('5.4').error?.issues[0].message).toMatch('no decimals');
+    expect(optionalTypedMassSchema.safeParse('5.4').error?.issues[0].message).toMatch('no decimals');
   });
 });

@@ -1,4 +1,4 @@
-import { journeyLogHtml } from '@/core/documents/journey-log/journey-log-html';
+import { journeyLogHtml } from '@/core/documents/journey-log-html';
 import { flightReport } from '@/core/records/report/flight-report';
 
 import { printedSections, printedText } from '../../support/pdfs';
@@ -20,7 +20,7 @@ function logOf(...bodies) {
     ...flightWith({ revision: ofp(1) }),
     entries: recorded(...bodies, { kind: 'close' }),
   });
-  return journeyLogHtml(report, { kind: 'Journey log', flight: report, madeUtc: at('14:00') });
+  return journeyLogHtml(report, { kind: 'Journey log', flightKey: report, madeUtc: at('14:00') });
 }
 
 const sectionsOf = (...bodies) => printedSections(logOf(...bodies));
@@ -36,19 +36,19 @@ test('an uplift of nothing is a figure, and fuel that was not recorded is not', 
 });
 
 test('a typed fuel used that differs from the gauges is flagged', () => {
-  const { Fuel } = sectionsOf(
+  const sections = sectionsOf(
     fuel('fobOffBlockKg', 12000),
     fuel('fobOnBlockKg', 3700),
     fuel('fuelUsedKg', 8000),
   );
 
-  expect(Fuel).toMatch(/CAUTION .* 8,300 kg/);
+  expect(sections['To check']).toMatch(/CAUTION .* 8,300 kg/);
 });
 
 test('a late departure says how much of it the delays leave unexplained', () => {
-  const { Delays } = sectionsOf(time('offBlockUtc', at('10:30')), delay('first', '93', 25));
+  const sections = sectionsOf(time('offBlockUtc', at('10:30')), delay('first', '93', 25));
 
-  expect(Delays).toContain('25 min CAUTION 5 min of the late departure not explained.');
+  expect(sections['To check']).toContain('CAUTION 5 min late with no delay code');
 });
 
 test('a diversion names both airports', () => {
@@ -60,13 +60,13 @@ test('a diversion names both airports', () => {
 test('where the pilots differ, both figures are printed with their names', () => {
   const sections = sectionsOf(fuel('upliftKg', 5000), byFirstOfficer(fuel('upliftKg', 5200)));
 
-  expect(sections['Where the pilots differ']).toContain(
-    `Uplift: 5,200 kg (${FIRST_OFFICER.name}), 5,000 kg (${CAPTAIN.name})`,
+  expect(sections['To check']).toContain(
+    `Uplift differs: 5,200 kg (${FIRST_OFFICER.name}) against 5,000 kg (${CAPTAIN.name})`,
   );
 });
 
 test('a flight that nobody signed for says so', () => {
-  expect(sectionsOf()['Sign-off and close']).toContain('The flight left with its briefing unsigned.');
+  expect(sectionsOf()['To check']).toContain('CAUTION Left unsigned');
 });
 
 test('typed text stays text', () => {

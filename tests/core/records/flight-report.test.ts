@@ -1,3 +1,4 @@
+import { reportAsJson } from '@/core/api/json';
 import { flightReport } from '@/core/records/report/flight-report';
 
 import { CAPTAIN, FIRST_OFFICER, OTHER_PILOT } from '../../support/people';
@@ -100,6 +101,13 @@ describe('the state', () => {
   ])('can be %s', (state, bodies) => {
     expect(reportOf(...bodies).state).toBe(state);
   });
+
+  test('goes back, and the flight has not left, once off-block is cleared', () => {
+    expect(reportOf(offBlock, time('offBlockUtc', null))).toMatchObject({
+      state: 'assigned',
+      leftUnsigned: false,
+    });
+  });
 });
 
 describe('sign-offs', () => {
@@ -120,7 +128,9 @@ describe('sign-offs', () => {
 
 describe('two pilots', () => {
   test('are listed where they disagree, the figure used first', () => {
-    expect(reportOf(fuel('upliftKg', 8000), byFirstOfficer(fuel('upliftKg', 8100))).disagreements).toEqual([
+    const report = reportOf(fuel('upliftKg', 8000), byFirstOfficer(fuel('upliftKg', 8100)));
+
+    expect(reportAsJson(report).disagreements).toEqual([
       {
         subject: 'Uplift',
         values: [

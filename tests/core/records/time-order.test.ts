@@ -1,4 +1,4 @@
-import { mergedOrderError, timeOrderError } from '@/core/records/trip/time-order';
+import { describeOrderError, mergedOrderError, timeOrderError } from '@/core/records/trip/time-order';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
@@ -7,7 +7,7 @@ import { at, byFirstOfficer, recorded, time } from '../../support/trip-entries';
 const offBlock = recorded(time('offBlockUtc', at('10:05')));
 
 test('refuses a takeoff before off-block', () => {
-  expect(timeOrderError(offBlock, 'takeoffUtc', at('10:04'))).toBe(
+  expect(describeOrderError(timeOrderError(offBlock, 'takeoffUtc', at('10:04')))).toBe(
     "Takeoff can't be before off-block (15 Jan 10:05Z)",
   );
 });
@@ -15,13 +15,15 @@ test('refuses a takeoff before off-block', () => {
 test('refuses an off-block after takeoff', () => {
   const takeoff = recorded(time('takeoffUtc', at('10:15')));
 
-  expect(timeOrderError(takeoff, 'offBlockUtc', at('10:16'))).toBe(
+  expect(describeOrderError(timeOrderError(takeoff, 'offBlockUtc', at('10:16')))).toBe(
     "Off-block can't be after takeoff (15 Jan 10:15Z)",
   );
 });
 
 test('compares times across blank ones', () => {
-  expect(timeOrderError(offBlock, 'onBlockUtc', at('09:00'))).toMatch(/^On-block can't be before off-block/);
+  expect(describeOrderError(timeOrderError(offBlock, 'onBlockUtc', at('09:00')))).toMatch(
+    /^On-block can't be before off-block/,
+  );
 });
 
 test('accepts two times in the same minute', () => {
@@ -43,7 +45,9 @@ test('always lets a time be cleared', () => {
 test('finds times from two phones that are out of order together', () => {
   const entries = recorded(time('offBlockUtc', at('10:20')), byFirstOfficer(time('takeoffUtc', at('10:15'))));
 
-  expect(mergedOrderError(tripLogOf(entries))).toBe("Off-block can't be after takeoff (15 Jan 10:15Z)");
+  expect(describeOrderError(mergedOrderError(tripLogOf(entries)))).toBe(
+    "Off-block can't be after takeoff (15 Jan 10:15Z)",
+  );
 });
 
 test('accepts a flight of just under a day', () => {
@@ -51,7 +55,7 @@ test('accepts a flight of just under a day', () => {
 });
 
 test('refuses a time that is a whole day from another', () => {
-  expect(timeOrderError(offBlock, 'onBlockUtc', at('10:05', 16))).toBe(
+  expect(describeOrderError(timeOrderError(offBlock, 'onBlockUtc', at('10:05', 16)))).toBe(
     "On-block can't be a day or more from off-block (15 Jan 2027 10:05Z)",
   );
 });

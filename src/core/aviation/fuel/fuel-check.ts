@@ -1,10 +1,11 @@
+import type { Alert } from '@/core/aviation/alert';
 import { minus } from '@/core/aviation/figures';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 const SHORTEST_FINAL_RESERVE_MINUTES = 30;
 
 // Fuel that should still be on board at landing
-export type ReserveLimit = { level: 'warning' | 'caution'; name: string; kg: number };
+export type ReserveLimit = { level: Alert; name: string; kg: number };
 
 // Lowest first. Empty when the plan gives no reserve.
 export function reserveLimits({ reserveFuelKg, reserveParts }: FlightPlan): ReserveLimit[] {

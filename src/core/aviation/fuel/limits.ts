@@ -1,5 +1,4 @@
 import { takeoffFuelOf, type LoadFigures } from '@/core/aviation/fuel/recalculate';
-import { formatKg } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 export type LimitName = 'zfw' | 'tow' | 'lw' | 'tanks' | 'margin';
@@ -12,8 +11,7 @@ export type LimitCheck = {
   limitKg: number | null;
   // How far inside the limit the figure is. Negative is beyond it, and null is "not checked".
   spareKg: number | null;
-  // Set only when the limit is exceeded
-  warning: string | null;
+  isExceeded: boolean;
 };
 
 type Limits = Pick<FlightPlan, 'mzfwKg' | 'mtowKg' | 'mlwKg' | 'tankCapacityKg'>;
@@ -37,15 +35,15 @@ function checkMaximum(maximum: (typeof MAXIMA)[number], figures: LoadFigures, li
   const limitKg = limits[maximum.limit];
   const spareKg = valueKg === null || limitKg === null ? null : limitKg - valueKg;
   const isExceeded = spareKg !== null && spareKg < 0;
-  const warning = isExceeded ? `${label} is ${formatKg(-spareKg)} above ${limitLabel}` : null;
-  return { name, label, valueKg, limitLabel, limitKg, spareKg, warning };
+
+  return { name, label, valueKg, limitLabel, limitKg, spareKg, isExceeded };
 }
 
 // The one limit that is a minimum: takeoff fuel must cover trip and reserve.
 function checkMargin(figures: LoadFigures): LimitCheck {
   const valueKg = takeoffFuelOf(figures);
   const spareKg = figures.marginKg;
-  const isShort = spareKg !== null && spareKg < 0;
+
   return {
     name: 'margin',
     label: 'Takeoff fuel',
@@ -53,14 +51,10 @@ function checkMargin(figures: LoadFigures): LimitCheck {
     limitLabel: 'trip and reserve',
     limitKg: valueKg === null || spareKg === null ? null : valueKg - spareKg,
     spareKg,
-    warning: isShort ? `Fuel is ${formatKg(-spareKg)} short of trip and reserve` : null,
+    isExceeded: spareKg !== null && spareKg < 0,
   };
 }
 
 export function checkLimits(figures: LoadFigures, limits: Limits): LimitCheck[] {
   return [...MAXIMA.map((maximum) => checkMaximum(maximum, figures, limits)), checkMargin(figures)];
-}
-
-export function limitWarnings(figures: LoadFigures, limits: Limits): string[] {
-  return checkLimits(figures, limits).flatMap(({ warning }) => warning ?? []);
 }

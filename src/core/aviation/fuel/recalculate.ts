@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { minus } from '@/core/aviation/figures';
-import { typedKgSchema } from '@/core/aviation/mass';
+import { typedMassSchema } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 export const loadFormSchema = z
-  .object({ zfwKg: typedKgSchema, blockFuelKg: typedKgSchema, taxiFuelKg: typedKgSchema })
+  .object({ zfwKg: typedMassSchema, blockFuelKg: typedMassSchema, taxiFuelKg: typedMassSchema })
   .refine(({ taxiFuelKg, blockFuelKg }) => taxiFuelKg < blockFuelKg, {
     path: ['taxiFuelKg'],
     message: 'Taxi fuel must be less than block fuel',

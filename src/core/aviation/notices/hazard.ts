@@ -1,4 +1,6 @@
+import type { Alert } from '@/core/aviation/alert';
 import { foldText } from '@/core/aviation/message-text';
+import type { Sigmet } from '@/core/aviation/notices/notice-schema';
 
 const WORST_HAZARDS: [RegExp, string][] = [
   [/\bVA (?:ERUPTION|CLD|OBS|FCST|MT|\w+ PSN)\b|\b(?:FIR|UIR|CTA) VA\b|\bVOLCAN/, 'Volcanic ash'],
@@ -29,7 +31,6 @@ export function hazardOf(text: string): string {
   return HAZARDS.find(([pattern]) => pattern.test(folded))?.[1] ?? 'See text';
 }
 
-// These are warnings, and every other SIGMET is a caution.
-export function isWorstHazard(hazard: string): boolean {
-  return WORST_HAZARDS.some(([, name]) => name === hazard);
+export function alertOfSigmet({ hazard }: Sigmet): Alert {
+  return WORST_HAZARDS.some(([, name]) => name === hazard) ? 'warning' : 'caution';
 }

@@ -4,10 +4,13 @@ import { icaoSchema, idSchema } from '@/core/aviation/codes';
 import { kgSchema } from '@/core/aviation/mass';
 import { instantSchema } from '@/core/aviation/time';
 
-// Throughout a plan, null means that the plan does not give the value.
-const plannedKg = kgSchema.nullable();
-const plannedText = z.string().nullable();
-const plannedInstant = instantSchema.nullable();
+// Throughout a plan, null means that the plan does not give the value. It is also what a plan that was stored
+// before a field existed gives, until it is read again from its XML.
+const plannedKg = kgSchema.nullable().default(null);
+const plannedNumber = z.number().nullable().default(null);
+const plannedIcao = icaoSchema.nullable().default(null);
+const plannedText = z.string().nullable().default(null);
+const plannedInstant = instantSchema.nullable().default(null);
 
 export const flightHeaderSchema = z.object({
   flightNumber: z.string().min(1),
@@ -26,13 +29,21 @@ const reservePartsSchema = z.object({
   contingencyKg: plannedKg,
   contingencyPolicy: plannedText,
   alternateKg: plannedKg,
-  alternateIcao: icaoSchema.nullable(),
+  alternateIcao: plannedIcao,
   finalReserveKg: plannedKg,
-  finalReserveMinutes: z.int().nullable(),
+  finalReserveMinutes: plannedNumber,
   etopsKg: plannedKg,
   additionalKg: plannedKg,
 });
 export type ReserveParts = z.infer<typeof reservePartsSchema>;
+
+// One of the plan's own sums that does not add up
+const sumErrorSchema = z.object({
+  sum: z.enum(['blockFuel', 'takeoffFuel', 'takeoffWeight', 'landingWeight']),
+  statedKg: z.number(),
+  workedKg: z.number(),
+});
+export type SumError = z.infer<typeof sumErrorSchema>;
 
 const flightPlanSchema = z.object({
   ofpNumber: plannedText,
@@ -44,7 +55,7 @@ const flightPlanSchema = z.object({
   aircraftType: plannedText,
   route: plannedText,
   cruiseLevels: z.array(z.int()),
-  distanceNm: z.number().nullable(),
+  distanceNm: plannedNumber,
   estimated: z.object({
     offBlockUtc: plannedInstant,
     takeoffUtc: plannedInstant,
@@ -65,8 +76,7 @@ const flightPlanSchema = z.object({
   extraFuelKg: plannedKg,
   tankCapacityKg: plannedKg,
   remarks: z.array(z.string()),
-  // One sentence for each of the plan's own sums that does not add up
-  sumFaults: z.array(z.string()),
+  sumErrors: z.array(sumErrorSchema),
 });
 export type FlightPlan = z.infer<typeof flightPlanSchema>;
 
@@ -80,9 +90,9 @@ const waypointSchema = z.object({
   etoUtc: plannedInstant,
   plannedFobKg: plannedKg,
   // Degrees, north and east positive
-  latitude: z.number().nullable(),
-  longitude: z.number().nullable(),
-  flightLevel: z.int().nullable(),
+  latitude: plannedNumber,
+  longitude: plannedNumber,
+  flightLevel: plannedNumber,
   airway: plannedText,
 });
 export type Waypoint = z.infer<typeof waypointSchema>;
@@ -95,13 +105,13 @@ export const airfieldSchema = z.object({
   role: z.enum(['dep', 'dest', 'alt', 'enroute']),
   isTakeoffAlternate: z.boolean(),
   // For an alternate, the planned flying time to it
-  diversionMinutes: z.int().nullable(),
+  diversionMinutes: plannedNumber,
 });
 export type Airfield = z.infer<typeof airfieldSchema>;
 
 // All that is read from one ARINC 633 plan.
 export const planDocumentSchema = z.object({
-  flight: flightHeaderSchema,
+  header: flightHeaderSchema,
   plan: flightPlanSchema,
   waypoints: z.array(waypointSchema).min(2),
   airfields: z.array(airfieldSchema),
@@ -109,8 +119,16 @@ export const planDocumentSchema = z.object({
 });
 export type PlanDocument = z.infer<typeof planDocumentSchema>;
 
-// A revision never changes once it has its id.
-export const planRevisionSchema = planDocumentSchema.extend({ flightId: idSchema, revisionId: idSchema });
+// A revision's XML never changes once it has its id.
+export const planRevisionSchema = planDocumentSchema.extend({
+  flightId: idSchema,
+  revisionId: idSchema,
+  format: z.int(),
+  readerVersion: z.int(),
+  // The same for two revisions of the same plan
+  fingerprint: plannedText,
+});
+
 export type PlanRevision = z.infer<typeof planRevisionSchema>;
 
 // Two legs can share a number and a date, so the airports are part of what names a flight.

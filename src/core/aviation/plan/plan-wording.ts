@@ -1,6 +1,6 @@
 import { formatFigure } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
-import type { FlightKey, FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { formatMass } from '@/core/aviation/mass';
+import type { FlightKey, FlightPlan, SumError } from '@/core/aviation/plan/plan-schema';
 import { minutesBetween } from '@/core/aviation/time';
 import { formatMinutes } from '@/core/aviation/time-format';
 
@@ -26,7 +26,7 @@ export function plannedAirTime({ estimated: { takeoffUtc, landingUtc } }: Flight
 
 // "OFP 2 · 3 h 05 · block 10,220 kg"
 export function planHeadline(plan: FlightPlan): string {
-  const fuel = formatKg(plan.blockFuelKg);
+  const fuel = formatMass(plan.blockFuelKg);
   if (plan.isReroute) return `${planName(plan)} · made in flight with ${fuel}`;
   return [planName(plan), plannedAirTime(plan), `block ${fuel}`].filter(Boolean).join(' · ');
 }
@@ -34,4 +34,18 @@ export function planHeadline(plan: FlightPlan): string {
 // CK101 EGPH-LPFR on 2027-01-15
 export function describeFlightKey({ flightNumber, depIcao, destIcao, date }: FlightKey): string {
   return `${flightNumber} ${depIcao}-${destIcao} on ${date}`;
+}
+
+const SUMS: Record<SumError['sum'], { name: string; formula: string }> = {
+  blockFuel: { name: 'Block fuel', formula: 'takeoff fuel plus taxi fuel' },
+  takeoffFuel: { name: 'Takeoff fuel', formula: 'the sum of trip, reserve and extra fuel' },
+  takeoffWeight: { name: 'Takeoff weight', formula: 'zero fuel weight plus takeoff fuel' },
+  landingWeight: { name: 'Landing weight', formula: 'takeoff weight less trip fuel' },
+};
+
+export function describeSumErrors({ sumErrors }: FlightPlan): string[] {
+  return sumErrors.map(
+    ({ sum, statedKg, workedKg }) =>
+      `${SUMS[sum].name} is ${formatMass(statedKg)}, but ${SUMS[sum].formula} is ${formatMass(workedKg)}.`,
+  );
 }

@@ -1,7 +1,7 @@
 import { isNotNil, sum } from 'es-toolkit';
 
 import { minus } from '@/core/aviation/figures';
-import { formatKg } from '@/core/aviation/mass';
+import type { SumError } from '@/core/aviation/plan/plan-schema';
 
 export type Mass = number | null;
 
@@ -38,24 +38,19 @@ export function isAllFuelExplained(masses: Masses): boolean {
   return unexplainedKg !== null && Math.abs(unexplainedKg) <= TOLERANCE_KG;
 }
 
-function errorOf(name: string, stated: Mass, formula: string, worked: Mass): string[] {
-  if (stated === null || worked === null || Math.abs(stated - worked) <= TOLERANCE_KG) return [];
-  return [`${name} is ${formatKg(stated)}, but ${formula} is ${formatKg(worked)}.`];
+function errorOf(sum: SumError['sum'], statedKg: Mass, workedKg: Mass): SumError[] {
+  if (statedKg === null || workedKg === null) return [];
+  return Math.abs(statedKg - workedKg) > TOLERANCE_KG ? [{ sum, statedKg, workedKg }] : [];
 }
 
 // These hold in any sound plan, so a failure is the best sign of a producer that is being misread.
-export function sumErrorsOf(masses: Masses): string[] {
+export function sumErrorsOf(masses: Masses): SumError[] {
   const { zfwKg, towKg, lwKg, blockFuelKg, taxiFuelKg, tripFuelKg } = masses;
   const takeoffFuelKg = takeoffFuelOf(masses);
   return [
-    ...errorOf('Block fuel', blockFuelKg, 'takeoff fuel plus taxi fuel', plus(takeoffFuelKg, taxiFuelKg)),
-    ...errorOf(
-      'Takeoff fuel',
-      takeoffFuelKg,
-      'the sum of trip, reserve and extra fuel',
-      listedFuelOf(masses),
-    ),
-    ...errorOf('Takeoff weight', towKg, 'zero fuel weight plus takeoff fuel', plus(zfwKg, takeoffFuelKg)),
-    ...errorOf('Landing weight', lwKg, 'takeoff weight less trip fuel', minus(towKg, tripFuelKg)),
+    ...errorOf('blockFuel', blockFuelKg, plus(takeoffFuelKg, taxiFuelKg)),
+    ...errorOf('takeoffFuel', takeoffFuelKg, listedFuelOf(masses)),
+    ...errorOf('takeoffWeight', towKg, plus(zfwKg, takeoffFuelKg)),
+    ...errorOf('landingWeight', lwKg, minus(towKg, tripFuelKg)),
   ];
 }

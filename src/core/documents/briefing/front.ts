@@ -9,17 +9,17 @@ import { crewSignOffs } from '@/core/records/flight/sign-off';
 import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
 
 export function flightFacts({
-  revision: { flight, plan },
+  revision: { header, plan },
   pilotName,
   isCancelled,
 }: BriefingPdfData): Content {
   return [
     isCancelled && warning('Operations have cancelled this flight.'),
     facts({
-      'Scheduled departure': formatFullInstant(flight.etdUtc),
-      'Scheduled arrival': flight.staUtc && formatFullInstant(flight.staUtc),
+      'Scheduled departure': formatFullInstant(header.etdUtc),
+      'Scheduled arrival': header.staUtc && formatFullInstant(header.staUtc),
       'Air time': plannedAirTime(plan),
-      Alternates: flight.altIcaos.join(', ') || 'None',
+      Alternates: header.altIcaos.join(', ') || 'None',
       Registration: plan.registration,
       'Aircraft type': plan.aircraftType,
       [`${planName(plan)}, computed`]: plan.computedUtc && formatDayAndTime(plan.computedUtc),

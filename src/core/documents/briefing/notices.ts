@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { NoticeGroups, RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { BRAKING_WORDS, runwayCodesOf, type RunwayCodes } from '@/core/aviation/notices/runway-codes';
 import { describeValidity } from '@/core/aviation/notices/validity';
@@ -80,7 +81,9 @@ export function sigmetSection(data: BriefingPdfData): Markup {
     coverageLine('SIGMET', coverage.SIGMET, data.now),
     sigmets.map(({ sigmet, isInForce }) =>
       item(
-        [sigmet.hazard, !isInForce && markup` <small>(${NOT_IN_FORCE})</small>`],
+        isInForce
+          ? [flag(alertOfSigmet(sigmet)), ' ', sigmet.hazard]
+          : markup`${sigmet.hazard} <small>(${NOT_IN_FORCE})</small>`,
         [sigmet.fir, describeValidity(sigmet)],
         markup`<pre>${sigmet.text}</pre>`,
       ),

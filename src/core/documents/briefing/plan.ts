@@ -1,12 +1,16 @@
 import { mapValues } from 'es-toolkit';
 
-import { formatDifference } from '@/core/aviation/figures';
-import { fuelBreakdown, TRIP_FUEL_CAVEAT, type FuelLine } from '@/core/aviation/fuel/fuel-wording';
-import { checkLimits, limitWarnings, type LimitCheck } from '@/core/aviation/fuel/limits';
+import {
+  fuelBreakdown,
+  limitWarnings,
+  TRIP_FUEL_CAVEAT,
+  type FuelLine,
+} from '@/core/aviation/fuel/fuel-wording';
+import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass, formatMassDifference } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
-import { plannedDistance, plannedLevels } from '@/core/aviation/plan/plan-wording';
+import { describeSumErrors, plannedDistance, plannedLevels } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import {
   caution,
@@ -25,20 +29,20 @@ import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
 
 function fuelRow({ label, kg, detail, kind }: FuelLine): Content[] {
-  if (kind === 'total') return [markup`<b>${label}</b>`, markup`<b>${formatKg(kg)}</b>`];
-  if (kind === 'item') return [label, formatKg(kg)];
+  if (kind === 'total') return [markup`<b>${label}</b>`, markup`<b>${formatMass(kg)}</b>`];
+  if (kind === 'item') return [label, formatMass(kg)];
   return [
     markup`<small>&emsp;${label}${detail && `, ${detail}`}</small>`,
-    markup`<small>${formatKg(kg)}</small>`,
+    markup`<small>${formatMass(kg)}</small>`,
   ];
 }
 
 function limitRow({ label, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): Content[] {
   return [
     label,
-    markup`<b>${formatKg(valueKg)}</b>`,
-    markup`${formatKg(limitKg)}<br /><small>${limitLabel}</small>`,
-    spareKg === null ? 'not checked' : formatDifference(spareKg, 'kg'),
+    markup`<b>${formatMass(valueKg)}</b>`,
+    markup`${formatMass(limitKg)}<br /><small>${limitLabel}</small>`,
+    spareKg === null ? 'not checked' : formatMassDifference(spareKg),
   ];
 }
 
@@ -57,7 +61,7 @@ export function planSection({ revision: { plan } }: BriefingPdfData): Markup {
       ${table(figureColumns('Limits', 'Planned', 'Limit', 'Margin'), checkLimits(figures, plan).map(limitRow))}
     </div>`,
     limitWarnings(figures, plan).map(warning),
-    plan.sumFaults.map(caution),
+    describeSumErrors(plan).map(caution),
   );
 }
 
@@ -72,7 +76,7 @@ function recalculationItem(recalc: EntryOf<'recalc'>, plan: FlightPlan): Markup 
   };
   return markup`<div class="item">
     <p>${formatDayAndTime(recalc.madeUtc)} by ${recalc.ownerName}</p>
-    ${facts(mapValues(figures, formatKg), 6)}
+    ${facts(mapValues(figures, formatMass), 6)}
     ${limitWarnings(recalc, plan).map(warning)}
   </div>`;
 }

@@ -37,17 +37,17 @@ export function isBriefingDocument({ name }: XmlElement): boolean {
   return READERS.has(name);
 }
 
-export function flightOfDocument(document: XmlElement): ContentPart {
+export function flightKeyOf(document: XmlElement): ContentPart {
   const { flightNumber, date, depIcao, destIcao } = readFlightKey(document);
   return flightNumber && date && depIcao && destIcao
-    ? { flight: { flightNumber, date, depIcao, destIcao } }
+    ? { flightKey: { flightNumber, date, depIcao, destIcao } }
     : {};
 }
 
 function readBriefingDocument(document: XmlElement): ContentPart {
   const read = READERS.get(document.name);
   if (!read) return { skipped: [`Chocks does not read <${document.name}> documents`] };
-  return { ...read(document), ...flightOfDocument(document) };
+  return { ...read(document), ...flightKeyOf(document) };
 }
 
 // Every document in one XML file. An envelope may hold a plan together with its weather and notices.

@@ -20,7 +20,7 @@ export type ChartFile = {
 export type FileContent = {
   plan: PlanFile | null;
   // The flight that the FIRs, airfields and charts belong to, where the file says
-  flight: FlightKey | null;
+  flightKey: FlightKey | null;
   // Those of the plan and of every other document, together
   firs: string[];
   airfields: Airfield[];
@@ -50,7 +50,7 @@ export function readAlone(where: string | null, read: () => ContentPart): Conten
 export function mergeContent(parts: ContentPart[]): FileContent {
   return {
     plan: parts.find(({ plan }) => plan)?.plan ?? null,
-    flight: parts.find(({ flight }) => flight)?.flight ?? null,
+    flightKey: parts.find(({ flightKey }) => flightKey)?.flightKey ?? null,
     firs: uniq(parts.flatMap(({ firs = [] }) => firs)),
     airfields: mergeAirfields(parts.flatMap(({ airfields = [] }) => airfields)),
     weather: parts.flatMap(({ weather = [] }) => weather),
@@ -65,11 +65,11 @@ export function mergeContent(parts: ContentPart[]): FileContent {
 
 // The plan names the flight and gives the roles. The documents that came with it add places.
 export function withPlan(plan: PlanFile, others: FileContent): FileContent {
-  const { flight, firs, airfields } = plan.document;
+  const { header, firs, airfields } = plan.document;
   return {
     ...others,
     plan,
-    flight: pick(flight, ['flightNumber', 'date', 'depIcao', 'destIcao']),
+    flightKey: pick(header, ['flightNumber', 'date', 'depIcao', 'destIcao']),
     firs: union(others.firs, firs),
     airfields: withFurtherAirfields(airfields, others.airfields),
   };

@@ -5,7 +5,7 @@ import { binaryFormatOf, decodeText, isText } from '@/core/readers/files/bytes';
 import { checkSize } from '@/core/readers/files/limits';
 import { unpackFolder, type Member } from '@/core/readers/files/unpack-folder';
 import { isXml, parseXml, type XmlElement } from '@/core/readers/files/xml-tree';
-import { flightOfDocument, readDocuments } from '@/core/readers/folder/briefing-documents';
+import { flightKeyOf, readDocuments } from '@/core/readers/folder/briefing-documents';
 import { mergeContent, readAlone, withPlan, type ContentPart } from '@/core/readers/folder/file-content';
 import { describeCharts, type Attachment } from '@/core/readers/folder/folder-charts';
 import { newestPlan } from '@/core/readers/plan/read-plan-file';
@@ -18,7 +18,7 @@ type MemberContent = ContentPart & {
 
 function readXmlMember(name: string, xml: string): MemberContent {
   const root = parseXml(xml);
-  if (root.name === 'EFUSUB') return { ...flightOfDocument(root), tableOfContents: root };
+  if (root.name === 'EFUSUB') return { ...flightKeyOf(root), tableOfContents: root };
   // A folder that was edited and zipped again fails its hashes, so only the zip's own checksums are used.
   if (root.name === 'hashfilelist') return {};
 

@@ -9,7 +9,7 @@ import { kgOf, minutesOf, wholeOrNull } from '@/core/readers/files/xml-values';
 import { airfieldOf, icaoOf, isDestinationAlternate } from '@/core/readers/plan/airfields';
 import { roundMasses, roundReserveParts } from '@/core/readers/plan/rounding';
 
-type PlanMasses = Pick<FlightPlan, Extract<keyof FlightPlan, `${string}Kg`> | 'reserveParts' | 'sumFaults'>;
+type PlanMasses = Pick<FlightPlan, Extract<keyof FlightPlan, `${string}Kg`> | 'reserveParts' | 'sumErrors'>;
 
 const ADDITIONAL_FUEL_PATHS = ['AdditionalFuels/AdditionalFuel', 'ContingencySavingsAdditionalFuel'];
 const EXTRA_FUEL_PATHS = [
@@ -95,6 +95,6 @@ export function readMasses(plan: XmlElement): PlanMasses {
       finalReserveMinutes: minutesOf(textAt(finalReserve, 'Duration/Value')),
     },
     // From whole kilograms, so that the crew get the same sum from the figures on screen
-    sumFaults: sumErrorsOf(rounded),
+    sumErrors: sumErrorsOf(rounded),
   };
 }

@@ -26,7 +26,7 @@ function planFileOf(xml: string): PlanFile {
 
 // A folder may keep a flight's earlier plans beside the current one.
 export function newestPlan(plans: PlanFile[]): PlanFile | null {
-  const flights = uniq(plans.map(({ document }) => describeFlightKey(document.flight)));
+  const flights = uniq(plans.map(({ document }) => describeFlightKey(document.header)));
   if (flights.length > 1) throw new Refusal(`The folder holds more than one flight: ${flights.join(', ')}.`);
   return orderBy(plans, [({ document }) => document.plan.computedUtc ?? ''], ['desc'])[0] ?? null;
 }

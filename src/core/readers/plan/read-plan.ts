@@ -14,6 +14,9 @@ import { readMasses } from '@/core/readers/plan/masses';
 import { readTimes } from '@/core/readers/plan/times';
 import { cruiseLevelsOf, readRouteFirs, readWaypoints } from '@/core/readers/plan/waypoints';
 
+// Raise it when the reader gives more, or gives it better. Stored plans are then read again from their XML.
+export const READER_VERSION = 2;
+
 const INVALID_PLAN = 'Invalid flight plan file';
 
 // Every refusal of a plan has the same first line, and its cause on the second.
@@ -85,7 +88,7 @@ function readPlanElement(plan: XmlElement): PlanDocument {
   const levels = cruiseLevelsOf(points, waypoints);
 
   return validated({
-    flight: { flightNumber, date, depIcao, destIcao, altIcaos, etdUtc, staUtc, planSource: sourceOf(plan) },
+    header: { flightNumber, date, depIcao, destIcao, altIcaos, etdUtc, staUtc, planSource: sourceOf(plan) },
     plan: {
       ofpNumber: attribute(plan, 'flightPlanId'),
       computedUtc: instantOf(attribute(plan, 'computedTime')),

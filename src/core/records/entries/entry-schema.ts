@@ -34,6 +34,10 @@ const entryHeaderSchema = z.object({
   sequence: z.int().min(0).max(1e15),
 });
 
+// Enough to file an entry under, even one of a kind that this version can't read
+export const rawEntrySchema = entryHeaderSchema.loose();
+export type RawEntry = z.infer<typeof rawEntrySchema>;
+
 export const entrySchema = entryHeaderSchema.and(entryBodySchema);
 export type Entry = z.infer<typeof entrySchema>;
 

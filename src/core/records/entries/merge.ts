@@ -1,3 +1,4 @@
+import { mergeKeyOf } from '@/core/records/entries/entry-kinds';
 import type { Entry, EntryKind, EntryOf } from '@/core/records/entries/entry-schema';
 
 // Ids break ties, so every phone and the server put the same entries in the same order.
@@ -17,7 +18,6 @@ export function entriesOfKind<Kind extends EntryKind>(
 export function latestEntries<Kind extends EntryKind>(
   entries: readonly Entry[],
   kind: Kind,
-  keyOf: (entry: EntryOf<Kind>) => string,
 ): Map<string, EntryOf<Kind>> {
-  return new Map(entriesOfKind(entries, kind).map((entry) => [keyOf(entry), entry]));
+  return new Map(entriesOfKind(entries, kind).map((entry) => [mergeKeyOf(entry), entry]));
 }

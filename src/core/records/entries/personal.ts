@@ -12,7 +12,7 @@ export function opsNoticesInForce(
   ownEntries: readonly Entry[],
   now: Instant,
 ): MarkedOpsNotice[] {
-  const marks = latestEntries(ownEntries, 'readMark', (mark) => `${mark.noticeId}/${mark.version}`);
+  const marks = latestEntries(ownEntries, 'readMark');
   return notices
     .filter(({ expiresUtc }) => expiresUtc === null || expiresUtc > now)
     .map((notice) => ({ ...notice, isRead: marks.get(`${notice.id}/${notice.version}`)?.isRead ?? false }));
@@ -21,8 +21,8 @@ export function opsNoticesInForce(
 // The company's minima, which always cover every airfield, then the pilot's overrides.
 export function minimaInUse(company: readonly Minima[], ownEntries: readonly Entry[]): Minima[] {
   const defaults = company.some(({ icao }) => icao === ANY_AIRFIELD) ? [] : [DEFAULT_MINIMA];
-  const overrides = [...latestEntries(ownEntries, 'minima', ({ icao }) => icao).values()].flatMap(
-    ({ icao, value }): Minima[] => (value ? [{ ...value, scope: 'user', icao }] : []),
+  const overrides = [...latestEntries(ownEntries, 'minima').values()].flatMap(({ icao, value }): Minima[] =>
+    value ? [{ ...value, scope: 'user', icao }] : [],
   );
   return [...defaults, ...company, ...overrides];
 }

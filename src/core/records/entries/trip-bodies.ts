@@ -58,7 +58,7 @@ export const delaySchema = z.object({
 });
 
 // Named by ident and occurrence, so an actual stays with its waypoint when the plan is replaced.
-const waypointPlace = { ident: z.string().min(1), occurrence: z.int().min(1) };
+const waypointId = { ident: z.string().min(1), occurrence: z.int().min(1) };
 
 // A null value clears the field or deletes the record.
 export const tripBodySchemas = [
@@ -70,8 +70,8 @@ export const tripBodySchemas = [
     revisionId: idSchema,
   }),
   z.object({ kind: z.literal('fuel'), field: z.enum(FUEL_FIELDS), value: kgSchema.nullable() }),
-  z.object({ kind: z.literal('waypointTime'), ...waypointPlace, value: instantSchema.nullable() }),
-  z.object({ kind: z.literal('waypointFuel'), ...waypointPlace, value: kgSchema.nullable() }),
+  z.object({ kind: z.literal('waypointTime'), ...waypointId, value: instantSchema.nullable() }),
+  z.object({ kind: z.literal('waypointFuel'), ...waypointId, value: kgSchema.nullable() }),
   z.object({ kind: z.literal('delay'), delayId: idSchema, value: delaySchema.nullable() }),
   z.object({ kind: z.literal('arrival'), value: icaoSchema.nullable() }),
   z.object({
@@ -81,3 +81,14 @@ export const tripBodySchemas = [
   }),
   z.object({ kind: z.literal('close') }),
 ] as const;
+
+export type WaypointId = { ident: string; occurrence: number };
+
+export function waypointKey({ ident, occurrence }: WaypointId): string {
+  return `${occurrence}-${ident}`;
+}
+
+// "NILUG", and "NILUG (2)" when the route passes it again
+export function waypointLabel({ ident, occurrence }: WaypointId): string {
+  return occurrence === 1 ? ident : `${ident} (${occurrence})`;
+}

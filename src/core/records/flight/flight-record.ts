@@ -1,10 +1,9 @@
-import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema } from '@/core/aviation/codes';
-import { flightHeaderSchema, type FlightKey } from '@/core/aviation/plan/plan-schema';
+import { flightHeaderSchema, planRevisionSchema, type FlightKey } from '@/core/aviation/plan/plan-schema';
 import { instantSchema } from '@/core/aviation/time';
-import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { FORMAT, migrate } from '@/core/records/flight/migrations';
 
 const revisionSummarySchema = z.object({
   revisionId: idSchema,
@@ -19,6 +18,7 @@ export type RevisionSummary = z.infer<typeof revisionSummarySchema>;
 // The state is not stored: it is worked out from the entries.
 export const flightRecordSchema = flightHeaderSchema.extend({
   id: idSchema,
+  format: z.int(),
   // The pilot who imported the flight, or null when ops published it
   ownerId: idSchema.nullable(),
   crewIds: z.array(idSchema),
@@ -33,40 +33,23 @@ export const flightRecordSchema = flightHeaderSchema.extend({
 });
 export type Flight = z.infer<typeof flightRecordSchema>;
 
-// The revisions that this pilot flies, oldest first. With null, those of the flight's owner.
-export function revisionsFor(flight: Flight, pilotId: string | null): RevisionSummary[] {
-  return flight.revisions.filter(({ onlyForId }) => onlyForId === null || onlyForId === pilotId);
-}
+// For what comes out of storage, in whichever format it went in
+export const storedFlightSchema = z.preprocess((stored) => migrate('flight', stored), flightRecordSchema);
+export const storedPlanSchema = z.preprocess((stored) => migrate('plan', stored), planRevisionSchema);
 
-export function currentRevision(flight: Flight, pilotId: string | null): RevisionSummary {
-  const newest = revisionsFor(flight, pilotId).at(-1);
-  if (!newest) throw new Error(`Flight ${flight.id} has no plan`);
-  return newest;
-}
-
-export function withRevision(flight: Flight, summary: RevisionSummary): Flight {
-  if (flight.revisions.some(({ revisionId }) => revisionId === summary.revisionId)) return flight;
-  const revised = { ...flight, revisions: sortBy([...flight.revisions, summary], ['issuedUtc']) };
-  return { ...revised, ...currentRevision(revised, null).header };
-}
-
-// The phone shows an import with this before it is sent, and the server stores the same result.
-export function withImport(flight: Flight | null, flightId: string, entry: EntryOf<'import'>): Flight {
-  const { id: revisionId, ownerId, issuedUtc, header } = entry;
-  if (flight) {
-    const onlyForId = flight.ownerId === ownerId ? null : ownerId;
-    return withRevision(flight, { revisionId, issuedUtc, onlyForId, header });
-  }
+export function newFlight(id: string, ownerId: string | null, first: RevisionSummary): Flight {
+  const crewIds = ownerId ? [ownerId] : [];
   return {
-    ...header,
-    id: flightId,
+    ...first.header,
+    id,
+    format: FORMAT,
     ownerId,
-    crewIds: [ownerId],
-    everCrewIds: [ownerId],
-    revisions: [{ revisionId, issuedUtc, onlyForId: null, header }],
+    crewIds,
+    everCrewIds: crewIds,
+    revisions: [first],
     isCancelled: false,
     receivedUtc: null,
-    lastUpdatedUtc: issuedUtc,
+    lastUpdatedUtc: first.issuedUtc,
   };
 }
 

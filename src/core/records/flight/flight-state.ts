@@ -1,5 +1,5 @@
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { signOffBy } from '@/core/records/flight/sign-off';
+import { tripLogOf } from '@/core/records/trip/trip-log';
 
 export type FlightState = 'assigned' | 'briefed' | 'signedOff' | 'inProgress' | 'closed';
 
@@ -11,25 +11,24 @@ export const STATE_LABELS: Record<FlightState, string> = {
   closed: 'Closed',
 };
 
-type Standpoint = {
-  pilotId: string;
-  revisionId: string;
-  // An update has succeeded since this revision came.
-  isBriefed: boolean;
-};
-
-export function hasClose(entries: readonly Entry[]): boolean {
+function hasClose(entries: readonly Entry[]): boolean {
   return entries.some((entry) => entry.kind === 'close');
 }
 
-// Clearing the time afterwards does not undo it, because a state only moves forward.
-export function hasGoneOffBlock(entries: readonly Entry[]): boolean {
-  return entries.some((entry) => entry.kind === 'time' && entry.field === 'offBlockUtc' && entry.value);
+// It follows what stands, so clearing a mistaken off-block takes the flight back.
+export function hasLeft(entries: readonly Entry[]): boolean {
+  return tripLogOf(entries).offBlockUtc !== null || hasClose(entries);
 }
 
-export function flightState(entries: readonly Entry[], standpoint: Standpoint): FlightState {
+// On a phone these are its pilot's. In a report they are those of whichever pilot has come furthest.
+type BriefingProgress = { isBriefed: boolean; isSigned: boolean };
+
+export function flightState(
+  entries: readonly Entry[],
+  { isBriefed, isSigned }: BriefingProgress,
+): FlightState {
   if (hasClose(entries)) return 'closed';
-  if (hasGoneOffBlock(entries)) return 'inProgress';
-  if (signOffBy(entries, standpoint.pilotId, standpoint.revisionId)) return 'signedOff';
-  return standpoint.isBriefed ? 'briefed' : 'assigned';
+  if (hasLeft(entries)) return 'inProgress';
+  if (isSigned) return 'signedOff';
+  return isBriefed ? 'briefed' : 'assigned';
 }

@@ -4,7 +4,8 @@ import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute } from '@/core/aviation/time';
 import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
-import { revisionsFor, type Flight } from '@/core/records/flight/flight-record';
+import type { Flight } from '@/core/records/flight/flight-record';
+import { revisionsFor } from '@/core/records/flight/revisions';
 
 export type FlightHistory = { flight: Flight; revisions: readonly PlanRevision[]; entries: readonly Entry[] };
 

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { isSharedKind } from '@/core/records/entries/entry-kinds';
 import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
 import type { Flight } from '@/core/records/flight/flight-record';
 
@@ -25,7 +26,7 @@ export function countedEntries(
     if (error) {
       const reason = error.issues.map(({ path, message }) => [...path, message].join(': ')).join('; ');
       skipped.push({ id, pilotId: ownerId, reason });
-    } else if (entry.flightId === flight.id) {
+    } else if (entry.flightId === flight.id && isSharedKind(entry.kind)) {
       entries.push(entry);
     }
   }

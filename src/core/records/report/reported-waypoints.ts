@@ -1,4 +1,4 @@
-import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
+import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
@@ -15,8 +15,7 @@ export type ReportedWaypoint = {
   fobKg: number | null;
   differenceKg: number | null;
   expectedLandingKg: number | null;
-  // "Below final reserve (1,100 kg)"
-  shortfall: string | null;
+  shortOf: ReserveLimit | null;
 };
 
 export function reportedWaypoints(document: PlanDocument, entries: readonly Entry[]): ReportedWaypoint[] {
@@ -30,6 +29,6 @@ export function reportedWaypoints(document: PlanDocument, entries: readonly Entr
     fobKg: row.actualKg,
     differenceKg: fuelCheck?.differenceKg ?? null,
     expectedLandingKg: fuelCheck?.expectedLandingKg ?? null,
-    shortfall: fuelCheck?.shortOf ? describeShortfall(fuelCheck.shortOf) : null,
+    shortOf: fuelCheck?.shortOf ?? null,
   }));
 }

@@ -1,13 +1,10 @@
 import type { PartName } from '@/core/aviation/briefing/parts';
 import { cutToMinute, type Instant } from '@/core/aviation/time';
 import { entriesOfKind } from '@/core/records/entries/merge';
-import { hasClose } from '@/core/records/flight/flight-state';
-import {
-  offBlockRecords,
-  offBlockRevision,
-  type FlightHistory,
-} from '@/core/records/flight/off-block-revision';
+import { hasLeft } from '@/core/records/flight/flight-state';
+import { offBlockRevision, type FlightHistory } from '@/core/records/flight/off-block-revision';
 import { signOffBy } from '@/core/records/flight/sign-off';
+import { tripLogOf } from '@/core/records/trip/trip-log';
 
 export type ReportedSignOff = {
   pilotId: string;
@@ -32,7 +29,7 @@ export type SignOffReport = {
 
 export function signOffReport(history: FlightHistory): SignOffReport {
   const { flight, revisions, entries } = history;
-  const offBlockUtc = offBlockRecords(entries).at(-1)?.value ?? null;
+  const { offBlockUtc } = tripLogOf(entries);
 
   const signOffs = entriesOfKind(entries, 'signOff').map((entry) => ({
     pilotId: entry.ownerId,
@@ -45,13 +42,13 @@ export function signOffReport(history: FlightHistory): SignOffReport {
     staleParts: entry.staleParts,
     missingParts: entry.missingParts,
   }));
-  const hasLeft = offBlockUtc !== null || hasClose(entries);
 
   return {
     signOffs,
     unsignedCrewIds: flight.crewIds.filter(
       (pilotId) => !signOffBy(entries, pilotId, offBlockRevision(history, pilotId).revisionId),
     ),
-    leftUnsigned: hasLeft && !signOffs.some((signOff) => signOff.isForFlownPlan && !signOff.isAfterOffBlock),
+    leftUnsigned:
+      hasLeft(entries) && !signOffs.some((signOff) => signOff.isForFlownPlan && !signOff.isAfterOffBlock),
   };
 }

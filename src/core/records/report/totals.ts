@@ -1,7 +1,7 @@
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
 
 import { totalOf } from '@/core/aviation/figures';
-import type { FlightReport } from '@/core/records/report/flight-report';
+import type { FlightReport } from '@/core/records/report/report-types';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 import type { Compared } from '@/core/records/trip/trip-comparison';
 

@@ -18,7 +18,7 @@ export type DelayAccount = {
 
 // In the order that they were added
 export function delaysOf(entries: readonly Entry[]): Delay[] {
-  const latest = [...latestEntries(entries, 'delay', ({ delayId }) => delayId).values()];
+  const latest = [...latestEntries(entries, 'delay').values()];
   return latest.flatMap(({ delayId, value, ownerId, ownerName }) =>
     value ? { id: delayId, ...value, ownerId, ownerName } : [],
   );

@@ -43,7 +43,7 @@ function filledFromLog(waypoint: TripPoint, neighbours: (TripPoint | undefined)[
 
 function filledPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
   const points = tripPoints(document, entries);
-  const landedElsewhere = isDiverted(tripLogOf(entries), document.flight.destIcao);
+  const landedElsewhere = isDiverted(tripLogOf(entries), document.header.destIcao);
   return points.map((point, index) => {
     const neighbours = [points[index - 1], landedElsewhere ? undefined : points[index + 1]];
     return isLogPoint(point) ? point : filledFromLog(point, neighbours);

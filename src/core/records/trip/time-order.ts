@@ -11,19 +11,22 @@ export function areADayApart(first: Instant, second: Instant): boolean {
   return Math.abs(minutesBetween(first, second)) >= minutesInDay;
 }
 
-function errorAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): string | null {
+export type OrderError = {
+  field: TimeFieldName;
+  relation: 'before' | 'after' | 'a day or more from';
+  other: TimeFieldName;
+  otherUtc: Instant;
+};
+
+function errorAgainst(times: LogTimes, field: TimeFieldName, value: Instant | null): OrderError | null {
   for (const other of TIME_FIELDS) {
     const otherUtc = times[other];
     if (other === field || otherUtc === null || value === null) continue;
-    const otherName = TIME_LABELS[other].toLowerCase();
-    if (areADayApart(value, otherUtc)) {
-      return `${TIME_LABELS[field]} can't be a day or more from ${otherName} (${formatFullInstant(otherUtc)})`;
-    }
+    const clash = { field, other, otherUtc };
     const comesFirst = TIME_FIELDS.indexOf(other) < TIME_FIELDS.indexOf(field);
-    if (comesFirst ? value < otherUtc : value > otherUtc) {
-      const limit = `${otherName} (${formatDayAndTime(otherUtc)})`;
-      return `${TIME_LABELS[field]} can't be ${comesFirst ? 'before' : 'after'} ${limit}`;
-    }
+    if (areADayApart(value, otherUtc)) return { ...clash, relation: 'a day or more from' };
+    if (comesFirst && value < otherUtc) return { ...clash, relation: 'before' };
+    if (!comesFirst && value > otherUtc) return { ...clash, relation: 'after' };
   }
   return null;
 }
@@ -33,11 +36,16 @@ export function timeOrderError(
   entries: readonly Entry[],
   field: TimeFieldName,
   value: Instant | null,
-): string | null {
+): OrderError | null {
   return errorAgainst(tripLogOf(entries), field, value);
 }
 
 // Two phones that were each in order can be out of order once their entries meet.
-export function mergedOrderError(times: LogTimes): string | null {
+export function mergedOrderError(times: LogTimes): OrderError | null {
   return TIME_FIELDS.map((field) => errorAgainst(times, field, times[field])).find(Boolean) ?? null;
+}
+
+export function describeOrderError({ field, relation, other, otherUtc }: OrderError): string {
+  const format = relation === 'a day or more from' ? formatFullInstant : formatDayAndTime;
+  return `${TIME_LABELS[field]} can't be ${relation} ${TIME_LABELS[other].toLowerCase()} (${format(otherUtc)})`;
 }

@@ -2,7 +2,7 @@ import { minus } from '@/core/aviation/figures';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, type Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { entriesOfKind, latestEntries } from '@/core/records/entries/merge';
+import { latestEntries } from '@/core/records/entries/merge';
 import type { FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
 
 export type LogTimes = Record<TimeFieldName, Instant | null>;
@@ -19,9 +19,9 @@ export type TripLog = LogTimes & LogFuel & JourneyNotes;
 
 // What the crew has recorded so far. A field that is blank or cleared is null.
 export function tripLogOf(entries: readonly Entry[]): TripLog {
-  const times = latestEntries(entries, 'time', ({ field }) => field);
-  const fuel = latestEntries(entries, 'fuel', ({ field }) => field);
-  const remarks = latestEntries(entries, 'remark', ({ field }) => field);
+  const times = latestEntries(entries, 'time');
+  const fuel = latestEntries(entries, 'fuel');
+  const remarks = latestEntries(entries, 'remark');
   return {
     offBlockUtc: times.get('offBlockUtc')?.value ?? null,
     takeoffUtc: times.get('takeoffUtc')?.value ?? null,
@@ -33,7 +33,7 @@ export function tripLogOf(entries: readonly Entry[]): TripLog {
     fobOnBlockKg: fuel.get('fobOnBlockKg')?.value ?? null,
     upliftKg: fuel.get('upliftKg')?.value ?? null,
     fuelUsedKg: fuel.get('fuelUsedKg')?.value ?? null,
-    arrivalIcao: entriesOfKind(entries, 'arrival').at(-1)?.value ?? null,
+    arrivalIcao: latestEntries(entries, 'arrival').get('arrivalIcao')?.value ?? null,
     extraFuelReason: remarks.get('extraFuelReason')?.value ?? null,
     remarks: remarks.get('remarks')?.value ?? null,
   };
@@ -57,11 +57,11 @@ function toMinute(instant: Instant | null | undefined): Instant | null {
 }
 
 // The log as it would read if the flight went exactly to plan. A plan has no figure for taxi-in or uplift.
-export function plannedLog({ flight, plan, waypoints }: PlanDocument): LogTimes & LogFuel {
+export function plannedLog({ header, plan, waypoints }: PlanDocument): LogTimes & LogFuel {
   const fobTakeoffKg = minus(plan.blockFuelKg, plan.taxiFuelKg);
   const fobLandingKg = minus(fobTakeoffKg, plan.tripFuelKg) ?? waypoints.at(-1)?.plannedFobKg ?? null;
   const planned = {
-    offBlockUtc: toMinute(plan.estimated.offBlockUtc ?? flight.etdUtc),
+    offBlockUtc: toMinute(plan.estimated.offBlockUtc ?? header.etdUtc),
     takeoffUtc: toMinute(plan.estimated.takeoffUtc ?? waypoints[0]?.etoUtc),
     landingUtc: toMinute(plan.estimated.landingUtc ?? waypoints.at(-1)?.etoUtc),
     onBlockUtc: toMinute(plan.estimated.onBlockUtc),

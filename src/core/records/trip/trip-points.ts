@@ -8,11 +8,12 @@ import {
   FUEL_FIELD_AT,
   TIME_FIELDS,
   TIME_LABELS,
+  waypointKey,
+  waypointLabel,
   type TimeFieldName,
+  type WaypointId,
 } from '@/core/records/entries/trip-bodies';
 import { plannedLog } from '@/core/records/trip/trip-log';
-
-type WaypointId = { ident: string; occurrence: number };
 
 // A place where the crew records a time and the fuel on board: one of the log's four, or a waypoint.
 export type TripPoint = {
@@ -29,15 +30,6 @@ export type TripPoint = {
 };
 
 type Actuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'timeEntry' | 'fuelEntry'>;
-
-function waypointKey({ ident, occurrence }: WaypointId): string {
-  return `${occurrence}-${ident}`;
-}
-
-// "NILUG", and "NILUG (2)" when the route passes it again
-export function waypointLabel({ ident, occurrence }: WaypointId): string {
-  return occurrence === 1 ? ident : `${ident} (${occurrence})`;
-}
 
 export function isLogPoint({ id }: TripPoint): boolean {
   return typeof id === 'string';
@@ -61,8 +53,8 @@ function actualsFrom(time: Actuals['timeEntry'] = null, fuel: Actuals['fuelEntry
 // Off-block, takeoff, landing and on-block
 export function logPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
   const planned = plannedLog(document);
-  const times = latestEntries(entries, 'time', ({ field }) => field);
-  const fuel = latestEntries(entries, 'fuel', ({ field }) => field);
+  const times = latestEntries(entries, 'time');
+  const fuel = latestEntries(entries, 'fuel');
   return TIME_FIELDS.map((field) => ({
     key: field,
     label: TIME_LABELS[field],
@@ -76,8 +68,8 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
 type PlannedWaypoint = WaypointId & { etoUtc?: Instant | null; plannedFobKg?: number | null };
 
 function waypointPoints(waypoints: readonly PlannedWaypoint[], entries: readonly Entry[]): TripPoint[] {
-  const times = latestEntries(entries, 'waypointTime', waypointKey);
-  const fuel = latestEntries(entries, 'waypointFuel', waypointKey);
+  const times = latestEntries(entries, 'waypointTime');
+  const fuel = latestEntries(entries, 'waypointFuel');
   return waypoints.map(({ ident, occurrence, etoUtc = null, plannedFobKg = null }) => {
     const id = { ident, occurrence };
     const key = waypointKey(id);

@@ -16,7 +16,12 @@ test('says where a reroute’s fuel starts', () => {
 
 test('repeats a sum that the plan gets wrong, since the result will differ from the plan by it', () => {
   const revision = ofp(1);
-  const faulty = { ...revision, plan: { ...revision.plan, sumFaults: ['Takeoff weight is off.'] } };
+  const unbalanced = {
+    ...revision,
+    plan: { ...revision.plan, sumErrors: [{ sum: 'takeoffWeight', statedKg: 1, workedKg: 9 }] },
+  };
 
-  expect(recalcCautions(AS_PLANNED, faulty)).toEqual(['The plan does not add up. Takeoff weight is off.']);
+  expect(recalcCautions(AS_PLANNED, unbalanced)).toEqual([
+    expect.stringContaining('The plan does not add up. Takeoff weight is 1 kg'),
+  ]);
 });

@@ -1,4 +1,5 @@
-import { checkLimits, limitWarnings } from '@/core/aviation/fuel/limits';
+import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { checkLimits } from '@/core/aviation/fuel/limits';
 import { recalculate } from '@/core/aviation/fuel/recalculate';
 
 const LOAD = { zfwKg: 60_000, blockFuelKg: 12_000, taxiFuelKg: 200 };

@@ -52,7 +52,7 @@ test('2,001 waypoints are refused', () => {
 });
 
 test('64 levels are read', () => {
-  expect(readPlan(planNested(62)).flight.flightNumber).toBe('CK101');
+  expect(readPlan(planNested(62)).header.flightNumber).toBe('CK101');
 });
 
 test('65 levels are refused', () => {

@@ -13,7 +13,7 @@ import {
 test('a plan brings its flight and FIRs', () => {
   expect(contentOf(planXml())).toMatchObject({
     plan: { xml: planXml() },
-    flight: { flightNumber: 'CK101', date: '2027-01-15', depIcao: 'EGPH', destIcao: 'LPFR' },
+    flightKey: { flightNumber: 'CK101', date: '2027-01-15', depIcao: 'EGPH', destIcao: 'LPFR' },
     firs: ['EGPX', 'LPPC'],
     problems: [],
   });
@@ -33,7 +33,7 @@ test('raw text is read as a feed, also when saved as UTF-16', () => {
 
 test('a PDF on its own is a document with no flight', () => {
   expect(contentOf(PDF)).toMatchObject({
-    flight: null,
+    flightKey: null,
     charts: [{ title: null, kind: 'document', format: 'pdf' }],
   });
 });
@@ -50,7 +50,7 @@ test('airspace data on its own gives the FIRs of its flight in flying order', ()
   expect(
     contentOf(documentXml('AirspaceData', entered('EGTT', 'PT20M') + entered('EGPX', 'PT0S'))),
   ).toMatchObject({
-    flight: { flightNumber: 'CK101' },
+    flightKey: { flightNumber: 'CK101' },
     firs: ['EGPX', 'EGTT'],
   });
 });
@@ -66,7 +66,7 @@ test('an envelope gives every document in it', () => {
   const plan = planXml().replace(/<\?xml.*?>/, '');
   const envelope = `<Briefing>${plan}${notamsXml(notam())}${weatherXml(observation('LPFR', 'CAVOK'))}</Briefing>`;
   expect(contentOf(envelope)).toMatchObject({
-    plan: { document: { flight: { flightNumber: 'CK101' } } },
+    plan: { document: { header: { flightNumber: 'CK101' } } },
     notices: [{ location: 'LPFR' }],
     weather: [{ icao: 'LPFR' }],
   });

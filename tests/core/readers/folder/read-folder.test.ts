@@ -112,7 +112,7 @@ test('a damaged document is named, and the rest of the folder is still read', ()
 test('a folder with no plan still says which flight its charts are for', () => {
   expect(contentOf(folderOf({ 'eff.xml': tableOfContents(), 'a.gif': GIF }))).toMatchObject({
     plan: null,
-    flight: { flightNumber: 'CK101', date: '2027-01-15' },
+    flightKey: { flightNumber: 'CK101', date: '2027-01-15' },
     charts: [{ title: 'a' }],
   });
 });

@@ -30,15 +30,15 @@ test('an airfield that is named twice in one role is listed once', () => {
 
 test('alternates are ordered by their sequence as a number', () => {
   const xml = edited(planXml({ alternates: ['LEZL', 'LPPT'] }), ['<Sequence>1', '<Sequence>10']);
-  expect(readPlan(xml).flight.altIcaos).toEqual(['LPPT', 'LEZL']);
+  expect(readPlan(xml).header.altIcaos).toEqual(['LPPT', 'LEZL']);
 });
 
 test('a takeoff alternate is briefed, but is no destination alternate', () => {
-  const { flight, airfields } = readPlan(planXml({ takeoffAlternate: 'EGPF' }));
+  const { header, airfields } = readPlan(planXml({ takeoffAlternate: 'EGPF' }));
   expect(airfields).toContainEqual(
     expect.objectContaining({ icao: 'EGPF', role: 'alt', isTakeoffAlternate: true }),
   );
-  expect(flight.altIcaos).toEqual(['LEZL']);
+  expect(header.altIcaos).toEqual(['LEZL']);
 });
 
 test('an airport that only the ETOPS summary names is en route', () => {

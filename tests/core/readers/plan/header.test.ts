@@ -6,7 +6,7 @@ import { edited, wholeElement } from '../../../support/arinc-documents';
 const withoutDeclaration = edited(planXml(), [/<\?xml.*?>/, '']);
 
 test('the flight is read from the header', () => {
-  expect(readPlan(planXml()).flight).toEqual({
+  expect(readPlan(planXml()).header).toEqual({
     flightNumber: 'CK101',
     date: '2027-01-15',
     depIcao: 'EGPH',
@@ -41,7 +41,7 @@ test('an OFP number keeps its leading zeros', () => {
 
 test('a version that nobody has seen is still read', () => {
   const xml = edited(planXml(), ['versionNumber="2"', 'versionNumber="9"']);
-  expect(readPlan(xml).flight.planSource).toBe('ARINC 633-9');
+  expect(readPlan(xml).header.planSource).toBe('ARINC 633-9');
 });
 
 test('a plan made in flight is marked as a reroute', () => {
@@ -81,11 +81,11 @@ test.each([
   ['call sign', '<FlightNumber number="007">', 'CHK101'],
 ])('a placeholder flight number gives way to the %s', (_, opening, flightNumber) => {
   const xml = edited(planXml(), ['>CK101<', '>__007<'], ['<FlightNumber>', opening]);
-  expect(readPlan(xml).flight.flightNumber).toBe(flightNumber);
+  expect(readPlan(xml).header.flightNumber).toBe(flightNumber);
 });
 
 test('a date with a zone keeps only its day', () => {
-  expect(readPlan(edited(planXml(), ['"2027-01-15"', '"2027-01-15Z"'])).flight.date).toBe('2027-01-15');
+  expect(readPlan(edited(planXml(), ['"2027-01-15"', '"2027-01-15Z"'])).header.date).toBe('2027-01-15');
 });
 
 test.each(

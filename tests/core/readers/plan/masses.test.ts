@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { formatKg } from '@/core/aviation/mass';
+import { formatMass } from '@/core/aviation/mass';
+import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
 import { readPlan } from '@/core/readers/plan/read-plan';
 
 import { planXml } from '../../../../dev/demo/plan-xml';
@@ -29,7 +30,7 @@ describe('weights and fuel', () => {
       reserveFuelKg: 2500,
       extraFuelKg: 1300,
       tankCapacityKg: 19_000,
-      sumFaults: [],
+      sumErrors: [],
     });
   });
 
@@ -68,7 +69,7 @@ describe('weights and fuel', () => {
       blockFuelKg: null,
       reserveFuelKg: null,
       tankCapacityKg: null,
-      sumFaults: [],
+      sumErrors: [],
     });
   });
 });
@@ -142,12 +143,12 @@ describe("the plan's own sums", () => {
       'Takeoff weight is 71,800 kg, but zero fuel weight plus takeoff fuel is 72,100 kg.',
     ],
     ['>63800<', '>63000<', 'Landing weight is 63,000 kg, but takeoff weight less trip fuel is 63,800 kg.'],
-  ])('changing %s to %s is reported', (stated, changed, fault) => {
-    expect(planOf([stated, changed]).sumFaults).toEqual([fault]);
+  ])('changing %s to %s is reported', (stated, changed, error) => {
+    expect(describeSumErrors(planOf([stated, changed]))).toEqual([error]);
   });
 
   test("a planner's own rounding is not reported", () => {
-    expect(planOf(['>60000<', '>60002<']).sumFaults).toEqual([]);
+    expect(planOf(['>60000<', '>60002<']).sumErrors).toEqual([]);
   });
 
   test.each([60_001, 60_300])(
@@ -218,5 +219,7 @@ test('pounds may be written LBS', () => {
 test('a sum that fails in pounds is worded from the kilograms that the crew see', () => {
   const plan = planOf([/unit="kg"/g, 'unit="lb"'], ['>60000<', '>60601<']);
   const workedKg = plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg;
-  expect(plan.sumFaults).toEqual([expect.stringContaining(`takeoff fuel is ${formatKg(workedKg)}`)]);
+  expect(describeSumErrors(plan)).toEqual([
+    expect.stringContaining(`takeoff fuel is ${formatMass(workedKg)}`),
+  ]);
 });

@@ -1,14 +1,30 @@
-import { formatCount } from '@/core/aviation/figures';
+import { BLANK } from '@/core/aviation/figures';
+import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime, formatFullInstant } from '@/core/aviation/time-format';
-import { caution, facts, labelled, paragraph, section, table, type Column } from '@/core/documents/blocks';
-import { fuelSection, navLogSection, timesSection } from '@/core/documents/journey-log/figures';
+import {
+  facts,
+  figureColumns,
+  flag,
+  labelled,
+  paragraph,
+  section,
+  table,
+  type Column,
+} from '@/core/documents/blocks';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import { mastheadOf, titleOf, type Naming } from '@/core/documents/naming';
 import { pageHtml } from '@/core/documents/page';
 import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
-import type { FlightReport } from '@/core/records/report/flight-report';
-import type { ReportedSignOff } from '@/core/records/report/sign-offs';
+import {
+  fuelRows,
+  timeRows,
+  WAYPOINT_HEADINGS,
+  waypointCells,
+  type ReportRow,
+} from '@/core/records/report/report-rows';
+import type { FlightReport } from '@/core/records/report/report-types';
+import { describeFlag, describeSignOff } from '@/core/records/report/report-wording';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 
 const DELAY_COLUMNS: Column[] = [
@@ -33,18 +49,14 @@ function flightFacts(report: FlightReport): Markup {
   });
 }
 
-function delaysSection({ delays, unexplainedMinutes }: FlightReport): Markup {
+function delaysSection({ delays }: FlightReport): Markup {
   const rows = delays.map(({ code, minutes, remark }) => [
     markup`<b>${code}</b>`,
     delayCodeMeaning(code),
     remark,
     `${minutes} min`,
   ]);
-  return section(
-    'Delays',
-    rows.length > 0 ? table(DELAY_COLUMNS, rows) : paragraph('None recorded.'),
-    unexplainedMinutes > 0 && caution(`${unexplainedMinutes} min of the late departure not explained.`),
-  );
+  return section('Delays', rows.length > 0 ? table(DELAY_COLUMNS, rows) : paragraph('None recorded.'));
 }
 
 function remarksSection({ journey: { extraFuelReason, remarks } }: FlightReport): Markup {
@@ -56,54 +68,54 @@ function remarksSection({ journey: { extraFuelReason, remarks } }: FlightReport)
   );
 }
 
-function signOffLine({
-  name,
-  crewRole,
-  signedUtc,
-  isForFlownPlan,
-  isAfterOffBlock,
-}: ReportedSignOff): Markup {
-  const details = [
-    `${name}, ${crewRole}`,
-    formatDayAndTime(signedUtc),
-    isAfterOffBlock && 'after off-block',
-    !isForFlownPlan && 'for another plan',
-  ];
-  return labelled('Briefing signed', details.filter(Boolean).join(' · '));
-}
-
-function crewSection({ signOffs, leftUnsigned, closed, receivedUtc, skippedEntries }: FlightReport): Markup {
+function crewSection({ signOffs, closed, receivedUtc }: FlightReport): Markup {
   return section(
     'Sign-off and close',
-    signOffs.map(signOffLine),
-    leftUnsigned && caution('The flight left with its briefing unsigned.'),
+    signOffs.map((signOff) => labelled('Briefing signed', describeSignOff(signOff))),
     labelled('Flight closed', closed && `${closed.pilotName} · ${formatDayAndTime(closed.closedUtc)}`),
     labelled('Received by the ground', receivedUtc ? formatDayAndTime(receivedUtc) : 'not yet'),
-    skippedEntries.length > 0 &&
-      caution(`Left out as invalid: ${formatCount(skippedEntries.length, 'entry', 'entries')}.`),
   );
 }
 
-function disagreementsSection({ disagreements }: FlightReport): Content {
-  const lines = disagreements.map(({ subject, values }) =>
-    labelled(subject, values.map(({ text, pilotName }) => `${text} (${pilotName})`).join(', ')),
-  );
-  return (
-    lines.length > 0 &&
-    section('Where the pilots differ', lines, paragraph('This log uses the first of each.'))
-  );
+function flagsSection({ flags }: FlightReport): Content {
+  const rows = flags.map((raised) => [flag(raised.level), describeFlag(raised)]);
+  return rows.length > 0 && section('To check', table([{ kind: 'narrow' }, { kind: 'text' }], rows));
+}
+
+function figuresSection(title: string, rows: ReportRow[]): Markup {
+  const cells = rows.map(({ label, planned, actual, difference }) => [
+    label,
+    planned ?? BLANK,
+    actual === null ? 'not recorded' : markup`<b>${actual}</b>`,
+    difference ?? BLANK,
+  ]);
+  return section(title, table(figureColumns('', 'Planned', 'Actual', 'Difference'), cells));
+}
+
+function navLogSection({ navLog }: FlightReport): Markup {
+  const rows = navLog.map((waypoint) => [
+    [
+      markup`<b>${waypoint.ident}</b>`,
+      waypoint.status === 'unmatched' && markup` <small>no longer in the plan</small>`,
+      waypoint.shortOf &&
+        markup`<br />${flag(waypoint.shortOf.level, 'Fuel')} <small>${describeShortfall(waypoint.shortOf)}</small>`,
+    ],
+    ...waypointCells(waypoint),
+  ]);
+  return section('NavLog', table(figureColumns('Waypoint', ...WAYPOINT_HEADINGS), rows));
 }
 
 export function journeyLogHtml(report: FlightReport, naming: Naming): string {
   return pageHtml(titleOf(naming), [
     mastheadOf(naming),
     flightFacts(report),
-    timesSection(report),
-    fuelSection(report),
+    flagsSection(report),
+    figuresSection('Times', timeRows(report, 'wide')),
+    figuresSection('Fuel', fuelRows(report, 'wide')),
     delaysSection(report),
     remarksSection(report),
     crewSection(report),
-    disagreementsSection(report),
+
     navLogSection(report),
   ]);
 }

@@ -1,0 +1,60 @@
+import { compact } from 'es-toolkit';
+import type { z } from 'zod';
+
+import { formatMass } from '@/core/aviation/mass';
+import { formatDayAndTime } from '@/core/aviation/time-format';
+import { ANY_AIRFIELD } from '@/core/aviation/weather/minima';
+import type { Entry, EntryKind, EntryOf } from '@/core/records/entries/entry-schema';
+import {
+  delaySchema,
+  FUEL_LABELS,
+  JOURNEY_LABELS,
+  TIME_LABELS,
+  waypointLabel,
+} from '@/core/records/entries/trip-bodies';
+
+// "Takeoff" and "7 Jan 10:15Z". An entry with no value to show has only its subject.
+export type EntryWords = { subject: string; text?: string };
+
+function orCleared<Value>(value: Value | null, format: (value: Value) => string = String): string {
+  return value === null ? 'cleared' : format(value);
+}
+
+export function describeDelay({ code, minutes, remark }: z.infer<typeof delaySchema>): string {
+  return compact([`code ${code}`, `${minutes} min`, remark]).join(', ');
+}
+
+const WORDING: { [Kind in EntryKind]: (entry: EntryOf<Kind>) => EntryWords } = {
+  import: () => ({ subject: 'Imported plan' }),
+  readMark: ({ isRead }) => ({ subject: `Ops notice marked ${isRead ? 'read' : 'unread'}` }),
+  minima: ({ icao, value }) => ({
+    subject: `Minima for ${icao === ANY_AIRFIELD ? 'all airfields' : icao}${value ? '' : ' removed'}`,
+  }),
+  recalc: () => ({ subject: 'Recalculation' }),
+  signOff: () => ({ subject: 'Briefing sign-off' }),
+  time: ({ field, value }) => ({ subject: TIME_LABELS[field], text: orCleared(value, formatDayAndTime) }),
+  fuel: ({ field, value }) => ({ subject: FUEL_LABELS[field], text: orCleared(value, formatMass) }),
+  waypointTime: (entry) => ({
+    subject: `Time over ${waypointLabel(entry)}`,
+    text: orCleared(entry.value, formatDayAndTime),
+  }),
+  waypointFuel: (entry) => ({
+    subject: `Fuel over ${waypointLabel(entry)}`,
+    text: orCleared(entry.value, formatMass),
+  }),
+  delay: ({ value }) => ({ subject: 'Delay', text: value ? describeDelay(value) : 'deleted' }),
+  arrival: ({ value }) => ({ subject: JOURNEY_LABELS.arrivalIcao, text: orCleared(value) }),
+  remark: ({ field, value }) => ({ subject: JOURNEY_LABELS[field], text: orCleared(value) }),
+  close: () => ({ subject: 'Flight closed' }),
+  note: ({ value }) => ({ subject: value ? `Scratch Pad ${value.kind}` : 'Scratch Pad note deleted' }),
+};
+
+export function entryWords<Kind extends EntryKind>(entry: EntryOf<Kind> & { kind: Kind }): EntryWords {
+  return WORDING[entry.kind as Kind](entry);
+}
+
+// "Takeoff: 7 Jan 10:15Z", "Briefing sign-off"
+export function describeEntry(entry: Entry): string {
+  const { subject, text } = entryWords(entry);
+  return text === undefined ? subject : `${subject}: ${text}`;
+}

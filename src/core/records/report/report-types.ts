@@ -1,0 +1,70 @@
+import type { Alert } from '@/core/aviation/alert';
+import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import type { Instant } from '@/core/aviation/time';
+import type { FlightState } from '@/core/records/flight/flight-state';
+import type { SkippedEntry } from '@/core/records/report/counted-entries';
+import type { Disagreement } from '@/core/records/report/disagreements';
+import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
+import type { SignOffReport } from '@/core/records/report/sign-offs';
+import type { Delay } from '@/core/records/trip/delays';
+import type { OrderError } from '@/core/records/trip/time-order';
+import type { TripComparison } from '@/core/records/trip/trip-comparison';
+import type { JourneyNotes } from '@/core/records/trip/trip-log';
+
+// A plan that a pilot imported in place of the owner's
+export type OwnRevision = {
+  revisionId: string;
+  ofpNumber: string | null;
+  pilotId: string;
+  pilotName: string;
+};
+
+export type ReportFigures = TripComparison &
+  SignOffReport & {
+    flightId: string;
+    flightNumber: string;
+    date: string;
+    depIcao: string;
+    destIcao: string;
+    etdUtc: Instant;
+    staUtc: Instant | null;
+    registration: string | null;
+    aircraftType: string | null;
+    state: FlightState;
+    isCancelled: boolean;
+    // The plan that the flight is compared with: the one current at off-block
+    revisionId: string;
+    ofpNumber: string | null;
+    ownRevisions: OwnRevision[];
+    // Against the schedule, and negative when early. A diverted flight has no arrival figure.
+    departureLateMinutes: number | null;
+    arrivalLateMinutes: number | null;
+    delays: Delay[];
+    unexplainedMinutes: number;
+    navLog: ReportedWaypoint[];
+    journey: JourneyNotes & { isDiverted: boolean };
+    // The first close, when both pilots closed
+    closed: { pilotName: string; closedUtc: Instant } | null;
+    receivedUtc: Instant | null;
+    disagreements: Disagreement[];
+    // Set when two pilots' times are out of order together
+    timeOrderError: OrderError | null;
+    skippedEntries: SkippedEntry[];
+  };
+
+type FlagSubject =
+  | { kind: 'leftUnsigned' }
+  | { kind: 'diverted'; arrivalIcao: string | null }
+  | { kind: 'unexplainedDelay'; minutes: number }
+  | { kind: 'typedFuelUsed'; gaugeUsedKg: number }
+  | { kind: 'timeOrder'; error: OrderError }
+  | { kind: 'lowFuel'; ident: string; limit: ReserveLimit }
+  | { kind: 'ownPlan'; pilotName: string; ofpNumber: string | null }
+  | { kind: 'disagreement'; entries: Disagreement }
+  | { kind: 'skippedEntry'; entry: SkippedEntry };
+
+// Something about a flight that needs a look
+export type ReportFlag = FlagSubject & { level: Alert | 'info' };
+
+// Summary, the journey log and the command line all show this.
+export type FlightReport = ReportFigures & { flags: ReportFlag[] };
