@@ -7,7 +7,7 @@ import { Sheet, type SheetProps } from '@/components/sheet';
 type QuestionSheetProps = SheetProps & {
   answers: ButtonProps[];
   cancelLabel?: string;
-  // For a question about a likely slip, where a hurried tap should change nothing
+  // For a question about a likely mistake, where a hurried tap should change nothing
   leadsWithCancel?: boolean;
 };
 

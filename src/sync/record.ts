@@ -12,7 +12,7 @@ import type { SyncContext } from '@/sync/sync-context';
 function checkRules({ services, stores }: SyncContext, entry: Entry, savedWith: Entry[]): void {
   const { pilot, flights, entries, company } = stores;
   const flight = entry.flightId ? flights.get(entry.flightId) : null;
-  const fault = entryError(entry, {
+  const error = entryError(entry, {
     pilotId: pilot.id,
     entries: [...entries.of(entityIdOf(entry)), ...savedWith],
     isClosed: flight !== null && flightStatusOf(stores, flight).state === 'closed',
@@ -21,10 +21,10 @@ function checkRules({ services, stores }: SyncContext, entry: Entry, savedWith: 
         ({ isRead }) => !isRead,
       ).length,
   });
-  if (fault) throw new Refusal(fault);
+  if (error) throw new Refusal(error);
 }
 
-// Checks and stamps what the pilot wants to record, and saves nothing.
+// Checks and numbers what the pilot wants to record, and saves nothing.
 export function makeEntries(context: SyncContext, flightId: string | null, bodies: EntryBody[]): Entry[] {
   const { services, stores } = context;
   const madeUtc = services.now();

@@ -55,7 +55,7 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
     await oneAtATime.acquire();
     try {
       for (const { id } of pendingJobs()) {
-        // The link and the job may both have changed while the last one was being sent.
+        // The connection and the job may both have changed while the last one was being sent.
         const job = pendingJobs().find((pending) => pending.id === id);
         if (!job || msUntilDue(job, now()) > 0) continue;
         await deliver(context, job.entry).then(

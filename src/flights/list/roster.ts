@@ -26,7 +26,7 @@ function isToFly({ flight, state, isReassigned }: FlightStatus): boolean {
   return state !== 'closed' && !flight.isCancelled && !isReassigned;
 }
 
-// The flight in progress, or else the next one. Here and below, `standings` are earliest first.
+// The flight in progress, or else the next one. Here and below, `statuses` are earliest first.
 export function currentFlight(statuses: FlightStatus[], now: Instant): FlightStatus | null {
   const earliest = minutesAfter(now, -LONGEST_DELAY_MINUTES);
   const toFly = statuses.filter(isToFly);

@@ -41,7 +41,7 @@ export function forecastFor(report: WeatherReport | null, window: TimeWindow, mi
     .filter(({ fromUtc, toUtc }) => fromUtc < toUtc && touches(window, fromUtc, toUtc))
     .flatMap(elementsOf);
   const findings = worstFirst([
-    ...warningsAbout(taf, window),
+    ...gapsIn(taf, window),
     ...elements.map((element) => ({
       ...element,
       judgement: judgeConditions({ ...element.conditions, icao: report.icao }, minima),
@@ -80,16 +80,16 @@ function elementsOf({ isPrevailing, visibilityFrom, skyFrom }: TafPeriod): Eleme
 }
 
 // Each is grey, so it beats a green and gives way to an amber or a red.
-function warningsAbout({ validity, groups }: Taf, window: TimeWindow): Finding[] {
-  const doubts: Finding[] = [];
+function gapsIn({ validity, groups }: Taf, window: TimeWindow): Finding[] {
+  const gaps: Finding[] = [];
   if (validity && (validity.fromUtc > window.fromUtc || validity.toUtc < window.toUtc)) {
     const isPartly = touches(window, validity.fromUtc, validity.toUtc);
     const reason = isPartly ? 'TAF covers only part of our time' : 'TAF does not cover our time';
-    doubts.push({ judgement: greyJudgement(reason), isPrevailing: true });
+    gaps.push({ judgement: greyJudgement(reason), isPrevailing: true });
   }
   const group = groups.find(({ isUnreadable }) => isUnreadable);
-  if (group) doubts.push({ judgement: greyJudgement('a group is damaged'), isPrevailing: true, group });
-  return doubts;
+  if (group) gaps.push({ judgement: greyJudgement('a group is damaged'), isPrevailing: true, group });
+  return gaps;
 }
 
 function worstFirst(findings: Finding[]): Finding[] {

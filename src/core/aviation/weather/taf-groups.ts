@@ -71,7 +71,7 @@ function readChange(text: string, issued: Instant, validity: TimeWindow | null):
   const [head = '', keywords = '', times = ''] = CHANGE.exec(text) ?? [];
   const change = changeNamed(keywords);
   const stated = change === 'FM' ? readFrom(times, issued, validity) : readPeriod(times, issued);
-  // Times outside the forecast or a spell of no length are a slip, and nobody knows what was meant.
+  // Times outside the forecast or a spell of no length are a mistake, and nobody knows what was meant.
   const isInForecast = stated && validity && touches(validity, stated.fromUtc, stated.toUtc);
   const isEmptySpell = (change === 'TEMPO' || change === 'PROB') && stated?.fromUtc === stated?.toUtc;
   const period = isInForecast && !isEmptySpell ? stated : null;
