@@ -1,12 +1,12 @@
 import { Option, type Command } from 'commander';
 
-import { reportAsJson } from '@/core/api/json';
 import { Refusal } from '@/core/aviation/refusal';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { reportTotals, type ReportTotals } from '@/core/records/report/totals';
 
 import { CSV_SHEETS, reportCsv, type CsvSheet } from '../report/csv';
 import { describeFlightInFull } from '../report/detail';
+import { reportAsJson } from '../report/json';
 import { describeFlights, describeTotals } from '../report/overview';
 import type { OpsSession } from '../session';
 import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';

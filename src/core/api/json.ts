@@ -1,39 +1,8 @@
-import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
-import { entryWords } from '@/core/records/entries/entry-wording';
-import type { FlightReport } from '@/core/records/report/report-types';
-import { describeFlag } from '@/core/records/report/report-wording';
-import { describeOrderError } from '@/core/records/trip/time-order';
 
-// What other programs get, from `ops --json` and parseArinc633. Scripts rely on these keys.
+// What other programs get, from `ops check --json` and parseArinc633. Scripts rely on these keys.
 
 export function planAsJson({ header, plan, ...rest }: PlanDocument): object {
   return { flight: header, plan: { ...plan, sumFaults: describeSumErrors(plan) }, ...rest };
-}
-
-export function reportAsJson({
-  navLog,
-  disagreements,
-  timeOrderError,
-  flags,
-  ...figures
-}: FlightReport): object {
-  return {
-    ...figures,
-    navLog: navLog.map(({ shortOf, ...waypoint }) => ({
-      ...waypoint,
-      shortfall: shortOf && describeShortfall(shortOf),
-    })),
-    disagreements: disagreements.map((entries) => ({
-      subject: entryWords(entries[0]).subject,
-      values: entries.map((entry) => ({
-        pilotId: entry.ownerId,
-        pilotName: entry.ownerName,
-        text: entryWords(entry).text,
-      })),
-    })),
-    timeOrderFault: timeOrderError && describeOrderError(timeOrderError),
-    flags: flags.map((flag) => ({ level: flag.level, kind: flag.kind, text: describeFlag(flag) })),
-  };
 }

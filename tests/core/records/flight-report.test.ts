@@ -1,6 +1,6 @@
-import { reportAsJson } from '@/core/api/json';
 import { flightReport } from '@/core/records/report/flight-report';
 
+import { reportAsJson } from '../../../ops/report/json';
 import { CAPTAIN, FIRST_OFFICER, OTHER_PILOT } from '../../support/people';
 import {
   at,
