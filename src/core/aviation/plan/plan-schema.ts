@@ -1,16 +1,26 @@
 import { z } from 'zod';
 
 import { icaoSchema, idSchema } from '@/core/aviation/codes';
-import { kgSchema } from '@/core/aviation/mass';
+import {
+  criticalPointSchema,
+  defectSchema,
+  fuelItemSchema,
+  fuelMinutesSchema,
+  legConditionsSchema,
+  limitKindsSchema,
+  planRemarkSchema,
+  routePointSchema,
+  waypointMarkSchema,
+} from '@/core/aviation/plan/detail-schemas';
+import {
+  plannedIcao,
+  plannedInstant,
+  plannedKg,
+  plannedNumber,
+  plannedPosition,
+  plannedText,
+} from '@/core/aviation/plan/planned-values';
 import { instantSchema } from '@/core/aviation/time';
-
-// Throughout a plan, null means that the plan does not give the value. It is also what a plan that was stored
-// before a field existed gives, until it is read again from its XML.
-const plannedKg = kgSchema.nullable().default(null);
-const plannedNumber = z.number().nullable().default(null);
-const plannedIcao = icaoSchema.nullable().default(null);
-const plannedText = z.string().nullable().default(null);
-const plannedInstant = instantSchema.nullable().default(null);
 
 export const flightHeaderSchema = z.object({
   flightNumber: z.string().min(1),
@@ -56,18 +66,31 @@ const flightPlanSchema = z.object({
   route: plannedText,
   cruiseLevels: z.array(z.int()),
   distanceNm: plannedNumber,
+  routeName: plannedText,
+  // Where the level changes, when the route's text does not say
+  levelProfile: plannedText,
+  costIndex: plannedNumber,
+  averageWindComponentKt: plannedNumber,
+  averageIsaDeviationC: plannedNumber,
+  // 1.02 burns 2% more than a new aircraft.
+  performanceFactor: plannedNumber,
   estimated: z.object({
     offBlockUtc: plannedInstant,
     takeoffUtc: plannedInstant,
     landingUtc: plannedInstant,
     onBlockUtc: plannedInstant,
   }),
+  // The unit that the plan is written in. The fields are in kilograms whichever it is.
+  massUnit: z.enum(['kg', 'lb']).nullable().default(null),
+  dryOperatingKg: plannedKg,
+  payloadKg: plannedKg,
   zfwKg: plannedKg,
   towKg: plannedKg,
   lwKg: plannedKg,
   mzfwKg: plannedKg,
   mtowKg: plannedKg,
   mlwKg: plannedKg,
+  limitKinds: limitKindsSchema.prefault({}),
   blockFuelKg: plannedKg,
   taxiFuelKg: plannedKg,
   tripFuelKg: plannedKg,
@@ -75,7 +98,24 @@ const flightPlanSchema = z.object({
   reserveParts: reservePartsSchema,
   extraFuelKg: plannedKg,
   tankCapacityKg: plannedKg,
+  fuelMinutes: fuelMinutesSchema.prefault({}),
+  additionalFuels: z.array(fuelItemSchema).default([]),
+  extraFuels: z.array(fuelItemSchema).default([]),
+  holdingFlowKgPerHour: plannedKg,
+  // How trip fuel changes with 1,000 kg more, or less, at takeoff
+  extraBurnPerTonneKg: plannedNumber,
+  savedBurnPerTonneKg: plannedNumber,
+  tankeringAdvice: plannedText,
+  isEtops: z.boolean().default(false),
+  etopsRuleMinutes: plannedNumber,
+  // Some plans give these for a flight that is not ETOPS.
+  criticalPoints: z.array(criticalPointSchema).default([]),
+  // Every remark and defect as bare text. The next three hold the same, told apart.
   remarks: z.array(z.string()),
+  remarksByKind: z.array(planRemarkSchema).nullable().default(null),
+  defects: z.array(defectSchema).default([]),
+  filedAtcPlan: plannedText,
+  dispatcher: z.object({ name: plannedText, office: plannedText, phone: plannedText }).prefault({}),
   sumErrors: z.array(sumErrorSchema),
 });
 export type FlightPlan = z.infer<typeof flightPlanSchema>;
@@ -83,18 +123,19 @@ export type FlightPlan = z.infer<typeof flightPlanSchema>;
 const waypointSchema = z.object({
   // Counted from 1
   seq: z.int(),
-  ident: z.string().min(1),
+  ...routePointSchema.shape,
+  ...legConditionsSchema.shape,
   // 1 the first time the route passes this ident, 2 the second time
   occurrence: z.int(),
-  name: plannedText,
   etoUtc: plannedInstant,
-  plannedFobKg: plannedKg,
-  // Degrees, north and east positive
-  latitude: plannedNumber,
-  longitude: plannedNumber,
-  flightLevel: plannedNumber,
-  airway: plannedText,
+  minimumFobKg: plannedKg,
+  distanceToGoNm: plannedNumber,
+  minutesToGo: plannedNumber,
+  marks: z.array(waypointMarkSchema).default([]),
+  // Entered here, or on the leg that ends here
+  enteredFir: plannedIcao,
 });
+
 export type Waypoint = z.infer<typeof waypointSchema>;
 
 // An airfield with two roles is listed twice.
@@ -104,8 +145,22 @@ export const airfieldSchema = z.object({
   name: plannedText,
   role: z.enum(['dep', 'dest', 'alt', 'enroute']),
   isTakeoffAlternate: z.boolean(),
-  // For an alternate, the planned flying time to it
+  isEtopsAlternate: z.boolean().default(false),
+  ...plannedPosition,
+  plannedRunway: plannedText,
+  // The SID at the departure, and the STAR anywhere else
+  procedure: plannedText,
+  // When the flight may need it, as the plan states it
+  suitablePeriod: z.object({ fromUtc: instantSchema, toUtc: instantSchema }).nullable().default(null),
+  // The planning minima
+  requiredVisibilityM: plannedNumber,
+  requiredCeilingFt: plannedNumber,
+  // For an alternate, the planned flight to it
   diversionMinutes: plannedNumber,
+  diversionFuelKg: plannedKg,
+  diversionDistanceNm: plannedNumber,
+  diversionRoute: plannedText,
+  diversionPoints: z.array(routePointSchema).default([]),
 });
 export type Airfield = z.infer<typeof airfieldSchema>;
 

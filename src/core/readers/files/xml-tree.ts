@@ -1,5 +1,6 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
+import { formatFigure } from '@/core/aviation/figures';
 import { Refusal } from '@/core/aviation/refusal';
 import { checkSize, MAX_XML_DEPTH } from '@/core/readers/files/limits';
 
@@ -16,24 +17,23 @@ export type XmlElement = {
   text: string;
 };
 
-// Most of a plan is winds, speeds and the alternates' own routes, which are checked but never built.
-const ONLY_CHILDREN_READ = new Map([
-  ['AlternateRoute', new Set(['Airport'])],
-  [
-    'Waypoint',
-    new Set([
-      'Airspace',
-      'Airway',
-      'Altitude',
-      'Coordinates',
-      'CumulatedFlightTime',
-      'FuelOnBoard',
-      'Function',
-      'TimeFromPreviousWaypoint',
-      'TimeOverWaypoint',
-    ]),
-  ],
+// Real files stay far below this even at the size limit. Only tiny tags reach it, and each takes memory.
+const MAX_ELEMENTS = 200_000;
+
+// Figures that every waypoint has and nothing reads. They are checked but never built.
+const NEVER_READ = new Set([
+  'AircraftWeight',
+  'AirDistance',
+  'BurnOff',
+  'CumulatedBurnOff',
+  'InboundTrack',
+  'IndicatedAirSpeed',
+  'OutboundTrack',
+  'RemainingAirDistance',
 ]);
+
+// Up to half of a file, which the parser would step through a character at a time
+const INDENT_BEFORE_TAG = /\n[ \t]+</g;
 
 // Shared, because an empty table for each element would be most of a tree's memory.
 const NO_ATTRIBUTES = {};
@@ -42,7 +42,7 @@ const NO_ATTRIBUTES = {};
 function elementOf(tag: SaxesTagPlain, parent: XmlElement): XmlElement | null {
   const colon = tag.name.indexOf(':');
   const name = colon < 0 ? tag.name : tag.name.slice(colon + 1);
-  if (ONLY_CHILDREN_READ.get(parent.name)?.has(name) === false) return null;
+  if (NEVER_READ.has(name)) return null;
 
   let { namespacesInScope } = parent;
   const keys = Object.keys(tag.attributes);
@@ -75,6 +75,7 @@ export function parseXml(xml: string): XmlElement {
   const parents: XmlElement[] = [];
   let current = top;
   let skippedDepth = 0;
+  let elementCount = 0;
 
   const parser = new SaxesParser({ xmlns: false, position: false });
   const addText = (text: string): void => {
@@ -85,6 +86,10 @@ export function parseXml(xml: string): XmlElement {
   parser.on('opentag', (tag) => {
     if (parents.length + skippedDepth >= MAX_XML_DEPTH) {
       throw new Refusal(`The XML is nested deeper than the limit of ${MAX_XML_DEPTH} levels.`);
+    }
+    elementCount += 1;
+    if (elementCount > MAX_ELEMENTS) {
+      throw new Refusal(`The XML is over the limit of ${formatFigure(MAX_ELEMENTS)} elements.`);
     }
     const element = skippedDepth === 0 ? elementOf(tag, current) : null;
     if (element) {
@@ -109,6 +114,6 @@ export function parseXml(xml: string): XmlElement {
     throw new Refusal(`The XML is damaged or cut short at line ${parser.line}: ${message}`);
   });
   // A blank line before the XML declaration is an error to the parser and invisible to a person.
-  parser.write(xml.trimStart()).close();
+  parser.write(xml.trimStart().replace(INDENT_BEFORE_TAG, '\n<')).close();
   return top.children[0] ?? top;
 }

@@ -18,6 +18,12 @@ const FEET_IN = new Map(
 );
 const NM_IN = new Map(Object.entries({ nm: 1, m: 1 / 1852, km: 1 / 1.852, ft: 1 / 6076.115, sm: 0.868976 }));
 
+const KNOTS_IN = new Map(Object.entries({ kt: 1, kts: 1, 'm/s': 3.6 / 1.852, 'km/h': 1 / 1.852 }));
+const DEGREES_IN = new Map(Object.entries({ deg: 1, rad: 180 / Math.PI }));
+const CELSIUS_IN = new Map([['c', 1]]);
+const METRES_IN = new Map([...NM_IN].map(([unit, nm]) => [unit, nm * 1852]));
+const KG_AN_HOUR_IN = new Map([...KG_IN].map(([unit, kg]) => [`${unit}/h`, kg]));
+
 function quoted(text: string): string {
   return JSON.stringify(text.slice(0, 40));
 }
@@ -40,6 +46,36 @@ export function kgOf(value: MaybeElement): number | null {
   if (kg !== null) return kg;
   if (numberOf(text) === null) throw new Refusal(`The mass ${quoted(text)} is not a number.`);
   throw new Refusal(`The mass unit ${quoted(attribute(value, 'unit') ?? '')} is not known.`);
+}
+
+export function wholeKgOf(value: MaybeElement): number | null {
+  return wholeOrNull(kgOf(value));
+}
+
+export function kgPerHourOf(value: MaybeElement): number | null {
+  return wholeOrNull(convert(value, KG_AN_HOUR_IN, 'kg/h'));
+}
+
+export function feetOf(value: MaybeElement, usualUnit: 'ft' | 'ft/100' = 'ft/100'): number | null {
+  return wholeOrNull(convert(value, FEET_IN, usualUnit));
+}
+
+export function metresOf(value: MaybeElement): number | null {
+  return wholeOrNull(convert(value, METRES_IN, 'm'));
+}
+
+export function knotsOf(value: MaybeElement): number | null {
+  return wholeOrNull(convert(value, KNOTS_IN, 'kt'));
+}
+
+export function celsiusOf(value: MaybeElement): number | null {
+  return wholeOrNull(convert(value, CELSIUS_IN, 'c'));
+}
+
+// North is 360, as pilots say it.
+export function directionOf(value: MaybeElement): number | null {
+  const degrees = wholeOrNull(convert(value, DEGREES_IN, 'deg'));
+  return degrees === 0 ? 360 : degrees;
 }
 
 export function flightLevelOf(value: MaybeElement): number | null {

@@ -1,10 +1,8 @@
-import { differenceBy, groupBy, sortBy } from 'es-toolkit';
+import { differenceBy, groupBy, isNull, omitBy, sortBy } from 'es-toolkit';
 
 import { icaoSchema } from '@/core/aviation/codes';
 import { airfieldSchema, type Airfield } from '@/core/aviation/plan/plan-schema';
-import { all, attribute, first, textAt, type MaybeElement } from '@/core/readers/files/xml-paths';
-import type { XmlElement } from '@/core/readers/files/xml-tree';
-import { minutesOf, numberOf } from '@/core/readers/files/xml-values';
+import { attribute, textAt, type MaybeElement } from '@/core/readers/files/xml-paths';
 
 const TAKEOFF_ALTERNATES = ['DepartureAlternateAirport', 'TakeOffAlternate'];
 const DESTINATION_ALTERNATES = [
@@ -14,14 +12,24 @@ const DESTINATION_ALTERNATES = [
   'ArrivalViaAlternateAirport',
 ];
 
-// No one list names every airport.
-const OTHER_AIRPORT_PATHS = [
-  'AirportDataList/AirportData/Airport',
-  'FuelHeader/ContingencyFuel/ContingencyPolicy/EnrouteAlternateAirport',
-  'ETOPSSummary/AdequateAirports/AdequateAirport',
-  'ETOPSSummary/CriticalPositions/CriticalPosition/SuitableAirport/Airport',
-  'ETOPSSummary/CriticalPositions/CriticalPosition/AdequateAirport/Airport',
-];
+// What an airfield has before the plan gives it a part in the flight
+const UNPLANNED = {
+  role: 'enroute',
+  isTakeoffAlternate: false,
+  isEtopsAlternate: false,
+  latitude: null,
+  longitude: null,
+  plannedRunway: null,
+  procedure: null,
+  suitablePeriod: null,
+  requiredVisibilityM: null,
+  requiredCeilingFt: null,
+  diversionMinutes: null,
+  diversionFuelKg: null,
+  diversionDistanceNm: null,
+  diversionRoute: null,
+  diversionPoints: [],
+} satisfies Partial<Airfield>;
 
 export function placeCodeOf(text: string | null): string | null {
   return text === null ? null : (icaoSchema.safeParse(text.toUpperCase()).data ?? null);
@@ -45,33 +53,45 @@ export function airfieldOf(airport: MaybeElement, usualRole: Airfield['role'] = 
   const airportFunction = attribute(airport, 'airportFunction') ?? '';
   return [
     {
+      ...UNPLANNED,
       icao,
       iata: textAt(airport, 'AirportIATACode')?.toUpperCase() ?? null,
       name: attribute(airport, 'airportName'),
       role: roleOf(airportFunction) ?? usualRole,
       isTakeoffAlternate: TAKEOFF_ALTERNATES.includes(airportFunction),
-      diversionMinutes: null,
+      isEtopsAlternate: airportFunction === 'ETOPSSuitableAirport',
     },
   ];
 }
 
-export function isDestinationAlternate({ role, isTakeoffAlternate }: Airfield): boolean {
-  return role === 'alt' && !isTakeoffAlternate;
+type Period = Airfield['suitablePeriod'];
+
+function periodCovering(one: Period, other: Period): Period {
+  if (!one || !other) return one ?? other;
+  return {
+    fromUtc: one.fromUtc < other.fromUtc ? one.fromUtc : other.fromUtc,
+    toUtc: one.toUtc > other.toUtc ? one.toUtc : other.toUtc,
+  };
 }
 
-// One airfield for each code and role, with each detail from the first mention that gives it.
+// Each detail comes from the first mention that gives it.
+function mergeMentions(known: Airfield, next: Airfield): Airfield {
+  return {
+    ...next,
+    ...omitBy(known, isNull),
+    isEtopsAlternate: known.isEtopsAlternate || next.isEtopsAlternate,
+    suitablePeriod: periodCovering(known.suitablePeriod, next.suitablePeriod),
+    diversionPoints: known.diversionPoints.length > 0 ? known.diversionPoints : next.diversionPoints,
+  };
+}
+
+// One airfield for each code and role
 export function mergeAirfields(mentions: Airfield[]): Airfield[] {
   const groups = groupBy(
     mentions,
     ({ role, isTakeoffAlternate, icao }) => `${role} ${isTakeoffAlternate} ${icao}`,
   );
-  const airfields = Object.values(groups).map((group) =>
-    group.reduce((known, next) => ({
-      ...known,
-      iata: known.iata ?? next.iata,
-      name: known.name ?? next.name,
-    })),
-  );
+  const airfields = Object.values(groups).map((group) => group.reduce(mergeMentions));
   return sortBy(airfields, [({ role }) => airfieldSchema.shape.role.options.indexOf(role)]);
 }
 
@@ -79,40 +99,7 @@ export function mergeAirfields(mentions: Airfield[]): Airfield[] {
 export function withFurtherAirfields(planned: Airfield[], named: Airfield[]): Airfield[] {
   const further = differenceBy(named, planned, ({ icao }) => icao).map((airfield): Airfield => ({
     ...airfield,
-    role: 'enroute',
-    isTakeoffAlternate: false,
-    diversionMinutes: null,
+    ...UNPLANNED,
   }));
   return mergeAirfields([...planned, ...further]);
-}
-
-// In the order in which they are filed.
-function alternatesOf(plan: XmlElement): Airfield[] {
-  const lines = all(plan, 'FuelHeader/AlternateFuels/AlternateFuel');
-  const fuelled = sortBy(lines, [(line) => numberOf(textAt(line, 'Sequence')) ?? Infinity]).flatMap((line) =>
-    airfieldOf(first(line, 'Airport'), 'alt').map((airfield) => ({
-      ...airfield,
-      diversionMinutes: minutesOf(textAt(line, 'Duration/Value')),
-    })),
-  );
-  const routed = all(plan, 'AlternateRoutes/AlternateRoute/Airport');
-  return [...fuelled, ...routed.flatMap((airport) => airfieldOf(airport, 'alt'))];
-}
-
-export function readAirfields(plan: XmlElement): Airfield[] {
-  const flight = first(plan, 'M633SupplementaryHeader/Flight');
-  const ends: Airfield[] = [
-    ...airfieldOf(first(flight, 'DepartureAirport')).map((airfield) => ({
-      ...airfield,
-      role: 'dep' as const,
-    })),
-    ...airfieldOf(first(flight, 'ArrivalAirport')).map((airfield) => ({
-      ...airfield,
-      role: 'dest' as const,
-    })),
-  ];
-  const others = OTHER_AIRPORT_PATHS.flatMap((path) => all(plan, path)).flatMap((airport) =>
-    airfieldOf(airport),
-  );
-  return mergeAirfields([...ends, ...alternatesOf(plan), ...others]);
 }

@@ -1,15 +1,28 @@
-import { maxBy, omit } from 'es-toolkit';
+import { mapValues, maxBy, omit } from 'es-toolkit';
 
 import { totalOf } from '@/core/aviation/figures';
+import { isDestinationAlternate } from '@/core/aviation/plan/alternates';
+import type { FuelItem, LimitKind } from '@/core/aviation/plan/detail-schemas';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
-import { isAllFuelExplained, sumErrorsOf, type Masses } from '@/core/aviation/plan/sums';
+import { isAllFuelExplained, sumErrorsOf, type Mass, type Masses } from '@/core/aviation/plan/sums';
 import { all, attribute, first, textAt, type MaybeElement } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
 import { kgOf, minutesOf, wholeOrNull } from '@/core/readers/files/xml-values';
-import { airfieldOf, icaoOf, isDestinationAlternate } from '@/core/readers/plan/airfields';
-import { roundMasses, roundReserveParts } from '@/core/readers/plan/rounding';
+import { airfieldOf, icaoOf } from '@/core/readers/plan/airfields';
+import { roundMasses, roundParts } from '@/core/readers/plan/rounding';
 
-type PlanMasses = Pick<FlightPlan, Extract<keyof FlightPlan, `${string}Kg`> | 'reserveParts' | 'sumErrors'>;
+type MassField = Exclude<Extract<keyof FlightPlan, `${string}Kg`>, `${string}PerTonneKg`>;
+type PlanMasses = Pick<
+  FlightPlan,
+  | MassField
+  | 'massUnit'
+  | 'limitKinds'
+  | 'reserveParts'
+  | 'fuelMinutes'
+  | 'additionalFuels'
+  | 'extraFuels'
+  | 'sumErrors'
+>;
 
 const ADDITIONAL_FUEL_PATHS = ['AdditionalFuels/AdditionalFuel', 'ContingencySavingsAdditionalFuel'];
 const EXTRA_FUEL_PATHS = [
@@ -24,12 +37,36 @@ export function estimatedKg(line: MaybeElement): number | null {
   return kgOf(first(line, 'EstimatedWeight/Value'));
 }
 
+export function lineMinutes(line: MaybeElement): number | null {
+  return minutesOf(textAt(line, 'Duration/Value'));
+}
+
+// That of the first of these lines that has a figure
+function massUnitOf(lines: MaybeElement[]): FlightPlan['massUnit'] {
+  const line = lines.find((candidate) => estimatedKg(candidate) !== null);
+  if (!line) return null;
+  return /lb/i.test(attribute(first(line, 'EstimatedWeight/Value'), 'unit') ?? '') ? 'lb' : 'kg';
+}
+
 // Either limit can be the lower one. A limit of zero is a placeholder.
-function limitOf(weight: MaybeElement): number | null {
-  const limits = ['StructuralLimit/Value', 'OperationalLimit/Value'].flatMap(
-    (path) => kgOf(first(weight, path)) || [],
-  );
-  return limits.length > 0 ? Math.round(Math.min(...limits)) : null;
+function limitOf(weight: MaybeElement): { kg: number | null; kind: LimitKind } {
+  const structuralKg = kgOf(first(weight, 'StructuralLimit/Value'));
+  const operationalKg = kgOf(first(weight, 'OperationalLimit/Value'));
+  if (operationalKg && operationalKg < (structuralKg || Infinity)) {
+    return { kg: Math.round(operationalKg), kind: 'operational' };
+  }
+  return structuralKg ? { kg: Math.round(structuralKg), kind: 'structural' } : { kg: null, kind: null };
+}
+
+// Plans list every reason that they know, most with no fuel.
+function fuelItemsOf(lines: XmlElement[], totalKg: Mass): FuelItem[] {
+  const carried = lines.filter(estimatedKg);
+  const kgByIndex = roundParts(Object.fromEntries(carried.map(estimatedKg).entries()), totalKg);
+  return carried.map((line, index) => ({
+    reason: attribute(line, 'reason'),
+    kg: kgByIndex[index] ?? null,
+    minutes: lineMinutes(line),
+  }));
 }
 
 // Several alternates are listed, but fuel is carried for only one.
@@ -48,8 +85,10 @@ export function readMasses(plan: XmlElement): PlanMasses {
   const zeroFuel = first(plan, 'WeightHeader/ZeroFuelWeight');
   const takeoff = first(plan, 'WeightHeader/TakeoffWeight');
   const landing = first(plan, 'WeightHeader/LandingWeight');
-  const fuelAt = (...paths: string[]): number | null =>
-    totalOf(paths.flatMap((path) => all(fuel, path)).map(estimatedKg));
+  const limits = mapValues({ mzfw: zeroFuel, mtow: takeoff, mlw: landing }, limitOf);
+  const linesAt = (paths: string[]): XmlElement[] => paths.flatMap((path) => all(fuel, path));
+  const fuelAt = (...paths: string[]): number | null => totalOf(linesAt(paths).map(estimatedKg));
+  const minutesAt = (path: string): number | null => lineMinutes(first(fuel, path));
 
   const alternate = fuelledAlternateOf(all(fuel, 'AlternateFuels/AlternateFuel'));
   const finalReserve =
@@ -80,20 +119,36 @@ export function readMasses(plan: XmlElement): PlanMasses {
   const lacksPart = reserveParts.finalReserveKg === null || (alternate && reserveParts.alternateKg === null);
   const rounded = roundMasses(exact);
   const reserveFuelKg = lacksPart && !isAllFuelExplained(exact) ? null : rounded.reserveFuelKg;
+  const roundedParts = roundParts(reserveParts, reserveFuelKg);
   return {
     ...omit(rounded, ['takeoffFuelKg']),
     reserveFuelKg,
-    mzfwKg: limitOf(zeroFuel),
-    mtowKg: limitOf(takeoff),
-    mlwKg: limitOf(landing),
+    massUnit: massUnitOf([first(fuel, 'BlockFuel'), first(fuel, 'TripFuel'), takeoff, zeroFuel]),
+    dryOperatingKg: wholeOrNull(estimatedKg(first(plan, 'WeightHeader/DryOperatingWeight'))),
+    payloadKg: wholeOrNull(estimatedKg(first(plan, 'WeightHeader/Load'))),
+    mzfwKg: limits.mzfw.kg,
+    mtowKg: limits.mtow.kg,
+    mlwKg: limits.mlw.kg,
+    limitKinds: mapValues(limits, ({ kind }) => kind),
     tankCapacityKg:
       wholeOrNull(kgOf(first(fuel, 'PossibleExtraFuel/MaximumFuelWeight/Weight/Value'))) || null,
     reserveParts: {
-      ...roundReserveParts(reserveParts, reserveFuelKg),
+      ...roundedParts,
       contingencyPolicy: attribute(first(fuel, 'ContingencyFuel/ContingencyPolicy'), 'policyName'),
       alternateIcao: icaoOf(first(alternate, 'Airport')),
-      finalReserveMinutes: minutesOf(textAt(finalReserve, 'Duration/Value')),
+      finalReserveMinutes: lineMinutes(finalReserve),
     },
+    fuelMinutes: {
+      trip: minutesAt('TripFuel'),
+      contingency: minutesAt('ContingencyFuel'),
+      alternate: lineMinutes(alternate),
+      etops: minutesAt('ETOPSFuel'),
+      takeoff: minutesAt('TakeOffFuel'),
+      taxi: minutesAt('TaxiFuel'),
+      block: minutesAt('BlockFuel'),
+    },
+    additionalFuels: fuelItemsOf(linesAt(ADDITIONAL_FUEL_PATHS), roundedParts.additionalKg),
+    extraFuels: fuelItemsOf(linesAt(EXTRA_FUEL_PATHS), rounded.extraFuelKg),
     // From whole kilograms, so that the crew get the same sum from the figures on screen
     sumErrors: sumErrorsOf(rounded),
   };

@@ -1,18 +1,26 @@
 import { compact, mapValues } from 'es-toolkit';
 
-import { formatFigure } from '@/core/aviation/figures';
-import { planDocumentSchema, type PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { isDestinationAlternate } from '@/core/aviation/plan/alternates';
+import {
+  planDocumentSchema,
+  type FlightPlan,
+  type PlanDocument,
+  type Waypoint,
+} from '@/core/aviation/plan/plan-schema';
 import { Refusal } from '@/core/aviation/refusal';
 import { cutToMinute } from '@/core/aviation/time';
-import { MAX_WAYPOINTS } from '@/core/readers/files/limits';
-import { all, attribute, documentsIn, first, paragraphsOf, textAt } from '@/core/readers/files/xml-paths';
+import { all, attribute, documentsIn, first, textAt } from '@/core/readers/files/xml-paths';
 import { parseXml, type XmlElement } from '@/core/readers/files/xml-tree';
 import { flightLevelOf, instantOf, nauticalMilesOf } from '@/core/readers/files/xml-values';
-import { isDestinationAlternate, readAirfields } from '@/core/readers/plan/airfields';
+import { readEtops } from '@/core/readers/plan/etops';
 import { readFlightKey } from '@/core/readers/plan/flight-key';
 import { readMasses } from '@/core/readers/plan/masses';
+import { readPerformance } from '@/core/readers/plan/performance';
+import { checkListLength, checkPlanLimits } from '@/core/readers/plan/plan-limits';
+import { readAirfields } from '@/core/readers/plan/planned-airfields';
+import { readRemarks } from '@/core/readers/plan/remarks';
 import { readTimes } from '@/core/readers/plan/times';
-import { cruiseLevelsOf, readRouteFirs, readWaypoints } from '@/core/readers/plan/waypoints';
+import { cruiseLevelsOf, readRoute } from '@/core/readers/plan/waypoints';
 
 // Raise it when the reader gives more, or gives it better. Stored plans are then read again from their XML.
 export const READER_VERSION = 2;
@@ -37,9 +45,7 @@ function required(value: string | null | undefined, name: string): string {
 function routePointsOf(plan: XmlElement): XmlElement[] {
   const points = all(plan, 'Waypoints/Waypoint');
   if (points.length < 2) throw new Refusal('The plan has fewer than two waypoints.');
-  if (points.length > MAX_WAYPOINTS) {
-    throw new Refusal(`The plan is over the limit of ${formatFigure(MAX_WAYPOINTS)} waypoints.`);
-  }
+  checkListLength('waypoints', points);
   return points;
 }
 
@@ -50,15 +56,8 @@ function sourceOf(plan: XmlElement): string {
   return Object.values(plan.attributes).includes('http://www.lido.net/lsya') ? `Lido, ${format}` : format;
 }
 
-// The dispatcher's remarks, then the defects that the flight was planned with.
-function remarksOf(plan: XmlElement): string[] {
-  const defects = all(plan, 'FlightPlanHeader/MELCDLItems/MELCDLItem').map((item) =>
-    compact([attribute(item, 'mELCDLType'), textAt(item, 'ReferenceId'), textAt(item, 'Title')]).join(' '),
-  );
-  return compact([...all(plan, 'Remarks/Remark').map(paragraphsOf), ...defects]);
-}
-
 function validated(document: PlanDocument): PlanDocument {
+  checkPlanLimits(document);
   const issue = planDocumentSchema.safeParse(document).error?.issues[0];
   if (issue) throw new Refusal(`The plan has an impossible value for ${issue.path.join('.')}.`);
   return document;
@@ -68,46 +67,61 @@ export function isPlan(document: XmlElement): boolean {
   return document.name === 'FlightPlan';
 }
 
-function readPlanElement(plan: XmlElement): PlanDocument {
-  const key = readFlightKey(plan);
+function readFlightPlan(
+  plan: XmlElement,
+  waypoints: Waypoint[],
+  estimated: FlightPlan['estimated'],
+): FlightPlan {
+  const aircraft = first(plan, 'M633SupplementaryHeader/Aircraft');
+  const route = first(plan, 'FlightPlanHeader/RouteInformation');
+  const levels = cruiseLevelsOf(waypoints);
+  return {
+    ofpNumber: attribute(plan, 'flightPlanId'),
+    computedUtc: instantOf(attribute(plan, 'computedTime')),
+    isReroute: attribute(plan, 'category')?.toLowerCase() === 'reroute',
+    callSign: attribute(first(plan, 'FlightInfo'), 'aTCCallsign'),
+    registration: attribute(aircraft, 'aircraftRegistration'),
+    aircraftType: textAt(aircraft, 'AircraftModel/AircraftICAOType'),
+    route: textAt(route, 'RouteDescription'),
+    routeName: attribute(route, 'fMSRouteName') ?? attribute(route, 'routeName'),
+    cruiseLevels:
+      levels.length > 0 ? levels : compact([flightLevelOf(first(route, 'InitialAltitude/Value'))]),
+    levelProfile: textAt(route, 'VerticalProfileDescription'),
+    distanceNm: nauticalMilesOf(first(route, 'GroundDistance/Value')),
+    estimated,
+    ...readMasses(plan),
+    ...readPerformance(plan),
+    ...readEtops(plan, waypoints),
+    ...readRemarks(plan),
+  };
+}
+
+function readPlanElement(element: XmlElement): PlanDocument {
+  const key = readFlightKey(element);
   const flightNumber = required(key.flightNumber, 'flight number');
   const depIcao = required(key.depIcao, 'ICAO code for its departure');
   const destIcao = required(key.destIcao, 'ICAO code for its destination');
 
-  const times = readTimes(plan);
-  const points = routePointsOf(plan);
-  const waypoints = readWaypoints(points, times.takeoffUtc);
+  const times = readTimes(element);
+  const { waypoints, firs } = readRoute(routePointsOf(element), times.takeoffUtc);
   const { stdUtc, staUtc, ...estimated } = mapValues(times, (time) => time && cutToMinute(time));
   const etdUtc = required(stdUtc ?? estimated.offBlockUtc ?? waypoints[0]?.etoUtc, 'departure time');
   const date = key.date ?? etdUtc.slice(0, 10);
 
-  const airfields = readAirfields(plan);
+  const plan = readFlightPlan(element, waypoints, estimated);
+  const airfields = readAirfields(element, plan, waypoints);
   const altIcaos = airfields.filter(isDestinationAlternate).map(({ icao }) => icao);
-  const aircraft = first(plan, 'M633SupplementaryHeader/Aircraft');
-  const route = first(plan, 'FlightPlanHeader/RouteInformation');
-  const levels = cruiseLevelsOf(points, waypoints);
-
-  return validated({
-    header: { flightNumber, date, depIcao, destIcao, altIcaos, etdUtc, staUtc, planSource: sourceOf(plan) },
-    plan: {
-      ofpNumber: attribute(plan, 'flightPlanId'),
-      computedUtc: instantOf(attribute(plan, 'computedTime')),
-      isReroute: attribute(plan, 'category')?.toLowerCase() === 'reroute',
-      callSign: attribute(first(plan, 'FlightInfo'), 'aTCCallsign'),
-      registration: attribute(aircraft, 'aircraftRegistration'),
-      aircraftType: textAt(aircraft, 'AircraftModel/AircraftICAOType'),
-      route: textAt(route, 'RouteDescription'),
-      cruiseLevels:
-        levels.length > 0 ? levels : compact([flightLevelOf(first(route, 'InitialAltitude/Value'))]),
-      distanceNm: nauticalMilesOf(first(route, 'GroundDistance/Value')),
-      estimated,
-      remarks: remarksOf(plan),
-      ...readMasses(plan),
-    },
-    waypoints,
-    airfields,
-    firs: readRouteFirs(points),
-  });
+  const header = {
+    flightNumber,
+    date,
+    depIcao,
+    destIcao,
+    altIcaos,
+    etdUtc,
+    staUtc,
+    planSource: sourceOf(element),
+  };
+  return validated({ header, plan, waypoints, airfields, firs });
 }
 
 export function readParsedPlan(root: XmlElement): PlanDocument {

@@ -30,15 +30,15 @@ export function roundMasses(exact: Masses): Masses {
   return rounded;
 }
 
-// The largest part takes up the rounding, so that the parts on screen add up to the reserve.
-export function roundReserveParts<Name extends string>(
+// The largest part takes up the rounding, so that the parts on screen add up to their total.
+export function roundParts<Name extends string>(
   parts: Record<Name, Mass>,
-  reserveKg: Mass,
+  totalKg: Mass,
 ): Record<Name, Mass> {
   const rounded: Record<Name, Mass> = mapValues(parts, wholeOrNull);
   const names = Object.keys(parts) as Name[];
   const kgOfPart = (name: Name): number => rounded[name] ?? 0;
   const largest = maxBy(names, kgOfPart);
-  if (reserveKg === null || !largest) return rounded;
-  return { ...rounded, [largest]: kgOfPart(largest) + reserveKg - sumBy(names, kgOfPart) };
+  if (totalKg === null || !largest) return rounded;
+  return { ...rounded, [largest]: kgOfPart(largest) + totalKg - sumBy(names, kgOfPart) };
 }

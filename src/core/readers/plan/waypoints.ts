@@ -1,23 +1,27 @@
-import { compact, round, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
-import type { Waypoint } from '@/core/aviation/plan/plan-schema';
+import type { WaypointMark } from '@/core/aviation/plan/detail-schemas';
+import type { PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, type Instant } from '@/core/aviation/time';
-import { all, attribute, first, textAt } from '@/core/readers/files/xml-paths';
+import { all, attribute, first } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
-import { flightLevelOf, instantOf, numberOf, secondsOf, wholeOrNull } from '@/core/readers/files/xml-values';
+import { instantOf, minutesOf, nauticalMilesOf, secondsOf, wholeKgOf } from '@/core/readers/files/xml-values';
 import { placeCodeOf } from '@/core/readers/plan/airfields';
-import { estimatedKg } from '@/core/readers/plan/masses';
+import { legEndingAt, readLegConditions, readRoutePoint } from '@/core/readers/plan/route-points';
 import { estimatedTime, secondsAfter } from '@/core/readers/plan/times';
 
-const ARC_SECONDS_IN_DEGREE = 3600;
+const MARKS = new Map<string, WaypointMark>([
+  ['TopOfClimb', 'topOfClimb'],
+  ['TopOfDescent', 'topOfDescent'],
+  ['AirspaceBoundary', 'firBoundary'],
+  ['OceanicAirspaceBoundary', 'firBoundary'],
+  ['ETOPSEntry', 'etopsEntry'],
+  ['EqualTimePoint', 'equalTimePoint'],
+  ['ETOPSExit', 'etopsExit'],
+]);
 
-function hasFunction(point: XmlElement, ending: string): boolean {
-  return point.children.some(({ name, text }) => name === 'Function' && text.trim().endsWith(ending));
-}
-
-function degreesOf(arcSeconds: string | null, maxDegrees: number): number | null {
-  const degrees = (numberOf(arcSeconds) ?? NaN) / ARC_SECONDS_IN_DEGREE;
-  return Math.abs(degrees) <= maxDegrees ? round(degrees, 4) + 0 : null;
+function statedMarks(point: XmlElement): WaypointMark[] {
+  return all(point, 'Function').flatMap(({ text }) => MARKS.get(text.trim()) ?? []);
 }
 
 // The stated time, or else the time since takeoff, or else the leg's time after the point before.
@@ -32,49 +36,61 @@ function timesOver(points: XmlElement[], takeoffUtc: Instant | null): (Instant |
   });
 }
 
-export function readWaypoints(points: XmlElement[], takeoffUtc: Instant | null): Waypoint[] {
-  const times = timesOver(points, takeoffUtc);
-  const passes = new Map<string, number>();
-  return points.map((point, index) => {
-    const name = attribute(point, 'waypointName');
-    const ident = attribute(point, 'waypointId') ?? name ?? textAt(point, 'Function') ?? 'Unnamed';
-    const occurrence = (passes.get(ident) ?? 0) + 1;
-    passes.set(ident, occurrence);
-    const coordinates = first(point, 'Coordinates');
-    return {
-      seq: index + 1,
-      ident,
-      occurrence,
-      name,
-      etoUtc: times[index] ?? null,
-      plannedFobKg: wholeOrNull(estimatedKg(first(point, 'FuelOnBoard'))),
-      latitude: degreesOf(attribute(coordinates, 'latitude'), 90),
-      longitude: degreesOf(attribute(coordinates, 'longitude'), 180),
-      flightLevel: flightLevelOf(first(point, 'Altitude/EstimatedAltitude/Value')),
-      airway: textAt(point, 'Airway'),
-    };
-  });
-}
-
 export function firCodesOf(airspaces: XmlElement[]): string[] {
   const codes = uniq(airspaces.map((airspace) => attribute(airspace, 'airspaceICAOCode')));
   return compact(codes.map(placeCodeOf));
 }
 
 // Some producers list a point's airspaces. Others name a boundary point after the FIR that it enters.
-export function readRouteFirs(points: XmlElement[]): string[] {
-  const codes = points.flatMap((point) => {
-    const listed = firCodesOf(all(point, 'Airspace'));
-    const isNamedAfterFir = listed.length === 0 && hasFunction(point, 'AirspaceBoundary');
-    return isNamedAfterFir ? (attribute(point, 'waypointName')?.match(/^[A-Z]{4}$/) ?? []) : listed;
+function firsAt(point: XmlElement): string[] {
+  const listed = firCodesOf(all(point, 'Airspace'));
+  const isNamedAfterFir = listed.length === 0 && statedMarks(point).includes('firBoundary');
+  return isNamedAfterFir ? (attribute(point, 'waypointName')?.match(/^[A-Z]{4}$/) ?? []) : listed;
+}
+
+// Where every point lists its airspaces, a boundary shows only as a code that the point before lacks.
+function marksOf(
+  point: XmlElement,
+  firs: string[] = [],
+  firsBefore: string[] = [],
+): Pick<Waypoint, 'marks' | 'enteredFir'> {
+  const marks = statedMarks(point);
+  const newFir = firs.find((fir) => !firsBefore.includes(fir)) ?? null;
+  if (marks.includes('firBoundary')) return { marks, enteredFir: newFir };
+  if (newFir && firsBefore.length > 0) return { marks: [...marks, 'firBoundary'], enteredFir: newFir };
+  return { marks, enteredFir: null };
+}
+
+export function readRoute(
+  points: XmlElement[],
+  takeoffUtc: Instant | null,
+): Pick<PlanDocument, 'waypoints' | 'firs'> {
+  const times = timesOver(points, takeoffUtc);
+  const firs = points.map(firsAt);
+  const passes = new Map<string, number>();
+  const waypoints = points.map((point, index): Waypoint => {
+    const routePoint = readRoutePoint(point, index);
+    const occurrence = (passes.get(routePoint.ident) ?? 0) + 1;
+    passes.set(routePoint.ident, occurrence);
+    return {
+      seq: index + 1,
+      occurrence,
+      etoUtc: times[index] ?? null,
+      minimumFobKg: wholeKgOf(first(point, 'MinimumFuelOnBoard/Value')) || null,
+      distanceToGoNm: nauticalMilesOf(first(point, 'RemainingGroundDistance/Value')),
+      minutesToGo: minutesOf(estimatedTime(point, 'RemainingFlightTime')),
+      ...routePoint,
+      ...readLegConditions(legEndingAt(point, index)),
+      ...marksOf(point, firs[index], firs[index - 1]),
+    };
   });
-  return uniq(codes);
+  return { waypoints, firs: uniq(firs.flat()) };
 }
 
 // The level at the top of climb, then each level that is held, in flying order.
-export function cruiseLevelsOf(points: XmlElement[], waypoints: Waypoint[]): number[] {
-  const topOfClimb = points.findIndex((point) => hasFunction(point, 'TopOfClimb'));
-  const topOfDescent = points.findLastIndex((point) => hasFunction(point, 'TopOfDescent'));
+export function cruiseLevelsOf(waypoints: Waypoint[]): number[] {
+  const topOfClimb = waypoints.findIndex(({ marks }) => marks.includes('topOfClimb'));
+  const topOfDescent = waypoints.findLastIndex(({ marks }) => marks.includes('topOfDescent'));
   const held = waypoints.flatMap(({ flightLevel }, index) => {
     const isInCruise = index >= topOfClimb && (topOfDescent < 0 || index <= topOfDescent);
     const isHeld =
