@@ -34,7 +34,7 @@ const LIST_LIMITS: Partial<Record<string, Limit>> = {
 };
 
 // A Firestore document holds 1,024 KB. The rest is for ids, and for the places that ops add.
-const MAX_STORED_KILOBYTES = 900;
+const MAX_STORED_KILOBYTES = 1000;
 const NUMBER_BYTES = 8;
 
 // callSign -> "call sign"
@@ -83,7 +83,7 @@ export function checkPlanLimits(document: PlanDocument): void {
   visit('plan', document);
   if (otherBytes + strToU8(texts.join(' ')).length > MAX_STORED_KILOBYTES * 1024) {
     throw new Refusal(
-      `Once read, the plan is over the limit of ${MAX_STORED_KILOBYTES} KB that can be stored.`,
+      `Once read, the plan is over the limit of ${formatFigure(MAX_STORED_KILOBYTES)} KB that can be stored.`,
     );
   }
 }

@@ -241,7 +241,7 @@ describe('limits', () => {
     ['over the limit of 200 remarks', { remarks: range(201).map(String) }],
     ['over the limit of 200 FIRs', { firs: range(1000, 1201).map(String) }],
     ['over the limit of 20 alternates', { alternates: range(1000, 1021).map(String) }],
-    ['over the limit of 900 KB that can be stored', { remarks: range(8).map(() => '€'.repeat(20_000)) }],
+    ['over the limit of 1,000 KB that can be stored', { remarks: range(9).map(() => '€'.repeat(20_000)) }],
   ])('a plan is refused by name: %s', (cause, spec) => {
     expect(() => readPlan(planXml(spec))).toThrow(cause);
   });
