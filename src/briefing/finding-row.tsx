@@ -26,7 +26,7 @@ export function FindingRow({ finding }: { finding: ListedFinding }): ReactNode {
           {finding.title}
         </AppText>
         {finding.detail ? (
-          <AppText variant="caption" tone="quiet" numberOfLines={2}>
+          <AppText variant="caption" tone="quiet" numberOfLines={4}>
             {finding.detail}
           </AppText>
         ) : null}

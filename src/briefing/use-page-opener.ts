@@ -35,7 +35,13 @@ export function usePageOpener(): PageOpener {
 
   function openLink({ page, ...spotlight }: BriefingLink): void {
     if (page === 'minima') return router.push('/minima');
-    if (page === 'opsNotices') return openPage('ops-notices');
+    if (page === 'opsNotices') return openPage('ops-notices', spotlight);
+    if (page === 'charts' && spotlight.itemId) {
+      return router.push({
+        pathname: '/flights/[flightId]/chart/[chartId]',
+        params: { flightId, chartId: spotlight.itemId },
+      });
+    }
     if (page !== 'airfield') return openPage(page, spotlight);
     const { place: icao = '', ...item } = spotlight;
     router.push({ pathname: '/flights/[flightId]/airfield/[icao]', params: { flightId, icao, ...item } });

@@ -6,8 +6,10 @@ import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
 import { tripLogOf } from '@/core/records/trip/trip-log';
+import { minutesOverdue } from '@/core/review/flight-times';
 import { reviewBriefing } from '@/core/review/review-briefing';
 import type { Review } from '@/core/review/review-types';
+import { useNow } from '@/store/hooks/use-app';
 import { useBriefing } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useMinima } from '@/store/hooks/use-pilot';
@@ -19,20 +21,31 @@ const sharedReview = weakMapMemoize(
     briefing: Briefing,
     minima: Minima[],
     delayMinutes: number,
+    overdueMinutes: number,
     offBlockUtc: Instant | null,
     takeoffUtc: Instant | null,
-  ) => reviewBriefing({ revision, briefing, minima, timing: { delayMinutes, offBlockUtc, takeoffUtc } }),
+  ) =>
+    reviewBriefing({
+      revision,
+      briefing,
+      minima,
+      timing: { delayMinutes, overdueMinutes, offBlockUtc, takeoffUtc },
+    }),
 );
 
 function useReviewWith(delayMinutes: number): Review {
-  const { revision, entries } = useOpenFlight();
+  const { revision, entries, state } = useOpenFlight();
   const briefing = useBriefing();
   const minima = useMinima();
-  const { offBlockUtc, takeoffUtc } = tripLogOf(entries);
-  return sharedReview(revision, briefing, minima, delayMinutes, offBlockUtc, takeoffUtc);
+  const now = useNow();
+  const { offBlockUtc, takeoffUtc, landingUtc, onBlockUtc } = tripLogOf(entries);
+  const hasLeft = state === 'closed' || [offBlockUtc, takeoffUtc, landingUtc, onBlockUtc].some(Boolean);
+  const overdueMinutes = hasLeft ? 0 : minutesOverdue(revision, now);
+  return sharedReview(revision, briefing, minima, delayMinutes, overdueMinutes, offBlockUtc, takeoffUtc);
 }
 
-// At the planned times, or the actual ones once they are recorded. This is what is printed and signed.
+// At the planned times, from now once those have passed, or at the actual ones once they are recorded.
+// This is what is printed and signed.
 export function useReview(): Review {
   return useReviewWith(0);
 }
@@ -40,6 +53,7 @@ export function useReview(): Review {
 // Follows "If we are late". A screen that shows it must also show the WhatIfBar.
 export function useShownReview(): Review {
   const { minutes } = useWhatIfDelay();
-  const hasActualTimes = useReview().times.basis !== 'plan';
+  const { basis } = useReview().times;
+  const hasActualTimes = basis === 'offBlock' || basis === 'takeoff';
   return useReviewWith(hasActualTimes ? 0 : minutes);
 }

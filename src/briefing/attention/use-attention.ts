@@ -8,7 +8,7 @@ import { useOpenFlight } from '@/store/hooks/use-open-flight';
 // Worst first
 export function useAttention(review: Review): AttentionItem[] {
   const { parts } = useBriefingStatus(useOpenFlight().flight.id);
-  const { warnings } = useCurrentLoad();
+  const { warnings, cautions } = useCurrentLoad();
   const now = useNow();
-  return needsAttention({ review, parts, exceededLimits: warnings, now });
+  return needsAttention({ review, parts, exceededLimits: warnings, loadCautions: cautions, now });
 }

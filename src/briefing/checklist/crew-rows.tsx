@@ -12,15 +12,16 @@ import { usePilot } from '@/store/hooks/use-pilot';
 
 export function RecalculateRow(): ReactNode {
   const { openPage } = usePageOpener();
-  const { figures, warnings, saved } = useCurrentLoad();
+  const { figures, warnings, cautions, saved } = useCurrentLoad();
+  const quietOrCaution = cautions.length > 0 ? 'caution' : 'quiet';
   const link = saved[0] ? `saved ${formatTime(saved[0].madeUtc)}` : 'as planned';
 
   return (
     <ListRow
       icon="bar-chart-2"
       title="Recalculate"
-      detail={warnings.join('\n') || `Margin ${formatMass(figures.marginKg)} · ${link}`}
-      detailTone={warnings.length > 0 ? 'warning' : 'quiet'}
+      detail={[...warnings, ...cautions].join('\n') || `Margin ${formatMass(figures.marginKg)} · ${link}`}
+      detailTone={warnings.length > 0 ? 'warning' : quietOrCaution}
       onPress={() => openPage('recalculate')}
     />
   );

@@ -6,7 +6,7 @@ import { PartRow } from '@/briefing/checklist/part-row';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
-import { AppText } from '@/components/app-text';
+import { OwnMinimaNote } from '@/components/own-minima-note';
 import { WeatherChip } from '@/components/weather-chip';
 import { observedNow } from '@/core/aviation/weather/judgement';
 import { countCoverage } from '@/core/review/coverage';
@@ -23,7 +23,6 @@ export function WeatherRow(): ReactNode {
     icao: review.airfield.icao,
     ...observedNow(review, now),
   }));
-  const overridden = chips.filter(({ isByLowerOverride }) => isByLowerOverride).map(({ icao }) => icao);
 
   return (
     <PartRow icon="cloud" title="Weather" names={['weather', 'notices']} onPress={() => openPage('weather')}>
@@ -32,11 +31,7 @@ export function WeatherRow(): ReactNode {
           <WeatherChip key={icao} colour={colour} label={icao} />
         ))}
       </View>
-      {overridden.length > 0 && (
-        <AppText variant="small" tone="caution">
-          {overridden.join(', ')} by your lower minima
-        </AppText>
-      )}
+      <OwnMinimaNote chips={chips} />
     </PartRow>
   );
 }

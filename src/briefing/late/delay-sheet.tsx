@@ -9,7 +9,9 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Tappable } from '@/components/tappable';
 import { minutesAfter } from '@/core/aviation/time';
-import { formatMinutes, formatTime } from '@/core/aviation/time-format';
+import { formatMinutes } from '@/core/aviation/time-format';
+import { formatTimeFrom } from '@/core/review/review-wording';
+import { useNow } from '@/store/hooks/use-app';
 import { haptic } from '@/utils/haptics';
 
 const DELAYS_IN_MINUTES = [30, 60, 90, 120, 180, 240, 360, 480, 720];
@@ -25,7 +27,7 @@ export function DelaySheet({ onClose }: { onClose: () => void }): ReactNode {
         {chunk(DELAYS_IN_MINUTES, 3).map((row) => (
           <View key={row[0]} className="flex-row gap-2">
             {row.map((minutes) => (
-              <DelayChoice key={minutes} minutes={minutes} onChosen={onClose} />
+              <DelayChoice key={minutes} furtherMinutes={minutes} onChosen={onClose} />
             ))}
           </View>
         ))}
@@ -35,9 +37,18 @@ export function DelaySheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-function DelayChoice({ minutes, onChosen }: { minutes: number; onChosen: () => void }): ReactNode {
+// A flight that is already late is offered delays on top of that.
+function DelayChoice({
+  furtherMinutes,
+  onChosen,
+}: {
+  furtherMinutes: number;
+  onChosen: () => void;
+}): ReactNode {
   const delay = useWhatIfDelay();
-  const landing = `lands ${formatTime(minutesAfter(useReview().times.landingUtc, minutes))}`;
+  const { landingUtc, shiftMinutes } = useReview().times;
+  const minutes = shiftMinutes + furtherMinutes;
+  const landing = `lands ${formatTimeFrom(minutesAfter(landingUtc, furtherMinutes), useNow())}`;
   const isChosen = delay.minutes === minutes;
 
   return (

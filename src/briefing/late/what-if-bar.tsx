@@ -4,15 +4,20 @@ import { View } from 'react-native';
 import { useWhatIfDelay } from '@/briefing/late/what-if-delay';
 import { useShownReview } from '@/briefing/use-review';
 import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { formatMinutes, formatTime } from '@/core/aviation/time-format';
+import { formatMinutes } from '@/core/aviation/time-format';
+import { describeOverdue, formatTimeFrom } from '@/core/review/review-wording';
+import { useNow } from '@/store/hooks/use-app';
 
 // The app's only solid banner, so a supposed delay is never taken for the real briefing.
 export function WhatIfBar(): ReactNode {
-  const { basis, landingUtc } = useShownReview().times;
+  const { times } = useShownReview();
+  const now = useNow();
   const { minutes, choose } = useWhatIfDelay();
-  if (basis !== 'delay') return null;
+  if (times.basis === 'overdue') return <Banner icon="clock" message={describeOverdue(times)} />;
+  if (times.basis !== 'delay') return null;
 
   return (
     <View className="flex-row items-center gap-3 rounded-button bg-action pl-3">
@@ -22,7 +27,7 @@ export function WhatIfBar(): ReactNode {
           As if {formatMinutes(minutes)} late
         </AppText>
         <AppText variant="caption" tone="inverse">
-          Lands {formatTime(landingUtc)} · nothing is saved
+          Lands {formatTimeFrom(times.landingUtc, now)} · nothing is saved
         </AppText>
       </View>
       <Tappable

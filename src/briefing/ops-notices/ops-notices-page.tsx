@@ -1,10 +1,12 @@
 import { orderBy } from 'es-toolkit';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PartBanners } from '@/briefing/parts/part-banners';
 import { PartPage } from '@/briefing/parts/part-page';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
+import type { Spotlight } from '@/briefing/use-page-opener';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
@@ -22,8 +24,10 @@ import { useSync } from '@/sync/use-sync';
 const PARTS = ['opsNotices'] as const;
 
 export function OpsNoticesPage(): ReactNode {
-  // Newest first, and not unread first, so a card never moves from under the thumb that marks it.
-  const notices = orderBy(useOpsNotices(), ['publishedUtc'], ['desc']);
+  const { itemId } = useLocalSearchParams<Spotlight>();
+  // The one that was asked for, then the newest. Not unread first, so a card never moves from under the
+  // thumb that marks it.
+  const notices = orderBy(useOpsNotices(), [({ id }) => id === itemId, 'publishedUtc'], ['desc', 'desc']);
 
   return (
     <PartPage title="Ops notices" names={PARTS}>

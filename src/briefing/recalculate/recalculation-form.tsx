@@ -35,8 +35,17 @@ function asTyped({ zfwKg, blockFuelKg, taxiFuelKg }: Pick<LoadFigures, keyof Loa
   };
 }
 
+type RecalculationFormProps = { closesOnSave?: boolean };
+
+// A plan that arrives while the form is open starts it again, so no old figure stands under its name.
+export function RecalculationForm(props: RecalculationFormProps): ReactNode {
+  const { revisionId } = useOpenFlight();
+  const [openedWith] = useState(revisionId);
+  return <LoadForm key={revisionId} {...props} isNewPlan={revisionId !== openedWith} />;
+}
+
 // The result is worked out from the fields on every keystroke, so it can never belong to other inputs.
-export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }): ReactNode {
+function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewPlan: boolean }): ReactNode {
   const { flight, revision } = useOpenFlight();
   const { figures, saved } = useCurrentLoad();
   const { record } = useSync();
@@ -45,7 +54,7 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
   const form = useForm({ resolver: zodResolver(loadFormSchema), defaultValues: asTyped(figures) });
   const typed = useWatch({ control: form.control });
   const load = loadFormSchema.safeParse(typed).data;
-  const cautions = load ? recalcCautions(load, revision) : [];
+
   const isChanged = !isEqual(load ? asTyped(load) : typed, asTyped(figures));
   const isSaved = !isChanged && saved.length > 0;
   const { leave, discardQuestion } = useDiscardGuard(isChanged);
@@ -81,6 +90,9 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
         onPress: () => void form.handleSubmit(save)(),
       }}
     >
+      {isNewPlan && !isSaved && (
+        <Banner tone="caution" message="A new plan came, so the form started again from its figures." />
+      )}
       <FormInput {...kgInput} name="zfwKg" label="Zero fuel weight" />
       <View className="flex-row gap-3">
         <View className="flex-1">
@@ -91,11 +103,12 @@ export function RecalculationForm({ closesOnSave }: { closesOnSave?: boolean }):
         </View>
       </View>
       <View className="gap-2">
-        {cautions.map((caution) => (
-          <Banner key={caution} tone="caution" message={caution} />
-        ))}
         {load ? (
-          <LoadResult figures={recalculate(load, revision.plan)} plan={revision.plan} />
+          <LoadResult
+            figures={recalculate(load, revision.plan)}
+            plan={revision.plan}
+            cautions={recalcCautions(load, revision)}
+          />
         ) : (
           <Banner tone="quiet" message="Enter all three to see the result." />
         )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { loadCautions, useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
@@ -66,6 +66,9 @@ function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
       </View>
       {limitWarnings(recalc, plan).map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
+      ))}
+      {loadCautions(recalc, plan).map((caution) => (
+        <Banner key={caution} tone="caution" message={caution} />
       ))}
     </Card>
   );

@@ -9,12 +9,13 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Tappable } from '@/components/tappable';
-import { formatAge, formatTime } from '@/core/aviation/time-format';
+import { formatAge } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
 import { observedNow } from '@/core/aviation/weather/judgement';
 import { countCoverage, describeCoverage } from '@/core/review/coverage';
 import { alertOfNotice } from '@/core/review/levels';
 import type { AirfieldReview } from '@/core/review/review-types';
+import { describeWindow } from '@/core/review/review-wording';
 import { useNow } from '@/store/hooks/use-app';
 import { keepSignsOnLine } from '@/utils/line-breaks';
 
@@ -43,7 +44,7 @@ export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): Reac
           {metar && <AppText variant="mono">{keepSignsOnLine(metar.raw)}</AppText>}
         </WeatherBlock>
         <WeatherBlock
-          title={`Forecast for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}
+          title={`Forecast for ${describeWindow(window, now)}`}
           judgement={forecast}
           ages={[taf && `Issued ${formatAge(taf.obsTimeUtc, now)}`, describeCoverage(coverage.TAF, now).age]}
         >

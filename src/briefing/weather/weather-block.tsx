@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { WeatherChip } from '@/components/weather-chip';
 import type { Judgement } from '@/core/aviation/weather/judgement';
+import { describeOwnMinima } from '@/core/review/review-wording';
 
 type WeatherBlockProps = {
   title: string;
@@ -16,17 +18,18 @@ type WeatherBlockProps = {
 };
 
 export function WeatherBlock({ title, judgement, ages, children }: WeatherBlockProps): ReactNode {
+  const { ownMinima } = judgement;
   return (
     <View className="gap-2 border-t border-rule py-3">
       <View className="flex-row flex-wrap items-center gap-2">
         <AppText variant="label">{title}</AppText>
         <WeatherChip colour={judgement.colour} label={`${judgement.label} · ${judgement.reason}`} />
       </View>
-      {judgement.isByLowerOverride && (
+      {ownMinima && (
         <Banner
-          tone="caution"
+          tone={ownMinima.are === 'lower' ? 'caution' : 'quiet'}
           icon="sliders"
-          message="By your lower minima. The company’s give a worse colour."
+          message={upperFirst(describeOwnMinima(ownMinima))}
         />
       )}
       {children}

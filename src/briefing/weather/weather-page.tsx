@@ -19,10 +19,12 @@ import { SectionLabel } from '@/components/section-label';
 const PARTS = ['weather', 'notices'] as const;
 
 export function WeatherPage(): ReactNode {
-  const { place } = useLocalSearchParams<Spotlight>();
+  const { place, itemId: role } = useLocalSearchParams<Spotlight>();
   const byRole = groupBy(useShownReview().airfields, ({ roleLabel }) => roleLabel);
   const airfields = Object.values(byRole).flat();
-  const spotlit = airfields.findIndex(({ airfield }) => airfield.icao === place);
+  const spotlit = airfields.findIndex(
+    ({ airfield, roleLabel }) => airfield.icao === place && (!role || roleLabel === role),
+  );
   const padding = useListPadding();
 
   return (
@@ -46,7 +48,7 @@ export function WeatherPage(): ReactNode {
                 {index === 0 && <WhatIfButton />}
               </View>
             )}
-            <AirfieldCard review={item} isHighlighted={item.airfield.icao === place} />
+            <AirfieldCard review={item} isHighlighted={index === spotlit} />
           </View>
         )}
       />

@@ -7,9 +7,18 @@ const MARGIN_MINUTES = 60;
 const LONGEST_DIVERSION_MINUTES = 60;
 const LONGEST_FLIGHT_MINUTES = 18 * 60;
 
+// So that a late flight's briefing is not judged again every minute
+const OVERDUE_STEP_MINUTES = 5;
+
+// How late a flight that is still on its stand must be by now, rounded up
+export function minutesOverdue(revision: PlanDocument, now: Instant): number {
+  const minutes = revision.plan.isReroute ? 0 : Math.max(0, minutesBetween(plannedOffBlock(revision), now));
+  return Math.ceil(minutes / OVERDUE_STEP_MINUTES) * OVERDUE_STEP_MINUTES;
+}
+
 export function flightTimesOf(revision: PlanDocument, timing: Timing): FlightTimes {
   const { estimated } = revision.plan;
-  const offBlock = estimated.offBlockUtc ?? revision.header.etdUtc;
+  const offBlock = plannedOffBlock(revision);
   const takeoff = estimated.takeoffUtc ?? revision.waypoints[0]?.etoUtc ?? offBlock;
   const landing = plannedLanding(revision) ?? minutesAfter(takeoff, LONGEST_FLIGHT_MINUTES);
 
@@ -39,6 +48,10 @@ export function windowOfFlight({ takeoffUtc, landingUtc }: FlightTimes): TimeWin
   return around(takeoffUtc, landingUtc);
 }
 
+function plannedOffBlock({ plan, header }: PlanDocument): Instant {
+  return plan.estimated.offBlockUtc ?? header.etdUtc;
+}
+
 function plannedLanding({ plan, waypoints, header }: PlanDocument): Instant | null {
   return plan.estimated.landingUtc ?? waypoints[waypoints.length - 1]?.etoUtc ?? header.staUtc;
 }
@@ -48,9 +61,10 @@ function shiftOf(
   offBlock: Instant,
   takeoff: Instant,
 ): { basis: FlightTimes['basis']; minutes: number } {
-  const { takeoffUtc, offBlockUtc, delayMinutes = 0 } = timing;
+  const { takeoffUtc, offBlockUtc, delayMinutes = 0, overdueMinutes = 0 } = timing;
   if (takeoffUtc) return { basis: 'takeoff', minutes: minutesBetween(takeoff, takeoffUtc) };
   if (offBlockUtc) return { basis: 'offBlock', minutes: minutesBetween(offBlock, offBlockUtc) };
+  if (overdueMinutes > delayMinutes) return { basis: 'overdue', minutes: overdueMinutes };
   return { basis: delayMinutes === 0 ? 'plan' : 'delay', minutes: delayMinutes };
 }
 

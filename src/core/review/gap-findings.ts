@@ -7,6 +7,7 @@ import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { isOldMetar } from '@/core/aviation/weather/judgement';
 import { coverageState } from '@/core/review/coverage';
 import type { BriefingLink, Finding, PlaceCoverage, Review } from '@/core/review/review-types';
+import { describeOverdue } from '@/core/review/review-wording';
 
 // No SIGMET lasts longer, so after this a silent feed says nothing about now.
 const SILENT_AFTER_HOURS = 6;
@@ -55,8 +56,8 @@ export function gapFindings(review: Review, parts: PartStatuses, now: Instant): 
   ];
 }
 
-function gap(title: string, detail: string, page: BriefingLink['page']): Finding {
-  return { key: title, level: 'unknown', title, detail, link: { page }, concerns: 'data' };
+function gap(title: string, detail: string, page: BriefingLink['page'], place?: string): Finding {
+  return { key: title, level: 'unknown', title, detail, link: { page, place }, concerns: 'data' };
 }
 
 function partGaps(name: PartName, parts: PartStatuses, now: Instant): Finding[] {
@@ -76,7 +77,9 @@ function partGaps(name: PartName, parts: PartStatuses, now: Instant): Finding[] 
 function placeGaps(entries: PlaceCoverage[], problem: string): Finding[] {
   return uniq(entries.map(({ kind }) => kind)).map((kind) => {
     const places = uniq(entries.filter((entry) => entry.kind === kind).map(({ place }) => place));
-    return gap(`${kind.replace('_', ' ')} ${problem}`, places.join(', '), PAGE_OF_PART[PART_OF_KIND[kind]]);
+    const part = PART_OF_KIND[kind];
+    const page = part === 'notices' ? 'airfield' : PAGE_OF_PART[part];
+    return gap(`${kind.replace('_', ' ')} ${problem}`, places.join(', '), page, places[0]);
   });
 }
 
@@ -88,11 +91,12 @@ function isSilent({ kind, publishedUtc }: PlaceCoverage, now: Instant): boolean 
 
 function oldMetarGaps({ airfields }: Review, now: Instant): Finding[] {
   const places = uniq(airfields.flatMap(({ metar }) => (metar && isOldMetar(metar, now) ? metar.icao : [])));
-  return places.length > 0 ? [gap('METAR out of date', places.join(', '), 'weather')] : [];
+  return places.length > 0 ? [gap('METAR out of date', places.join(', '), 'weather', places[0])] : [];
 }
 
 function lateGaps({ times }: Review, now: Instant): Finding[] {
+  if (times.basis === 'overdue') return [gap('Departure time has passed', describeOverdue(times), 'weather')];
   if (times.basis === 'takeoff' || minutesBetween(times.takeoffUtc, now) <= LATE_AFTER_MINUTES) return [];
   const title = `Judged for takeoff at ${formatTime(times.takeoffUtc)}, which has passed`;
-  return [gap(title, 'Choose a delay or record the actual times', 'weather')];
+  return [gap(title, 'Record the actual times', 'weather')];
 }

@@ -1,55 +1,120 @@
-import { countBy, uniqBy } from 'es-toolkit';
+import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
+import { foldText } from '@/core/aviation/message-text';
+import type { Loss } from '@/core/aviation/notices/facilities';
 import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { Sigmet } from '@/core/aviation/notices/notice-schema';
-import type { RankedNotice } from '@/core/aviation/notices/rank-notices';
-import { FIR_CLOSED, POOR_BRAKING, VOLCANIC_ACTIVITY } from '@/core/aviation/notices/subjects';
+import { volcanoOf } from '@/core/aviation/notices/notice-text';
+import { isInForce, type RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { describeValidity } from '@/core/aviation/notices/validity';
-import { alertOfNotice, midSentence } from '@/core/review/levels';
+import { closuresOfAllRunways } from '@/core/review/closed-runways';
+import { alertOfNotice, CONCERN_ORDER, midSentence } from '@/core/review/levels';
 import type { AirfieldReview, Finding, FirReview } from '@/core/review/review-types';
 
-type Place = Pick<Finding, 'concerns'> & { code: string; label: string };
+type Concern = Finding['concerns'];
+type Place = { code: string; roleLabel: string; concerns: Concern };
+// A notice that is in force when the flight would use a place
+type Hit = RankedNotice & Place & { closesLastRunway: boolean };
 
-// Closures, no fuel, poor runway codes, ash and SIGMETs, where they are in force around our time
+const ANY_AIRFIELD_ROLE: Concern[] = ['dest', 'dep', 'alt', 'enroute'];
+
+// Where each loss needs attention. A closed runway listed under a FIR is some other airfield's.
+const MATTERS_AT: Record<Loss, Concern[]> = {
+  aerodrome: ANY_AIRFIELD_ROLE,
+  runway: ANY_AIRFIELD_ROLE,
+  fuel: ANY_AIRFIELD_ROLE,
+  fireCover: ANY_AIRFIELD_ROLE,
+  runwayLights: ANY_AIRFIELD_ROLE,
+  braking: ANY_AIRFIELD_ROLE,
+  alternate: ['alt', 'enroute'],
+  ils: ['dest', 'alt'],
+  airspace: ['area', ...ANY_AIRFIELD_ROLE],
+  volcano: ['area', ...ANY_AIRFIELD_ROLE],
+};
+
+// One item for each cause, however many notices and places tell of it
 export function noticeFindings(airfields: AirfieldReview[], firs: FirReview[]): Finding[] {
-  const atAirfields = airfields.flatMap(({ airfield, roleLabel, notices }) =>
-    findingsAt(
-      { code: airfield.icao, label: roleLabel, concerns: airfield.role },
-      notices.inForce.filter(isSeriousAtAirfield),
-    ),
+  const hits = sortBy(
+    [...airfields.flatMap(hitsAtAirfield), ...firs.flatMap(hitsInFir)],
+    [
+      'rank',
+      ({ notice }) => Number(notice.type !== 'ASHTAM'),
+      ({ concerns }) => CONCERN_ORDER.indexOf(concerns),
+    ],
   );
-  const inFirs = firs.flatMap(({ fir, notices, sigmets }) => [
-    ...findingsAt({ code: fir, label: 'FIR', concerns: 'area' }, notices.inForce.filter(isSeriousInFir)),
-    ...sigmets.filter(({ isInForce }) => isInForce).map(({ sigmet }) => sigmetFinding(sigmet)),
-  ]);
-  return [...atAirfields, ...inFirs];
+  const volcanoes = compact(hits.map(({ notice }) => notice.type === 'ASHTAM' && volcanoOf(notice.text)));
+  const byCause = groupBy(hits, (hit) => causeOf(hit, volcanoes));
+  const sigmets = firs.flatMap((fir) => fir.sigmets).filter((reviewed) => reviewed.isInForce);
+  return [
+    ...Object.entries(byCause).flatMap(([cause, ofCause]) => causeFinding(cause, ofCause)),
+    ...sigmets.map(({ sigmet }) => sigmetFinding(sigmet)),
+  ];
 }
 
-function isSeriousAtAirfield({ rank, label, runwayCode, notice }: RankedNotice): boolean {
-  const isRunwayState = runwayCode !== null || notice.type === 'SNOWTAM' || label === POOR_BRAKING;
-  return rank === 1 || (rank === 2 && isRunwayState);
+function mattersAt({ losses }: RankedNotice, concerns: Concern): boolean {
+  return losses.some((loss) => MATTERS_AT[loss].includes(concerns));
 }
 
-// A closed runway listed under a FIR is some other airfield's.
-function isSeriousInFir({ notice, label }: RankedNotice): boolean {
-  return notice.type === 'ASHTAM' || label === VOLCANIC_ACTIVITY || label === FIR_CLOSED;
+function hitsAtAirfield(review: AirfieldReview): Hit[] {
+  const {
+    airfield: { icao: code, role: concerns },
+    roleLabel,
+    notices,
+    window,
+  } = review;
+  const lastRunways = new Set(closuresOfAllRunways(review));
+  return notices.inForce
+    .filter((ranked) => mattersAt(ranked, concerns) && isInForce(ranked.notice, window))
+    .map((ranked) => ({ ...ranked, code, roleLabel, concerns, closesLastRunway: lastRunways.has(ranked) }));
 }
 
-// Notices that say the same make one line.
-function findingsAt({ code, label: placeLabel, concerns }: Place, notices: RankedNotice[]): Finding[] {
-  const counts = countBy(notices, ({ label }) => label);
-  return uniqBy(notices, ({ label }) => label).map((ranked) => {
-    const { notice, label } = ranked;
-    const count = counts[label] ?? 1;
-    return {
-      key: `${code} ${label}`,
-      level: alertOfNotice(ranked) ?? 'caution',
-      title: `${code} ${midSentence(label)}`,
-      detail: `${placeLabel} · ${count > 1 ? `${count} notices` : (notice.schedule ?? describeValidity(notice))}`,
+function hitsInFir({ fir, notices }: FirReview): Hit[] {
+  return notices.inForce
+    .filter((ranked) => mattersAt(ranked, 'area'))
+    .map((ranked) => ({ ...ranked, code: fir, roleLabel: 'FIR', concerns: 'area', closesLastRunway: false }));
+}
+
+function causeOf(
+  { notice, losses, label, code, concerns, closesLastRunway }: Hit,
+  volcanoes: string[],
+): string {
+  // Only an ASHTAM names its volcano in a set place, so the notices of any others stay together.
+  if (losses.includes('volcano'))
+    return `volcano ${volcanoes.find((name) => foldText(notice.text).includes(name)) ?? ''}`;
+  if (closesLastRunway) return `${code} runways`;
+  return concerns === 'area' ? label : `${code} ${label}`;
+}
+
+function causeFinding(cause: string, hits: Hit[]): Finding[] {
+  const [worst] = hits;
+  if (!worst) return [];
+  const { notice, code, concerns } = worst;
+  const places = uniq(hits.map((hit) => hit.code)).join(', ');
+  const roles = uniq(hits.map(({ roleLabel }) => roleLabel)).join(', ');
+  const { heading, details } = describeCause(worst, hits);
+  return [
+    {
+      key: cause,
+      level: alertOfNotice(worst) ?? 'caution',
+      title: `${places} ${midSentence(heading)}`,
+      detail: [roles, ...details].join(' · '),
       link: { page: concerns === 'area' ? 'area' : 'airfield', place: code, itemId: notice.id },
       concerns,
-    };
-  });
+    },
+  ];
+}
+
+function describeCause(
+  { notice, label, closesLastRunway }: Hit,
+  hits: Hit[],
+): { heading: string; details: string[] } {
+  const count = uniqBy(hits, (hit) => hit.notice.text).length;
+  const when = count > 1 ? `${count} notices` : (notice.schedule ?? describeValidity(notice));
+  if (!closesLastRunway) return { heading: label, details: [when] };
+  if (uniq(hits.flatMap(({ closedRunways }) => closedRunways)).length === 1) {
+    return { heading: label, details: ['no other runway known', when] };
+  }
+  return { heading: 'All known runways closed', details: uniq(hits.map((hit) => midSentence(hit.label))) };
 }
 
 function sigmetFinding(sigmet: Sigmet): Finding {

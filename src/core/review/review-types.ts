@@ -9,15 +9,20 @@ import type { Judgement } from '@/core/aviation/weather/judgement';
 import type { Minima } from '@/core/aviation/weather/minima';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 
-// An actual time beats the chosen delay.
-export type Timing = { delayMinutes?: number; offBlockUtc?: Instant | null; takeoffUtc?: Instant | null };
+// An actual time beats the rest. Both counts of minutes are from the planned off-block.
+export type Timing = {
+  delayMinutes?: number;
+  overdueMinutes?: number;
+  offBlockUtc?: Instant | null;
+  takeoffUtc?: Instant | null;
+};
 
 // The times that the briefing is judged for
 export type FlightTimes = {
   offBlockUtc: Instant;
   takeoffUtc: Instant;
   landingUtc: Instant;
-  basis: 'plan' | 'delay' | 'offBlock' | 'takeoff';
+  basis: 'plan' | 'overdue' | 'delay' | 'offBlock' | 'takeoff';
   // How much later than the plan
   shiftMinutes: number;
 };
@@ -51,6 +56,7 @@ export type BriefingLink = {
   page: 'airfield' | 'weather' | 'area' | 'charts' | 'opsNotices' | 'recalculate' | 'minima';
   // An airfield or a FIR
   place?: string;
+  // A notice, a SIGMET or a chart. On the weather page, the role of the airfield.
   itemId?: string;
 };
 

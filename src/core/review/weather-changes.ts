@@ -5,8 +5,9 @@ import { forecastFor } from '@/core/aviation/weather/forecast';
 import { splitHeading } from '@/core/aviation/weather/heading';
 import { judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
-import { ALERT_OF_COLOUR, midSentence } from '@/core/review/levels';
+import { alertOfWeather, midSentence } from '@/core/review/levels';
 import type { Change, Review } from '@/core/review/review-types';
+import { describeReason } from '@/core/review/review-wording';
 
 // One for each report in either briefing: its change, or null when it is the same.
 export function weatherChanges(
@@ -23,13 +24,15 @@ export function weatherChanges(
     }
     if (old && saysTheSame(old, report)) return null;
 
-    const { colour, label, reason } = judge(report, review);
+    const [was, is] = [old && judge(old, review), judge(report, review)];
+    const title = titleOf(report, was && midSentence(was.label), midSentence(is.label));
     return {
-      ...common,
+      key: common.key,
       kind: old ? 'changed' : 'new',
-      level: ALERT_OF_COLOUR[colour] ?? 'info',
-      title: titleOf(report, old && midSentence(judge(old, review).label), midSentence(label)),
-      detail: `${report.type} · ${reason}`,
+      level: alertOfWeather(is) ?? 'info',
+      title: was?.ownMinima || is.ownMinima ? `${title} by your minima` : title,
+      detail: `${report.type} · ${describeReason(is)}`,
+      link: { ...common.link, itemId: is.roleLabel },
     };
   });
 }
@@ -45,9 +48,15 @@ function saysTheSame(first: WeatherReport, second: WeatherReport): boolean {
 }
 
 // Old and new are both judged by today's minima and times, so only the weather makes a difference.
-function judge(report: WeatherReport, { airfields, minima }: Review): Judgement & { label: string } {
+function judge(
+  report: WeatherReport,
+  { airfields, minima }: Review,
+): Judgement & { label: string; roleLabel?: string } {
   const uses = airfields.filter(({ airfield }) => report.type === 'TAF' && airfield.icao === report.icao);
-  const forecasts = uses.map(({ window }) => forecastFor(report, window, minima));
+  const forecasts = uses.map(({ window, roleLabel }) => ({
+    ...forecastFor(report, window, minima),
+    roleLabel,
+  }));
   const judgement = judgeConditions(report, minima);
   return (
     maxBy(forecasts, ({ colour }) => SEVERITY[colour]) ?? {

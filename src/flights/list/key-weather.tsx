@@ -1,8 +1,8 @@
-import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { OwnMinimaNote } from '@/components/own-minima-note';
 import { WeatherChip } from '@/components/weather-chip';
 import { describePartAge } from '@/core/aviation/briefing/parts';
 import {
@@ -34,9 +34,7 @@ export function KeyWeather({ status: { flight, header } }: { status: FlightStatu
     { role: 'Dest', icaos: [header.destIcao] },
     { role: header.altIcaos.length > 1 ? 'Alternates' : 'Alternate', icaos: header.altIcaos },
   ].filter(({ icaos }) => icaos.length > 0);
-  const overridden = uniq(groups.flatMap(({ icaos }) => icaos)).filter(
-    (icao) => judge(icao).isByLowerOverride,
-  );
+  const chips = groups.flatMap(({ icaos }) => icaos).map((icao) => ({ icao, ...judge(icao) }));
 
   return (
     <View className="gap-2">
@@ -57,11 +55,7 @@ export function KeyWeather({ status: { flight, header } }: { status: FlightStatu
       <AppText variant="caption" tone={age.state === 'old' || age.state === 'stale' ? 'caution' : 'quiet'}>
         METAR · {age.text}
       </AppText>
-      {overridden.length > 0 && (
-        <AppText variant="caption" tone="caution">
-          {overridden.join(', ')} by your lower minima
-        </AppText>
-      )}
+      <OwnMinimaNote chips={chips} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Banner } from '@/components/banner';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
 import { formatFigure } from '@/core/aviation/figures';
-import { ANY_AIRFIELD, companyMinimaFor, thresholdsSchema } from '@/core/aviation/weather/minima';
+import { ANY_AIRFIELD, companyMinimaFor, minimaFor, thresholdsSchema } from '@/core/aviation/weather/minima';
 import {
   isBelow,
   overrideFormSchema,
@@ -37,7 +37,7 @@ export function OverrideForm(): ReactNode {
   const { record } = useSync();
   const overrides = minima.filter(({ scope }) => scope === 'user');
   const takenPlaces = overrides.map(({ icao }) => icao).filter((icao) => icao !== editedIcao);
-  const start = overrides.find(({ icao }) => icao === editedIcao) ?? companyMinimaFor(ANY_AIRFIELD, minima);
+  const start = overrides.find(({ icao }) => icao === editedIcao) ?? minimaFor(ANY_AIRFIELD, minima);
   const form = useForm({
     resolver: zodResolver(overrideFormSchema(takenPlaces)),
     defaultValues: { icao: editedIcao ?? '', thresholds: mapValues(thresholdsSchema.parse(start), String) },
@@ -46,6 +46,16 @@ export function OverrideForm(): ReactNode {
   const { isSubmitted } = useFormState({ control: form.control });
   const company = companyMinimaFor(typedIcao.trim().toUpperCase(), minima);
   const own = typedThresholdsSchema.safeParse(typedThresholds).data;
+
+  // A figure that the pilot has not changed follows the airfield, so that none is lowered unseen.
+  function startFromAirfield(typed: string): void {
+    const applying = minimaFor(typed.trim().toUpperCase(), minima);
+    for (const { name } of FIELD_PAIRS.flat()) {
+      const field = `thresholds.${name}` as const;
+      if (!form.getFieldState(field).isDirty)
+        form.resetField(field, { defaultValue: String(applying[name]) });
+    }
+  }
 
   return (
     <FormFrame
@@ -74,6 +84,7 @@ export function OverrideForm(): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus
+          onChangeText={startFromAirfield}
         />
       )}
       {FIELD_PAIRS.map((pair) => (

@@ -54,7 +54,7 @@ test('a closure is one tap from its NOTAM', async () => {
 
   await press(/^Warning, LPFR runway 10\/28 closed/);
 
-  await see(/^A0007\/27 NOTAMN/);
+  await see('LPFR NOTAM A0007/27');
 });
 
 test('with nothing to list it still sends the pilot to the briefing', async () => {

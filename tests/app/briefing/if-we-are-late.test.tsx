@@ -91,3 +91,22 @@ describe('after off-block', () => {
     expect(screen.queryByText(CLOSURE)).toBeNull();
   });
 });
+
+describe('2 h 20 past the departure time, with no off-block', () => {
+  beforeEach(() => app.passTimeTo('12:20'));
+
+  test('the flight is judged from now', async () => {
+    await see(CLOSURE);
+  });
+
+  test('the briefing says so', async () => {
+    await press('Weather');
+    await see('Judged for off-block at 12:20Z, 2 h 20 late');
+  });
+
+  test('a supposed delay comes on top', async () => {
+    await press('If we are late');
+    await press('2 h 50 late, lands 16:05Z');
+    await see('As if 2 h 50 late');
+  });
+});

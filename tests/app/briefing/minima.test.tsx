@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, see, type } from '../../support/app';
+import { press, see, type, updateData } from '../../support/app';
 import { metar, openUpdatedBriefing, publish, publishFineDay } from '../../support/briefed-flight';
+import { asOps } from '../../support/ground';
 
 const OVERRIDE_MARK = /^By your lower minima/;
 
@@ -26,13 +27,13 @@ test('the company’s minima are listed', async () => {
   await see('1,500 m / 500 ft');
 });
 
-test('a stricter override colours the weather, with no mark', async () => {
+test('a stricter override colours the weather, and says so', async () => {
   await addOverride('lpfr', 'Red visibility', '1500');
 
   await app.openPage('weather');
 
   await see('Red · 1,200 m');
-  expect(screen.queryByText(OVERRIDE_MARK)).toBeNull();
+  await see('By your higher minima, company amber');
 });
 
 test('an override below the company’s is marked where it decides a colour', async () => {
@@ -84,5 +85,30 @@ describe('an override', () => {
     await addOverride('LPFR', 'Red visibility', '900');
 
     await see('You already have this override. Edit it from the list.');
+  });
+});
+
+describe('a new override for an airfield with company minima of its own', () => {
+  beforeEach(async () => {
+    await asOps('setMinima', {
+      icao: 'LPFR',
+      thresholds: { redVisM: 2000, redCeilFt: 600, amberVisM: 4000, amberCeilFt: 900 },
+    });
+    await app.back();
+    await updateData();
+    await app.open('/minima');
+  });
+
+  test('starts from those', async () => {
+    await addOverride('LPFR', 'Red ceiling', '700');
+    await see('2,000 m / 700 ft');
+  });
+
+  test('keeps a figure that was typed before the airfield', async () => {
+    await press('Add override');
+    await type('Red ceiling', '700');
+    await type('Airfield', 'LPFR');
+    await press('Save override');
+    await see('2,000 m / 700 ft');
   });
 });

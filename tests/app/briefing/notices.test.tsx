@@ -46,6 +46,20 @@ describe('an airfield', () => {
     ]);
   });
 
+  test('leads a card with the text, and leaves out the coded lines', async () => {
+    await publish(CRANE);
+    await openDestination();
+    await see('CRANE ERECTED 1NM EAST OF AD');
+    expect(screen.queryByText(/QOBCE/)).toBeNull();
+  });
+
+  test('shows the whole message after one tap', async () => {
+    await publish(CRANE);
+    await openDestination();
+    await press(/^Whole message, /);
+    await see(/^A0001\/27 NOTAMN/);
+  });
+
   test('is searched in plain words', async () => {
     await publish(CRANE, runwayClosure(2));
     await openDestination();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { planXml } from '../../../dev/demo/plan-xml';
 import { press, see, type, updateData } from '../../support/app';
@@ -105,4 +105,18 @@ test('a new plan starts without the old plan’s recalculation', async () => {
   await updateData();
 
   await see('Margin 1,300 kg · as planned');
+});
+
+test('a mistyped zero fuel weight keeps its caution once saved', async () => {
+  await type('Zero fuel weight', '5850');
+  await press('Save recalculation');
+  await app.back();
+  expect(screen.getByLabelText(/^Caution, Zero fuel weight: 5,850 kg is far from/)).toBeOnTheScreen();
+});
+
+test('a plan that arrives while the form is open brings its own figures', async () => {
+  await app.passTimeTo('08:30');
+  const flightId = await publishPlan(planXml({ ofpNumber: '2', computedUtc: at('08:20'), zfwKg: 57_000 }));
+  await act(() => app.session.sync.updateData(flightId));
+  expect(screen.getByDisplayValue('57000')).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ describe('after an update', () => {
   test('a change is one tap from its source', async () => {
     await press(/New: runway 10\/28 closed/);
 
-    await see(/^A0003\/27 NOTAMN/);
+    await see('LPFR NOTAM A0003/27');
   });
 
   test('once seen, the list moves from the banner to the checklist', async () => {

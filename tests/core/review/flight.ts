@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import { PART_NAMES } from '@/core/aviation/briefing/parts';
 import { readPlan } from '@/core/readers/plan/read-plan';
+import { needsAttention } from '@/core/review/needs-attention';
 import { reviewBriefing } from '@/core/review/review-briefing';
 
 import { planXml } from '../../../dev/demo/plan-xml';
@@ -53,3 +54,14 @@ export const sigmet = (hazard, period = '150800/151200') =>
   `EGPX SIGMET 1 VALID ${period} EGRR-\nEGPX SCOTTISH FIR ${hazard} FCST`;
 
 export const snowtam = (codes, time = '01150800') => `(SNOWTAM 0001\nLPFR\n${time} 10 ${codes} 100/100/100)`;
+
+export function attention(briefing, rest) {
+  return needsAttention({
+    review: reviewOf(briefing),
+    parts: ALL_FETCHED,
+    exceededLimits: [],
+    now: NOW,
+    ...rest,
+  });
+}
+export const titles = (briefing, rest) => attention(briefing, rest).map(({ title }) => title);

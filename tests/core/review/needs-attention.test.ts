@@ -1,23 +1,11 @@
 import { mapValues } from 'es-toolkit';
 
 import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
-import { needsAttention } from '@/core/review/needs-attention';
 
 import { ASHTAM, at, notam } from '../readers/messages/messages';
-import { ALL_FETCHED, briefingWith, NOW, reviewOf, revision, sigmet, snowtam } from './flight';
+import { ALL_FETCHED, attention, briefingWith, reviewOf, revision, sigmet, snowtam, titles } from './flight';
 
 const CLOSURE = notam({ place: 'LPFR', text: 'RWY 10/28 CLSD' });
-
-function attention(briefing, rest) {
-  return needsAttention({
-    review: reviewOf(briefing),
-    parts: ALL_FETCHED,
-    exceededLimits: [],
-    now: NOW,
-    ...rest,
-  });
-}
-const titles = (briefing, rest) => attention(briefing, rest).map(({ title }) => title);
 
 test.each([
   ['warning', 'LPFR METAR red', 'METAR LPFR 150850Z 0300 FG NSC'],
@@ -29,7 +17,7 @@ test.each([
   ['warning', 'LPFR runway 10 codes 5/1/3', snowtam('5/1/3')],
   ['caution', 'LPFR runway 10 codes 5/3/3', snowtam('5/3/3')],
   ['caution', 'LPFR poor braking', notam({ place: 'LPFR', text: 'RWY 10 FICON BA NIL' })],
-  ['caution', 'EGPX airspace closed', notam({ place: 'EGPX', text: 'SCOTTISH FIR CLSD' })],
+  ['warning', 'EGPX “SCOTTISH FIR CLSD”', notam({ place: 'EGPX', text: 'SCOTTISH FIR CLSD' })],
   ['warning', 'EGPX volcano, orange alert', ASHTAM.replace('ZZZF 0110', 'EGPX 0115')],
   ['warning', 'EGPX volcanic activity', notam({ place: 'EGPX', code: 'QWWLW', text: 'ERUPTION' })],
   ['warning', 'EGPX SIGMET: volcanic ash', sigmet('VA CLD')],
@@ -93,7 +81,7 @@ test("lists weather that is green only by the pilot's lower minima", () => {
   const briefing = briefingWith('METAR LPFR 150850Z 1200 NSC');
   const review = reviewOf(briefing, { minima: [{ ...DEFAULT_MINIMA, scope: 'user', amberVisM: 1000 }] });
   expect(attention(briefing, { review })).toMatchObject([
-    { level: 'caution', detail: 'Destination · 1,200 m · by your lower minima' },
+    { level: 'caution', detail: 'Destination · 1,200 m · by your lower minima, company amber' },
   ]);
 });
 

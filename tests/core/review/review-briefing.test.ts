@@ -1,4 +1,6 @@
 import { describeCoverage } from '@/core/review/coverage';
+import { minutesOverdue } from '@/core/review/flight-times';
+import { describeWindow } from '@/core/review/review-wording';
 
 import { at, between, notam } from '../readers/messages/messages';
 import { briefingWith, NOW, reviewOf, revision } from './flight';
@@ -87,4 +89,20 @@ describe('coverage', () => {
     const existing = destination({ ...briefingWith(...messages), coverage }).coverage.NOTAM;
     expect(describeCoverage(existing, NOW)).toMatchObject({ summary, age });
   });
+});
+
+test.each([
+  ['15 09:59', 0],
+  ['15 10:01', 5],
+  ['15 12:20', 140],
+])('at %s a flight still on its stand is %d minutes overdue', (now, minutes) => {
+  expect(minutesOverdue(revision, at(now))).toBe(minutes);
+});
+
+test.each([
+  ['15 12:15', '15 14:15', '12:15Z to 14:15Z'],
+  ['15 23:30', '16 01:30', '23:30Z to 16 Jan 01:30Z'],
+  ['16 12:15', '16 14:15', '16 Jan 12:15Z to 14:15Z'],
+])('on the 15th, a window from %s to %s reads "%s"', (from, to, words) => {
+  expect(describeWindow(between(from, to), NOW)).toBe(words);
 });

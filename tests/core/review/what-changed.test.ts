@@ -109,3 +109,14 @@ test('fits 5,000 notices in a third of a Firestore document', () => {
   );
   expect(snapshotOf(data(...notices)).length).toBeLessThan(2 ** 20 / 3);
 });
+
+test("says when weather is still green only by the pilot's own minima", () => {
+  const minima = [{ ...DEFAULT_MINIMA, scope: 'user', redVisM: 300, amberVisM: 500 }];
+  expect(compare(data(), { ...data('METAR LPFR 150855Z 0600 NSC'), minima }).items).toMatchObject([
+    {
+      level: 'caution',
+      title: 'LPFR new METAR, still green by your minima',
+      detail: 'METAR · 600 m · by your lower minima, company red',
+    },
+  ]);
+});

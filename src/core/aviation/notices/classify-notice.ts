@@ -1,34 +1,40 @@
-import { minBy } from 'es-toolkit';
+import { compact, minBy, uniq } from 'es-toolkit';
 
 import { foldText } from '@/core/aviation/message-text';
-import { AERODROME_CLOSED, closureIn, runwayNamedIn } from '@/core/aviation/notices/closures';
+import type { Loss, Rank } from '@/core/aviation/notices/facilities';
+import { bodyOf, quote } from '@/core/aviation/notices/notice-body';
 import type { Notice } from '@/core/aviation/notices/notice-schema';
-import { FAA_HEADING, letteredItems } from '@/core/aviation/notices/notice-text';
+import { letteredItems } from '@/core/aviation/notices/notice-text';
+import { outagesOf } from '@/core/aviation/notices/outages';
 import { runwayCodeColour, runwayCodesOf, type RunwayCodes } from '@/core/aviation/notices/runway-codes';
-import { NO_FUEL, SUBJECTS, type Rank, type Subject } from '@/core/aviation/notices/subjects';
+import { runwaysNamedIn } from '@/core/aviation/notices/runway-names';
+import { subjectOf, SUBJECTS, type Subject } from '@/core/aviation/notices/subjects';
 
 export type Classification = {
   rank: Rank;
   // Orders the notices of one rank, lowest first
   order: number;
+  // It never says more than the text.
   label: string;
+  losses: Loss[];
+  closedRunways: string[];
   // The lowest runway condition code that it reports
   runwayCode: number | null;
 };
 
-// By the Q-code's last two letters, or failing that by the words
-const STATES: { code: RegExp; words?: RegExp; state: string }[] = [
-  { code: /LC$/, words: /\bCLSD|\bCLOSED/, state: 'closed' },
-  { code: /AS$/, words: /\bU\/S\W*$|\bU\/S DUE|\bUNSERVICEABLE|\bINOP/, state: 'unserviceable' },
-  { code: /AU$/, words: /\bNOT (?:AV|US)|\bSUSPENDED|\bSWITCHED OFF/, state: 'not available' },
-  { code: /A[CW]$/, words: /\bWITHDRAWN/, state: 'withdrawn' },
-  { code: /L[^C]$|AP$/, state: 'limited' },
-  { code: /AH$/, state: 'hours' },
-  { code: /CG$/, words: /\bDOWNGRADED/, state: 'downgraded' },
-  { code: /CH$/, state: 'changed' },
-  { code: /CT$/, words: /\bON TEST/, state: 'on test' },
-  { code: /HW$/, words: /\bWIP\b/, state: 'works' },
+const MOST_LABELS = 3;
+const LOSS_ORDER: (Loss | null)[] = [
+  'aerodrome',
+  'airspace',
+  'runway',
+  'fuel',
+  'fireCover',
+  'runwayLights',
+  'ils',
+  null,
 ];
+// What is not recognised may matter, so it stands above the obstacles.
+const OTHER: Subject = { rank: 3, label: 'Other' };
 
 // This is most of a review's work, and each snapshot and each chosen delay asks for it again.
 const classified = new WeakMap<Notice, Classification>();
@@ -42,64 +48,73 @@ export function classifyNotice(notice: Notice): Classification {
 
 function classify(notice: Notice): Classification {
   const folded = foldText(notice.text);
-  if (notice.type === 'ASHTAM') return plain(1, describeAsh(folded));
+  if (notice.type === 'ASHTAM') return plain(1, describeAsh(folded), 'volcano');
   // A cancellation may repeat the old text, CLSD included.
   if (/^\S+ NOTAMC\b/.test(folded) || /(?:CN|AK)$/.test(notice.qCode ?? '')) return plain(4, 'Cancellation');
 
-  const body = bodyOf(folded);
-  // A three-letter code may also be a word.
-  const isAirfield = notice.type !== 'FIR_NOTAM' && notice.location.length === 4;
-  const closure = closureIn(body, isAirfield ? notice.location : null);
-  if (notice.type === 'SNOWTAM') return classifySnowtam(notice, closure);
-  if (closure && notice.qCode !== 'QFALC') return plain(1, closure, closure === AERODROME_CLOSED ? 0 : 1);
+  if (notice.type === 'SNOWTAM') return classifySnowtam(notice);
 
-  const subject = subjectOf(notice.qCode, body);
+  const body = withoutPlace(bodyOf(folded), notice);
+  const byOutages = classifyOutages(body, notice);
   const byCodes = /\d\/\d\/\d/.test(body) ? byRunwayCodes(notice) : null;
-  if (byCodes && (!subject || byCodes.rank <= subject.rank)) return byCodes;
-  // What is not recognised may matter, so it stands above the obstacles.
-  if (!subject) return plain(3, 'Other');
-  if (subject.label === NO_FUEL && isOnlyAvgas(body)) return plain(3, 'Avgas not available');
-  return plain(subject.rank, fillLabel(subject, notice.qCode, body), SUBJECTS.indexOf(subject));
+  const bySubject = classifySubject(body, notice.qCode);
+  const worst = worseOf(byOutages, worseOf(byCodes, bySubject));
+  // An outage that takes nothing from the flight keeps its subject's place in the list.
+  return worst === byOutages && worst.losses.length === 0 ? { ...worst, order: bySubject.order } : worst;
 }
 
-function plain(rank: Rank, label: string, order = SUBJECTS.length): Classification {
-  return { rank, order, label, runwayCode: null };
+function worseOf(first: Classification | null, second: Classification): Classification {
+  if (!first) return second;
+  if (first.rank !== second.rank) return first.rank < second.rank ? first : second;
+  return first.losses.length === 0 && second.losses.length > 0 ? second : first;
 }
 
-// Item E, or what lies between an FAA heading and period. A notice from a flight folder is only its body.
-function bodyOf(folded: string): string {
-  if (FAA_HEADING.test(folded)) return folded.replace(FAA_HEADING, '').replace(/ \d{10} ?-.{1,15}$/, '');
-  const itemE = folded.indexOf('E)');
-  return itemE >= 0 && /B\) ?\d\d/.test(folded.slice(0, itemE)) ? folded.slice(itemE + 2).trim() : folded;
+// The FAA opens with the airfield's three letters, and with a keyword that is no part of the sentence.
+function withoutPlace(body: string, { location }: Notice): string {
+  const sentence = body.startsWith(`${location.slice(1)} `) ? body.slice(location.length) : body;
+  return sentence
+    .replace(/^(?:\w{3} )?(?:NAV |AD AP (?!CLSD|NOT ))/, '')
+    .replace(/^(?:\w{3} )?AD AP /, 'AD ');
 }
 
-// The Q-code decides, unless the words show something of the first two ranks that it does not.
-function subjectOf(qCode: string | null, body: string): Subject | undefined {
-  // A trigger only points to the AIP, whatever its subject.
-  const letters = qCode?.slice(1).replace(/^..TT/, '--TT');
-  const byCode = letters ? SUBJECTS.find(({ code }) => code?.test(letters)) : undefined;
-  const canOverrule = (rank: Rank): boolean => !byCode || (rank <= 2 && rank < byCode.rank);
-  return SUBJECTS.find(({ rank, words }) => canOverrule(rank) && words?.test(body)) ?? byCode;
+function classifyOutages(body: string, notice: Notice): Classification | null {
+  const outages = outagesOf(body, notice).sort(
+    (first, second) =>
+      first.rank - second.rank || LOSS_ORDER.indexOf(first.loss) - LOSS_ORDER.indexOf(second.loss),
+  );
+  const [worst] = outages;
+  if (!worst || worst.rank === 4) return null;
+  const losses = outages.filter(({ rank, loss }) => loss && rank === worst.rank);
+  return {
+    rank: worst.rank,
+    order: LOSS_ORDER.indexOf(worst.loss) - LOSS_ORDER.length,
+    label: joinLabels(uniq([worst, ...losses].map(({ label }) => label))),
+    losses: uniq(compact(losses.map(({ loss }) => loss))),
+    closedRunways: losses.flatMap(({ closedRunways }) => closedRunways),
+    runwayCode: null,
+  };
 }
 
-function isOnlyAvgas(body: string): boolean {
-  return /AVGAS|100 ?LL/.test(body) && !/JET|\bA-?1\b|\bALL\b/.test(body);
+function joinLabels(labels: string[]): string {
+  return labels.slice(0, MOST_LABELS).join('. ') + (labels.length > MOST_LABELS ? ' and more' : '');
 }
 
-function fillLabel({ label }: Subject, qCode: string | null, body: string): string {
-  return label
-    .replace('{runway}', () => runwayNamedIn(body) ?? '')
-    .replace('{state}', () => stateOf(qCode ?? '', body))
-    .replace('  ', ' ')
-    .trim();
+function plain(rank: Rank, label: string, loss?: Loss): Classification {
+  return { rank, order: 0, label, losses: loss ? [loss] : [], closedRunways: [], runwayCode: null };
 }
 
-function stateOf(qCode: string, body: string): string {
-  // A later sentence may be about something else, such as the beacon that an approach needs.
-  const [firstSentence = ''] = body.split('. ', 1);
-  const found =
-    STATES.find(({ code }) => code.test(qCode)) ?? STATES.find(({ words }) => words?.test(firstSentence));
-  return found?.state ?? '';
+function classifySubject(body: string, qCode: string | null): Classification {
+  const subject = subjectOf(qCode, body);
+  const { rank, label, loss, words } = subject ?? OTHER;
+  const heading = label?.replace(' {runway}', () => ` ${runwaysNamedIn(body)[0] ?? ''}`.trimEnd());
+  return {
+    ...plain(rank, heading ?? quote(sentenceWith(words, body)), loss),
+    order: subject ? SUBJECTS.indexOf(subject) : SUBJECTS.length,
+  };
+}
+
+function sentenceWith(words: RegExp | undefined, body: string): string {
+  return body.split('. ').find((sentence) => words?.test(sentence)) ?? body;
 }
 
 function describeAsh(folded: string): string {
@@ -107,10 +122,13 @@ function describeAsh(folded: string): string {
   return alert ? `Volcano, ${alert.toLowerCase()} alert` : 'Volcanic ash';
 }
 
-function classifySnowtam(notice: Notice, closure: string | null): Classification {
+function classifySnowtam(notice: Notice): Classification {
+  // The remarks follow the last line of thirds, with no full stop before them.
+  const byOutages = classifyOutages(foldText(notice.text.replace(/\w\/[\w ]+\/[\w ]+$/gm, '$&.')), notice);
   // The older form has no codes, and may still tell of ice.
-  const byCodes = byRunwayCodes(notice) ?? plain(2, 'Runway state, see text', 0);
-  return closure ? { ...byCodes, rank: 1, label: `${closure}. ${byCodes.label}` } : byCodes;
+  const byCodes = byRunwayCodes(notice) ?? plain(2, 'Runway state, see text', 'braking');
+  if (!byOutages?.losses.length) return byCodes;
+  return { ...byOutages, runwayCode: byCodes.runwayCode, label: `${byOutages.label}. ${byCodes.label}` };
 }
 
 function byRunwayCodes(notice: Notice): Classification | null {
@@ -119,7 +137,10 @@ function byRunwayCodes(notice: Notice): Classification | null {
   if (!worst) return null;
   const runwayCode = lowestCode(worst);
   const label = `Runway ${worst.runway} codes ${worst.codes.map((code) => code ?? 'NR').join('/')}`;
-  return { rank: runwayCodeColour(runwayCode) === 'none' ? 3 : 2, order: 0, label, runwayCode };
+  return {
+    ...(runwayCodeColour(runwayCode) === 'none' ? plain(3, label) : plain(2, label, 'braking')),
+    runwayCode,
+  };
 }
 
 function lowestCode({ codes }: RunwayCodes): number {

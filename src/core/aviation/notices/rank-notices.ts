@@ -32,6 +32,10 @@ export function rankNotices(notices: Notice[], windows: TimeWindow[]): NoticeGro
   return { inForce, notInForce };
 }
 
+export function isInForce(notice: Notice, window: TimeWindow): boolean {
+  return whyNotInForce(notice, window) === null;
+}
+
 function whyNotInForce(notice: Notice, window: TimeWindow): string | null {
   // These report a state. It is the last that is known, even if the report runs out before we arrive.
   if (notice.type === 'SNOWTAM' || notice.type === 'ASHTAM') return null;

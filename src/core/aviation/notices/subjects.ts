@@ -1,80 +1,53 @@
-import { AERODROME_CLOSED } from '@/core/aviation/notices/closures';
+import { memoize } from 'es-toolkit';
 
-// 1 is the worst: it can stop the flight.
-export type Rank = 1 | 2 | 3 | 4;
+import type { Loss, Rank } from '@/core/aviation/notices/facilities';
 
 export type Subject = {
   rank: Rank;
-  // {runway} and {state} are filled in from the notice where it gives them.
-  label: string;
+  // It names the subject and claims nothing about it. {runway} is filled in from the notice.
+  // With no label, the notice is quoted.
+  label?: string;
+  loss?: Loss;
   // Matched against the Q-code's four letters: two of subject, two of condition
   code?: RegExp;
   // For the many notices whose Q-code is missing or says only "see text"
   words?: RegExp;
 };
 
-export const VOLCANIC_ACTIVITY = 'Volcanic activity';
-export const NO_FUEL = 'Fuel not available';
-export const POOR_BRAKING = 'Poor braking';
-export const FIR_CLOSED = 'Airspace closed';
-
-const OUTAGES = [
-  'U/S|UNSERVICEABLE|OTS|OUT OF S|INOP|SWITCHED OFF|WITHDRAWN|SUSPENDED',
-  'NOT AV|UNAV|UNUSABLE|NOT USABLE|NOT USE|NOT AUTH|NA\\b',
-  'UNREL|ON TEST|DOWNGRADED',
-].join('|');
-
-// One of the names, then a fault in the same sentence. The point in a frequency ends no sentence.
-function outageOf(names: string): RegExp {
-  return new RegExp(`\\b(?:${names})\\b(?:[^.]|\\.\\d){0,40}\\b(?:${OUTAGES})`);
-}
-
-// In order of consequence. The words for a closure take more than a pattern, and are in closures.ts.
+// In order of consequence
 export const SUBJECTS: Subject[] = [
-  { rank: 1, label: AERODROME_CLOSED, code: /FALC/ },
-  { rank: 1, label: 'Runway {runway} closed', code: /MRLC/ },
   {
     rank: 1,
-    label: NO_FUEL,
-    code: /FU(?:AU|AS|LC)/,
-    words:
-      /\b(?:(?:RE)?FUEL(?:L?ING)?|JET ?A-?1?)(?: SER| SERVICES?| SUPPLY| IS| TEMPO)* (?:NOT AV|UNAV|U\/S)|\bNO (?:JET )?(?:FUEL|REFUELL?ING|A-?1)(?: AV| DUE|[.)]|$)/,
-  },
-  {
-    rank: 1,
-    label: VOLCANIC_ACTIVITY,
+    label: 'Volcanic activity',
+    loss: 'volcano',
     code: /^WW/,
     words: /VOLCANIC (?:ASH|ACT)|\bERUPTION|\b(?:ASH|VA) CL(?:OU)?D/,
   },
-
-  { rank: 2, label: FIR_CLOSED, code: /A[FU]LC/, words: /\bFIR(?: \(\w+\))?(?: IS)? (?:CLSD|CLOSED)/ },
   {
     rank: 2,
-    label: POOR_BRAKING,
-    words: /^(?:\w+ )?RWY\b.{0,200}\b(?:BA|BRAKING ACTION) (?:MEDIUM TO )?(?:POOR|NIL)/,
+    loss: 'airspace',
+    words: /AIRSPACE(?:(?<=\w{4} AIRSPACE)| OF [A-Z ]{1,30})(?: IS)? (?:CLSD|CLOSED|NOT AV)(?! WI| AS FLW)/,
   },
-  { rank: 2, label: 'Approach {runway} {state}', code: /^P[IU]/, words: /^IAP\b/ },
   {
     rank: 2,
-    label: 'Glide path {runway} {state}',
-    code: /^IG/,
-    words: outageOf('(?<!LOC/)GP|GLIDE ?(?:PATH|SLOPE)'),
+    loss: 'alternate',
+    words:
+      /(?:NOT|UNAV\w+) [^.]{0,40}\b(?:AS (?:\S+ ){0,2}|FOR )(?:ALTN|ALTERNATE|DIVER[ST])|\bNO DIVERSIONS|DIVERSIONS? (?:\w+ )?NOT A/,
   },
-  { rank: 2, label: 'ILS {runway} CAT II/III {state}', code: /^I[TU]/, words: outageOf('CAT III?') },
   {
     rank: 2,
-    label: 'ILS {runway} DME or marker {state}',
-    code: /^I[DIMOXY]/,
-    words: /\bILS [^./]{0,20}\b(?:DME|IM|MM|OM|LOM) U\/S/,
+    label: 'Poor braking',
+    loss: 'braking',
+    words: /^(?:\w+ )?RWY\b.{0,200}\b(?:BA|BRAKING ACTION) (?:POOR|NIL)/,
   },
-  { rank: 2, label: 'Localizer {runway} {state}', code: /^I[LN]/, words: outageOf('LOC|LLZ|LOCALI[SZ]ER') },
-  { rank: 2, label: 'ILS {runway} {state}', code: /^I/, words: outageOf('ILS') },
   {
     rank: 2,
-    label: 'Approach {runway} {state}',
-    words: outageOf('(?:RNP|RNAV|VOR|NDB)(?: \\(\\w+\\))?(?: [A-Z])? (?:APCH|APPROACH|RWY)'),
+    loss: 'braking',
+    words: /^(?:\w+ )?(?:RWY|RSC)\b(?:.{0,200}\bMEDIUM TO POOR|(?!.*\d\/\d\/\d)[^.]{0,80}\bICE\b)/,
   },
-  { rank: 2, label: 'Low visibility procedures {state}', words: outageOf('LVP|LOW VIS\\w* (?:PROC|OP)\\w*') },
+  { rank: 2, loss: 'fireCover', words: /\b(?:RFFS?|FIRE)\b[^.]{0,40}\b(?:CAT|CATEGORY|LEVEL) (?:0|ZERO)\b/ },
+  { rank: 2, label: 'Approach {runway}', code: /^P[IU]/, words: /^IAP\b/ },
+  { rank: 2, label: 'ILS {runway} notice', code: /^I/, words: /^ILS\b/ },
   {
     rank: 2,
     label: 'GNSS',
@@ -83,22 +56,13 @@ export const SUBJECTS: Subject[] = [
       /\b(?:GNSS|GPS)\b[^.]{0,80}(?:JAMM|SPOOF|INTERFER|UNREL|OUTAGE|DEGRAD|NOT BE AV)|\b(?:JAMMING|SPOOFING|LOSS) OF (?:GNSS|GPS)|\b(?:GNSS|GPS|RAIM|EGNOS|WAAS)(?: SIGNAL| IS)? (?:U\/S|NOT AV|UNAV)/,
   },
   { rank: 2, label: 'Approach minima {runway}', code: /^P[MO]/, words: /\b(?:OC[AH]|MDA|IAP)\b/ },
-  {
-    rank: 2,
-    label: 'Aerodrome {state}',
-    code: /FA(?:L.|A[HPU])/,
-    words: /\b(?:AD|AERODROME|AIRPORT)(?: IS)? NOT AV/,
-  },
-  { rank: 2, label: 'Runway {runway} {state}', code: /MR(?:L.|A[HSUW])/ },
-  { rank: 2, label: 'Runway {runway} slippery when wet', words: /^RWY\b[^.]{0,80}SLIPPERY/ },
-  { rank: 2, label: 'Threshold {runway} displaced', code: /MTCM/, words: /\bTHR\b[^.]{0,20}\bDISPLACED/ },
+  { rank: 2, label: 'Aerodrome hours', code: /FAAH/ },
+  { rank: 2, label: 'Aerodrome limits', code: /FA(?:L[^C]|AP)/ },
+  { rank: 2, label: 'Runway {runway} limits', code: /MR(?:L[^C]|A[HS])/ },
+  { rank: 2, words: /^RWY\b[^.]{0,80}SLIPPERY/ },
+  { rank: 2, label: 'Displaced threshold', code: /MTCM/, words: /\bTHR\b[^.]{0,20}\bDISPLACED/ },
   { rank: 2, label: 'Declared distances {runway}', code: /^MD/, words: /\b(?:DECLARED DIST|TORA\b)/ },
-  {
-    rank: 2,
-    label: 'Fire cover {state}',
-    code: /^FF/,
-    words: /\b(?:RFFS?|ARFF|FIRE (?:CAT|FIGHTING|AND RESCUE))\b/,
-  },
+  { rank: 2, label: 'Fire cover', code: /^FF/, words: /\b(?:RFFS?|ARFF|FIRE (?:CAT|FIGHTING|AND RESCUE))\b/ },
 
   {
     rank: 3,
@@ -107,31 +71,28 @@ export const SUBJECTS: Subject[] = [
     words: /^(?:SID|ODP)\b|DEPARTURE(?: PROC| \(|\.\.\.)/,
   },
   { rank: 3, label: 'Arrival procedure', code: /^PA/, words: /^STAR\b/ },
+  { rank: 3, label: 'Slope indicator {runway}', code: /^L[PV]/, words: /\b(?:PAPI|VASI)/ },
+  { rank: 3, label: 'Approach lights {runway}', code: /^L[AFJK]/ },
   {
     rank: 3,
-    label: 'Approach lights {runway} {state}',
-    code: /^L[AFJKPV]/,
-    words: outageOf('ALS|PAPI|VASIS?|APCH (?:LGT|LIGHT\\w*)'),
-  },
-  {
-    rank: 3,
-    label: 'Runway lights {runway} {state}',
-    code: /^L[CEHILMRSTZ]/,
+    label: 'Runway lights {runway}',
+    code: /^L[CEHIMSTZ]/,
     words: /\b(?:REDL|RCLL|RTZL|RWY END ID LGT)\b/,
   },
   { rank: 3, label: 'Runway {runway} notice', code: /^M[RSTUW]/, words: /^(?:RWY|RUNWAY)/ },
-  { rank: 3, label: 'Navigation aid {state}', code: /^N/, words: /^(?:NAV|D?VOR|DME|NDB|TACAN)\b/ },
+  { rank: 3, label: 'Navigation aid', code: /^N/, words: /^(?:D?VOR|DME|NDB|TACAN)\b/ },
   {
     rank: 3,
     label: 'Airspace restriction',
     code: /^R/,
     words: /\b(?:DANGER|RESTRICTED|PROHIBITED) AREA|FLIGHT RESTRICTION/,
   },
-  { rank: 3, label: 'De-icing {state}', code: /^FI/, words: /\bDE-?ICING\b/ },
-  { rank: 3, label: 'Fuel {state}', code: /^FU/ },
-  { rank: 3, label: 'Taxiway lights {state}', code: /^L[XY]/, words: /^TWY\b[^.]{0,80}\bLGT\b/ },
-  { rank: 3, label: 'Taxiway {state}', code: /^M[XY]/, words: /^(?:TWY|TAXIWAY)/ },
-  { rank: 3, label: 'Apron or stand {state}', code: /^M[KNP]/, words: /^(?:APRON|APN|STAND)/ },
+  { rank: 3, label: 'De-icing', code: /^FI/, words: /\bDE-?ICING\b/ },
+  { rank: 3, label: 'Fuel', code: /^FU/ },
+  { rank: 3, label: 'Taxiway lights', code: /^L[XY]/, words: /^TWY\b[^.]{0,80}\bLGT\b/ },
+  { rank: 3, label: 'Lights', code: /^L/ },
+  { rank: 3, label: 'Taxiway', code: /^M[XY]/, words: /^(?:TWY|TAXIWAY)/ },
+  { rank: 3, label: 'Apron or stand', code: /^M[KNP]/, words: /^(?:APRON|APN|STAND)/ },
   { rank: 3, label: 'Airspace or route', code: /^A/, words: /^(?:AIRSPACE|ROUTE)\b/ },
   { rank: 3, label: 'Air traffic services', code: /^[CS]/, words: /^(?:COM|SVC)\b/ },
   { rank: 3, label: 'Navigation warning', code: /^W/ },
@@ -140,3 +101,19 @@ export const SUBJECTS: Subject[] = [
   { rank: 4, label: 'AIP change', code: /^--TT/, words: /^TRIGGER\b/ },
   { rank: 4, label: 'Checklist', code: /KKKK/, words: /^CHECKLIST\b/ },
 ];
+
+// The Q-code decides, unless the words show a loss, or something of the first two ranks, that it does not.
+export function subjectOf(qCode: string | null, body: string): Subject | undefined {
+  const { byCode, rivals } = subjectsForCode(qCode ?? '');
+  return rivals.find(({ words }) => words?.test(body)) ?? byCode;
+}
+
+// Thousands of notices share a few hundred codes.
+const subjectsForCode = memoize((qCode: string): { byCode?: Subject; rivals: Subject[] } => {
+  // A trigger only points to the AIP, whatever its subject.
+  const letters = qCode.slice(1).replace(/^..TT/, '--TT');
+  const byCode = SUBJECTS.find(({ code }) => code?.test(letters));
+  const canOverrule = ({ rank, loss }: Subject): boolean =>
+    !byCode || (loss ? !byCode.loss : rank <= 2 && rank < byCode.rank);
+  return { byCode, rivals: SUBJECTS.filter((subject) => subject.words && canOverrule(subject)) };
+});

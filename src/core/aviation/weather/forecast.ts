@@ -1,10 +1,10 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
 import { touches, type TimeWindow } from '@/core/aviation/time';
-import { COLOUR_LABELS, colourOf, SEVERITY } from '@/core/aviation/weather/colour';
+import { COLOUR_LABELS, SEVERITY } from '@/core/aviation/weather/colour';
 import { UNKNOWN_SKY, UNKNOWN_VISIBILITY, type Conditions } from '@/core/aviation/weather/conditions';
 import { greyJudgement, judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
-import { companyMinimaFor, type Minima } from '@/core/aviation/weather/minima';
+import { companyMinimaFor, minimaFor, type Minima } from '@/core/aviation/weather/minima';
 import { readTaf, type Taf, type TafGroup } from '@/core/aviation/weather/taf-groups';
 import { tafPeriods, type TafPeriod } from '@/core/aviation/weather/taf-periods';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
@@ -23,6 +23,9 @@ export type Forecast = Judgement & {
 type Element = { group: TafGroup; isPrevailing: boolean; conditions: Conditions };
 type Finding = { judgement: Judgement; isPrevailing: boolean; group?: TafGroup; conditions?: Conditions };
 
+// `severity` sums the findings, and tells which of two sets of minima is the stricter here.
+type Verdict = { worst: Finding; label: string; severity: number };
+
 // Straight after the time or the validity. Canada writes FCST CNCLD.
 const NO_FORECAST = /(?:Z|\/\d{4}) (?:NIL|CNL|FCST CNCLD)\b/;
 
@@ -40,24 +43,35 @@ export function forecastFor(report: WeatherReport | null, window: TimeWindow, mi
   const elements = tafPeriods(taf.groups, taf.validity ?? window)
     .filter(({ fromUtc, toUtc }) => fromUtc < toUtc && touches(window, fromUtc, toUtc))
     .flatMap(elementsOf);
-  const findings = worstFirst([
-    ...gapsIn(taf, window),
-    ...elements.map((element) => ({
-      ...element,
-      judgement: judgeConditions({ ...element.conditions, icao: report.icao }, minima),
-    })),
-  ]);
-  const [worst] = findings;
-  if (!worst) return noForecast('TAF does not cover our time', linesOf(taf, undefined));
+  const judgeBy = (applied: Minima): Verdict | null =>
+    verdictOf([
+      ...gapsIn(taf, window),
+      ...elements.map((element) => ({
+        ...element,
+        judgement: judgeConditions({ ...element.conditions, icao: report.icao }, [applied]),
+      })),
+    ]);
+  const own = judgeBy(minimaFor(report.icao, minima));
+  const company = judgeBy(companyMinimaFor(report.icao, minima));
+  if (!own || !company) return noForecast('TAF does not cover our time', linesOf(taf, undefined));
 
-  const company = companyMinimaFor(report.icao, minima);
+  const are = company.severity >= own.severity ? 'lower' : 'higher';
   return {
-    ...worst.judgement,
-    isByLowerOverride: elements.some(
-      ({ conditions }) => SEVERITY[colourOf(conditions, company)] > SEVERITY[worst.judgement.colour],
-    ),
-    label: labelOf(worst, findings.find(({ isPrevailing }) => isPrevailing) ?? worst),
-    lines: linesOf(taf, worst.group),
+    ...own.worst.judgement,
+    ownMinima: own.label === company.label ? null : { are, companyLabel: company.label },
+    label: own.label,
+    lines: linesOf(taf, own.worst.group),
+  };
+}
+
+function verdictOf(findings: Finding[]): Verdict | null {
+  const sorted = worstFirst(findings);
+  const [worst] = sorted;
+  if (!worst) return null;
+  return {
+    worst,
+    label: labelOf(worst, sorted.find(({ isPrevailing }) => isPrevailing) ?? worst),
+    severity: sumBy(findings, ({ judgement }) => SEVERITY[judgement.colour]),
   };
 }
 
@@ -96,9 +110,14 @@ function worstFirst(findings: Finding[]): Finding[] {
   return sortBy(findings, [
     ({ judgement }) => -SEVERITY[judgement.colour],
     ({ isPrevailing }) => Number(!isPrevailing),
+    ({ group }) => -percentChanceOf(group),
     ({ conditions }) => conditions?.visibilityM ?? 0,
     ({ conditions }) => conditions?.ceilingFt ?? 0,
   ]);
+}
+
+function percentChanceOf(group: TafGroup | undefined): number {
+  return Number(/PROB ?(\d\d)/.exec(group?.name ?? '')?.[1] ?? 100);
 }
 
 function labelOf(worst: Finding, prevailing: Finding): string {

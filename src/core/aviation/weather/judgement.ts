@@ -1,17 +1,26 @@
 import { formatFigure } from '@/core/aviation/figures';
 import { minutesBetween, type Instant } from '@/core/aviation/time';
 import { formatAge } from '@/core/aviation/time-format';
-import { ceilingColour, colourOf, SEVERITY, visibilityColour } from '@/core/aviation/weather/colour';
+import {
+  ceilingColour,
+  COLOUR_LABELS,
+  colourOf,
+  SEVERITY,
+  visibilityColour,
+} from '@/core/aviation/weather/colour';
 import type { Conditions, Sky, Visibility } from '@/core/aviation/weather/conditions';
 import { companyMinimaFor, minimaFor, type Minima } from '@/core/aviation/weather/minima';
 import type { Colour, WeatherReport } from '@/core/aviation/weather/weather-schema';
+
+// `companyLabel` is what the company's minima would have given: "Amber", "Green, TEMPO red"
+export type OwnMinima = { are: 'lower' | 'higher'; companyLabel: string };
 
 export type Judgement = {
   colour: Colour;
   // The deciding value, or what is missing: "1,200 m", "ceiling not known"
   reason: string;
-  // The company's minima would have given a worse colour than the pilot's own did.
-  isByLowerOverride: boolean;
+  // Null unless the pilot's own minima changed a colour
+  ownMinima: OwnMinima | null;
 };
 
 export function judgeConditions(report: Conditions & { icao: string }, minima: Minima[]): Judgement {
@@ -21,12 +30,18 @@ export function judgeConditions(report: Conditions & { icao: string }, minima: M
   return {
     colour,
     reason: decidingValue(report, applied, colour),
-    isByLowerOverride: SEVERITY[companyColour] > SEVERITY[colour],
+    ownMinima:
+      colour === companyColour
+        ? null
+        : {
+            are: SEVERITY[companyColour] > SEVERITY[colour] ? 'lower' : 'higher',
+            companyLabel: COLOUR_LABELS[companyColour],
+          },
   };
 }
 
 export function greyJudgement(reason: string): Judgement {
-  return { colour: 'none', reason, isByLowerOverride: false };
+  return { colour: 'none', reason, ownMinima: null };
 }
 
 function decidingValue(conditions: Conditions, applied: Minima, colour: Colour): string {
@@ -61,6 +76,12 @@ export function observedNow(
 ): Judgement {
   if (!metar || !isOldMetar(metar, now)) return observed;
   const age = formatAge(metar.obsTimeUtc, now);
-  if (observed.colour === 'green') return greyJudgement(`observed ${age}`);
-  return { ...observed, reason: `${observed.reason}, ${age}` };
+  const { colour, reason, ownMinima } = observed;
+  if (colour === 'green') return { colour: 'none', reason: `observed ${age}`, ownMinima };
+  const wasCompanyGreen = ownMinima?.companyLabel === COLOUR_LABELS.green;
+  return {
+    colour,
+    reason: `${reason}, ${age}`,
+    ownMinima: wasCompanyGreen ? { ...ownMinima, companyLabel: COLOUR_LABELS.none } : ownMinima,
+  };
 }

@@ -1,5 +1,5 @@
 import { formatFigure, NOT_AVAILABLE } from '@/core/aviation/figures';
-import { formatAge, formatTime } from '@/core/aviation/time-format';
+import { formatAge } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
 import type { Forecast } from '@/core/aviation/weather/forecast';
 import { observedNow, type Judgement } from '@/core/aviation/weather/judgement';
@@ -10,15 +10,16 @@ import { partSection } from '@/core/documents/briefing/ages';
 import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { AirfieldReview } from '@/core/review/review-types';
+import { describeOwnMinima, describeWindow } from '@/core/review/review-wording';
 
 const FLAG_LEVELS: Partial<Record<Colour, FlagLevel>> = { red: 'warning', amber: 'caution', none: 'unknown' };
 
-function colourLine({ colour, reason, isByLowerOverride }: Judgement, label: string): Content {
+function colourLine({ colour, reason, ownMinima }: Judgement, label: string): Content {
   const level = FLAG_LEVELS[colour];
   return [
     level ? flag(level, label) : markup`<b>${label}</b> ·`,
     ` ${reason}`,
-    isByLowerOverride && ' · by own minima, below the company’s',
+    ownMinima && ` · ${describeOwnMinima(ownMinima)}`,
   ];
 }
 
@@ -50,7 +51,7 @@ function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPdfD
     <pre>${metar?.raw}</pre>
     <p class="spread">
       <span>TAF: ${taf ? colourLine(forecast, forecast.label) : NOT_AVAILABLE}</span>
-      <small>${taf && `judged for ${formatTime(window.fromUtc)} to ${formatTime(window.toUtc)}`}</small>
+      <small>${taf && `judged for ${describeWindow(window, now)}`}</small>
     </p>
     <pre>${forecast.lines.map(tafLine)}</pre>
     <p><small>${describeMinima(minimaFor(airfield.icao, review.minima))}</small></p>

@@ -71,7 +71,9 @@ describe('minima', () => {
     ['are not marked where a lower override changes nothing', 1000, '5000', false],
     ['are not marked for a higher override', 6000, '5000', false],
   ])('%s', (_, amberVisM, metres, isMarked) => {
-    expect(judge(`${metres} NSC`, [entry('user', '*', { amberVisM })]).isByLowerOverride).toBe(isMarked);
+    expect(judge(`${metres} NSC`, [entry('user', '*', { amberVisM })]).ownMinima?.are === 'lower').toBe(
+      isMarked,
+    );
   });
 });
 

@@ -173,9 +173,9 @@ describe('the raw TAF', () => {
     expect(lines.map(({ text }) => text)).toEqual(TAF.split('\n'));
   });
 
-  test('marks the worst group in the window', () => {
+  test('marks the likeliest group of the worst colour in the window', () => {
     const groups = 'CAVOK TEMPO 1014/1016 0700 FG PROB30 1014/1016 0200 FG TEMPO 1020/1022 0100 FG';
-    expect(decidingLine(forecast(groups, '10 15:00'))).toBe('PROB30 1014/1016 0200 FG');
+    expect(decidingLine(forecast(groups, '10 15:00'))).toBe('TEMPO 1014/1016 0700 FG');
   });
 
   test('marks the group that stated a value which later groups kept', () => {
@@ -193,6 +193,6 @@ test('marks a forecast that only a lower override makes green', () => {
   const minima = [{ ...DEFAULT_MINIMA, scope: 'user', amberCeilFt: 300 }];
   expect(forecastFor(taf('5000 SCT030 TEMPO 1014/1016 BKN004'), between('10 15:00'), minima)).toMatchObject({
     colour: 'green',
-    isByLowerOverride: true,
+    ownMinima: { are: 'lower' },
   });
 });

@@ -1,0 +1,41 @@
+import { truncate } from 'es-toolkit/compat';
+
+import { FAA_HEADING } from '@/core/aviation/notices/notice-text';
+
+const LONGEST_QUOTE = 90;
+
+// Item E, or what lies between an FAA heading and period. A notice from a flight folder is only its body.
+export function bodyOf(text: string): string {
+  if (FAA_HEADING.test(text))
+    return text
+      .replace(FAA_HEADING, '')
+      .replace(/\s\d{10} ?-.{1,15}$/, '')
+      .trim();
+  const itemE = text.indexOf('E)');
+  if (itemE < 0 || !/B\) ?(?:\d\d|WIE)/.test(text.slice(0, itemE))) return text;
+  const body = text.slice(itemE + 2).trim();
+  return text.startsWith('(') ? body.replace(/\)$/, '') : body;
+}
+
+// Columns set out with spaces or bars, on more than one line
+export function isTable(text: string): boolean {
+  return text.split('\n').filter((line) => /\S(?: {3,}|\t| *\| *)\S|\w {2}\S+ {2}\w/.test(line)).length > 1;
+}
+
+// Feeds break lines at about 69 characters, which a phone would break again. A short line, a full stop
+// and a list item were ended on purpose.
+export function reflow(text: string): string {
+  return text
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/^(.{40,}[^.:\n])\n(?![-\n]|\(?\w{1,2}[.)] )/gm, '$1 ');
+}
+
+export function shorten(words: string): string {
+  return truncate(words, { length: LONGEST_QUOTE, separator: ' ', omission: '…' });
+}
+
+// A heading for what we cannot safely put in other words
+export function quote(words: string): string {
+  return `“${shorten(words.trim().replace(/ ?\.$/, ''))}”`;
+}
