@@ -3,7 +3,7 @@ import { roundToNearestMinutes, startOfDay } from 'date-fns';
 
 import { minutesAfter, type Instant } from '@/core/aviation/time';
 
-import { airMinutesOf, planSpec, type PlanSpec } from './plan-spec';
+import { airMinutesOf, planSpec, type PlanDetails, type PlanSpec } from './plan-spec';
 import { FROM_OSLO, TO_COPENHAGEN, TO_NEW_YORK, TO_OSLO } from './routes';
 
 export type DemoFlights = Record<'flown' | 'next' | 'homeward' | 'longHaul' | 'spare', PlanSpec>;
@@ -11,12 +11,33 @@ export type DemoFlights = Record<'flown' | 'next' | 'homeward' | 'longHaul' | 's
 const HOUR = 60;
 export const DAY = 24 * HOUR;
 
+const SHORT_HAUL: PlanDetails = {
+  dryOperatingKg: 43_150,
+  costIndex: 18,
+  wind: { directionDeg: 320, speedKt: 45 },
+  extraFuelReason: 'DispatchDefined',
+  runways: {
+    EGPH: '24',
+    EGNT: '25',
+    EGPF: '23',
+    EKCH: '22L',
+    ENGM: '01L',
+    ENTO: '36',
+    ESGG: '21',
+    ESMS: '17',
+  },
+  defects: [],
+};
+
+// G-CHKA flies to Oslo and back with it.
+const APU_DEFECT: PlanDetails['defects'] = [{ kind: 'MEL', reference: '49-10-01', title: 'APU BLEED INOP' }];
+
 const COPENHAGEN: Partial<PlanSpec> = {
   ...TO_COPENHAGEN,
   registration: 'G-CHKB',
   alternates: [
     { icao: 'ESMS', minutes: 16 },
-    { icao: 'ESGG', minutes: 31 },
+    { icao: 'ESGG', minutes: 31, kg: 1380 },
   ],
   zfwKg: 57_860,
   taxiKg: 180,
@@ -25,6 +46,7 @@ const COPENHAGEN: Partial<PlanSpec> = {
   alternateKg: 760,
   finalReserveKg: 1090,
   extraKg: 340,
+  details: SHORT_HAUL,
 };
 
 const OSLO: Partial<PlanSpec> = {
@@ -33,7 +55,7 @@ const OSLO: Partial<PlanSpec> = {
   ofpNumber: '2',
   alternates: [
     { icao: 'ESGG', minutes: 34 },
-    { icao: 'ENTO', minutes: 19 },
+    { icao: 'ENTO', minutes: 19, kg: 830 },
   ],
   enroute: ['EGPD', 'ENZV'],
   zfwKg: 59_420,
@@ -43,10 +65,11 @@ const OSLO: Partial<PlanSpec> = {
   alternateKg: 1460,
   finalReserveKg: 1110,
   extraKg: 940,
+  details: { ...SHORT_HAUL, extraFuelReason: 'Weather', defects: APU_DEFECT },
   remarks: [
     'EXTRA FUEL FOR 25 MIN HOLDING AT ENGM: SNOW CLEARING, SINGLE RUNWAY.',
     'ENTO BELOW PLANNING MINIMA AND LISTED FOR INFORMATION. FUEL IS FOR ESGG.',
-    'MEL 49-10-01 APU BLEED INOP. AIR START UNIT ORDERED AT ENGM.',
+    'AIR START UNIT ORDERED AT ENGM.',
   ],
 };
 
@@ -56,9 +79,9 @@ const HOMEWARD: Partial<PlanSpec> = {
   taxiOutMinutes: 25,
   alternates: [
     { icao: 'EGNT', minutes: 24 },
-    { icao: 'EGPF', minutes: 15 },
+    { icao: 'EGPF', minutes: 15, kg: 690 },
   ],
-  takeoffAlternate: { icao: 'ESGG', minutes: 34 },
+  takeoffAlternate: { icao: 'ESGG', minutes: 34, kg: 1540 },
   enroute: ['ENZV'],
   zfwKg: 60_950,
   taxiKg: 340,
@@ -67,6 +90,7 @@ const HOMEWARD: Partial<PlanSpec> = {
   alternateKg: 1080,
   finalReserveKg: 1130,
   extraKg: 420,
+  details: { ...SHORT_HAUL, defects: APU_DEFECT },
   remarks: ['TAXI FUEL INCLUDES 12 MIN FOR REMOTE DE-ICING.'],
 };
 
@@ -78,7 +102,7 @@ const NEW_YORK: Partial<PlanSpec> = {
   taxiInMinutes: 15,
   alternates: [
     { icao: 'KBDL', minutes: 27 },
-    { icao: 'KBOS', minutes: 38 },
+    { icao: 'KBOS', minutes: 38, kg: 3760 },
   ],
   enroute: ['BIKF', 'BGSF', 'CYYR', 'CYQX'],
   zfwKg: 161_300,
@@ -93,10 +117,17 @@ const NEW_YORK: Partial<PlanSpec> = {
   finalReserveKg: 2280,
   etopsKg: 460,
   extraKg: 1170,
-  remarks: [
-    'ETOPS 120 MIN. RANDOM ROUTE NORTH OF THE JET CORE.',
-    'ROUTE PASSES SOUTH OF THE ASH FROM KATLA. SEE ASHTAM.',
-  ],
+  unit: 'lb',
+  details: {
+    dryOperatingKg: 121_800,
+    costIndex: 45,
+    wind: { directionDeg: 310, speedKt: 35 },
+    extraFuelReason: 'ATC',
+    runways: { EGPH: '24', KJFK: '31R', KBDL: '33', KBOS: '33L' },
+    defects: [{ kind: 'CDL', reference: '23-05', title: 'ONE STATIC DISCHARGER MISSING, LEFT WING' }],
+    etops: { ruleMinutes: 120, alternates: ['BIKF', 'CYYR'] },
+  },
+  remarks: ['RANDOM ROUTE NORTH OF THE JET CORE.', 'ROUTE PASSES SOUTH OF THE ASH FROM KATLA. SEE ASHTAM.'],
 };
 
 export function landingOf({ offBlockUtc, taxiOutMinutes, waypoints }: PlanSpec): Instant {

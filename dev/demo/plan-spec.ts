@@ -12,10 +12,28 @@ export type WaypointSpec = {
   airway?: string;
   // Left out, the trip fuel is burnt evenly.
   fobKg?: number;
+  // The leg that ends here. Its track is true.
+  leg?: { trackDeg: number; distanceNm: number; groundSpeedKt: number; safeAltitudeFt: number };
 };
 
-// `minutes` is the flying time to the alternate.
-export type AlternateSpec = string | (Airport & { minutes?: number });
+type Wind = { directionDeg: number; speedKt: number };
+
+// What makes a plan as full as a planning system's
+export type PlanDetails = {
+  dryOperatingKg: number;
+  costIndex: number;
+  wind: Wind;
+  extraFuelReason: string;
+  runways: Partial<Record<string, string>>;
+  defects: { kind: 'MEL' | 'CDL'; reference: string; title: string }[];
+  // For a route with the points EEP, ETP1 and EXP
+  etops?: { ruleMinutes: number; alternates: string[] };
+};
+
+export const ISA_DEVIATION_CELSIUS = -3;
+
+// `minutes` and `kg` are the time and the fuel to fly there.
+export type AlternateSpec = string | (Airport & { minutes?: number; kg?: number });
 
 const DEFAULTS = {
   flightNumber: 'CK101',
@@ -48,6 +66,7 @@ const DEFAULTS = {
   tankKg: 19_000,
   // The unit that the file is written in. The figures above are always kilograms.
   unit: 'kg' as 'kg' | 'lb',
+  details: null as PlanDetails | null,
 };
 
 export type PlanSpec = typeof DEFAULTS & {
@@ -95,4 +114,26 @@ export function takeoffFuelOf(spec: PlanSpec): number {
 export function fuelOnBoardAt(waypoint: WaypointSpec, spec: PlanSpec): number {
   const shareFlown = waypoint.minutes / (airMinutesOf(spec.waypoints) || 1);
   return waypoint.fobKg ?? Math.round(takeoffFuelOf(spec) - spec.tripKg * shareFlown);
+}
+
+export function diversionTo(
+  alternate: AlternateSpec,
+  index: number,
+  spec: PlanSpec,
+): { minutes: number; kg: number } {
+  const { minutes = 25 + index * 10, kg = spec.alternateKg + index * 400 } =
+    typeof alternate === 'string' ? {} : alternate;
+  return { minutes, kg };
+}
+
+export function tailwindKt({ directionDeg, speedKt }: Wind, trackDeg: number): number {
+  return Math.round(-speedKt * Math.cos((directionDeg - trackDeg) * (Math.PI / 180)));
+}
+
+export function callSignOf({ flightNumber }: PlanSpec): string {
+  return `CHK${flightNumber.slice(2)}`;
+}
+
+export function routeText(waypoints: WaypointSpec[]): string {
+  return waypoints.map(({ airway, ident }) => (airway ? `${airway} ${ident}` : ident)).join(' ');
 }

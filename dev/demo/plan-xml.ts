@@ -1,51 +1,30 @@
-import { escape, round } from 'es-toolkit';
+import { escape } from 'es-toolkit';
 
 import { minutesAfter, type Instant } from '@/core/aviation/time';
 
-import { airportOf, type Airport } from './airports';
+import { detailXml } from './plan-details-xml';
 import {
   airMinutesOf,
-  fuelOnBoardAt,
+  callSignOf,
+  diversionTo,
   planSpec,
+  routeText,
   takeoffFuelOf,
   type AlternateSpec,
   type PlanSpec,
-  type WaypointSpec,
 } from './plan-spec';
-
-const UNITS_IN_KG = { kg: 1, lb: 2.20462262185 };
-
-function massXml(kg: number, { unit }: PlanSpec): string {
-  return `<Value unit="${unit}">${round(kg * UNITS_IN_KG[unit], 1)}</Value>`;
-}
-
-function weightXml(name: string, kg: number, spec: PlanSpec, more: string = ''): string {
-  return `<${name}><EstimatedWeight>${massXml(kg, spec)}</EstimatedWeight>${more}</${name}>`;
-}
-
-function timeXml(name: string, value: string): string {
-  return `<${name}><EstimatedTime><Value>${value}</Value></EstimatedTime></${name}>`;
-}
-
-function durationXml(minutes: number): string {
-  return `<Duration><Value>PT${minutes}M</Value></Duration>`;
-}
-
-function airportXml(tag: string, airport: string | Airport, airportFunction: string): string {
-  const { icao, iata = '', name = '' } = airportOf(airport);
-  const codes = `<AirportICAOCode>${icao}</AirportICAOCode><AirportIATACode>${iata}</AirportIATACode>`;
-  return `<${tag} airportFunction="${airportFunction}" airportName="${escape(name)}">${codes}</${tag}>`;
-}
+import { waypointsXml } from './waypoint-xml';
+import { airportXml, durationXml, massXml, timeXml, weightXml } from './xml-elements';
 
 function alternateXml(alternate: AlternateSpec, role: string, index: number, spec: PlanSpec): string {
-  const minutes = (typeof alternate === 'string' ? null : alternate.minutes) ?? 25 + index * 10;
+  const { minutes, kg } = diversionTo(alternate, index, spec);
   const details = [
     durationXml(minutes),
     airportXml('Airport', alternate, `${role}AlternateAirport`),
     weightXml('FinalReserve', spec.finalReserveKg, spec, durationXml(30)),
     `<Sequence>${index + 1}</Sequence>`,
   ];
-  return weightXml('AlternateFuel', spec.alternateKg + index * 400, spec, details.join(''));
+  return weightXml('AlternateFuel', kg, spec, details.join(''));
 }
 
 function fuelXml(spec: PlanSpec): string {
@@ -54,42 +33,33 @@ function fuelXml(spec: PlanSpec): string {
     alternateXml(alternate, index === 0 ? 'PrimaryArrival' : 'Arrival', index, spec),
   );
   if (takeoffAlternate) lines.unshift(alternateXml(takeoffAlternate, 'Departure', lines.length, spec));
-  return `<FuelHeader>
-    ${weightXml('TripFuel', spec.tripKg, spec)}
-    ${weightXml('ContingencyFuel', spec.contingencyKg, spec, '<ContingencyPolicy policyName="5%"/>')}
+  const kgPerMinute = spec.tripKg / airMinutesOf(spec.waypoints);
+  const lineXml = (name: string, kg: number, more: string = ''): string =>
+    weightXml(name, kg, spec, (spec.details ? durationXml(Math.round(kg / kgPerMinute)) : '') + more);
+  const extraReason = spec.details ? ` reason="${spec.details.extraFuelReason}"` : '';
+  return `<FuelHeader>${detailXml('coefficient', spec)}
+    ${lineXml('TripFuel', spec.tripKg)}
+    ${lineXml('ContingencyFuel', spec.contingencyKg, '<ContingencyPolicy policyName="5%"/>')}
     <AlternateFuels>${lines.join('\n')}</AlternateFuels>
     ${alternates.length === 0 ? weightXml('NoAlternateFinalReserve', spec.finalReserveKg, spec, durationXml(30)) : ''}
-    ${weightXml('ETOPSFuel', spec.etopsKg, spec)}
+    ${lineXml('ETOPSFuel', spec.etopsKg)}
     <AdditionalFuels>${weightXml('AdditionalFuel', spec.additionalKg, spec)}</AdditionalFuels>
-    <ExtraFuels>${weightXml('ExtraFuel', spec.extraKg, spec)}</ExtraFuels>
+    <ExtraFuels>${lineXml('ExtraFuel', spec.extraKg).replace('<ExtraFuel', `$&${extraReason}`)}</ExtraFuels>
     <PossibleExtraFuel><MaximumFuelWeight><Weight>${massXml(spec.tankKg, spec)}</Weight></MaximumFuelWeight></PossibleExtraFuel>
-    ${weightXml('TakeOffFuel', takeoffFuelOf(spec), spec)}
+    ${lineXml('TakeOffFuel', takeoffFuelOf(spec))}
     ${weightXml('TaxiFuel', spec.taxiKg, spec, durationXml(spec.taxiOutMinutes))}
-    ${weightXml('BlockFuel', takeoffFuelOf(spec) + spec.taxiKg, spec)}
+    ${lineXml('BlockFuel', takeoffFuelOf(spec) + spec.taxiKg)}
   </FuelHeader>`;
 }
 
 function weightsXml(spec: PlanSpec): string {
   const towKg = spec.zfwKg + takeoffFuelOf(spec);
   const limit = (kg: number): string => `<StructuralLimit>${massXml(kg, spec)}</StructuralLimit>`;
-  return `<WeightHeader>
+  return `<WeightHeader>${detailXml('load', spec)}
     ${weightXml('ZeroFuelWeight', spec.zfwKg, spec, limit(spec.mzfwKg))}
     ${weightXml('TakeoffWeight', towKg, spec, limit(spec.mtowKg))}
     ${weightXml('LandingWeight', towKg - spec.tripKg, spec, limit(spec.mlwKg))}
   </WeightHeader>`;
-}
-
-function waypointXml(waypoint: WaypointSpec, index: number, spec: PlanSpec): string {
-  const { ident, minutes, latitude, longitude, level, airway = '' } = waypoint;
-  const arcSeconds = (degrees?: number): number | '' => (degrees === undefined ? '' : round(degrees * 3600));
-  const firs = index === 0 ? spec.firs : [];
-  return `<Waypoint sequenceId="${index + 1}" waypointId="${escape(ident)}">
-      <Coordinates latitude="${arcSeconds(latitude)}" longitude="${arcSeconds(longitude)}"/>
-      <Airway>${airway}</Airway>${firs.map((fir) => `<Airspace airspaceICAOCode="${fir}"/>`).join('')}
-      <Altitude><EstimatedAltitude><Value unit="ft/100">${level ?? ''}</Value></EstimatedAltitude></Altitude>
-      ${timeXml('CumulatedFlightTime', `PT${minutes}M`)}
-      ${weightXml('FuelOnBoard', fuelOnBoardAt(waypoint, spec), spec)}
-    </Waypoint>`;
 }
 
 function summaryXml({ stdUtc, offBlockUtc, taxiOutMinutes, taxiInMinutes, waypoints }: PlanSpec): string {
@@ -124,30 +94,30 @@ export function headersXml(spec: PlanSpec): string {
 // An invented ARINC 633-2 plan whose sums add up.
 export function planXml(overrides: Partial<PlanSpec> = {}): string {
   const spec = planSpec(overrides);
-  const route = spec.waypoints.map(({ airway, ident }) => (airway ? `${airway} ${ident}` : ident)).join(' ');
+
   const remarks = spec.remarks.map(
     (text) => `<Remark><Paragraph><Text>${escape(text)}</Text></Paragraph></Remark>`,
   );
   return `<?xml version="1.0" encoding="UTF-8"?>
 <FlightPlan xmlns="http://aeec.aviation-ia.net/633" flightPlanId="${escape(spec.ofpNumber)}" computedTime="${spec.computedUtc}" category="normal">
   ${headersXml(spec)}
-  <FlightInfo aTCCallsign="CHK${escape(spec.flightNumber.slice(2))}"/>
-  <Remarks>${remarks.join('\n')}</Remarks>
-  <FlightPlanHeader>
+  <FlightInfo aTCCallsign="${escape(callSignOf(spec))}"/>
+  <Remarks>${remarks.join('\n')}${detailXml('filedPlan', spec)}</Remarks>
+  <FlightPlanHeader>${detailXml('header', spec)}
     <RouteInformation>
-      <RouteDescription>${escape(route)}</RouteDescription>
+      <RouteDescription>${escape(routeText(spec.waypoints))}</RouteDescription>${detailXml('cruise', spec)}
       <GroundDistance><Value unit="NM">${spec.distanceNm}</Value></GroundDistance>
     </RouteInformation>
   </FlightPlanHeader>
   ${fuelXml(spec)}
   ${weightsXml(spec)}
   <Waypoints>
-    ${spec.waypoints.map((waypoint, index) => waypointXml(waypoint, index, spec)).join('\n    ')}
+    ${waypointsXml(spec)}
   </Waypoints>
-  ${summaryXml(spec)}
+  ${summaryXml(spec)}${detailXml('etops', spec)}${detailXml('alternateRoutes', spec)}
   <AirportDataList>
     ${spec.enroute.map((airport) => `<AirportData>${airportXml('Airport', airport, 'EnRouteAlternateAirport')}</AirportData>`).join('\n    ')}
-  </AirportDataList>
+  ${detailXml('airports', spec)}</AirportDataList>
 </FlightPlan>
 `;
 }

@@ -1,6 +1,13 @@
+import { sumBy } from 'es-toolkit';
+
 import { groupCharts } from '@/core/aviation/briefing/charts';
 import type { AttachedChart, BriefingPdfData } from '@/core/documents/briefing/briefing-data';
-import { briefingHtml } from '@/core/documents/briefing/briefing-html';
+import {
+  briefingChapters,
+  briefingFrontHtml,
+  contentsSection,
+  type ContentsEntry,
+} from '@/core/documents/briefing/briefing-html';
 import { journeyLogHtml } from '@/core/documents/journey-log-html';
 import { fileNameOf, titleOf, type Naming } from '@/core/documents/naming';
 import type { FlightReport } from '@/core/records/report/report-types';
@@ -29,7 +36,21 @@ export async function makeBriefingPdf(
     onProgress(attached);
   }
 
-  const front = await printer.printToPdf(briefingHtml(data, attached, naming), 'portrait');
+  const chapters: ContentsEntry[] = [];
+  for (const { title, html } of briefingChapters(data, attached)) {
+    const position = sumBy(chapters, ({ pageCount }) => pageCount);
+    const pageCount = await merger.addPrinted(await printer.printToPdf(html, 'portrait'), position);
+    chapters.push({ title, pageCount });
+  }
+
+  // The page numbers in the contents depend on the length of the front, which holds them.
+  const contents = [...chapters, ...attached.filter((chart) => 'pageCount' in chart)];
+  const printFront = (pageCount: number): Promise<Uint8Array> =>
+    printer.printToPdf(briefingFrontHtml(data, contentsSection(contents, pageCount), naming), 'portrait');
+  const draft = await printFront(1);
+  const frontPageCount = await merger.countPages(draft);
+  const front = frontPageCount === 1 ? draft : await printFront(frontPageCount);
+
   return {
     name: fileNameOf(naming),
     mimeType: 'application/pdf',

@@ -14,8 +14,9 @@ const FOOTER = { side: 40, baseline: 22, size: 7.5 };
 export type PdfMerger = {
   // A published file, which is left as it is. Rejects, and adds nothing, when it can't be read.
   addPublished: (pdf: Uint8Array) => Promise<number>;
-  // Pages that the phone printed, which have room for a footer
-  addPrinted: (pdf: Uint8Array) => Promise<number>;
+  // Pages that the phone printed, which have room for a footer. With no position, they go at the end.
+  addPrinted: (pdf: Uint8Array, position?: number) => Promise<number>;
+  countPages: (pdf: Uint8Array) => Promise<number>;
   // The front goes in last, because it says what became of each of the others.
   finish: (printedFront: Uint8Array, title: string) => Promise<Uint8Array>;
 };
@@ -67,7 +68,8 @@ export async function createPdfMerger(): Promise<PdfMerger> {
 
   return {
     addPublished: async (pdf) => (await insert(await openWhole(pdf), book.getPageCount())).length,
-    addPrinted: (pdf) => insertPrinted(pdf, book.getPageCount()),
+    addPrinted: (pdf, position = book.getPageCount()) => insertPrinted(pdf, position),
+    countPages: async (pdf) => (await open(pdf)).getPageCount(),
     async finish(printedFront, title) {
       await insertPrinted(printedFront, 0);
       await writeFooters(title);

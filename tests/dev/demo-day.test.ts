@@ -37,6 +37,14 @@ describe.each([
     expect([closedWhenLate(0).length, closedWhenLate(60).length]).toEqual([1, 2]);
   });
 
+  test('has plans whose sums add up', () => {
+    expect(Object.values(flights).flatMap((spec) => readPlan(planXml(spec)).plan.sumErrors)).toEqual([]);
+  });
+
+  test('has an ETOPS flight in pounds', () => {
+    expect(readPlan(planXml(flights.longHaul)).plan).toMatchObject({ isEtops: true, massUnit: 'lb' });
+  });
+
   test('has a long-haul flight across midnight', () => {
     const { takeoffUtc, landingUtc } = readPlan(planXml(flights.longHaul)).plan.estimated;
     expect(landingUtc.slice(0, 10)).not.toBe(takeoffUtc.slice(0, 10));

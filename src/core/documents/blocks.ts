@@ -2,8 +2,8 @@ import type { Alert } from '@/core/aviation/alert';
 import { NOT_AVAILABLE } from '@/core/aviation/figures';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 
-// Figures are set flush right. A narrow column is only as wide as its words.
-export type Column = { title?: string; kind: 'text' | 'figure' | 'narrow' };
+// Figures are set flush right. A narrow column is only as wide as its words. A blank one is for a pen.
+export type Column = { title?: Content; kind: 'text' | 'figure' | 'narrow' | 'blank' };
 
 export type FlagLevel = Alert | 'info' | 'unknown';
 
@@ -47,9 +47,10 @@ export function notAvailable(why: string): string {
 
 export function facts(values: Record<string, string | null>, perRow: number = 4): Markup {
   const cells = Object.entries(values).map(
-    ([label, value]) => markup`<div><small>${label}</small><br /><b>${value ?? NOT_AVAILABLE}</b></div>`,
+    ([label, value]) =>
+      markup`<div style="min-width: ${Math.floor(100 / perRow)}%"><small>${label}</small><br /><b>${value ?? NOT_AVAILABLE}</b></div>`,
   );
-  return markup`<div class="facts" style="grid-template-columns: repeat(${perRow}, 1fr)">${cells}</div>`;
+  return markup`<div class="facts">${cells}</div>`;
 }
 
 // A column of names, and then one of figures for each title

@@ -28,8 +28,17 @@ const STYLE = markup`
   tr, .item, .whole, section + section { break-inside: avoid; }
   .item { border-top: 0.5pt solid #aaa; padding: 3pt 0 4pt; }
   .spread { align-items: baseline; display: flex; gap: 12pt; justify-content: space-between; }
-  .facts { display: grid; gap: 5pt 12pt; }
-  .pair { align-items: start; display: grid; gap: 20pt; grid-template-columns: 2fr 3fr; margin-top: 6pt; }
+  .facts { display: flex; flex-wrap: wrap; row-gap: 5pt; }
+  .facts > div { padding-right: 10pt; }
+  .card + .card { border-top: 0.5pt solid #000; margin-top: 6pt; }
+  .card > * { margin: 4pt 0; }
+  .blank { border-left: 0.5pt solid #aaa; border-right: 0.5pt solid #aaa; padding-left: 4pt; }
+  .log td, .log th { font-size: 8pt; line-height: 1.2; padding: 2.5pt 3pt; }
+  .log th, .log small { color: #000; font-size: 7.5pt; }
+  .log .blank { width: 48pt; }
+  .form table { margin-bottom: 8pt; table-layout: fixed; }
+  .form td, .form th { padding-right: 4pt; }
+  .form td { height: 22pt; vertical-align: middle; }
 
   .flag { border: 1pt solid #000; display: inline-block; font-size: 7.5pt; font-weight: bold; margin-right: 2pt; padding: 0 3pt; }
   .flag.warning { background: #000; color: #fff; }

@@ -5,6 +5,15 @@ import { press, see } from '../../support/app';
 import { at, openBriefing } from '../../support/briefed-flight';
 import { publishPlan, resetGround } from '../../support/ground';
 
+import {
+  alternateRoute,
+  AT_END,
+  criticalPosition,
+  ETOPS_FLAG,
+  etopsSummary,
+  planWith,
+} from '../../support/plan-details';
+
 async function openFlightWith(xml: string) {
   await resetGround(at('08:00'));
   await openBriefing(await publishPlan(xml));
@@ -25,7 +34,7 @@ test('the reserve names the alternate that it is fuelled for', async () => {
 
   await press('Flight plan');
 
-  expect(screen.getByLabelText('Alternate · LEZL, 1,100 kg')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Alternate · LEZL, 25 min, 1,100 kg')).toBeOnTheScreen();
 });
 
 test('a plan whose sums are off says so on the checklist, and names the sum on its page', async () => {
@@ -42,4 +51,27 @@ test('a reroute’s starting time is not shown as the takeoff', async () => {
   await press('Flight plan');
 
   expect(screen.getByLabelText('Takeoff, not available')).toBeOnTheScreen();
+});
+
+test('an ETOPS flight says so on the checklist', async () => {
+  await openFlightWith(planWith({ [AT_END]: ETOPS_FLAG }));
+
+  expect(screen.getByText(/^OFP 1 .* ETOPS$/)).toBeOnTheScreen();
+});
+
+test('an equal time point gives the critical fuel to each of its airfields', async () => {
+  await openFlightWith(
+    planWith({ [AT_END]: ETOPS_FLAG + etopsSummary(criticalPosition(7800, { EINN: 6900, LEST: 7100 })) }),
+  );
+  await press('Flight plan');
+
+  expect(screen.getByLabelText('LEST, Critical kg, 7,100')).toBeOnTheScreen();
+});
+
+test('an alternate’s log opens with a tap', async () => {
+  await openFlightWith(planWith({ [AT_END]: alternateRoute(2700) }));
+  await press('Flight plan');
+  await press('Log to LEZL');
+
+  expect(screen.getByLabelText(/^Waypoint ROWAN, .* MSA 044/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fuelBreakdown } from '@/core/aviation/fuel/fuel-wording';
+import { fuelBreakdown } from '@/core/aviation/fuel/breakdown-wording';
 import { planHeadline, planName } from '@/core/aviation/plan/plan-wording';
 import { readPlan } from '@/core/readers/plan/read-plan';
 
@@ -40,7 +40,7 @@ test('ETOPS fuel that is carried is a part of the reserve', () => {
   expect(fuelBreakdown(planWith({ etopsKg: 350 }))).toContainEqual({
     label: 'ETOPS',
     kg: 350,
-    detail: null,
+    minutes: null,
     kind: 'part',
   });
 });

@@ -4,11 +4,10 @@ import { minus } from '@/core/aviation/figures';
 import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
 import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { farFromPlan, type FarFromPlan } from '@/core/aviation/fuel/plausibility';
-import { takeoffFuelOf, type Load, type LoadFigures } from '@/core/aviation/fuel/recalculate';
+import type { Load, LoadFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass } from '@/core/aviation/mass';
-import type { FlightPlan, PlanDocument, ReserveParts } from '@/core/aviation/plan/plan-schema';
+import type { FlightPlan, PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
-import { formatMinutes } from '@/core/aviation/time-format';
 
 const MISTAKE_QUESTIONS: Record<FarFromPlan['mistake'], string> = {
   otherUnit: ' Is it in pounds?',
@@ -44,42 +43,6 @@ export function recalcCautions({ zfwKg }: Load, { plan, waypoints }: PlanDocumen
       `This plan’s trip fuel starts in flight at ${waypoints[0]?.ident}. As block fuel, enter the fuel on board there.`,
     ...describeSumErrors(plan).map((error) => `The plan does not add up. ${error}`),
   ]);
-}
-
-export type FuelLine = {
-  label: string;
-  kg: number | null;
-  detail: string | null;
-  // A part is counted in the reserve above it.
-  kind: 'item' | 'part' | 'total';
-};
-
-// Most flights need no ETOPS or additional fuel, so those lines show only when it is carried.
-function reserveLines(parts: ReserveParts): FuelLine[] {
-  const endurance = parts.finalReserveMinutes === null ? null : formatMinutes(parts.finalReserveMinutes);
-  const carried = [
-    { label: 'ETOPS', kg: parts.etopsKg, detail: null },
-    { label: 'Additional', kg: parts.additionalKg, detail: null },
-  ].filter(({ kg }) => kg);
-  return [
-    { label: 'Contingency', kg: parts.contingencyKg, detail: parts.contingencyPolicy },
-    { label: 'Alternate', kg: parts.alternateKg, detail: parts.alternateIcao },
-    { label: 'Final reserve', kg: parts.finalReserveKg, detail: endurance },
-    ...carried,
-  ].map((line) => ({ ...line, kind: 'part' }));
-}
-
-export function fuelBreakdown(plan: FlightPlan): FuelLine[] {
-  const extra: FuelLine = { label: 'Extra', kg: plan.extraFuelKg, detail: null, kind: 'item' };
-  return [
-    { label: 'Trip', kg: plan.tripFuelKg, detail: null, kind: 'item' },
-    { label: 'Reserve', kg: plan.reserveFuelKg, detail: null, kind: 'item' },
-    ...reserveLines(plan.reserveParts),
-    ...(plan.extraFuelKg ? [extra] : []),
-    { label: 'Takeoff fuel', kg: takeoffFuelOf(plan), detail: null, kind: 'total' },
-    { label: 'Taxi', kg: plan.taxiFuelKg, detail: null, kind: 'item' },
-    { label: 'Block fuel', kg: plan.blockFuelKg, detail: null, kind: 'total' },
-  ];
 }
 
 // "Below final reserve (1,100 kg)"

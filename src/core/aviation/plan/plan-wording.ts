@@ -1,5 +1,8 @@
-import { formatFigure } from '@/core/aviation/figures';
+import { lowerCase, upperFirst } from 'es-toolkit';
+
 import { formatMass } from '@/core/aviation/mass';
+import type { Defect } from '@/core/aviation/plan/detail-schemas';
+import { threeDigits } from '@/core/aviation/plan/leg-wording';
 import type { FlightKey, FlightPlan, SumError } from '@/core/aviation/plan/plan-schema';
 import { minutesBetween } from '@/core/aviation/time';
 import { formatMinutes } from '@/core/aviation/time-format';
@@ -11,12 +14,7 @@ export function planName({ ofpNumber }: Pick<FlightPlan, 'ofpNumber'>): string {
 
 // "FL090 FL350"
 export function plannedLevels({ cruiseLevels }: FlightPlan): string | null {
-  return cruiseLevels.map((level) => `FL${String(level).padStart(3, '0')}`).join(' ') || null;
-}
-
-// "527 NM"
-export function plannedDistance({ distanceNm }: FlightPlan): string | null {
-  return distanceNm === null ? null : `${formatFigure(Math.round(distanceNm))} NM`;
+  return cruiseLevels.map((level) => `FL${threeDigits(level)}`).join(' ') || null;
 }
 
 // "3 h 05"
@@ -27,13 +25,29 @@ export function plannedAirTime({ estimated: { takeoffUtc, landingUtc } }: Flight
 // "OFP 2 · 3 h 05 · block 10,220 kg"
 export function planHeadline(plan: FlightPlan): string {
   const fuel = formatMass(plan.blockFuelKg);
-  if (plan.isReroute) return `${planName(plan)} · made in flight with ${fuel}`;
-  return [planName(plan), plannedAirTime(plan), `block ${fuel}`].filter(Boolean).join(' · ');
+  const figures = plan.isReroute ? [`made in flight with ${fuel}`] : [plannedAirTime(plan), `block ${fuel}`];
+  return [planName(plan), ...figures, plan.isEtops && 'ETOPS'].filter(Boolean).join(' · ');
 }
 
 // CK101 EGPH-LPFR on 2027-01-15
 export function describeFlightKey({ flightNumber, depIcao, destIcao, date }: FlightKey): string {
   return `${flightNumber} ${depIcao}-${destIcao} on ${date}`;
+}
+
+// "180 min". Null for a flight that is not ETOPS.
+export function etopsRule({ isEtops, etopsRuleMinutes }: FlightPlan): string | null {
+  if (!isEtops) return null;
+  return etopsRuleMinutes === null ? 'No rule time' : `${etopsRuleMinutes} min`;
+}
+
+// "MEL 32-42-1"
+export function defectName({ kind, reference }: Defect): string {
+  return [kind ?? 'Defect', reference].filter(Boolean).join(' ');
+}
+
+// "EconomicTankering" -> "Economic tankering". What a dispatcher typed stays as it is.
+export function codeInWords(code: string): string {
+  return /^[A-Z]?[a-z][A-Za-z]*$/.test(code) ? upperFirst(lowerCase(code)) : code;
 }
 
 const SUMS: Record<SumError['sum'], { name: string; formula: string }> = {

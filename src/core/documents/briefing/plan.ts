@@ -1,22 +1,19 @@
 import { mapValues } from 'es-toolkit';
 
-import {
-  fuelBreakdown,
-  limitWarnings,
-  TRIP_FUEL_CAVEAT,
-  type FuelLine,
-} from '@/core/aviation/fuel/fuel-wording';
+import type { FuelLine } from '@/core/aviation/fuel/breakdown-wording';
+import { limitWarnings, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
 import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass, formatMassDifference } from '@/core/aviation/mass';
-import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
-import { describeSumErrors, plannedDistance, plannedLevels } from '@/core/aviation/plan/plan-wording';
-import { formatDayAndTime } from '@/core/aviation/time-format';
+import type { FlightPlan, PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
+import { formatDayAndTime, formatMinutes } from '@/core/aviation/time-format';
 import {
   caution,
   facts,
   figureColumns,
-  labelled,
+  flag,
+  headline,
   notAvailable,
   paragraph,
   section,
@@ -24,44 +21,78 @@ import {
   warning,
 } from '@/core/documents/blocks';
 import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
+import { diversionLog } from '@/core/documents/briefing/navigation-log';
+import { dotted, ifGiven, type PlanPart } from '@/core/documents/briefing/plan-parts';
+import { planSections } from '@/core/documents/briefing/plan-sections';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
 
-function fuelRow({ label, kg, detail, kind }: FuelLine): Content[] {
-  if (kind === 'total') return [markup`<b>${label}</b>`, markup`<b>${formatMass(kg)}</b>`];
-  if (kind === 'item') return [label, formatMass(kg)];
-  return [
-    markup`<small>&emsp;${label}${detail && `, ${detail}`}</small>`,
-    markup`<small>${formatMass(kg)}</small>`,
+function fuelRow({ label, kg, minutes, detail, kind }: FuelLine): Content[] {
+  const cells = [
+    kind === 'part' ? markup`&emsp;${label}` : label,
+    detail,
+    ifGiven(minutes, formatMinutes),
+    formatMass(kg),
   ];
+  if (kind === 'item') return cells;
+  return cells.map((cell) => (kind === 'total' ? markup`<b>${cell}</b>` : markup`<small>${cell}</small>`));
 }
 
 function limitRow({ label, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): Content[] {
   return [
     label,
     markup`<b>${formatMass(valueKg)}</b>`,
-    markup`${formatMass(limitKg)}<br /><small>${limitLabel}</small>`,
+    markup`<small>${limitLabel}</small>&ensp;${formatMass(limitKg)}`,
     spareKg === null ? 'not checked' : formatMassDifference(spareKg),
   ];
 }
 
-export function planSection({ revision: { plan } }: BriefingPdfData): Markup {
+function limitsTable(plan: FlightPlan): Content {
   const figures = plannedFigures(plan);
+  return [
+    table(figureColumns('', 'Planned', 'Limit', 'Margin'), checkLimits(figures, plan).map(limitRow)),
+    limitWarnings(figures, plan).map(warning),
+  ];
+}
+
+function partMarkup(part: PlanPart): Markup {
+  switch (part.kind) {
+    case 'heading':
+      return headline(
+        [part.title, ' ', part.badge && flag(part.badge.level, part.badge.text)],
+        dotted(...(part.detail?.split('\n') ?? [])) ?? '',
+      );
+    case 'facts':
+      return facts(part.facts, 6);
+    case 'text':
+      return paragraph(part.text);
+    case 'note':
+      return paragraph(markup`<small>${part.text}</small>`);
+    case 'fixedWidth':
+      return markup`<pre>${part.text}</pre>`;
+    case 'table':
+      return table(figureColumns(...part.titles), part.rows);
+    case 'fuel':
+      return table([{ kind: 'text' }, ...figureColumns('', '', '')], part.lines.map(fuelRow));
+    case 'log':
+      return diversionLog(part.points);
+  }
+}
+
+export function planSection(document: PlanDocument): Markup {
+  const { plan } = document;
   return section(
     'Flight plan',
     plan.isReroute &&
       paragraph('This plan was made in flight. It starts en route, with the fuel on board there.'),
-    labelled('Route', plan.route),
-    labelled('Levels', plannedLevels(plan)),
-    labelled('Distance', plannedDistance(plan)),
-    plan.remarks.map((remark) => labelled('Remark', remark)),
-    markup`<div class="pair">
-      ${table(figureColumns('Fuel', 'Planned'), fuelBreakdown(plan).map(fuelRow))}
-      ${table(figureColumns('Limits', 'Planned', 'Limit', 'Margin'), checkLimits(figures, plan).map(limitRow))}
-    </div>`,
-    limitWarnings(figures, plan).map(warning),
     describeSumErrors(plan).map(caution),
+    planSections(document).map(({ title, cards, drawing, footnote }) => [
+      markup`<h3>${title}</h3>`,
+      cards.map((card) => markup`<div class="card whole">${card.map(partMarkup)}</div>`),
+      drawing === 'limits' && limitsTable(plan),
+      footnote && paragraph(footnote),
+    ]),
   );
 }
 

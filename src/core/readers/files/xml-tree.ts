@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
 import { formatFigure } from '@/core/aviation/figures';
@@ -20,39 +21,39 @@ export type XmlElement = {
 // Real files stay far below this even at the size limit. Only tiny tags reach it, and each takes memory.
 const MAX_ELEMENTS = 200_000;
 
-// Figures that every waypoint has and nothing reads. They are checked but never built.
-const NEVER_READ = new Set([
-  'AircraftWeight',
-  'AirDistance',
-  'BurnOff',
-  'CumulatedBurnOff',
-  'InboundTrack',
-  'IndicatedAirSpeed',
-  'OutboundTrack',
-  'RemainingAirDistance',
-]);
-
-// Up to half of a file, which the parser would step through a character at a time
-const INDENT_BEFORE_TAG = /\n[ \t]+</g;
-
 // Shared, because an empty table for each element would be most of a tree's memory.
 const NO_ATTRIBUTES = {};
 
-// saxes can resolve namespaces, but then does so for every tag, built or not.
-function elementOf(tag: SaxesTagPlain, parent: XmlElement): XmlElement | null {
+// saxes can resolve namespaces, but slowly.
+function elementOf(tag: SaxesTagPlain, parent: XmlElement): XmlElement {
+  let attributes = NO_ATTRIBUTES;
+  let declaresNamespace = false;
+  for (const key in tag.attributes) {
+    attributes = tag.attributes;
+    declaresNamespace ||= key.startsWith('xmlns');
+  }
+  const namespacesInScope: Namespaces = declaresNamespace
+    ? Object.assign(Object.create(parent.namespacesInScope), attributes)
+    : parent.namespacesInScope;
+
   const colon = tag.name.indexOf(':');
   const name = colon < 0 ? tag.name : tag.name.slice(colon + 1);
-  if (NEVER_READ.has(name)) return null;
-
-  let { namespacesInScope } = parent;
-  const keys = Object.keys(tag.attributes);
-  if (keys.some((key) => key.startsWith('xmlns'))) {
-    namespacesInScope = Object.assign(Object.create(namespacesInScope), tag.attributes);
-  }
   const prefix = colon < 0 ? '' : tag.name.slice(0, colon);
   const namespace = namespacesInScope[prefix ? `xmlns:${prefix}` : 'xmlns'] ?? prefix;
-  const attributes = keys.length > 0 ? tag.attributes : NO_ATTRIBUTES;
   return { name, namespace, namespacesInScope, attributes, children: [], text: '' };
+}
+
+// Line breaks and indents are up to half of a file, and the parser steps through each character.
+// In CDATA, what looks like layout may be text.
+function withoutLayout(xml: string): string {
+  return xml.includes('![CDATA[') ? xml : xml.replace(/>[\r\n][\r\n \t]*</g, '><');
+}
+
+// Parses damaged XML with its layout, which alone can tell the line.
+function damagedLineOf(xml: string): number {
+  const parser = new SaxesParser();
+  attempt(() => parser.write(xml).close());
+  return parser.line;
 }
 
 export function isXml(text: string): boolean {
@@ -74,46 +75,41 @@ export function parseXml(xml: string): XmlElement {
   };
   const parents: XmlElement[] = [];
   let current = top;
-  let skippedDepth = 0;
+
   let elementCount = 0;
 
   const parser = new SaxesParser({ xmlns: false, position: false });
   const addText = (text: string): void => {
-    if (skippedDepth === 0 && current.children.length === 0) current.text += text;
+    if (current.children.length === 0) current.text += text;
   };
   parser.on('text', addText);
   parser.on('cdata', addText);
   parser.on('opentag', (tag) => {
-    if (parents.length + skippedDepth >= MAX_XML_DEPTH) {
+    if (parents.length >= MAX_XML_DEPTH) {
       throw new Refusal(`The XML is nested deeper than the limit of ${MAX_XML_DEPTH} levels.`);
     }
     elementCount += 1;
     if (elementCount > MAX_ELEMENTS) {
       throw new Refusal(`The XML is over the limit of ${formatFigure(MAX_ELEMENTS)} elements.`);
     }
-    const element = skippedDepth === 0 ? elementOf(tag, current) : null;
-    if (element) {
-      current.children.push(element);
-      parents.push(current);
-      current = element;
-    } else {
-      if (skippedDepth === 0) parser.off('text');
-      skippedDepth += 1;
-    }
+    const element = elementOf(tag, current);
+    current.children.push(element);
+    parents.push(current);
+    current = element;
   });
   parser.on('closetag', () => {
-    if (skippedDepth === 1) parser.on('text', addText);
-    if (skippedDepth > 0) skippedDepth -= 1;
-    else current = parents.pop() ?? top;
+    current = parents.pop() ?? top;
   });
   parser.on('doctype', (doctype) => {
     if (doctype.includes('<!ENTITY'))
       throw new Refusal('The XML has entity definitions, which are not allowed.');
   });
   parser.on('error', ({ message }) => {
-    throw new Refusal(`The XML is damaged or cut short at line ${parser.line}: ${message}`);
+    throw new Refusal(
+      `The XML is damaged or cut short at line ${damagedLineOf(xml.trimStart())}: ${message}`,
+    );
   });
   // A blank line before the XML declaration is an error to the parser and invisible to a person.
-  parser.write(xml.trimStart().replace(INDENT_BEFORE_TAG, '\n<')).close();
+  parser.write(withoutLayout(xml.trimStart())).close();
   return top.children[0] ?? top;
 }

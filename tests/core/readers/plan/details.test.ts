@@ -151,6 +151,11 @@ describe('the header', () => {
     ]);
   });
 
+  test('keeps a line break in CDATA that looks like one between tags', () => {
+    const xml = edited(planXml({ remarks: ['TEXT'] }), ['TEXT', '<![CDATA[VIS ->\n<800M]]>']);
+    expect(readPlan(xml).plan.remarks).toEqual(['VIS ->\n<800M']);
+  });
+
   test('sets the filed plan apart from the other remarks, with its indents', () => {
     const xml = edited(planXml({ remarks: ['(FPL-CHK101\n  DCT)', 'DE-ICE'] }), [
       '<Remark>',
