@@ -47,20 +47,18 @@ export function classifyNotice(notice: Notice): Classification {
 }
 
 function classify(notice: Notice): Classification {
-  const folded = foldText(notice.text);
-  if (notice.type === 'ASHTAM') return plain(1, describeAsh(folded), 'volcano');
+  if (notice.type === 'ASHTAM') return plain(1, describeAsh(foldText(notice.text)), 'volcano');
   // A cancellation may repeat the old text, CLSD included.
-  if (/^\S+ NOTAMC\b/.test(folded) || /(?:CN|AK)$/.test(notice.qCode ?? '')) return plain(4, 'Cancellation');
+  if (/^\S+\s+NOTAMC\b/i.test(notice.text) || /(?:CN|AK)$/.test(notice.qCode ?? ''))
+    return plain(4, 'Cancellation');
 
   if (notice.type === 'SNOWTAM') return classifySnowtam(notice);
 
-  const body = withoutPlace(bodyOf(folded), notice);
-  const byOutages = classifyOutages(body, notice);
+  const body = withoutPlace(bodyOf(foldText(notice.text)), notice);
+
   const byCodes = /\d\/\d\/\d/.test(body) ? byRunwayCodes(notice) : null;
   const bySubject = classifySubject(body, notice.qCode);
-  const worst = worseOf(byOutages, worseOf(byCodes, bySubject));
-  // An outage that takes nothing from the flight keeps its subject's place in the list.
-  return worst === byOutages && worst.losses.length === 0 ? { ...worst, order: bySubject.order } : worst;
+  return worseOf(classifyOutages(body, notice, bySubject.order), worseOf(byCodes, bySubject));
 }
 
 function worseOf(first: Classification | null, second: Classification): Classification {
@@ -77,13 +75,15 @@ function withoutPlace(body: string, { location }: Notice): string {
     .replace(/^(?:\w{3} )?AD AP /, 'AD ');
 }
 
-function classifyOutages(body: string, notice: Notice): Classification | null {
+// An outage that takes nothing from the flight keeps the `order` of its subject.
+function classifyOutages(body: string, notice: Notice, order = 0): Classification | null {
   const outages = outagesOf(body, notice).sort(
     (first, second) =>
       first.rank - second.rank || LOSS_ORDER.indexOf(first.loss) - LOSS_ORDER.indexOf(second.loss),
   );
   const [worst] = outages;
   if (!worst || worst.rank === 4) return null;
+  if (!worst.loss) return plain(worst.rank, worst.label, undefined, order);
   const losses = outages.filter(({ rank, loss }) => loss && rank === worst.rank);
   return {
     rank: worst.rank,
@@ -99,18 +99,16 @@ function joinLabels(labels: string[]): string {
   return labels.slice(0, MOST_LABELS).join('. ') + (labels.length > MOST_LABELS ? ' and more' : '');
 }
 
-function plain(rank: Rank, label: string, loss?: Loss): Classification {
-  return { rank, order: 0, label, losses: loss ? [loss] : [], closedRunways: [], runwayCode: null };
+function plain(rank: Rank, label: string, loss?: Loss, order = 0): Classification {
+  return { rank, order, label, losses: loss ? [loss] : [], closedRunways: [], runwayCode: null };
 }
 
 function classifySubject(body: string, qCode: string | null): Classification {
   const subject = subjectOf(qCode, body);
   const { rank, label, loss, words } = subject ?? OTHER;
   const heading = label?.replace(' {runway}', () => ` ${runwaysNamedIn(body)[0] ?? ''}`.trimEnd());
-  return {
-    ...plain(rank, heading ?? quote(sentenceWith(words, body)), loss),
-    order: subject ? SUBJECTS.indexOf(subject) : SUBJECTS.length,
-  };
+  const order = subject ? SUBJECTS.indexOf(subject) : SUBJECTS.length;
+  return plain(rank, heading ?? quote(sentenceWith(words, body)), loss, order);
 }
 
 function sentenceWith(words: RegExp | undefined, body: string): string {

@@ -38,13 +38,17 @@ const ALL_LIGHTS = `^(?=\\S+ )(?:ALL )?(?:${LIT_AREA} (?:ALL |AND TWY )?)?${LIGH
 const MOVEMENT = '(?:LDG|LANDING|TKOF|TAKE[ -]?OFF|ARR|DEP)S?';
 const MOVEMENTS = `^(?:ALL |${RUNWAYS.source}:? )?${MOVEMENT}(?:(?:/|, | AND | OR )(?:NO )?${MOVEMENT})?(?: OPS)?(?= RWY|$)`;
 const FUEL = '(?:AVIATION |ALL )?(?:RE)?FUEL(?:L?ING)?(?: SER| SERVICE| SUPPLY)?';
-const JET_FUEL = `(?:${FUEL} )?(?:JET[ -]?A(?:[ -]?1)?|JA-?1|JET(?= FUEL))(?: ${FUEL})?`;
+const JET_FUEL = `(?:${FUEL}:? )?(?:JET[ -]?A(?:[ -]?1)?|JA-?1|JET(?= FUEL))(?: ${FUEL})?`;
 const OF_ILS = '(?:ILS\\b.*\\b)?';
 
 export const OTHER_FUELS = anyOf('AVGAS|100 ?LL|OCTANE|MOGAS|UL ?9\\d|JP-?\\d|F-?34|SELF[ -]SER\\w*');
 
 export const RUNWAY: Facility = { name: 'Runway {runway}', rank: 1, loss: 'runway', words: RUNWAYS };
-export const FIR: Facility = { rank: 1, loss: 'airspace', words: /\b(?:\w+ )?[FU]IR\b(?: AIRSPACE| \w+$)?/ };
+export const FIR: Facility = {
+  rank: 1,
+  loss: 'airspace',
+  words: /\b(?:\w+ )?[FU]IR\b(?: AIRSPACE| \w+(?=$| \())?/,
+};
 // "AD 2" is a part of the AIP.
 export const AERODROME: Facility = {
   name: 'Aerodrome',

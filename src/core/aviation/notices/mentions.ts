@@ -1,6 +1,6 @@
 import { AERODROME, FACILITIES, FIR, RUNWAY, type Facility } from '@/core/aviation/notices/facilities';
 import { RUNWAYS, runwaysNamedIn, withoutRunways } from '@/core/aviation/notices/runway-names';
-import { cutAt, type Statement } from '@/core/aviation/notices/statements';
+import { cutAt, type State } from '@/core/aviation/notices/statements';
 
 // Finds what a statement is about, and how well its wording is understood.
 
@@ -18,10 +18,10 @@ const PREPOSITIONS =
   'BTN|BETWEEN|FM|FROM|TO|OF|FOR|AT|ON|IN|WI|WITHIN|WITH|VIA|ABM|ADJ|NEAR|INT|INTERSECTION';
 const BEFORE_PREPOSITION = new RegExp(`[ (](?=(?:${PREPOSITIONS})\\b)`, 'g');
 const ENDS_IN_PREPOSITION = new RegExp(`\\b(?:${PREPOSITIONS}|END|THR) $`);
-const LAST_RUNWAY = new RegExp(`(\\S+ )(${RUNWAYS.source})$`);
+const LAST_RUNWAY = new RegExp(`(?:^| )(\\S+ )(${RUNWAYS.source})$`);
 
-// "EXAMPLE AIRPORT, RWY 09" is an address and no list.
-const BETWEEN_LISTED = /(?<!\bAD|AERODROME|AIRPORT), ?(?! ?\d)| (?:AND|&|INCL\w*) (?!\d\d\b)/g;
+const BETWEEN_LISTED = /, ?(?! ?\d)| (?:AND|&|INCL\w*) (?!\d\d\b)/g;
+
 // In "TWY A CLSD BTN TWY B AND RWY 09, TWY C CLSD", the runway belongs to the first statement.
 const END_OF_EARLIER = /^(?:BTN|BETWEEN) [^,]*, ?/;
 const PART = /\b(?:PART|PARTLY|PARTIALLY|PORTION|SEGMENT|\d+ ?(?:M|FT))\b/;
@@ -32,29 +32,31 @@ const WHOLE_PLACE = new RegExp(
 
 // However it is put, these close a FIR or some of it.
 const OF_FIR =
-  /(?:\bAIRSPACE|^(?:ALL )?(?:FLT|FLIGHT|TFC)S? (?:WI|WITHIN|IN))\b\D*\b[FU]IR(?: \S+)?$|\b[FU]IR PART\w*LY$/;
+  /(?:\bAIRSPACE|^(?:ALL )?(?:FLT|FLIGHT|TFC)S? (?:WI|WITHIN|IN))\b\D*\b[FU]IR\b\D{0,30}$|\b[FU]IR PART\w*LY$/;
 // What tells one aid or taxiway from the next: 'IABC' FREQ 109.5 MHZ, B2
 const IDENTIFIERS = /\b\w*\d\w*|'\w+'|\b(?:[A-Z]{1,2}|I[A-Z]{2,3}|FREQ|[KM]HZ|AND)\b/g;
 
 // What is named first is lost, and the rest says where: "TWY A BTN TWY B AND RWY 09" is only a taxiway.
-export function mentionsIn(statement: Statement): Mention[] {
-  const { subject, state } = statement;
+export function mentionsIn(subject: string, state: State): Mention[] {
   if (OF_FIR.test(subject)) return [{ facility: FIR, runways: [], wording: 'wordy' }];
 
   const pieces = cutAt(subject.replace(END_OF_EARLIER, ''), BEFORE_PREPOSITION);
   for (const [index, piece] of pieces.entries()) {
     const facility = facilityOf(piece);
     if (!facility) continue;
-    const around = { lead: pieces.slice(0, index).join(' '), where: pieces.slice(index + 1).join(' ') };
+    const lead = pieces.slice(0, index).join(' ');
+    const where = pieces.slice(index + 1).join(' ');
     const mayBeList = facility.isListed || (state === 'closed' && facility !== RUNWAY);
     const mentions = (mayBeList ? cutAt(piece, BETWEEN_LISTED) : [piece]).flatMap((words) => {
       const listed = words === piece ? facility : facilityOf(words);
-      const wording = listed && wordingOf(listed, { words, ...around }, statement);
-      return wording ? { facility: listed, runways: runwaysNamedIn(words), wording } : [];
+      const wording = listed && wordingOf(listed, { words, lead, where }, state);
+      // Before a comma, an aerodrome is an address or ends another clause: "EXAMPLE AIRPORT, TWY A CLSD".
+      const isAside = listed === AERODROME && wording !== 'plain' && piece.includes(`${words},`);
+      return wording && !isAside ? { facility: listed, runways: runwaysNamedIn(words), wording } : [];
     });
     return mentions.some((mention) => mention.facility === RUNWAY)
       ? mentions
-      : [...mentions, ...strayRunway(statement)];
+      : mentions.concat(strayRunway(subject, state));
   }
   return [];
 }
@@ -67,7 +69,7 @@ function facilityOf(phrase: string): Facility | undefined {
 function wordingOf(
   facility: Facility,
   { words, lead, where }: Phrase,
-  { state }: Statement,
+  state: State,
 ): Mention['wording'] | null {
   const [before = '', rest = ''] = cutAt(words, facility.words);
   // It may be named twice, as in "AD ESSA".
@@ -102,7 +104,7 @@ function countOtherWords(words: string): number {
 }
 
 // Two statements run together where only a line break parted them: "WIP ABM TWY C RWY 09 CLSD".
-function strayRunway({ subject, state }: Statement): Mention[] {
+function strayRunway(subject: string, state: State): Mention[] {
   const [, wordBefore = '', runway] = (state === 'closed' && LAST_RUNWAY.exec(subject)) || [];
   if (!runway || wordBefore === 'AND ' || ENDS_IN_PREPOSITION.test(wordBefore) || facilityOf(wordBefore))
     return [];

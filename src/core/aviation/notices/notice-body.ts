@@ -1,5 +1,3 @@
-import { truncate } from 'es-toolkit/compat';
-
 import { FAA_HEADING } from '@/core/aviation/notices/notice-text';
 
 const LONGEST_QUOTE = 90;
@@ -22,17 +20,17 @@ export function isTable(text: string): boolean {
   return text.split('\n').filter((line) => /\S(?: {3,}|\t| *\| *)\S|\w {2}\S+ {2}\w/.test(line)).length > 1;
 }
 
-// Feeds break lines at about 69 characters, which a phone would break again. A short line, a full stop
-// and a list item were ended on purpose.
+// Feeds break lines at about 69 characters, which a phone would break again. A break is meant after a
+// short line or a full stop, and before a list item or a line that opens like the last.
 export function reflow(text: string): string {
   return text
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
-    .replace(/^(.{40,}[^.:\n])\n(?![-\n]|\(?\w{1,2}[.)] )/gm, '$1 ');
+    .replace(/^(?=(\S+ ))(.{40,}[^.:\n])\n(?!\1|[-\n]|\(?\w{1,2}[.)] )/gm, '$2 ');
 }
 
 export function shorten(words: string): string {
-  return truncate(words, { length: LONGEST_QUOTE, separator: ' ', omission: '…' });
+  return words.length <= LONGEST_QUOTE ? words : `${words.slice(0, LONGEST_QUOTE).replace(/ \S*$/, '')}…`;
 }
 
 // A heading for what we cannot safely put in other words

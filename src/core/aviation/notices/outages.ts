@@ -1,8 +1,10 @@
+import { memoize } from 'es-toolkit';
+
 import { AERODROME, OTHER_FUELS, RUNWAY, type Loss, type Rank } from '@/core/aviation/notices/facilities';
 import { mentionsIn, type Mention } from '@/core/aviation/notices/mentions';
 import { quote, shorten } from '@/core/aviation/notices/notice-body';
 import type { Notice } from '@/core/aviation/notices/notice-schema';
-import { statementsIn, type Statement } from '@/core/aviation/notices/statements';
+import { statementsIn, type State, type Statement } from '@/core/aviation/notices/statements';
 import { reachOf, type Reach } from '@/core/aviation/notices/traffic';
 
 // One thing that a notice closes or withdraws, weighed for a scheduled IFR flight
@@ -28,9 +30,11 @@ const CODED_LOSSES: { code: RegExp; rank: Rank; loss: Loss; unless?: RegExp }[] 
   { code: /QI[CGLS](?:A[CSUW]|CT)/, rank: 2, loss: 'ils' },
 ];
 
+const codedLossOf = memoize((qCode: string) => CODED_LOSSES.find(({ code }) => code.test(qCode)));
+
 // Aids, lights and procedures. Under these, "RWY 27 U/S" is about the runway's equipment.
 const EQUIPMENT_CODE = /^Q(?:[CGILNP]|F[CMTW]|MH)/;
-const OUT_OF_USE: Statement['state'][] = ['not available', 'unserviceable'];
+const OUT_OF_USE: State[] = ['not available', 'unserviceable'];
 const TO_EVERYONE = /^(?:TO|FOR) (?:ALL )?(?:TFC|TRAFFIC|OPS|ACFT)(?:$| (?=EXC))/;
 const FOR_BOTH_WAYS = /^(?:$|EXC(?!.*(?:LDG|TKOF))|(?:TO|FOR) .*(?: AND |\/))/;
 
@@ -39,11 +43,11 @@ export function outagesOf(body: string, { type, location, qCode }: Notice): Outa
   const ownCode = type !== 'FIR_NOTAM' && location.length === 4 ? location : 'AD';
   const isAboutEquipment = EQUIPMENT_CODE.test(qCode ?? '');
   const stated = statementsIn(body).flatMap((statement) =>
-    mentionsIn({ ...statement, subject: statement.subject.replace(ownCode, 'AD') })
+    mentionsIn(statement.subject.replace(ownCode, 'AD'), statement.state)
       .filter(({ facility }) => statement.state === 'closed' || !isAboutEquipment || facility.rank > 1)
       .map((mention) => weigh(mention, statement)),
   );
-  return [...codedOutage(qCode ?? '', body, stated), ...stated];
+  return codedOutage(qCode ?? '', body, stated).concat(stated);
 }
 
 function weigh({ facility, runways, wording }: Mention, statement: Statement): Outage {
@@ -68,7 +72,7 @@ function weigh({ facility, runways, wording }: Mention, statement: Statement): O
 // The Q-code decides where the text leaves doubt. Where the text seems to be about something less, the
 // two disagree, which is a caution.
 function codedOutage(qCode: string, body: string, stated: Outage[]): Outage[] {
-  const coded = CODED_LOSSES.find(({ code }) => code.test(qCode));
+  const coded = codedLossOf(qCode);
   if (!coded) return [];
   const agreeing = stated.filter(({ loss }) => loss === coded.loss);
   const deciding = agreeing.length > 0 ? agreeing : stated.slice(0, 1);

@@ -1,5 +1,3 @@
-import { uniq } from 'es-toolkit';
-
 const DESIGNATOR = '\\d\\d?[LCR]?(?: ?[/-] ?\\d\\d?[LCR]?)?\\b';
 const RUNWAY = '(?:RWYS?|RUNWAYS?|PISTE)(?: NR|:)?[ -]?';
 
@@ -12,8 +10,8 @@ const EVERY_DESIGNATOR = new RegExp(DESIGNATOR, 'g');
 
 // ["01L/19R", "08"]
 export function runwaysNamedIn(words: string): string[] {
-  const designators = words.match(EVERY_LIST)?.join().match(EVERY_DESIGNATOR) ?? [];
-  return uniq(designators.map((name) => name.replace(/ ?[/-] ?/, '/')));
+  const designators = words.match(EVERY_LIST)?.join().match(EVERY_DESIGNATOR);
+  return designators?.map((name) => name.replace(/ ?[/-] ?/, '/')) ?? [];
 }
 
 export function withoutRunways(words: string): string {

@@ -13,15 +13,15 @@ const STATES = {
   closed: '(?<!NOT )(?:CLSD|CLOSED)|CL(?= DUE)|CLOSURES?(?! MARK| LGT)|FERMEE?|CERRAD[AO]',
   unserviceable: 'U/S|UNSERVICEABLE|OTS|OUT OF (?:SER|USE|ORDER)\\w*|INOP(?:ERATIVE)?|UNREL(?:IABLE)?',
   'not available':
-    '(?:NOT (?:BE )?|UN)(?:AVBL|AVAILABLE|USABLE|PROVIDED|POSS(?:IBLE)?|SERVICEABLE)|SWITCHED OFF|^NO(?= )',
+    '(?:NOT (?:BE )?|UN)(?:AVBL|AVAILABLE|USABLE|PROVIDED|POSS(?:IBLE)?|SERVICEABLE|IN USE|OPERATIONAL)|OUT OF STOCK|SWITCHED OFF|^NO(?= )',
   'not allowed':
-    'PROHIBIT+ED|FORBIDDEN|NOT (?:ALLOWED|PERMITTED|AUTH\\w*|(?:TO )?BE USED)|(?<=\\d[LCR]?[:,]? )NO(?= LDG| LANDING| TKOF| TAKE)',
+    'PROHIBIT+ED|FORBIDDEN|BLOCKED|NA|NOT (?:ALLOWED|PERMITTED|AUTH\\w*|(?:TO )?BE USED)|(?<=\\d[LCR]?[:,]? )NO(?= LDG| LANDING| TKOF| TAKE)',
   suspended: 'SUSPENDED',
   withdrawn: 'WITHDRAWN|DECOMMISSIONED',
   'on test': 'ON TEST',
   downgraded: 'DOWNGRADED',
 };
-type State = keyof typeof STATES;
+export type State = keyof typeof STATES;
 
 const STATE_NAMES = Object.keys(STATES) as State[];
 const ANY_STATE = new RegExp(
@@ -32,14 +32,14 @@ const ANY_STATE = new RegExp(
 );
 
 // The point in a frequency ends no sentence.
-const END_OF_SENTENCE = /[.;](?!\d) ?| (?=[DFG]\) |RMK\b|REF(?:ER)? )/g;
+const END_OF_SENTENCE = /[.;](?!\d) ?| (?=[DFG]\) |RMK\b|REF(?:ER)? |CREATED:)/g;
 const OTHER_STATEMENT = /^.*\b(?:AVBL|AVAILABLE)\b/;
 const CONDITION = /\b(?:WHEN|WHENEVER|WHILE|IF|UNLESS|IN CASE OF|(?:DURING|DRG) (?:THE )?(?:RWY|AD))\b[^,]*$/;
 
 // Neither a reason nor a linking word changes what is closed, or to whom.
 const REASON_BEFORE = /\bDUE (?!(?:TO )?RWY ?\d)(?:TO )?\w+(?: (?:ON|AT|OF) (?:THE )?\w+(?: [A-Z]\d?\b)?)?/;
 const REASON_AFTER =
-  /\b(?:DUE|FOR (?:RWY |\w+ED )?(?:MAINT|WIP|WORK|REPAIR|CONST|INSP)\w*)\b.*?(?=\bEXC(?:EPT)?\b|$)/;
+  /\b(?:DUE|FOR (?:RWY |\w+ED )?(?:MAINT|WIP|WORK|REPAIR|CONST|INSP)\w*)\b(?: TO)?.*?(?=\b(?:EXC|EXCEPT|(?:TO|FOR) (?:VFR|ACFT WINGSPAN))\b|$)/;
 const LINKING_WORDS =
   /\b(?:THE|IS|ARE|WILL|SHALL|HAS|(?:TO )?BE|BEEN|REMAINS?|NOW|STILL|TEMP(?:O|ORARY|ORARILY)?|PERM(?:ANENTLY)?|COMPLETELY|FULLY|TOTALLY|USE OF)\b ?/g;
 
@@ -58,8 +58,8 @@ function statementsInSentence(sentence: string): Statement[] {
   const statements: Statement[] = [];
   let start = 0;
   for (let match = ANY_STATE.exec(sentence); match; match = ANY_STATE.exec(sentence)) {
-    const [stateWords, ...groups] = match;
-    const state = STATE_NAMES[groups.indexOf(stateWords)];
+    const stateWords = match[0];
+    const state = STATE_NAMES[match.lastIndexOf(stateWords) - 1];
     const before = sentence.slice(start, match.index).slice(-MAX_CHARACTERS).replace(OTHER_STATEMENT, '');
     start = match.index + stateWords.length;
     const after = sentence.slice(start, start + MAX_CHARACTERS);

@@ -10,9 +10,9 @@ const END_OF_TRAFFIC = /[,(:]| -| (?:BUT|INCL\w*|DLY|DAILY|EVERY|(?:FM|FROM|BTN)
 
 const EVERY_FLIGHT = [
   'TO|FOR|OF|AND|OR|ALL|ANY|TYPES?|USE',
-  'TFC|TRAFFIC|ACFT|AIRCRAFT|A(?:ERO|IR)PLANES?|FIX(?:ED)?|WING|JET|FLTS?|FLIGHTS?|OPS|OPR|OPERATIONS?|PLANNING',
+  'TFC|TRAFFIC|ACFT|AIRCRAFT|A(?:ERO|IR)PLANES?|FIX(?:ED)?|WING|JET|FLTS?|FLIGHTS?|OPS|OPR|OPERATION(?:S|AL)?|MOV(?:EMENTS?)?|PLANNING',
   'IFR|CIV|CIVIL(?:IAN)?|PUBLIC|AIR|CARRIERS?|AVIATION|COMMERCIAL|SKED|SCHEDULED',
-  'LDG|LANDINGS?|TKOF|TAKE[ -]?OFFS?|ARR|ARRIVALS?|DEP|DEPARTURES?',
+  'LDG|LANDINGS?|TKOF|TAKE[ -]?OFFS?|ARR|ARRIVALS?|DEP|DEPARTURES?|(?<=/|AND )TAX',
 ].join('|');
 const OTHER_FLIGHTS = [
   'VFR|TRAINING|TRG|TGL|TOUCH[ -]AND[ -]GO|PRACTICE|GA|GEN(?:ERAL)?|PRIVATE|NON[ -]?(?:SKED|SCHEDULED?)',
@@ -41,8 +41,15 @@ const TRAFFIC: { words: RegExp; reach: Reach }[] = [
     words: /^(?:TO|FOR) (?!.*TWY).*(?:WING ?SPAN|MTOW|\bCODE|THAN|\bABV|ABOVE|\b[A-Z]{1,3}-?\d)/,
     reach: 'perhapsUs',
   },
-  // Other traffic, or on some condition
-  { words: /^(?:TO|FOR|AS|WHEN|IF|BY|WITH|VIA) /, reach: 'notUnderstood' },
+  // Other traffic
+  {
+    words: new RegExp(
+      `^(?:TO|AS) |^FOR .*\\b(?:TFC|TRAFFIC|ACFT|AIRCRAFT|FLT|FLIGHT|OP|TWY|${OTHER_FLIGHTS})`,
+    ),
+    reach: 'notUnderstood',
+  },
+  // On some condition
+  { words: /^(?:WHEN|IF|BY|WITH|VIA) /, reach: 'notUnderstood' },
   // Hours, or the runway
 
   {

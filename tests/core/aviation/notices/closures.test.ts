@@ -12,6 +12,8 @@ test.each([
   ['runway', 'LDG ON RWY 22 NOT PERMITTED'],
   ['runway', 'RWY 22 NO LDG'],
   ['runway', 'NO LDG RWY 22'],
+  ['runway', 'RWY 04/22 CLSD FOR SNOW REMOVAL'],
+  ['runway', 'RWY 04/22 CLSD FOR LDG/TKOF/TAX'],
   ['runway', 'RWY 04/22, FATO AND ALL TWY CLSD'],
   ['runway', 'RWY 04/22 AND TWY C NOT AVBL'],
   ['runway', 'MAIN RWY 04/22 (ASPH) CLSD'],
@@ -20,6 +22,7 @@ test.each([
   ['aerodrome', 'AD CLSD TO VFR AND IFR TFC'],
   ['aerodrome', 'EXAMPLE AIRPORT NOT AVBL FOR FLT OPS'],
   ['aerodrome', 'MANOEUVRING AREA CLSD'],
+  ['fuel', 'JET A1 OUT OF STOCK'],
   ['fuel', 'FUEL AND DE-ICING NOT PROVIDED'],
   ['airspace', 'EXAMPLE FIR CLSD'],
   ['airspace', 'EXAMPLE FIR PARTLY CLOSED. ENTRY ONLY VIA ABCDE'],
@@ -36,6 +39,7 @@ test.each([
   ['runway', 'RWY 09/27 CLSD TO ZEPPELINS'],
   ['runway', 'RWY 09/27 CLSD FOR TAX, TKOF AND LDG'],
   ['runway', 'SOUTHERN RWY 09/27 NOT AVBL'],
+  ['runway', 'RWY 09/27 BLOCKED BY DISABLED ACFT'],
   ['runway', 'WIP ABM TWY C RWY 09 CLSD'],
   ['aerodrome', 'AD CLSD FOR MIL PARADE'],
   ['aerodrome', 'AD CLSD TO GLIDERS AND AIRPLANES'],
@@ -57,6 +61,7 @@ test.each(['RWY 09 CLSD TO ACFT WINGSPAN MORE THAN 118FT', 'RWY 09 CLSD EXC SKED
 test.each([
   ['QFALC', 'AD CLSD FOR TRAINING FLT'],
   ['QFALC', 'ZZA AD AP CLSD TO NON-SKED GA ACFT EXC PPR'],
+  ['QFALC', 'AD CLSD DUE WIP TO VFR TFC'],
   ['QFALC', 'TWY E CLSD'],
   ['QMRLC', 'RWY 09/27 CLSD TO VFR TFC'],
   ['QFUAU', 'AVGAS 100/130 FUEL NOT AVBL'],
@@ -68,6 +73,7 @@ test.each([
   ['QXXXX', 'TWY A CLSD BTN TWY B AND RWY 09, TWY C CLSD'],
   ['QXXXX', 'CPDLC IN EXAMPLE FIR NOT AVBL'],
   ['QXXXX', 'GPS NOT AVBL'],
+  ['QXXXX', 'WORKS MAY DELAY AD OPS, TWY A WILL BE CLSD'],
   ['QRTCA', 'AIRSPACE CLSD WI 2KM OF 500000N0010000E'],
 ])('%s "%s" takes nothing from a scheduled flight', (code, text) => {
   expect(classify(text, code).losses).toEqual([]);

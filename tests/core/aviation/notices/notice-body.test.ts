@@ -14,15 +14,17 @@ test.each([
 });
 
 test('joins the lines that a feed wrapped', () => {
-  expect(reflow(`${LONG_LINE}\n${LONG_LINE}\r\nAPRON`)).toBe(`${LONG_LINE} ${LONG_LINE} APRON`);
+  expect(reflow(`${LONG_LINE}\nNEW ${LONG_LINE}\r\nAPRON`)).toBe(`${LONG_LINE} NEW ${LONG_LINE} APRON`);
 });
 
-test.each([`${LONG_LINE}\n- STAND 1`, `${LONG_LINE} APRON.\nWIP`, 'MON 0600-1800\nTUE 0600-1200'])(
-  'keeps the line break in %j',
-  (text) => {
-    expect(reflow(text)).toBe(text);
-  },
-);
+test.each([
+  `${LONG_LINE}\n- STAND 1`,
+  `${LONG_LINE}\n${LONG_LINE}`,
+  `${LONG_LINE} APRON.\nWIP`,
+  'MON 0600-1800\nTUE 0600-1200',
+])('keeps the line break in %j', (text) => {
+  expect(reflow(text)).toBe(text);
+});
 
 test.each([
   ['RWY   TORA   LDA\n09    2400   2100', true],
