@@ -3,11 +3,15 @@ rules_version = '2';
 // Whatever is not allowed here is refused to every client, ops included. Functions do the rest.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // A token keeps its role for up to an hour, so disabled and demoted users are also listed.
+    // A token lasts up to an hour after its user is disabled, is demoted or gets a new password.
+    // So those users are listed, with the time from which a sign-in is good again.
+    function isAdmitted() {
+      let listing = /databases/$(database)/documents/formerCrew/$(request.auth.uid);
+      return !exists(listing) || request.auth.token.auth_time >= get(listing).data.admittedFrom;
+    }
+
     function isCrew() {
-      return request.auth != null
-        && request.auth.token.get('role', null) == 'crew'
-        && !exists(/databases/$(database)/documents/formerCrew/$(request.auth.uid));
+      return request.auth != null && request.auth.token.get('role', null) == 'crew' && isAdmitted();
     }
 
     function isAssignedTo(flight) {
@@ -21,6 +25,7 @@ service cloud.firestore {
     // The body is checked when it is read, so an entry from a newer app is still kept.
     function hasHeader(entry, entryId) {
       return entry.id == entryId
+        && entryId.size() <= 128
         && entry.kind is string
         && entry.sequence is int
         && (entry.flightId == null || entry.flightId is string);

@@ -4,6 +4,7 @@ import { chromium, type Page } from 'playwright-core';
 import which from 'which';
 
 import { Refusal } from '@/core/aviation/refusal';
+import { DOUBLE_TAP_MS } from '@/utils/double-tap';
 
 import type { Login } from '../emulators/admin';
 
@@ -75,9 +76,9 @@ export async function openTour({ address, folder, isSmall }: TourOptions): Promi
       (['button', 'tab', 'radio', 'checkbox', 'switch'] as const)
         .map((role) => page.getByRole(role, { name, exact: true }))
         .reduce((either, other) => either.or(other))
-        // A sheet comes after the screen that it covers.
+        // A sheet comes after the screen that it covers. The delay keeps two presses from being a double tap.
         .last()
-        .click(),
+        .click({ delay: DOUBLE_TAP_MS }),
     type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     signIn: async ({ email, password }) => {

@@ -11,6 +11,7 @@ import { fetchPlan } from './calls/fetch-plan';
 import { fetchTripData } from './calls/fetch-trip-data';
 import { importPlan } from './calls/import-plan';
 import { ingestTripUpload } from './calls/ingest-trip-upload';
+import { listFlights } from './calls/list-flights';
 import { parseArinc633 } from './calls/parse-arinc-633';
 import { recordDiagnostics } from './calls/record-diagnostics';
 import { runOpsAction } from './calls/run-ops-action';
@@ -27,6 +28,7 @@ export function createFunctions(files: FileStore, now: Clock): Record<string, Ht
     fetchTripData: fetchTripData(backend),
     importPlan: importPlan(backend),
     ingestTripUpload: ingestTripUpload(backend),
+    listFlights: listFlights(backend),
     parseArinc633: parseArinc633(backend),
     recordDiagnostics: recordDiagnostics(backend),
     runOpsAction: runOpsAction(backend),

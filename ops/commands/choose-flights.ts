@@ -1,10 +1,12 @@
 import type { Command } from 'commander';
 import { chunk } from 'es-toolkit';
 
+import { isReadable, type UnreadableFlight } from '@/core/api/ops-answers';
 import { MAX_REPORTS_PER_CALL } from '@/core/api/ops-requests';
 import { Refusal } from '@/core/aviation/refusal';
 
 import { progressPrinter } from '../output/progress';
+import { printFailure } from '../output/terminal';
 import type { OpsSession } from '../session';
 import { parseDate } from './arguments';
 
@@ -52,11 +54,11 @@ export async function oneFlightId(ops: OpsSession, flight: string, { date }: Fli
   );
 }
 
-export async function readChosen<Row>(
+export async function readChosen<Row extends object>(
   ops: OpsSession,
   choice: FlightChoice,
   read: (flightIds: string[]) => Promise<Row[]>,
-): Promise<Row[]> {
+): Promise<Exclude<Row, UnreadableFlight>[]> {
   const onProgress = progressPrinter();
   const ids = await chosenIds(ops, choice);
   const rows: Row[] = [];
@@ -64,5 +66,8 @@ export async function readChosen<Row>(
     if (rows.length > 0) onProgress('Reading flights', rows.length, ids.length);
     rows.push(...(await read(flightIds)));
   }
-  return rows;
+  for (const row of rows) {
+    if ('failure' in row && 'flightId' in row) printFailure(`Failed: ${row.flightId}: ${row.failure}`);
+  }
+  return rows.filter(isReadable);
 }

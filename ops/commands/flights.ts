@@ -5,9 +5,15 @@ import type { FlightReceipt } from '@/core/api/ops-answers';
 import { forOneFlight, oneFlightId, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 
-export function describeReceipt({ flightId, crew, isCancelled }: FlightReceipt): string {
+export function describeReceipt({
+  flightId,
+  crew,
+  isCancelled,
+  addedPlaces = [],
+}: FlightReceipt & { addedPlaces?: string[] }): string {
   const assigned = crew.length > 0 ? `crew ${crew.join(', ')}` : 'no crew, so no pilot sees it';
-  return `${flightId}${isCancelled ? ' (cancelled)' : ''}, ${assigned}`;
+  const added = addedPlaces.length > 0 ? `, now also briefed for ${addedPlaces.join(', ')}` : '';
+  return `${flightId}${isCancelled ? ' (cancelled)' : ''}, ${assigned}${added}`;
 }
 
 function addCrewCommand(program: Command, action: 'assign' | 'unassign', description: string): void {
@@ -39,9 +45,28 @@ function addCancelCommand(program: Command, name: 'cancel' | 'reinstate', descri
     });
 }
 
+function addReopenCommand(program: Command): void {
+  forOneFlight(program.command('reopen'))
+    .description('open a closed flight again, so that its crew can correct it')
+    .requiredOption('--reason <text>', 'why; it stays on record')
+    .addHelpText('after', examples('reopen CK101 --reason "On-block was mistyped"'))
+    .action(async (flight: string, { reason, ...choice }: FlightChoice & { reason: string }) => {
+      await runSignedIn(
+        program,
+        async (ops) => ops.call('reopen', { flightId: await oneFlightId(ops, flight, choice), reason }),
+        (receipt) => `Reopened ${describeReceipt(receipt)}`,
+      );
+    });
+}
+
 export function addFlightCommands(program: Command): void {
   addCrewCommand(program, 'assign', 'add pilots to a flight');
-  addCrewCommand(program, 'unassign', 'take pilots off a flight; what they recorded still counts');
+  addCrewCommand(
+    program,
+    'unassign',
+    'take pilots off a flight; what they record afterwards is listed, and does not count',
+  );
   addCancelCommand(program, 'cancel', 'mark a flight as cancelled on every phone');
   addCancelCommand(program, 'reinstate', 'undo a cancellation');
+  addReopenCommand(program);
 }

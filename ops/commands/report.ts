@@ -1,6 +1,7 @@
 import { Option, type Command } from 'commander';
 
 import { Refusal } from '@/core/aviation/refusal';
+import { flagCopies } from '@/core/records/report/copies';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { reportTotals, type ReportTotals } from '@/core/records/report/totals';
 
@@ -16,7 +17,9 @@ type Options = FlightChoice & { csv?: CsvSheet; full?: true };
 type Report = { flights: FlightReport[]; totals: ReportTotals };
 
 async function readReport(ops: OpsSession, choice: FlightChoice): Promise<Report> {
-  const flights = await readChosen(ops, choice, (flightIds) => ops.call('readReports', { flightIds }));
+  const flights = flagCopies(
+    await readChosen(ops, choice, (flightIds) => ops.call('readReports', { flightIds })),
+  );
   return { flights, totals: reportTotals(flights) };
 }
 

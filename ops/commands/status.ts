@@ -8,7 +8,7 @@ import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
 import { describeState } from '@/core/records/report/report-wording';
 
-import { lines, stacked, table, type Cell } from '../output/terminal';
+import { labelled, lines, stacked, table, type Cell } from '../output/terminal';
 import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 
@@ -54,7 +54,13 @@ function statusRow(status: FlightProgress): Cell[] {
 
 function describeStatuses(statuses: FlightProgress[]): string {
   const head = ['Flight', 'State', 'Crew', 'Briefing', 'Notices', 'Signed', 'Latest times'];
-  return table(head, statuses.map(statusRow)) || NO_FLIGHTS;
+  const uncounted = statuses.flatMap(({ flightId, uncountedPilots }) =>
+    uncountedPilots.map(
+      (name) =>
+        `${flightId}: ${name} recorded on it after being taken off. If they flew it, assign them again.`,
+    ),
+  );
+  return lines(table(head, statuses.map(statusRow)), labelled('Check', uncounted)) || NO_FLIGHTS;
 }
 
 export function addStatusCommand(program: Command): void {

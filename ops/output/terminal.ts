@@ -55,3 +55,8 @@ export function lines(...parts: (string | false | null)[]): string {
 export function labelled(label: string, texts: string[]): string {
   return texts.map((text) => `${label}: ${text}`).join('\n');
 }
+
+// For text that a pilot typed, whose next line could pass for one of ours
+export function oneLine(text: string): string {
+  return text.replace(/\s*[\n\r\u2028\u2029]\s*/g, ' / ');
+}

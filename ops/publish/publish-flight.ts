@@ -24,7 +24,7 @@ export async function publishPlanFile(
   outcome.plans.push({ ...receipt, file });
   for (const copy of receipt.importedCopies) {
     outcome.warnings.push(
-      `${file}: ${copy.crew.join(', ') || 'a pilot'} also imported this flight, so there are two. To drop theirs: cancel ${copy.flightId}`,
+      `${file}: ${copy.crew.join(', ') || 'a pilot'} also imported this flight, so there are two. To join them, assign that pilot. To drop theirs: cancel ${copy.flightId}`,
     );
   }
   if (receipt.outcome === 'superseded') {
@@ -56,6 +56,6 @@ export async function publishLooseDocuments(
     return;
   }
   const receipt = await ops.call('addPlaces', { flightId, airfields, firs });
-  if (receipt.outcome === 'revised') outcome.plans.push({ ...receipt, file });
+  if (receipt.addedPlaces.length > 0) outcome.plans.push({ ...receipt, file });
   await publishFolderCharts(ops, receipt, documents, outcome);
 }

@@ -1,12 +1,14 @@
+import { compact } from 'es-toolkit';
+
 import { describeFlightKey, planName } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import { describeDelay } from '@/core/records/entries/entry-wording';
 import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
 import { fuelRows, timeRows, WAYPOINT_HEADINGS, waypointCells } from '@/core/records/report/report-rows';
-import type { FlightReport } from '@/core/records/report/report-types';
+import type { FlightReport, ReportFlag } from '@/core/records/report/report-types';
 import { describeFlag, describeSignOff, describeState } from '@/core/records/report/report-wording';
 
-import { labelled, lines, table } from '../output/terminal';
+import { lines, oneLine, table } from '../output/terminal';
 
 function figuresTable(report: FlightReport): string {
   const rows = [...timeRows(report, 'wide'), ...fuelRows(report, 'wide')];
@@ -28,6 +30,10 @@ function navLogTable({ navLog }: FlightReport): string {
   );
 }
 
+export function flagLabel({ level }: ReportFlag): string {
+  return level === 'warning' ? 'Warning' : 'Check';
+}
+
 export function describeFlightInFull(report: FlightReport): string {
   const { registration, ofpNumber, journey, closed, receivedUtc } = report;
   const heading = [
@@ -36,16 +42,20 @@ export function describeFlightInFull(report: FlightReport): string {
     ofpNumber && planName(report),
     describeState(report),
   ];
-  return lines(
-    heading.filter(Boolean).join(' · '),
-    figuresTable(report),
-    navLogTable(report),
-    labelled('Delay', report.delays.map(describeDelay)),
-    labelled('Signed', report.signOffs.map(describeSignOff)),
+  const notes = compact([
+    ...report.delays.map((delay) => `Delay: ${describeDelay(delay)}`),
+    ...report.signOffs.map((signOff) => `Signed: ${describeSignOff(signOff)}`),
+    report.laterPlan && `Plan after off-block: ${planName(report.laterPlan)}`,
     journey.extraFuelReason && `${JOURNEY_LABELS.extraFuelReason}: ${journey.extraFuelReason}`,
     journey.remarks && `${JOURNEY_LABELS.remarks}: ${journey.remarks}`,
     closed && `Closed: ${closed.pilotName} ${formatDayAndTime(closed.closedUtc)}`,
     receivedUtc && `Received: ${formatDayAndTime(receivedUtc)}`,
-    labelled('Check', report.flags.map(describeFlag)),
+    ...report.flags.map((flag) => `${flagLabel(flag)}: ${describeFlag(flag)}`),
+  ]);
+  return lines(
+    oneLine(compact(heading).join(' · ')),
+    figuresTable(report),
+    navLogTable(report),
+    ...notes.map(oneLine),
   );
 }

@@ -6,7 +6,8 @@ import type { FlightReport } from '@/core/records/report/report-types';
 import { describeFlag, describeState } from '@/core/records/report/report-wording';
 import { ON_TIME_WITHIN_MINUTES, type ReportTotals } from '@/core/records/report/totals';
 
-import { labelled, lines, stacked, table, type Cell } from '../output/terminal';
+import { lines, oneLine, stacked, table, type Cell } from '../output/terminal';
+import { flagLabel } from './detail';
 
 const COLUMNS: Record<string, (report: FlightReport) => Cell> = {
   Flight: ({ flightNumber, date, depIcao, destIcao }) =>
@@ -33,9 +34,11 @@ const COLUMNS: Record<string, (report: FlightReport) => Cell> = {
 export function describeFlights(reports: FlightReport[]): string {
   const rows = reports.map((report) => Object.values(COLUMNS).map((cellOf) => cellOf(report)));
   const flags = reports.flatMap((report) =>
-    report.flags.map((flag) => `${describeFlightKey(report)}: ${describeFlag(flag)}`),
+    report.flags.map((flag) =>
+      oneLine(`${flagLabel(flag)}: ${describeFlightKey(report)}: ${describeFlag(flag)}`),
+    ),
   );
-  return lines(table(Object.keys(COLUMNS), rows), labelled('Check', flags));
+  return lines(table(Object.keys(COLUMNS), rows), flags.join('\n'));
 }
 
 function punctualityCell({ flights, onTime, onTimePercent }: ReportTotals['departures']): Cell {

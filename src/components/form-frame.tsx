@@ -48,17 +48,20 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
   const [questioned, setQuestioned] = useState<{ sentence: string; values: Parsed } | null>(null);
   // A second tap while the form slides away must not save twice.
   const isFinishing = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
 
   async function finishWith(work: () => unknown): Promise<void> {
     if (isFinishing.current) return;
     isFinishing.current = true;
     setFailure(null);
+    setIsBusy(true);
     try {
       await work();
       haptic('done');
       leave();
     } catch (error) {
       isFinishing.current = false;
+      setIsBusy(false);
       haptic('danger');
       setFailure(errorMessage(error));
     }
@@ -79,7 +82,7 @@ export function FormFrame<Typed extends FieldValues, Parsed>(
       <TitleBar title={title} subtitle={subtitle} isModal={isModal} />
       <FormBody
         failure={failure}
-        submit={{ label: saveLabel, onPress: save }}
+        submit={{ label: saveLabel, isBusy, onPress: save }}
         underSubmit={
           deletion && <DeleteInPlace {...deletion} onDelete={() => finishWith(deletion.onDelete)} />
         }

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { isStrayTap } from '@/utils/double-tap';
 
 const SPRING = { duration: 180, dampingRatio: 0.8 };
 const HELD_SCALE = 0.97;
@@ -12,7 +14,8 @@ type TappableProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | '
   children: ReactNode;
 };
 
-export function Tappable({ grows = false, className = '', ...props }: TappableProps): ReactNode {
+export function Tappable({ grows = false, className = '', onPress, ...props }: TappableProps): ReactNode {
+  const control = useId();
   const isHeld = useSharedValue(false);
   const spring = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(isHeld.get() ? HELD_SCALE : 1, SPRING) }],
@@ -25,6 +28,9 @@ export function Tappable({ grows = false, className = '', ...props }: TappablePr
         className={grows ? `grow ${className}` : className}
         onPressIn={() => isHeld.set(true)}
         onPressOut={() => isHeld.set(false)}
+        onPress={(event) => {
+          if (!isStrayTap(control, event)) onPress?.(event);
+        }}
         {...props}
       />
     </Animated.View>

@@ -25,7 +25,8 @@ export function useDiscardGuard(hasUnsavedWork: boolean, onDiscard?: () => void)
 
   function leave(): void {
     isSaved.current = true;
-    goBack();
+    // The pilot may have left while the save waited for the ground.
+    if (navigation.isFocused()) goBack();
   }
 
   function discard(action: NavigationAction): void {

@@ -8,6 +8,7 @@ import { formatCount } from '@/core/aviation/figures';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatTime } from '@/core/aviation/time-format';
 import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
+import { entriesOfKind } from '@/core/records/entries/merge';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
 import { crewSignOffs } from '@/core/records/flight/sign-off';
 
@@ -18,12 +19,14 @@ const PRINTED_PARTS: PartName[] = ['opsNotices', 'weather', 'sigmets', 'notices'
 
 function linesOf({ attention, entries, revision, parts, now }: BriefingPdfData): Line[] {
   const signOff = crewSignOffs(entries, revision.revisionId).at(-1);
+  const otherwise =
+    entriesOfKind(entries, 'signOff').length > 0 ? 'Signed for an earlier plan' : 'Not signed';
   return [
     {
       label: 'Needs attention',
       text: attention.length > 0 ? formatCount(attention.length, 'item') : 'Nothing flagged',
     },
-    { label: 'Sign-off', text: signOff ? `Signed ${formatTime(signOff.madeUtc)}` : 'Not signed' },
+    { label: 'Sign-off', text: signOff ? `Signed ${formatTime(signOff.madeUtc)}` : otherwise },
     { label: 'Flight plan', text: planName(revision.plan) },
     { label: 'Recalculations', text: `${savedRecalcs(entries, revision.revisionId).length || 'None'} saved` },
     ...PRINTED_PARTS.map((name) => {

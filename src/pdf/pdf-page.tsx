@@ -20,7 +20,7 @@ import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useOpsNotices, usePilot } from '@/store/hooks/use-pilot';
 
 function useBriefingPdfData(results: ReviewResults): BriefingPdfData {
-  const { flight, revision, entries } = useOpenFlight();
+  const { flight, revision, revisions, entries } = useOpenFlight();
   const { parts } = useBriefingStatus(flight.id);
   const { charts } = useBriefing();
   const opsNotices = useOpsNotices();
@@ -29,6 +29,7 @@ function useBriefingPdfData(results: ReviewResults): BriefingPdfData {
   return {
     ...results,
     revision,
+    revisions,
     entries,
     parts,
     charts,

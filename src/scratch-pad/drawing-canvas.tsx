@@ -1,6 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type GestureStateManager,
+  type GestureTouchEvent,
+  type TouchData,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -8,12 +14,10 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { fitInside, type Point, type Size } from '@/core/aviation/route/geometry';
 import { SHEET_WIDTH, type Drawing, type Stroke, type Tool } from '@/scratch-pad/drawing';
 import { Ink, useNib } from '@/scratch-pad/ink';
+import { extendTrack, leavesInk, penTrack, startTrack, type Track } from '@/scratch-pad/pen';
 import { strokePath } from '@/scratch-pad/stroke-path';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-// On the sheet. A resting finger trembles by less than this.
-const MIN_STEP = 3;
 
 function ontoSheet(position: number, length: number): number {
   'worklet';
@@ -38,45 +42,58 @@ export function DrawingCanvas({ drawing, space, tool, maxPoints, onStroke }: Dra
   const nib = useNib(tool);
 
   const livePoints = useSharedValue<number[]>([]);
-  const isFingerDown = useSharedValue(false);
+  const tracks = useSharedValue<Track[]>([]);
   const liveLine = useAnimatedProps(() => ({ d: strokePath(livePoints.get()) }));
 
-  const extendTo = (finger: Point): void => {
+  const onSheet = ({ id, x, y }: TouchData): Point & { id: number } => {
     'worklet';
-    const points = livePoints.get();
-    const x = ontoSheet(finger.x * toSheet, SHEET_WIDTH);
-    const y = ontoSheet(finger.y * toSheet, sheetHeight);
-    const [lastX = Infinity, lastY = Infinity] = points.slice(-2);
-    const hasMoved = Math.hypot(x - lastX, y - lastY) >= MIN_STEP;
-    if (hasMoved && points.length < 2 * maxPoints) livePoints.set(points.concat(x, y));
+    return { id, x: ontoSheet(x * toSheet, SHEET_WIDTH), y: ontoSheet(y * toSheet, sheetHeight) };
   };
 
-  // Begin and finalize also come for a finger that never moves, which is how a tap makes a dot.
-  const pen = Gesture.Pan()
+  const follow = (fingers: Track[]): void => {
+    'worklet';
+    tracks.set(fingers);
+    const drawn = penTrack(fingers);
+    if (drawn && maxPoints > 0) livePoints.set(drawn.points);
+  };
+
+  const lift = ({ changedTouches }: GestureTouchEvent, gesture: GestureStateManager): void => {
+    'worklet';
+    const lifted = tracks.get().filter(({ id }) => changedTouches.some((touch) => touch.id === id));
+    const inked = lifted.filter((track) => maxPoints > 0 && leavesInk(track, Date.now()));
+    for (const { points } of inked) scheduleOnRN(onStroke, { tool, points });
+    if (inked.length === 0) livePoints.set([]);
+    follow(tracks.get().filter((track) => !lifted.includes(track)));
+    // A manual gesture never ends by itself.
+    if (tracks.get().length === 0) gesture.end();
+  };
+
+  // Each finger is followed by itself, so a thumb that rests on the sheet does not stop the pen.
+  const pen = Gesture.Manual()
     .withTestId('pen')
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((finger) => {
+    .onTouchesDown(({ changedTouches }) => {
       'worklet';
-      isFingerDown.set(true);
-      livePoints.set([]);
-      extendTo(finger);
+      follow([...tracks.get(), ...changedTouches.map((touch) => startTrack(onSheet(touch), Date.now()))]);
     })
-    .onUpdate(extendTo)
-    .onFinalize(() => {
+    .onTouchesMove(({ changedTouches }) => {
       'worklet';
-      const points = livePoints.get();
-      if (isFingerDown.get() && points.length > 0) scheduleOnRN(onStroke, { tool, points });
-      isFingerDown.set(false);
-    });
+      follow(
+        tracks.get().map((track) => {
+          const touch = changedTouches.find(({ id }) => id === track.id);
+          return touch ? extendTrack(track, onSheet(touch), maxPoints) : track;
+        }),
+      );
+    })
+    .onTouchesUp(lift)
+    .onTouchesCancelled(lift);
 
   // The live line stays until React has drawn the kept one under it, so nothing blinks.
   useEffect(() => {
     scheduleOnUI(() => {
       'worklet';
-      if (!isFingerDown.get()) livePoints.set([]);
+      if (tracks.get().length === 0) livePoints.set([]);
     });
-  }, [strokes, isFingerDown, livePoints]);
+  }, [strokes, tracks, livePoints]);
 
   return (
     <GestureDetector gesture={pen}>

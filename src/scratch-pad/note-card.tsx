@@ -15,13 +15,17 @@ import { useNoteActions } from '@/scratch-pad/use-note-actions';
 const PREVIEW_LINES = 6;
 
 export function NoteCard({ flightId, note }: { flightId: string; note: Note }): ReactNode {
-  const { remove } = useNoteActions(note.kind, note.id);
+  const { remove, discardDraft } = useNoteActions(note.kind, note.id);
+  const isDraft = note.updatedUtc === null;
   const isText = note.kind === 'text';
   const noun = isText ? 'Note' : 'Drawing';
   const when = note.updatedUtc ? formatDayAndTime(note.updatedUtc) : 'Unsaved draft';
 
   return (
-    <SwipeRow deleteLabel={`Delete ${noun.toLowerCase()}`} onDelete={remove}>
+    <SwipeRow
+      deleteLabel={isDraft ? 'Delete draft' : `Delete ${noun.toLowerCase()}`}
+      onDelete={isDraft ? discardDraft : remove}
+    >
       {(deleteAction) => (
         <Card
           {...deleteAction}

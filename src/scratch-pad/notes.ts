@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { compareEntries, latestEntries } from '@/core/records/entries/merge';
+import { compareEntries, standingEntries } from '@/core/records/entries/merge';
 import { noteTextSchema, type NoteContent } from '@/core/records/entries/note-bodies';
 import { rowIn, type Rows } from '@/store/saved-stores';
 
@@ -22,7 +22,7 @@ export function contentOf(kind: NoteKind, body: string): NoteContent {
 
 // The last one saved comes first. A phone holds no notes but its own pilot's.
 export function notesOf(entries: readonly Entry[]): Note[] {
-  return [...latestEntries(entries, 'note').values()]
+  return [...standingEntries(entries, 'note').values()]
     .sort((a, b) => compareEntries(b, a))
     .flatMap(({ noteId, value, madeUtc }) => (value ? { ...value, id: noteId, updatedUtc: madeUtc } : []));
 }

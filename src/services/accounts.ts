@@ -1,4 +1,10 @@
-import { signInWithEmailAndPassword, signOut, type Auth, type User as FirebaseUser } from 'firebase/auth';
+import {
+  beforeAuthStateChanged,
+  signInWithEmailAndPassword,
+  signOut,
+  type Auth,
+  type User as FirebaseUser,
+} from 'firebase/auth';
 
 import { sessionEnded } from '@/core/api/call-failure';
 import type { User } from '@/core/aviation/user';
@@ -13,7 +19,7 @@ export async function signedInAs(auth: Auth, userId: string): Promise<FirebaseUs
   return auth.currentUser;
 }
 
-export async function crewMember(auth: Auth, account: FirebaseUser): Promise<User> {
+async function crewMember(auth: Auth, account: FirebaseUser): Promise<User> {
   // Only a new token proves that the account is still enabled, and shows a changed role.
   const { claims } = await account.getIdTokenResult(true);
   if (claims.role !== 'crew') {
@@ -25,13 +31,28 @@ export async function crewMember(auth: Auth, account: FirebaseUser): Promise<Use
 }
 
 export function createAccounts(firebase: () => FirebaseClients, openStore: OpenStore): Accounts {
+  // The address of the sign-in that the app is waiting for
+  let awaitedEmail: string | null = null;
+
+  async function signIn(email: string, password: string): Promise<User> {
+    const { auth } = firebase();
+    // Auth goes on waiting after we have given up, and its late answer would replace the next pilot.
+    const stopGuarding = beforeAuthStateChanged(auth, (user) => {
+      const isNewUser = user !== null && user.uid !== auth.currentUser?.uid;
+      if (isNewUser && user.email !== awaitedEmail) throw new Error('This sign-in was given up');
+    });
+    const { user } = await signInWithEmailAndPassword(auth, email, password).finally(stopGuarding);
+    return crewMember(auth, user);
+  }
+
   return {
-    signIn: (email, password) =>
-      timedCall(async () => {
-        const { auth } = firebase();
-        const { user } = await signInWithEmailAndPassword(auth, email, password);
-        return crewMember(auth, user);
-      }),
+    signIn(email, password) {
+      const address = email.toLowerCase();
+      awaitedEmail = address;
+      return timedCall(() => signIn(email, password)).finally(() => {
+        if (awaitedEmail === address) awaitedEmail = null;
+      });
+    },
     confirm: (userId) =>
       timedCall(async () => {
         const { auth } = firebase();

@@ -1,6 +1,12 @@
 import { FirebaseError } from 'firebase/app';
 
-import { CALL_TIMEOUT_MS, CallFailure, sessionEnded, unreachable } from '@/core/api/call-failure';
+import {
+  CALL_TIMEOUT_MS,
+  CallFailure,
+  SESSION_ENDED,
+  sessionEnded,
+  unreachable,
+} from '@/core/api/call-failure';
 import { mismatchBehind } from '@/core/api/protocol';
 import { Refusal } from '@/core/aviation/refusal';
 
@@ -36,7 +42,7 @@ function failureOf(error: unknown): CallFailure {
   const mismatch = mismatchBehind(error);
   if (mismatch) return new CallFailure('mismatch', mismatch, error);
   const code = error.code.replace(/^\w+\//, '');
-  if (ENDED_SESSIONS.includes(code)) return sessionEnded(error);
+  if (ENDED_SESSIONS.includes(code) || error.message.startsWith(SESSION_ENDED)) return sessionEnded(error);
   if (!REFUSALS.includes(code))
     return new CallFailure('broken', `The ground answered with an error (${code}).`, error);
 

@@ -1,6 +1,13 @@
 import type { ComponentType } from 'react';
 
-import type { CrewUpdates, CrewUpdatesRequest, TripData, TripDataRequest } from '@/core/api/crew-calls';
+import type {
+  CrewUpdates,
+  CrewUpdatesRequest,
+  FlightListPage,
+  FlightListRequest,
+  TripData,
+  TripDataRequest,
+} from '@/core/api/crew-calls';
 import type { Diagnostics, Position } from '@/core/api/diagnostics';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
@@ -45,23 +52,18 @@ export type Accounts = {
   signOut: () => void;
 };
 
-export type EntryCursor = { sequence: number; id: string };
-
 // The server, as one pilot may use it. Nothing is sent while anyone else, or nobody, is signed in.
 export type ApiClient = {
-  // Flights that have changed since `sinceUtc`, or all of them
-  listFlights: (sinceUtc: Instant | null) => Promise<Flight[]>;
-  getFlight: (flightId: string) => Promise<Flight>;
+  listFlights: (request: FlightListRequest) => Promise<FlightListPage>;
   getPlan: (flightId: string, revisionId: string) => Promise<PlanRevision>;
-  // A page of the pilot's own entries in sequence order. An empty page has no cursor.
-  listOwnEntries: (after: EntryCursor | null) => Promise<{ entries: unknown[]; next: EntryCursor | null }>;
+
   fetchTripData: (request: TripDataRequest) => Promise<TripData>;
   fetchCrewUpdates: (request: CrewUpdatesRequest) => Promise<CrewUpdates>;
   downloadChart: (chart: ChartDoc) => Promise<Uint8Array>;
   sendEntry: (entry: Entry) => Promise<void>;
   sendImport: (entry: EntryOf<'import'>, xml: string) => Promise<Flight>;
-  // Resolves to when the ground received the flight
-  sendClose: (job: EntryOf<'close'>, entries: Entry[]) => Promise<Instant>;
+
+  sendClose: (job: EntryOf<'close'>, entries: Entry[]) => Promise<Flight>;
 };
 
 // What the app did and why things failed. An event names no person, flight or figure.

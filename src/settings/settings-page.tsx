@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { SessionBanner } from '@/auth/session-banner';
 import { SignOutButton } from '@/auth/sign-out-button';
@@ -16,6 +17,7 @@ import { useToasts } from '@/components/toasts';
 import { Toggle } from '@/components/toggle';
 import { formatCount } from '@/core/aviation/figures';
 import { UploadsCard } from '@/settings/uploads-card';
+import { usePilotStores } from '@/store/hooks/contexts';
 import { usePreferences, useServices } from '@/store/hooks/use-app';
 import { useMinima, usePilot } from '@/store/hooks/use-pilot';
 
@@ -29,12 +31,14 @@ export function SettingsPage(): ReactNode {
   const { runOrToast } = useToasts();
   const pilot = usePilot();
   const { location } = useServices();
-  const [{ appearance, sendsDiagnostics }, changePreferences] = usePreferences();
+  const [{ appearance }, changePreferences] = usePreferences();
+  const consent = usePilotStores().sendsDiagnostics;
+  const sendsDiagnostics = useStore(consent.state);
   const shareLog = useShareLog();
   const overrideCount = useMinima().filter(({ scope }) => scope === 'user').length;
 
   async function switchDiagnostics(isOn: boolean): Promise<void> {
-    changePreferences({ sendsDiagnostics: isOn });
+    consent.save(isOn);
     if (isOn) await location.askPermission();
   }
 

@@ -10,14 +10,12 @@ import type { Storage } from '@/store/storage';
 
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
-  sendsDiagnostics: z.boolean(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export function createPreferencesStore(storage: Storage): SavedValue<Preferences> {
   return createSavedValue<Preferences>(storage, 'device', 'preferences', preferencesSchema, {
     appearance: 'system',
-    sendsDiagnostics: false,
   });
 }
 

@@ -31,6 +31,7 @@ export type BriefingsStore = {
   known: (flightId: string) => KnownParts;
   statusOf: (flightId: string) => UpdateStatus;
   changeStatus: (flightId: string, change: Partial<UpdateStatus>) => void;
+  copy: (fromId: string, toId: string) => void;
   remove: (flightId: string) => void;
 };
 
@@ -68,6 +69,10 @@ export function createBriefingsStore(storage: Storage): BriefingsStore {
   };
   const earlier = createTable(storage, 'briefings', 'earlier', earlierSnapshotSchema);
   const updates = createTable(storage, 'status', 'update', updateStatusSchema);
+  const tables = [...Object.values(parts), earlier, updates] as Pick<
+    Table<unknown>,
+    'get' | 'save' | 'remove'
+  >[];
   const statusOf = (flightId: string): UpdateStatus => updates.get(flightId) ?? NEVER_UPDATED;
 
   function briefingOf(revision: PlanRevision): Briefing {
@@ -91,7 +96,12 @@ export function createBriefingsStore(storage: Storage): BriefingsStore {
     known: (flightId) => knownVersions(mapValues(parts, (part) => part.get(flightId))),
     statusOf,
     changeStatus: (flightId, change) => updates.save(flightId, { ...statusOf(flightId), ...change }),
-    remove: (flightId) =>
-      [...Object.values(parts), earlier, updates].forEach((table) => table.remove(flightId)),
+    copy(fromId, toId) {
+      for (const table of tables) {
+        const row = table.get(fromId);
+        if (row) table.save(toId, row);
+      }
+    },
+    remove: (flightId) => tables.forEach((table) => table.remove(flightId)),
   };
 }

@@ -1,11 +1,13 @@
 import type { FlightHeader } from '@/core/aviation/plan/plan-schema';
+import { isSharedKind } from '@/core/records/entries/entry-kinds';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import type { Flight } from '@/core/records/flight/flight-record';
+import { countEntries } from '@/core/records/flight/counting';
+import { flightIdsOf, type Flight } from '@/core/records/flight/flight-record';
 import { flightState, type FlightState } from '@/core/records/flight/flight-state';
 import { currentRevision } from '@/core/records/flight/revisions';
 import { signOffBy } from '@/core/records/flight/sign-off';
 import type { UpdateStatus } from '@/store/briefing-status';
-import { joinEntries, unsentEntries } from '@/store/entries-store';
+import { entriesIn, jobsFor } from '@/store/entries-store';
 import type { SyncJob } from '@/store/outbox-store';
 import type { PilotStores } from '@/store/pilot-stores';
 import { rowIn, type Rows } from '@/store/saved-stores';
@@ -21,12 +23,15 @@ export type FlightStatus = {
   state: FlightState;
   // Ops have taken the pilot off the flight.
   isReassigned: boolean;
+  // Closed or reassigned: only notes can be changed.
+  isReadOnly: boolean;
   upload: UploadStatus;
 };
 
 function uploadStatus(jobs: SyncJob[]): UploadStatus {
-  if (jobs.length === 0) return 'sent';
-  return jobs.some(({ status }) => status === 'failed') ? 'failed' : 'pending';
+  if (jobs.some(({ status }) => status === 'failed')) return 'failed';
+  // A note is no part of the record that the ground is waiting for.
+  return jobs.some(({ entry }) => isSharedKind(entry.kind)) ? 'pending' : 'sent';
 }
 
 // The state of each store that a flight's status depends on
@@ -44,7 +49,7 @@ function stateOf(
 ): FlightState {
   // A flight that the ground has received needs no entries read, so history costs the list little.
   if (flight.receivedUtc) return 'closed';
-  const entries = joinEntries(rowIn(synced, flight.id), unsentEntries(jobs, flight.id));
+  const entries = countEntries(flight, entriesIn(synced, jobs, flightIdsOf(flight))).counted;
   return flightState(entries, {
     isBriefed: rowIn(updates, flight.id)?.briefedRevisionId === revisionId,
     isSigned: signOffBy(entries, pilotId, revisionId) !== null,
@@ -53,13 +58,16 @@ function stateOf(
 
 export function statusFrom(inputs: StatusInputs, flight: Flight): FlightStatus {
   const { header, revisionId } = currentRevision(flight, inputs.pilotId);
+  const state = stateOf(flight, revisionId, inputs);
+  const isReassigned = !flight.crewIds.includes(inputs.pilotId);
   return {
     flight,
     header,
     revisionId,
-    state: stateOf(flight, revisionId, inputs),
-    isReassigned: !flight.crewIds.includes(inputs.pilotId),
-    upload: uploadStatus(inputs.jobs.filter(({ entityId }) => entityId === flight.id)),
+    state,
+    isReassigned,
+    isReadOnly: isReassigned || state === 'closed',
+    upload: uploadStatus(jobsFor(inputs.jobs, flightIdsOf(flight))),
   };
 }
 

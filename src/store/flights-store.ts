@@ -1,10 +1,10 @@
-import { isEqual, union } from 'es-toolkit';
+import { difference, isEqual, union } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { entriesOfKind } from '@/core/records/entries/merge';
-import { storedFlightSchema, type Flight } from '@/core/records/flight/flight-record';
+import { flightIdsOf, storedFlightSchema, type Flight } from '@/core/records/flight/flight-record';
 import { withImport } from '@/core/records/flight/revisions';
-import { unsentEntries } from '@/store/entries-store';
+import { jobsFor } from '@/store/entries-store';
 import type { OutboxStore, SyncJob } from '@/store/outbox-store';
 import { createTable, rowIn, type Rows } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
@@ -21,27 +21,43 @@ export type FlightsStore = {
   remove: (flightId: string) => void;
 };
 
+// The id of an import that has joined a flight of ops' gives that flight.
+function groundCopyIn(rows: Rows<Flight>, flightId: string): Flight | null {
+  if (rows.has(flightId)) return rowIn(rows, flightId);
+  return (
+    [...rows.values()].map((row) => row()).find((flight) => flight?.joinedIds.includes(flightId)) ?? null
+  );
+}
+
 export function shownFlight(rows: Rows<Flight>, jobs: SyncJob[], flightId: string): Flight | null {
-  const imports = entriesOfKind(unsentEntries(jobs, flightId), 'import');
-  return imports.reduce((flight, entry) => withImport(flight, flightId, entry), rowIn(rows, flightId));
+  const stored = groundCopyIn(rows, flightId);
+  const unsent = jobsFor(jobs, stored ? flightIdsOf(stored) : [flightId]).map(({ entry }) => entry);
+  return entriesOfKind(unsent, 'import').reduce(
+    (flight, entry) => withImport(flight, flightId, entry),
+    stored,
+  );
 }
 
 export function shownFlights(rows: Rows<Flight>, jobs: SyncJob[]): Flight[] {
   const importedIds = jobs.filter(({ entry }) => entry.kind === 'import').map(({ entityId }) => entityId);
-  return union([...rows.keys()], importedIds).flatMap((id) => shownFlight(rows, jobs, id) ?? []);
+  const joinedIds = [...rows.values()].flatMap((row) => row()?.joinedIds ?? []);
+  return difference(union([...rows.keys()], importedIds), joinedIds).flatMap(
+    (id) => shownFlight(rows, jobs, id) ?? [],
+  );
 }
 
 export function createFlightsStore(storage: Storage, outbox: OutboxStore): FlightsStore {
   const table = createTable(storage, 'flights', 'flight', storedFlightSchema);
   return {
     state: table.state,
-    groundCopy: table.get,
+    groundCopy: (flightId) => groundCopyIn(table.state.getState(), flightId),
     get: (flightId) => shownFlight(table.state.getState(), outbox.jobs(), flightId),
     all: () => shownFlights(table.state.getState(), outbox.jobs()),
     save(flight) {
       const stored = table.get(flight.id);
       if (stored && (stored.lastUpdatedUtc > flight.lastUpdatedUtc || isEqual(stored, flight))) return;
-      table.save(flight.id, { ...flight, receivedUtc: flight.receivedUtc ?? stored?.receivedUtc ?? null });
+      table.save(flight.id, flight);
+      flight.joinedIds.forEach(table.remove);
     },
     remove: table.remove,
   };

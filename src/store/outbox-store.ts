@@ -24,7 +24,8 @@ export type OutboxStore = {
   // Oldest first
   state: StoreApi<{ jobs: SyncJob[] }>;
   jobs: () => SyncJob[];
-  add: (entry: Entry) => void;
+  // All that one Save records goes in one write, so it is saved whole or not at all.
+  add: (entries: Entry[]) => void;
   change: (id: string, progress: Pick<SyncJob, 'status' | 'attempts' | 'lastAttemptUtc' | 'failure'>) => void;
   remove: (id: string) => void;
 };
@@ -36,36 +37,58 @@ export function entityIdOf(entry: RawEntry): string {
   return entry.flightId ?? entry.ownerId;
 }
 
+function jobFor(entry: Entry): SyncJob {
+  return {
+    id: entry.id,
+    entity: entry.flightId ? 'flight' : 'user',
+    entityId: entityIdOf(entry),
+    entry,
+    ...NOT_YET_TRIED,
+  };
+}
+
 // One pilot's unsent entries. They outlast sign-out, under keys that no other pilot's store reads.
 export function createOutboxStore(storage: Storage, pilotId: string): OutboxStore {
-  const keyOf = (id: string): string => `${pilotId}/${id}`;
-  const stored = storage
-    .keys('outbox', pilotId)
-    .flatMap((id) => storage.read('outbox', keyOf(id), syncJobSchema) ?? []);
+  // Each record holds the jobs of one Save.
+  const recordKeys = new Map<string, string>();
+  const stored = storage.keys('outbox', pilotId).flatMap((name) => {
+    const saved = storage.read('outbox', `${pilotId}/${name}`, z.array(syncJobSchema)) ?? [];
+    for (const { id } of saved) recordKeys.set(id, `${pilotId}/${name}`);
+    return saved;
+  });
   const state = createStore(() => ({ jobs: stored.sort((a, b) => compareEntries(a.entry, b.entry)) }));
   const jobs = (): SyncJob[] => state.getState().jobs;
+
+  function writeRecordOf(jobId: string, allJobs: SyncJob[]): void {
+    const key = recordKeys.get(jobId) ?? '';
+    const together = allJobs.filter(({ id }) => recordKeys.get(id) === key);
+    if (together.length > 0) storage.write('outbox', key, together);
+    else storage.remove('outbox', key);
+  }
 
   return {
     state,
     jobs,
-    add(entry) {
-      const entity = entry.flightId ? 'flight' : 'user';
-      const job: SyncJob = { id: entry.id, entity, entityId: entityIdOf(entry), entry, ...NOT_YET_TRIED };
-      storage.write('outbox', keyOf(job.id), job);
-      state.setState({ jobs: [...jobs(), job] });
+    add(entries) {
+      const added = entries.map(jobFor);
+      if (!added[0]) return;
+      const key = `${pilotId}/${added[0].id}`;
+      storage.write('outbox', key, added);
+      for (const { id } of added) recordKeys.set(id, key);
+      state.setState({ jobs: [...jobs(), ...added] });
     },
     change(id, progress) {
-      const job = jobs().find((existing) => existing.id === id);
-      if (!job) return;
-      const changed = { ...job, ...progress };
+      if (!recordKeys.has(id)) return;
       // Memory comes first, so the backoff holds even when storage is full.
-      state.setState({ jobs: jobs().map((existing) => (existing === job ? changed : existing)) });
-      storage.write('outbox', keyOf(id), changed);
+      state.setState({ jobs: jobs().map((job) => (job.id === id ? { ...job, ...progress } : job)) });
+      writeRecordOf(id, jobs());
     },
     remove(id) {
-      if (!jobs().some((job) => job.id === id)) return;
-      storage.remove('outbox', keyOf(id));
-      state.setState({ jobs: jobs().filter((job) => job.id !== id) });
+      if (!recordKeys.has(id)) return;
+      const others = jobs().filter((job) => job.id !== id);
+      writeRecordOf(id, others);
+      recordKeys.delete(id);
+      state.setState({ jobs: others });
     },
   };
 }

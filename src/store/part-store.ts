@@ -49,3 +49,6 @@ export function knownVersions(parts: Partial<Record<PartName, StoredPart<unknown
     Object.entries(parts).flatMap(([name, part]) => (part ? [[name, part.versions]] : [])),
   );
 }
+
+// For charts whose files have not all arrived. It matches no version of the ground's, so the whole list is sent again at the next update.
+export const UNFINISHED = 'unfinished';

@@ -8,7 +8,7 @@ import { createEntriesStore, type EntriesStore } from '@/store/entries-store';
 import { createFlightsStore, type FlightsStore } from '@/store/flights-store';
 import { createOutboxStore, type OutboxStore } from '@/store/outbox-store';
 import { createPlansStore, type PlansStore } from '@/store/plans-store';
-import { createTable, type Table } from '@/store/saved-stores';
+import { createSavedValue, createTable, type SavedValue, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
 import { createSyncCursors, type SyncCursors } from '@/store/sync-cursors';
 
@@ -36,6 +36,8 @@ export type PilotStores = {
   seenRevisions: Table<string>;
   // Notes being written, under "<flight id>/…". They are unsent work, and outlast sign-out.
   drafts: Table<string>;
+  // Each pilot's own choice, which outlasts sign-out
+  sendsDiagnostics: SavedValue<boolean>;
   activity: StoreApi<Activity>;
 };
 
@@ -44,7 +46,7 @@ export function createPilotStores(storage: Storage, pilot: User): PilotStores {
   return {
     pilot,
     outbox,
-    entries: createEntriesStore(storage, outbox, pilot.id),
+    entries: createEntriesStore(storage, outbox),
     flights: createFlightsStore(storage, outbox),
     plans: createPlansStore(storage, pilot.id),
     briefings: createBriefingsStore(storage),
@@ -52,6 +54,7 @@ export function createPilotStores(storage: Storage, pilot: User): PilotStores {
     cursors: createSyncCursors(storage),
     seenRevisions: createTable(storage, 'status', 'seen-revision', z.string()),
     drafts: createTable(storage, 'drafts', pilot.id, z.string()),
+    sendsDiagnostics: createSavedValue(storage, 'device', `diagnostics-${pilot.id}`, z.boolean(), false),
     activity: createStore<Activity>(() => ({ isRefreshing: false, refreshFailure: null, updates: {} })),
   };
 }

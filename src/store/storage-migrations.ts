@@ -37,12 +37,22 @@ function forgetSyncCursors(status: KeyValueStore): void {
   cursors.forEach((key) => status.remove(key));
 }
 
-// A ground that was updated first has refused this phone's closes and imports.
-function retryFailedJobs(outbox: KeyValueStore): void {
+// A record is now a list of jobs. Each starts afresh, since a ground that was updated first has refused them.
+function listJobs(outbox: KeyValueStore): void {
   for (const key of outbox.keys()) {
     const job = parsed(outbox.get(key) ?? '', z.looseObject({}));
-    if (job) outbox.set(key, JSON.stringify({ ...job, ...NOT_YET_TRIED }));
+    if (job) outbox.set(key, JSON.stringify([{ ...job, ...NOT_YET_TRIED }]));
   }
+}
+
+// Consent to diagnostics was the phone's. It stays with whoever is signed in.
+function giveConsentToPilot(device: KeyValueStore): void {
+  const preferences = parsed(
+    device.get('value/preferences') ?? '',
+    z.object({ sendsDiagnostics: z.boolean() }),
+  );
+  const signIn = parsed(device.get('value/session') ?? '', z.object({ user: z.object({ id: z.string() }) }));
+  if (preferences?.sendsDiagnostics && signIn) device.set(`value/diagnostics-${signIn.user.id}`, 'true');
 }
 
 // Oldest first. Each must be safe to run again after a kill half way, so it writes before it removes.
@@ -53,7 +63,9 @@ const MIGRATIONS: Migration[] = [
     run(open) {
       fileEntriesByFlight(open('entries'));
       forgetSyncCursors(open('status'));
-      retryFailedJobs(open('outbox'));
+      listJobs(open('outbox'));
+      giveConsentToPilot(open('device'));
+      open('device').remove('value/highest-sequence');
     },
   },
 ];

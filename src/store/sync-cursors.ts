@@ -1,50 +1,36 @@
 import { z } from 'zod';
 
-import { instantSchema, type Instant } from '@/core/aviation/time';
-import type { EntryCursor, StoreName } from '@/services/types';
+import { listCursorSchema } from '@/core/api/crew-calls';
+import { instantSchema } from '@/core/aviation/time';
+import type { StoreName } from '@/services/types';
 import { createSavedValue, createTable, type SavedValue, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
 
 const REFRESHED_STORES: StoreName[] = ['flights', 'entries', 'plans'];
 
-const cursorSchema = z.object({ sequence: z.int(), id: z.string() });
+// `older` is where the flights that have not been fetched begin, and null once there are none.
+const listedSchema = z.object({ readUtc: instantSchema, older: listCursorSchema.nullable() });
 
 // How far the phone has read the ground, so a refresh asks only for what is new.
 export type SyncCursors = {
-  flightsThrough: SavedValue<Instant | null>;
-  ownEntriesThrough: SavedValue<EntryCursor | null>;
-  // By flight, the version of the crew's entries
-  crewEntries: Table<string>;
-  // With no cursors the next refresh fetches everything, which replaces a damaged record.
+  flights: SavedValue<z.infer<typeof listedSchema> | null>;
+  // By flight, and by pilot for their own
+  entries: Table<string>;
+  // With no cursors the next refresh starts as on a new phone, which replaces a damaged record.
   forgetIfDamaged: () => void;
 };
 
 export function createSyncCursors(storage: Storage): SyncCursors {
-  const flightsThrough = createSavedValue<Instant | null>(
-    storage,
-    'status',
-    'flights-through',
-    instantSchema,
-    null,
-  );
-  const ownEntriesThrough = createSavedValue<EntryCursor | null>(
-    storage,
-    'status',
-    'own-entries-through',
-    cursorSchema,
-    null,
-  );
-  const crewEntries = createTable(storage, 'status', 'crew-entries', z.string());
+  const flights = createSavedValue(storage, 'status', 'flight-list', listedSchema.nullable(), null);
+  const entries = createTable(storage, 'status', 'entry-cursor', z.string());
   return {
-    flightsThrough,
-    ownEntriesThrough,
-    crewEntries,
+    flights,
+    entries,
     forgetIfDamaged() {
       if (!storage.damage.state.getState().records.some(({ store }) => REFRESHED_STORES.includes(store)))
         return;
-      flightsThrough.reset();
-      ownEntriesThrough.reset();
-      crewEntries.ids().forEach(crewEntries.remove);
+      flights.reset();
+      entries.ids().forEach(entries.remove);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { Refusal } from '@/core/aviation/refusal';
 import type { Services, Unsubscribe } from '@/services/types';
 import { createPreferencesStore, type AppStores } from '@/store/app-stores';
 import { keepTime } from '@/store/clock-store';
@@ -33,6 +34,8 @@ function createRuntime(services: Services): AppRuntime {
     clock: createStore(() => services.now()),
   };
   const state = createStore<{ session: PilotSession | null }>(() => ({ session: null }));
+
+  let signInCount = 0;
 
   function isSessionGood(): boolean {
     const current = savedSignIn.get();
@@ -75,10 +78,12 @@ function createRuntime(services: Services): AppRuntime {
     checkSession,
     run,
     async signIn(email, password) {
+      const thisSignIn = ++signInCount;
       const user = await services.accounts.signIn(email, password).catch((error: unknown) => {
         services.log.write('Sign-in failed', error);
         throw error;
       });
+      if (thisSignIn !== signInCount) throw new Refusal('Someone else has signed in since.');
       if (savedSignIn.get()?.user.id !== user.id) forgetPilot();
       savedSignIn.save({ user, acceptedUtc: services.now(), isRejected: false });
       followSession();

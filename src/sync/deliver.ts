@@ -1,45 +1,42 @@
 import { CallFailure } from '@/core/api/call-failure';
+import { MAX_CARRIED_ENTRIES } from '@/core/api/crew-calls';
+import { isSharedKind } from '@/core/records/entries/entry-kinds';
 import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
+import { jobsFor } from '@/store/entries-store';
 import { entityIdOf } from '@/store/outbox-store';
-import { fetchCrewUpdates, receiveFlight } from '@/sync/receive';
+import { fetchFlights, receiveFlight } from '@/sync/receive';
 import type { SyncContext } from '@/sync/sync-context';
 
 async function deliverImport(context: SyncContext, entry: EntryOf<'import'>): Promise<void> {
-  const { pilot, plans, flights, entries } = context.stores;
+  const { plans, entries } = context.stores;
   const xml = plans.importedXml(entry.id);
   const revision = plans.get(entityIdOf(entry), entry.id);
   if (!xml || !revision)
     throw new CallFailure('refused', 'The stored plan file is damaged. Import it again.');
   const flight = await context.api.sendImport(entry, xml);
-  plans.save(revision);
-  const shown = flights.get(flight.id);
-  // A pilot who was taken off the flight can't read its newer plans, and keeps those that they have.
-  if (shown && !flight.crewIds.includes(pilot.id)) flights.save({ ...flight, revisions: shown.revisions });
-  else await receiveFlight(context, flight);
+  plans.save({ ...revision, flightId: flight.id });
+  await receiveFlight(context, flight);
   entries.markSynced([entry]);
   plans.releaseImport(entry.id);
 }
 
-// The close carries the pilot's other entries, so the report is whole even if their own jobs failed.
+// The close carries the pilot's unsent entries, so the report is whole even if their own jobs failed.
 async function deliverClose(context: SyncContext, close: EntryOf<'close'>): Promise<void> {
-  const { flights, entries, outbox } = context.stores;
-  const flightId = entityIdOf(close);
-  const carried = entries
-    .of(flightId)
-    .filter(
-      ({ id, ownerId, kind }) =>
-        ownerId === close.ownerId && id !== close.id && kind !== 'note' && kind !== 'import',
-    );
-  const receivedUtc = await context.api.sendClose(close, carried);
-  const flight = flights.groundCopy(flightId);
-  if (flight) flights.save({ ...flight, receivedUtc });
+  const { entries, outbox } = context.stores;
+  const carried = jobsFor(outbox.jobs(), [entityIdOf(close)])
+    .map(({ entry }) => entry)
+    .filter(({ kind }) => isSharedKind(kind) && kind !== 'import' && kind !== 'close')
+    .slice(0, MAX_CARRIED_ENTRIES);
+
+  const flight = await context.api.sendClose(close, carried);
+  await receiveFlight(context, flight);
   entries.markSynced([close]);
-  // A job leaves the outbox only once the ground shows its entry. If asking fails, the next refresh asks.
-  const hasJobsLeft = outbox.jobs().some(({ entityId }) => entityId === flightId);
-  if (flight && hasJobsLeft)
-    await fetchCrewUpdates(context, [flight]).catch((error: unknown) =>
-      context.services.log.write('Entries were not read back after a close', error),
-    );
+
+  // Their jobs leave the outbox only once the ground shows them. If asking fails, the next refresh asks.
+  if (carried.length === 0) return;
+  await fetchFlights(context, [flight.id]).catch((error: unknown) =>
+    context.services.log.write('Entries were not read back after a close', error),
+  );
 }
 
 // Sends one entry and takes it out of the outbox. Safe to repeat.

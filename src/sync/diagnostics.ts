@@ -1,5 +1,5 @@
-import type { AppStores } from '@/store/app-stores';
 import type { SyncJob } from '@/store/outbox-store';
+import type { SyncContext } from '@/sync/sync-context';
 
 export type DiagnosticsSender = {
   countFailedAttempt: () => void;
@@ -7,8 +7,8 @@ export type DiagnosticsSender = {
   send: (jobs: SyncJob[]) => Promise<void>;
 };
 
-export function createDiagnosticsSender({ services, preferences }: AppStores): DiagnosticsSender {
-  const isOn = (): boolean => preferences.get().sendsDiagnostics;
+export function createDiagnosticsSender({ services, stores }: SyncContext): DiagnosticsSender {
+  const isOn = stores.sendsDiagnostics.get;
   let unreportedAttempts = 0;
 
   return {

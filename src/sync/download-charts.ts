@@ -1,10 +1,7 @@
 import type { PartAnswer } from '@/core/api/crew-calls';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import { acceptPart } from '@/store/part-store';
+import { acceptPart, UNFINISHED } from '@/store/part-store';
 import type { SyncContext } from '@/sync/sync-context';
-
-// Matches no version of the ground's, so the whole list is sent again at the next update.
-const UNFINISHED = 'unfinished';
 
 async function download({ api, services, isSignedIn }: SyncContext, chart: ChartDoc): Promise<void> {
   const bytes = await api.downloadChart(chart);
@@ -25,6 +22,18 @@ export async function downloadCharts(
 
   const wanted = answer.items ?? existing;
   const missing = wanted.filter((chart) => !chartFiles.has(chart));
+  // A chart whose new file has not arrived keeps its earlier one.
+  function saveUnfinished(): void {
+    const items = wanted.map((chart) =>
+      chartFiles.has(chart)
+        ? chart
+        : (existing.find((earlier) => earlier.id === chart.id && chartFiles.has(earlier)) ?? chart),
+    );
+    store.save(flightId, { versions: { items: UNFINISHED, coverage: UNFINISHED }, items, coverage: [] });
+  }
+
+  // First, so that an app that is closed half way does not take the old set for the current one.
+  if (missing.length > 0) saveUnfinished();
   for (const [done, chart] of missing.entries()) {
     onProgress(done, missing.length);
     if (context.canCall())
@@ -36,12 +45,6 @@ export async function downloadCharts(
     if (isAccepted) chartFiles.keepOnly(flightId, wanted);
     return isAccepted;
   }
-  // A chart whose new file did not arrive keeps its earlier one.
-  const items = wanted.map((chart) =>
-    chartFiles.has(chart)
-      ? chart
-      : (existing.find((earlier) => earlier.id === chart.id && chartFiles.has(earlier)) ?? chart),
-  );
-  store.save(flightId, { versions: { items: UNFINISHED, coverage: UNFINISHED }, items, coverage: [] });
+  saveUnfinished();
   return false;
 }

@@ -2,15 +2,17 @@ import type { User } from '@/core/aviation/user';
 import type { AppStores } from '@/store/app-stores';
 import { createPilotStores, type PilotStores } from '@/store/pilot-stores';
 import { ifStorageAllows, writableWhile, type Storage } from '@/store/storage';
-import { createDiagnosticsSender } from '@/sync/diagnostics';
 import { createPilotSync, type PilotSync } from '@/sync/pilot-sync';
 import type { SyncContext } from '@/sync/sync-context';
 
 // One pilot's time on the phone, from sign-in or launch until `end`, after which nothing of it can write.
 export type PilotSession = { stores: PilotStores; sync: PilotSync; end: () => void };
 
-export function startSession(runtime: AppStores, storage: Storage, pilot: User): PilotSession {
-  const { services, savedSignIn } = runtime;
+export function startSession(
+  { services, savedSignIn }: AppStores,
+  storage: Storage,
+  pilot: User,
+): PilotSession {
   let hasEnded = false;
   let isRejected = false;
   const isSignedIn = (): boolean => !hasEnded;
@@ -36,7 +38,7 @@ export function startSession(runtime: AppStores, storage: Storage, pilot: User):
 
   return {
     stores,
-    sync: createPilotSync(context, createDiagnosticsSender(runtime)),
+    sync: createPilotSync(context),
     end() {
       hasEnded = true;
     },

@@ -1,33 +1,37 @@
-import type { FlightHeader } from '@/core/aviation/plan/plan-schema';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
-import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
+import type { Entry } from '@/core/records/entries/entry-schema';
 import type { Unsubscribe } from '@/services/types';
 import type { UpdateProgress } from '@/store/pilot-stores';
-import type { DiagnosticsSender } from '@/sync/diagnostics';
+import { createDiagnosticsSender } from '@/sync/diagnostics';
 import { findDuplicate, importPlan, type Duplicate } from '@/sync/import-plan';
+import { createLiveChecks, type LiveChecks } from '@/sync/live-checks';
 import { pruneCache } from '@/sync/prune-cache';
-import { record } from '@/sync/record';
-import { refreshFlights } from '@/sync/refresh-flights';
+import { record, type NewEntry } from '@/sync/record';
+import { fetchOlderFlights, refreshFlights } from '@/sync/refresh-flights';
 import { handleFailure, type SyncContext } from '@/sync/sync-context';
 import { updateData, type UpdateOutcome } from '@/sync/update-data';
 import { createUploadQueue, type UploadQueue } from '@/sync/upload-queue';
 
 // All that a signed-in pilot can ask for. Nothing that returns a promise rejects.
-export type PilotSync = Pick<UploadQueue, 'drain' | 'retry'> & {
-  // Saves and queues, or throws a Refusal. Read marks and minima have no flight.
-  record: (flightId: string | null, ...bodies: EntryBody[]) => Entry[];
-  findDuplicate: (header: FlightHeader) => Duplicate | null;
-  importPlan: (plan: PlanFile, replacedFlightId: string | null) => string;
-  // Resolves to why it failed, or null.
-  refreshFlights: () => Promise<string | null>;
-  updateData: (flightId: string) => Promise<UpdateOutcome>;
-  // Sends and refreshes now, on return and on reconnect, until stopped.
-  startAutoSync: () => Unsubscribe;
-};
+export type PilotSync = Pick<UploadQueue, 'drain' | 'retry'> &
+  Pick<LiveChecks, 'checkFlight' | 'watchFlight'> & {
+    // Saves and queues, or throws a Refusal. Read marks and minima have no flight.
+    record: (flightId: string | null, ...bodies: NewEntry[]) => Entry[];
+    findDuplicate: (plan: PlanFile) => Duplicate | null;
+    importPlan: (plan: PlanFile, replacedFlightId: string | null) => string;
+    // These two resolve to why they failed, or null.
+    refreshFlights: () => Promise<string | null>;
+    fetchOlderFlights: () => Promise<string | null>;
+    updateData: (flightId: string) => Promise<UpdateOutcome>;
+    // Sends and refreshes now, on return and on reconnect, until stopped.
+    startAutoSync: () => Unsubscribe;
+  };
 
-export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsSender): PilotSync {
+export function createPilotSync(context: SyncContext): PilotSync {
   const { services, stores } = context;
   const { activity, outbox } = stores;
+  const diagnostics = createDiagnosticsSender(context);
+  const { checkFlight, watchFlight, keepChecking } = createLiveChecks(context);
   const queue = createUploadQueue(context, diagnostics.countFailedAttempt);
   const updatesUnderWay = new Map<string, Promise<UpdateOutcome>>();
   let refreshUnderWay: Promise<string | null> | null = null;
@@ -76,7 +80,12 @@ export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsSe
       if (context.canCall()) void refreshOnce();
     }
     catchUp();
-    const stops = [queue.keepDraining(), services.network.onChange(catchUp), services.onForeground(catchUp)];
+    const stops = [
+      queue.keepDraining(),
+      keepChecking(),
+      services.network.onChange(catchUp),
+      services.onForeground(catchUp),
+    ];
     return () => stops.forEach((stop) => stop());
   }
 
@@ -84,10 +93,17 @@ export function createPilotSync(context: SyncContext, diagnostics: DiagnosticsSe
     drain: queue.drain,
     retry: queue.retry,
     record: (flightId, ...bodies) => record(context, flightId, bodies),
-    findDuplicate: (header) => findDuplicate(stores, header),
+    findDuplicate: (plan) => findDuplicate(stores, plan),
     importPlan: (plan, replacedFlightId) => importPlan(context, plan, replacedFlightId),
     refreshFlights: refreshAfresh,
+    fetchOlderFlights: () =>
+      fetchOlderFlights(context).then(
+        () => null,
+        (error: unknown) => handleFailure(context, 'Older flights were not fetched', error).message,
+      ),
     updateData: updateOnce,
+    checkFlight,
+    watchFlight,
     startAutoSync,
   };
 }

@@ -1,32 +1,27 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import { minutesAfter } from '@/core/aviation/time';
-import { flightStatusOf } from '@/store/flight-status';
+import { flightIdsOf, type Flight } from '@/core/records/flight/flight-record';
+import { jobsFor } from '@/store/entries-store';
 import type { SyncContext } from '@/sync/sync-context';
 
-const KEEP_BRIEFING_MINUTES = 30 * 24 * 60;
-const KEEP_REASSIGNED_MINUTES = 24 * 60;
+const KEEP_BRIEFING_MINUTES = 30 * minutesInDay;
 
 // Frees space that only downloads take up. A flight with unsent work is never touched.
 export function pruneCache({ stores, services }: SyncContext): void {
-  const { pilot, flights, plans, briefings, entries, drafts } = stores;
-  const now = services.now();
+  const { pilot, flights, briefings, outbox } = stores;
 
-  function removeBriefing(flightId: string): void {
+  function isFinishedWith(flight: Flight): boolean {
+    const endedUtc =
+      flight.receivedUtc ?? flight.removals.find(({ pilotId }) => pilotId === pilot.id)?.removedUtc;
+    if (!endedUtc || services.now() < minutesAfter(endedUtc, KEEP_BRIEFING_MINUTES)) return false;
+    return jobsFor(outbox.jobs(), flightIdsOf(flight)).length === 0;
+  }
+
+  for (const flightId of briefings.updates.ids()) {
+    const flight = flights.get(flightId);
+    if (!flight || !isFinishedWith(flight)) continue;
     services.chartFiles.keepOnly(flightId, []);
     briefings.remove(flightId);
-  }
-
-  for (const flight of briefings.updates.ids().flatMap((id) => flights.get(id) ?? [])) {
-    const isLongClosed = flight.receivedUtc && now > minutesAfter(flight.receivedUtc, KEEP_BRIEFING_MINUTES);
-    if (isLongClosed && flightStatusOf(stores, flight).upload === 'sent') removeBriefing(flight.id);
-  }
-
-  // A flight that went to someone else leaves the list the day after, unless the pilot recorded on it.
-  for (const flight of flights.all().filter(({ crewIds }) => !crewIds.includes(pilot.id))) {
-    const hasOwnEntries = entries.of(flight.id).some(({ ownerId }) => ownerId === pilot.id);
-    const hasDraft = drafts.ids().some((id) => id.startsWith(`${flight.id}/`));
-    if (hasOwnEntries || hasDraft || now < minutesAfter(flight.etdUtc, KEEP_REASSIGNED_MINUTES)) continue;
-    flights.remove(flight.id);
-    removeBriefing(flight.id);
-    for (const { revisionId } of flight.revisions) plans.remove(flight.id, revisionId);
   }
 }

@@ -1,62 +1,86 @@
-import { chunk, orderBy } from 'es-toolkit';
+import { minutesInDay } from 'date-fns/constants';
+import { chunk, uniq } from 'es-toolkit';
 
-import { minutesAfter } from '@/core/aviation/time';
-import { fetchCrewUpdates, receiveEntries, receiveFlight, rereadFlight } from '@/sync/receive';
+import { CallFailure } from '@/core/api/call-failure';
+import type { FlightListPage, FlightListRequest } from '@/core/api/crew-calls';
+import { formatCount } from '@/core/aviation/figures';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
+import { fetchFlights, fetchOwnEntries } from '@/sync/receive';
 import { requireConnection, type SyncContext } from '@/sync/sync-context';
 
-// A closed flight is asked about for a week, because the other pilot's entries can come late.
-const RECENT_MINUTES = 7 * 24 * 60;
-
+// What a new phone gets. Older flights come when asked for.
+const HISTORY_MINUTES = 30 * minutesInDay;
+// A flight is asked about for a week, because another phone's entries can come late. After that, when it is opened.
+const RECENT_MINUTES = 7 * minutesInDay;
+// A change is timed a moment before it is stored, so the last list may have missed one.
+const OVERLAP_MINUTES = 2;
 // Small enough that a new phone's first refresh answers each call well inside the time limit.
 const FLIGHTS_PER_CALL = 10;
 
-// Notes, read marks and minima, which no other call brings.
-async function fetchOwnEntries({ api, stores }: SyncContext): Promise<void> {
-  const cursor = stores.cursors.ownEntriesThrough;
-  let page = await api.listOwnEntries(cursor.get());
-  while (page.next) {
-    receiveEntries(stores, page.entries);
-    cursor.save(page.next);
-    page = await api.listOwnEntries(page.next);
+async function listAll(
+  { api }: SyncContext,
+  by: FlightListRequest['by'],
+  from: Instant,
+): Promise<FlightListPage> {
+  const first = await api.listFlights({ by, from, after: null });
+  const flightIds = [...first.flightIds];
+  for (let after = first.next; after;) {
+    const page = await api.listFlights({ by, from, after });
+    flightIds.push(...page.flightIds);
+    after = page.next;
   }
+  return { ...first, flightIds };
+}
+
+// Each flight fails alone, and the failure is thrown once the rest have come.
+async function fetchInBatches(context: SyncContext, flightIds: string[]): Promise<void> {
+  let failures = 0;
+  for (const batch of chunk(uniq(flightIds), FLIGHTS_PER_CALL))
+    failures += await fetchFlights(context, batch);
+  if (failures > 0)
+    throw new CallFailure('broken', `${formatCount(failures, 'flight')} could not be fetched.`);
 }
 
 // Brings the flight list up to date. What arrives before a failure is kept.
 export async function refreshFlights(context: SyncContext): Promise<void> {
-  const { pilot, flights, cursors } = context.stores;
+  const { flights, cursors } = context.stores;
   requireConnection(context);
   await context.confirmSession();
   cursors.forgetIfDamaged();
-
-  const through = cursors.flightsThrough.get();
-  const recent = await context.api.listFlights(through && minutesAfter(through, -RECENT_MINUTES));
-  const recentIds = new Set(recent.map(({ id }) => id));
-  const stillOpen = flights
-    .all()
-    .flatMap(({ id }) => flights.groundCopy(id) ?? [])
-    .filter(
-      (existing) =>
-        !recentIds.has(existing.id) &&
-        !existing.receivedUtc &&
-        !existing.isCancelled &&
-        existing.crewIds.includes(pilot.id),
-    );
-
-  const batches = chunk(orderBy([...recent, ...stillOpen], ['etdUtc'], ['desc']), FLIGHTS_PER_CALL);
-  // A pilot with no flights still gets the ops notices, since they can import one and sign for it.
-  for (const batch of batches.length > 0 ? batches : [[]]) {
-    // Ops notices come before a flight, so that nobody can sign for it without them.
-    await fetchCrewUpdates(context, batch);
-    await Promise.all(
-      batch.map((flight) =>
-        recentIds.has(flight.id) ? receiveFlight(context, flight) : rereadFlight(context, flight),
-      ),
-    );
-  }
-  const newestChange = recent
-    .map(({ lastUpdatedUtc }) => lastUpdatedUtc)
-    .sort()
-    .at(-1);
-  if (newestChange) cursors.flightsThrough.save(newestChange);
   await fetchOwnEntries(context);
+
+  const now = context.services.now();
+  const historyUtc = minutesAfter(now, -HISTORY_MINUTES);
+  const before = cursors.flights.get();
+  const changed = await listAll(
+    context,
+    'lastUpdatedUtc',
+    before ? minutesAfter(before.readUtc, -OVERLAP_MINUTES) : historyUtc,
+  );
+  const departing = before ? [] : (await listAll(context, 'etdUtc', historyUtc)).flightIds;
+
+  const recentUtc = minutesAfter(changed.readUtc, -RECENT_MINUTES);
+  const recent = flights
+    .all()
+    .filter(
+      ({ id, etdUtc, lastUpdatedUtc }) =>
+        (etdUtc > recentUtc || lastUpdatedUtc > recentUtc) && flights.groundCopy(id),
+    );
+
+  await fetchInBatches(context, [...changed.flightIds, ...departing, ...recent.map(({ id }) => id)]);
+  cursors.flights.save({
+    older: { time: historyUtc, id: '' },
+    ...cursors.flights.get(),
+    readUtc: changed.readUtc,
+  });
+}
+
+// The next page of the pilot's history
+export async function fetchOlderFlights(context: SyncContext): Promise<void> {
+  const listed = context.stores.cursors.flights.get();
+  if (!listed?.older) return;
+  requireConnection(context);
+  const page = await context.api.listFlights({ by: 'etdUtc', from: null, after: listed.older });
+  await fetchInBatches(context, page.flightIds);
+  context.stores.cursors.flights.save({ ...listed, older: page.next });
 }

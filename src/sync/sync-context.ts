@@ -38,3 +38,11 @@ export function handleFailure(context: SyncContext, event: string, error: unknow
   const message = error instanceof Refusal ? error.message : 'The app failed. Settings has its log.';
   return new CallFailure('broken', message, error);
 }
+
+// The work goes on after the wait is over.
+export function waitAtMost(ms: number, work: Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    void work.then(resolve).finally(() => clearTimeout(timer));
+  });
+}

@@ -3,16 +3,15 @@ import { mapValues } from 'es-toolkit';
 import { CallFailure } from '@/core/api/call-failure';
 import type { TripData } from '@/core/api/crew-calls';
 import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
-import { minimaInUse } from '@/core/records/entries/personal';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
-import { snapshotOf } from '@/core/review/snapshot';
 import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
 import { acceptPart } from '@/store/part-store';
-import type { PilotStores, UpdateProgress } from '@/store/pilot-stores';
+import type { UpdateProgress } from '@/store/pilot-stores';
 import { ifStorageAllows } from '@/store/storage';
 import { downloadCharts } from '@/sync/download-charts';
-import { receiveCrewEntries, rereadFlight } from '@/sync/receive';
+import { keepEarlierSnapshot, receiveCompanyParts } from '@/sync/earlier-snapshot';
+import { fetchFlights, receiveEntries, receiveFlight } from '@/sync/receive';
 import { handleFailure, isRefused, requireConnection, type SyncContext } from '@/sync/sync-context';
 import type { UploadQueue } from '@/sync/upload-queue';
 
@@ -33,7 +32,7 @@ async function sendImport({ stores }: SyncContext, queue: UploadQueue, flightId:
   if (isUnsent()) await queue.retry([revisionId]);
   const flight = stores.flights.groundCopy(flightId);
   if (flight && !isUnsent()) return flight;
-  throw new CallFailure('unreachable', 'The imported plan has not reached the ground yet.');
+  throw new CallFailure('broken', 'The imported plan has not reached the ground yet.');
 }
 
 async function fetchTripData(context: SyncContext, flight: Flight): Promise<TripData> {
@@ -42,29 +41,17 @@ async function fetchTripData(context: SyncContext, flight: Flight): Promise<Trip
     .fetchTripData({
       flightId: flight.id,
       known: { ...briefings.known(flight.id), ...company.known() },
-      knownEntries: cursors.crewEntries.get(flight.id),
+      knownEntries: cursors.entries.get(flight.id),
     })
     .catch(async (error: unknown) => {
-      if (isRefused(error)) await rereadFlight(context, flight);
+      if (isRefused(error)) await fetchFlights(context, [flight.id]);
       throw error;
     });
-  if (data.flightUpdatedUtc !== flight.lastUpdatedUtc) await rereadFlight(context, flight);
+  if (data.crewEntries) receiveEntries(context.stores, flight.id, data.crewEntries);
+  if (data.flightUpdatedUtc === flight.lastUpdatedUtc && !data.crewEntries?.hasMore)
+    await receiveFlight(context, flight);
+  else await fetchFlights(context, [flight.id]);
   return data;
-}
-
-// Changes that the pilot has not looked at add up, so a second update hides none of them.
-function keepEarlierSnapshot(stores: PilotStores, flight: Flight, data: TripData): void {
-  const { pilot, plans, briefings, company, entries } = stores;
-  const revision = plans.get(flight.id, currentRevision(flight, pilot.id).revisionId);
-  const bringsNews = PART_NAMES.some((name) => data[name]?.items);
-  const isFirstUpdate = briefings.statusOf(flight.id).lastUpdatedUtc === null;
-  if (!revision || !bringsNews || isFirstUpdate || briefings.earlier.get(flight.id)?.isSeen === false) return;
-  const itemsJson = snapshotOf({
-    briefing: briefings.briefingOf(revision),
-    opsNotices: company.opsNotices(),
-    minima: minimaInUse(company.minima(), entries.of(pilot.id)),
-  });
-  briefings.earlier.save(flight.id, { itemsJson, isSeen: false });
 }
 
 function markParts(
@@ -79,16 +66,14 @@ function markParts(
 }
 
 function storeParts(context: SyncContext, flightId: string, data: TripData): void {
-  const { briefings, company } = context.stores;
-  const { weather, notices, area, sigmets } = briefings.parts;
-  company.accept(data, context.services.now());
+  const { weather, notices, area, sigmets } = context.stores.briefings.parts;
+  receiveCompanyParts(context, data);
   markParts(context, flightId, {
     weather: acceptPart(weather, flightId, data.weather),
     notices: acceptPart(notices, flightId, data.notices),
     area: acceptPart(area, flightId, data.area),
     sigmets: acceptPart(sigmets, flightId, data.sigmets),
   });
-  if (data.crewEntries) receiveCrewEntries(context.stores, flightId, data.crewEntries);
 }
 
 function storeStatus({ stores, services }: SyncContext, flight: Flight, data: TripData): void {
@@ -110,17 +95,23 @@ function storeStatus({ stores, services }: SyncContext, flight: Flight, data: Tr
 export async function updateData(
   context: SyncContext,
   queue: UploadQueue,
-  flightId: string,
+  askedId: string,
   onProgress: (progress: UpdateProgress) => void,
 ): Promise<UpdateOutcome> {
   const { flights, briefings, company } = context.stores;
+  let flightId = askedId;
   try {
     requireConnection(context);
     const flight = await sendImport(context, queue, flightId);
     const data = await fetchTripData(context, flight);
-    keepEarlierSnapshot(context.stores, flight, data);
+    // The answer can bring the news that an import has joined a flight of ops'.
+    flightId = flights.get(askedId)?.id ?? askedId;
+    if (PART_NAMES.some((name) => data[name]?.items)) keepEarlierSnapshot(context.stores, flight);
     storeParts(context, flightId, data);
     storeStatus(context, flights.get(flightId) ?? flight, data);
+    // They count as stale until their files are here.
+    if (data.charts?.items?.some((chart) => !context.services.chartFiles.has(chart)))
+      markParts(context, flightId, { charts: false });
     const charts = await downloadCharts(context, flightId, data.charts, (done, total) =>
       onProgress({ done: done + 1, total: total + 1 }),
     );
@@ -138,7 +129,9 @@ export async function updateData(
         flightId,
         mapValues(briefings.parts, () => false),
       );
-      company.accept({ opsNotices: null, minima: null }, context.services.now());
+      // These two are every flight's, so one flight's own failure leaves them alone.
+      if (failure.kind === 'unreachable')
+        company.accept({ opsNotices: null, minima: null }, context.services.now());
     });
     return { failedParts: [...PART_NAMES], failure: failure.message };
   }

@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { useStore } from 'zustand';
 
 import { CALL_TIMEOUT_MS } from '@/core/api/call-failure';
@@ -8,6 +7,7 @@ import { signInReason, type SignInReason } from '@/store/sign-in-store';
 import type { AppRuntime } from '@/sync/app-runtime';
 import type { PilotSession } from '@/sync/pilot-session';
 import { RuntimeContext } from '@/sync/providers';
+import { waitAtMost } from '@/sync/sync-context';
 
 type Access = Pick<AppRuntime, 'signIn' | 'signOut' | 'checkSession'> & {
   isSignedIn: boolean;
@@ -18,9 +18,7 @@ type Access = Pick<AppRuntime, 'signIn' | 'signOut' | 'checkSession'> & {
 };
 
 async function sendBeforeSignOut({ stores, sync }: PilotSession): Promise<number> {
-  const timeout = new AbortController();
-  await Promise.race([sync.retry(stores.outbox.jobs().map(({ id }) => id)), delay(CALL_TIMEOUT_MS, timeout)]);
-  timeout.abort();
+  await waitAtMost(CALL_TIMEOUT_MS, sync.retry(stores.outbox.jobs().map(({ id }) => id)));
   return stores.outbox.jobs().length;
 }
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
+import type { Entry } from '@/core/records/entries/entry-schema';
 import type { ReportFlag } from '@/core/records/report/report-types';
 import { describeFlag } from '@/core/records/report/report-wording';
 import { useFlightReport } from '@/store/hooks/use-flight-report';
 
 // Figures that were each accepted, but do not agree with one another
-const CONTRADICTIONS: ReportFlag['kind'][] = ['timeOrder', 'typedFuelUsed'];
+export const CONTRADICTIONS: ReportFlag['kind'][] = ['timeOrder', 'unlikelyTime', 'typedFuelUsed'];
 
 export function FlagBanners({ flags }: { flags: ReportFlag[] }): ReactNode {
   return flags.map((flag, position) => (
@@ -17,4 +18,15 @@ export function FlagBanners({ flags }: { flags: ReportFlag[] }): ReactNode {
 export function ContradictionBanners(): ReactNode {
   const { flags } = useFlightReport();
   return <FlagBanners flags={flags.filter(({ kind }) => CONTRADICTIONS.includes(kind))} />;
+}
+
+// For a form, so that a pilot who saves it has seen every value that it replaces
+export function DifferenceBanners({ about }: { about: (Entry | null)[] }): ReactNode {
+  const { flags } = useFlightReport();
+  const ids = about.map((entry) => entry?.id);
+  return (
+    <FlagBanners
+      flags={flags.filter((flag) => flag.kind === 'disagreement' && ids.includes(flag.entries[0].id))}
+    />
+  );
 }

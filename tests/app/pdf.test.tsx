@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { press, see, type, updateData } from '../support/app';
 import {
-  at,
   metar,
   notam,
   openBriefing,
@@ -12,6 +11,7 @@ import {
   runwayClosure,
   signOff,
 } from '../support/briefed-flight';
+import { at } from '../support/trip-entries';
 import { addChart, damageWeather, publishOpsNotice, publishText } from '../support/ground';
 import { blankPdf, pageWidthsOf, printedSections, printedText } from '../support/pdfs';
 import { givePicturesSize } from '../support/pictures';

@@ -27,7 +27,8 @@ async function inMemory() {
   ground.publish(FLIGHT, PLAN, [CAPTAIN.id, FIRST_OFFICER.id]);
   return {
     apiOf: async ({ id }) => ground.apiFor(id),
-    unassignFirstOfficer: async () => ground.change(FLIGHT, { crewIds: [CAPTAIN.id] }),
+    unassignFirstOfficer: async () => ground.unassign(FLIGHT, FIRST_OFFICER.id),
+    reopen: async () => ground.reopen(FLIGHT),
     close: async () => {},
   };
 }
@@ -53,6 +54,7 @@ async function onEmulators() {
       return createApiClient(() => clients, id);
     },
     unassignFirstOfficer: () => asOps('unassign', { flightId: FLIGHT, crew: [FIRST_OFFICER.email] }),
+    reopen: () => asOps('reopen', { flightId: FLIGHT, reason: 'Wrong time' }),
     close: () => Promise.all(apps.map(deleteApp)),
   };
 }
@@ -74,10 +76,14 @@ describe.each([
 
   afterEach(() => ground.close());
 
-  async function crewEntries(api, knownEntries = null) {
-    const updates = await api.fetchCrewUpdates({ known: {}, flights: [{ flightId: FLIGHT, knownEntries }] });
-    return updates.crewEntries[FLIGHT];
+  async function updateOf(api, known = {}) {
+    const asked = { flightId: FLIGHT, knownUpdatedUtc: null, knownEntries: null, ...known };
+    return (await api.fetchCrewUpdates({ known: {}, flights: [asked], own: null })).flights[0];
   }
+
+  const crewEntries = async (api, knownEntries = null) => (await updateOf(api, { knownEntries })).crewEntries;
+  const listed = async (api, from = null) =>
+    (await api.listFlights({ by: 'lastUpdatedUtc', from, after: null })).flightIds;
 
   async function sentByCaptain(body = fuel('upliftKg', 4200)) {
     const entry = entryBy(CAPTAIN, FLIGHT, body);
@@ -86,21 +92,66 @@ describe.each([
   }
 
   test('list a flight for its crew', async () => {
-    expect(await captain.listFlights(null)).toMatchObject([{ id: FLIGHT }]);
+    expect(await listed(captain)).toEqual([FLIGHT]);
   });
 
   test('leave out a flight that has not changed since the time asked', async () => {
-    expect(await captain.listFlights('2027-01-16T00:00:00.000Z')).toEqual([]);
+    expect(await listed(captain, '2027-01-16T00:00:00.000Z')).toEqual([]);
   });
 
   test('give a flight’s plan', async () => {
-    const [{ revisionId }] = (await captain.getFlight(FLIGHT)).revisions;
+    const [{ revisionId }] = (await updateOf(captain)).flight.revisions;
 
     expect(await captain.getPlan(FLIGHT, revisionId)).toEqual(newRevision(PLAN, FLIGHT, revisionId));
   });
 
   test('refuse a flight to a pilot who was never on it', async () => {
-    await expect((await ground.apiOf(OTHER_PILOT)).getFlight(FLIGHT)).rejects.toMatchObject(REFUSED);
+    expect(await updateOf(await ground.apiOf(OTHER_PILOT))).toBeNull();
+  });
+
+  test('leave out a flight that the phone has as it is', async () => {
+    const { flight } = await updateOf(captain);
+    expect((await updateOf(captain, { knownUpdatedUtc: flight.lastUpdatedUtc })).flight).toBeNull();
+  });
+
+  test('still list a flight for a pilot who was taken off it', async () => {
+    await ground.unassignFirstOfficer();
+    expect(await listed(firstOfficer)).toEqual([FLIGHT]);
+  });
+
+  test('keep the present crew and their entries from a pilot who was taken off', async () => {
+    await sentByCaptain();
+    await ground.unassignFirstOfficer();
+    expect(await updateOf(firstOfficer)).toMatchObject({
+      flight: { crewIds: [] },
+      crewEntries: { entries: [] },
+    });
+  });
+
+  test('leave a flight open when a pilot who was taken off closes it', async () => {
+    await ground.unassignFirstOfficer();
+    await firstOfficer.sendClose(closeRequest(FIRST_OFFICER, FLIGHT).job, []);
+    expect((await updateOf(captain)).flight.receivedUtc).toBeNull();
+  });
+
+  test('leave a reopened flight open when its first close is sent again', async () => {
+    const { job } = closeRequest(CAPTAIN, FLIGHT);
+    await captain.sendClose(job, []);
+    await ground.reopen();
+    expect((await captain.sendClose(job, [])).receivedUtc).toBeNull();
+  });
+
+  test('join an import to the same flight of ops’, with its entries', async () => {
+    const { entry, xml } = importRequest(CAPTAIN, 'imported', PLAN.xml);
+    const uplift = entryBy(CAPTAIN, 'imported', fuel('upliftKg', 4200));
+    await captain.sendEntry(uplift);
+    expect(await captain.sendImport(entry, xml)).toMatchObject({ id: FLIGHT, joinedIds: ['imported'] });
+    expect((await crewEntries(firstOfficer)).entries).toContainEqual(uplift);
+  });
+
+  test('keep an outsider’s import of the flight apart from it', async () => {
+    const { entry, xml } = importRequest(OTHER_PILOT, 'imported', PLAN.xml);
+    expect(await (await ground.apiOf(OTHER_PILOT)).sendImport(entry, xml)).toMatchObject({ id: 'imported' });
   });
 
   test('refuse a briefing to a pilot who was taken off the flight', async () => {
@@ -125,7 +176,7 @@ describe.each([
 
     await captain.sendEntry(entry);
 
-    expect((await captain.listOwnEntries(null)).entries).toEqual([entry]);
+    expect((await crewEntries(captain)).entries).toEqual([entry]);
   });
 
   test('refuse another entry under the same id', async () => {
@@ -138,13 +189,26 @@ describe.each([
     await expect(firstOfficer.sendEntry(entryBy(CAPTAIN, FLIGHT, NOTE))).rejects.toMatchObject(REFUSED);
   });
 
-  test('list a pilot’s own entries on from the cursor', async () => {
+  test('give an entry that was made early and sent late, on from the cursor', async () => {
+    const early = entryBy(CAPTAIN, FLIGHT, NOTE);
     await sentByCaptain();
-    const { next } = await captain.listOwnEntries(null);
+    const { cursor } = await crewEntries(captain);
+    await captain.sendEntry(early);
+    expect((await crewEntries(captain, cursor)).entries).toEqual([early]);
+  });
 
-    const later = await sentByCaptain(NOTE);
-
-    expect((await captain.listOwnEntries(next)).entries).toEqual([later]);
+  test('give a pilot’s read marks to that pilot alone', async () => {
+    const mark = entryBy(CAPTAIN, null, {
+      kind: 'readMark',
+      noticeId: 'de-icing',
+      version: 'v1',
+      isRead: true,
+    });
+    const ownOf = async (api) =>
+      (await api.fetchCrewUpdates({ known: {}, flights: [], own: { knownEntries: null } })).ownEntries
+        .entries;
+    await captain.sendEntry(mark);
+    expect([await ownOf(captain), await ownOf(firstOfficer)]).toEqual([[mark], []]);
   });
 
   test('give one pilot’s entry to the other', async () => {
@@ -165,11 +229,10 @@ describe.each([
     expect((await crewEntries(captain)).entries).toEqual([]);
   });
 
-  test('send no entries for a version that the phone has', async () => {
+  test('send no entry twice', async () => {
     await sentByCaptain();
-    const { version } = await crewEntries(firstOfficer);
-
-    expect((await crewEntries(firstOfficer, version)).entries).toBeNull();
+    const { cursor } = await crewEntries(firstOfficer);
+    expect((await crewEntries(firstOfficer, cursor)).entries).toEqual([]);
   });
 
   test('make an import a flight of that pilot’s own', async () => {

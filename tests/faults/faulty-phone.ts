@@ -3,17 +3,18 @@ import { mapValues } from 'es-toolkit';
 import { CallFailure } from '@/core/api/call-failure';
 
 import type { MemoryGround } from '../support/memory-ground';
-import { testApp } from '../support/test-app';
+import { flushPromises, testApp } from '../support/test-app';
 
 export const FATES = ['answered', 'dropped', 'answerLost', 'deliveredLate', 'deliveredTwice'] as const;
 
 // A phone whose calls wait for the test to decide their fate, and whose app can die at any storage write.
-export function faultyPhone(ground: MemoryGround) {
+export function faultyPhone(ground: MemoryGround, name: string) {
   const app = testApp(ground);
   const waitingCalls = [];
   const lateDeliveries = [];
   let run = { isAlive: false };
   let kill = null;
+  let idCount = 0;
   let isHealed = false;
 
   function beforeWrite(thisRun, write: () => void) {
@@ -37,6 +38,11 @@ export function faultyPhone(ground: MemoryGround) {
     run.isAlive = false;
     const thisRun = (run = { isAlive: true });
     app.launch({
+      newId() {
+        const id = `${name}-${++idCount}`;
+        phone.onNewId(id);
+        return id;
+      },
       openStore(name) {
         const store = app.device.services.openStore(name);
         return {
@@ -71,9 +77,15 @@ export function faultyPhone(ground: MemoryGround) {
     for (const deliver of lateDeliveries.splice(0).reverse()) deliver();
   }
 
-  restart();
-  return {
+  const phone = {
     app,
+    onNewId: (_id: string) => {},
+    async answerAll() {
+      while (waitingCalls.length > 0) {
+        decide(0, 'answered');
+        await flushPromises();
+      }
+    },
     restart,
     decide,
     deliverLate,
@@ -88,4 +100,6 @@ export function faultyPhone(ground: MemoryGround) {
     },
     sicken: () => (isHealed = false),
   };
+  restart();
+  return phone;
 }

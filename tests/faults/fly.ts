@@ -1,13 +1,26 @@
+import { differenceBy } from 'es-toolkit';
+
 import { Refusal } from '@/core/aviation/refusal';
+import { flightIdsOf, opsFlightId } from '@/core/records/flight/flight-record';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
+import { at } from '../support/trip-entries';
+import { memoryGround } from '../support/memory-ground';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { flushPromises, groundWithFlight, PLAN } from '../support/test-app';
+import { flushPromises, planFile } from '../support/test-app';
 import { faultyPhone } from './faulty-phone';
 
-const CREW = [CAPTAIN, FIRST_OFFICER];
+// The captain has two phones.
+const OWNERS = [CAPTAIN, FIRST_OFFICER, CAPTAIN];
+const GUESTS = [FIRST_OFFICER, CAPTAIN, FIRST_OFFICER];
+const PLANS = ['1', '2', '3'].map((ofpNumber) =>
+  planFile({ ofpNumber, computedUtc: at(`0${ofpNumber}:00`) }),
+);
+const OPS_ID = opsFlightId(PLANS[0].document.header);
 
-// What happens to the phone, whoever is or is not signed in.
+const isClosed = (ground) => ground.flights.get(OPS_ID).receivedUtc !== null;
+
+// What ops do and what happens to the phone, whoever is or is not signed in.
 const EVENTS = {
   async decideCalls(phone, { position, fates }) {
     for (const fate of fates) {
@@ -15,6 +28,14 @@ const EVENTS = {
       await flushPromises();
     }
   },
+  revise: ({ app: { ground } }, { ofp }) => isClosed(ground) || ground.publish(OPS_ID, PLANS[ofp]),
+  setCancelled: ({ app: { ground } }, { isCancelled }) =>
+    isClosed(ground) || ground.setCancelled(OPS_ID, isCancelled),
+  setAssigned({ app: { ground, device } }, { phone, isAssigned }) {
+    if (isAssigned) ground.assign(OPS_ID, OWNERS[phone].id);
+    else if (!isClosed(ground)) ground.unassign(OPS_ID, OWNERS[phone].id, device.now);
+  },
+  reopen: ({ app: { ground } }) => isClosed(ground) && ground.reopen(OPS_ID),
   deliverLate: (phone) => phone.deliverLate(),
   setOnline: ({ app }, { isOnline }) => app.device.setOnline(isOnline),
   kill: (phone, { writes, isAfterWrite }) => phone.killAt(writes, isAfterWrite),
@@ -22,17 +43,22 @@ const EVENTS = {
   jumpClock: ({ app }, { minutes }) => app.device.passMinutes(minutes),
   signOut: ({ app }) => app.runtime.signOut(),
   async signIn({ app }, { phone, isOwner }) {
-    if (!app.session) await app.runtime.signIn(CREW[isOwner ? phone : 1 - phone].email, '');
+    if (!app.session) await app.runtime.signIn((isOwner ? OWNERS : GUESTS)[phone].email, '');
   },
 };
 
-// What a signed-in pilot does. `sawSaved` is told of each entry that the screen would show as saved.
+// What a signed-in pilot does
 const DEEDS = {
-  record: ({ app }, { body }, flightId, sawSaved) => sawSaved(app.record(body, flightId)),
-  close: ({ app }, _, flightId, sawSaved) => sawSaved(app.close(flightId)),
-  import({ app }, { isReplacing }, flightId, sawSaved) {
-    app.sync.importPlan(PLAN, isReplacing ? flightId : null);
-    sawSaved(app.jobs().at(-1).entry);
+  record: ({ app }, { body }, flightId) => app.record(body, flightId),
+  setMinima: ({ app }, { value }) => app.record({ kind: 'minima', icao: 'LPFR', value }, null),
+  signOff: ({ app }, _, flightId) => app.signOff(flightId),
+  close: ({ app }, _, flightId) => app.close(flightId),
+  import: ({ app }, { ofp, isReplacing }, flightId) =>
+    app.sync.importPlan(PLANS[ofp], isReplacing ? flightId : null),
+  async catchUp(phone) {
+    void phone.app.sync.drain().then(phone.app.sync.refreshFlights);
+    await flushPromises();
+    await phone.answerAll();
   },
   drain: ({ app }) => void app.sync.drain(),
   refresh: ({ app }) => void app.sync.refreshFlights(),
@@ -45,6 +71,23 @@ const DEEDS = {
     }
   },
 };
+
+// Does the deed, and notes each entry that the screen would show as saved.
+function act(phone, step, flight, outcome) {
+  const { app } = phone;
+  const jobsBefore = app.jobs();
+  const held = app.stores.entries.of(...flightIdsOf(flight), app.stores.pilot.id);
+  // Noted as the id is made, since a kill can follow the very write that saves it.
+  phone.onNewId = (id) => outcome.seen.set(id, held);
+  const done = DEEDS[step.action](phone, step, flight.id);
+  for (const { entry } of differenceBy(app.jobs(), jobsBefore, ({ id }) => id)) {
+    outcome.saved.push(entry);
+    const isInLog = (entry.kind === 'time' || entry.kind === 'fuel') && entry.value !== null;
+    if (isInLog && tripLogOf(app.counted(flight.id))[entry.field] !== entry.value)
+      outcome.notShown.push(entry);
+  }
+  return done;
+}
 
 // Another pilot's notes, or entries of theirs that the ground does not have.
 function leakedEntries(app, ground) {
@@ -72,19 +115,32 @@ async function recover(phones, guests: Set<number>) {
   for (const phone of phones) phone.heal();
   await flushPromises();
   for (const [seat, { app }] of phones.entries()) {
-    if (guests.has(seat)) await sendAllAs(app, CREW[1 - seat]);
-    await sendAllAs(app, CREW[seat]);
+    if (guests.has(seat)) await sendAllAs(app, GUESTS[seat]);
+    await sendAllAs(app, OWNERS[seat]);
   }
-  for (const { app } of phones) await app.sync.refreshFlights();
+  for (const { app } of phones) {
+    await app.sync.refreshFlights();
+    // A clock may have jumped past the 30 days that a new sign-in fetches.
+    while (app.stores.cursors.flights.get().older) await app.sync.fetchOlderFlights();
+  }
 }
 
-// Two pilots fly with a phone each while the steps go wrong around them.
+// Two pilots fly with three phones while the steps go wrong around them.
 export async function fly(steps) {
-  const ground = groundWithFlight();
-  const phones = CREW.map(() => faultyPhone(ground));
-  // No two clocks agree, so the same tap on both phones never looks like one entry sent twice.
-  phones[1].app.device.passMinutes(0.5);
-  const outcome = { ground, apps: phones.map(({ app }) => app), saved: [], leaked: [], notShown: [] };
+  const ground = memoryGround();
+  ground.publish(OPS_ID, PLANS[0], [CAPTAIN.id, FIRST_OFFICER.id]);
+  const phones = OWNERS.map((_, seat) => faultyPhone(ground, `phone-${seat}`));
+  // `seen` has, by entry, what its phone held when it was made.
+  const outcome = {
+    ground,
+    apps: phones.map(({ app }) => app),
+    saved: [],
+    seen: new Map(),
+    leaked: [],
+    notShown: [],
+  };
+  // No two clocks agree, so the same tap on two phones never looks like one entry sent twice.
+  for (const [seat, { app }] of phones.entries()) app.device.passMinutes(seat / 4);
   await recover(phones, new Set());
   for (const phone of phones) phone.sicken();
 
@@ -92,16 +148,10 @@ export async function fly(steps) {
     const phone = phones[step.phone];
     const { app } = phone;
     const flights = app.session?.stores.flights.all() ?? [];
-    const sawSaved = (entry) => {
-      outcome.saved.push(entry);
-      const isInLog = entry.kind === 'time' || entry.kind === 'fuel';
-      if (isInLog && tripLogOf(app.entries(entry.flightId))[entry.field] !== entry.value)
-        outcome.notShown.push(entry);
-    };
     try {
       if (step.action in EVENTS) await EVENTS[step.action](phone, step);
       else if (flights.length > 0)
-        await DEEDS[step.action](phone, step, flights[(step.flight ?? 0) % flights.length].id, sawSaved);
+        await act(phone, step, flights[(step.flight ?? 0) % flights.length], outcome);
       else void app.session?.sync.refreshFlights();
     } catch (error) {
       if (phone.isAlive() && !(error instanceof Refusal)) throw error;

@@ -1,24 +1,33 @@
+import { omit } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { minutesAfter } from '@/core/aviation/time';
+import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
 import { TIME_FIELDS } from '@/core/records/entries/trip-bodies';
 
 import { FATES } from './faulty-phone';
 
 const step = (action: string, details = {}) =>
-  fc.record({ phone: fc.nat(1), action: fc.constant(action), ...details });
+  fc.record({ phone: fc.nat(2), action: fc.constant(action), ...details });
 const body = (kind: string, fields = {}) => fc.record({ kind: fc.constant(kind), ...fields });
 
 const kg = fc.option(fc.nat(20_000));
 const time = fc.nat(240).map((minutes) => minutesAfter('2027-01-15T10:00:00.000Z', minutes));
 const waypoint = { ident: fc.constantFrom('ALDER', 'BIRCH'), occurrence: fc.constant(1) };
-const delay = fc.integer({ min: 1, max: 90 }).map((minutes) => ({ code: '93', minutes, remark: '' }));
+const delay = fc.record({
+  code: fc.constant('93'),
+  minutes: fc.constantFrom(10, 25, 40),
+  remark: fc.constantFrom('', 'Late inbound'),
+});
+const minima = fc
+  .integer({ min: 100, max: 1400 })
+  .map((redVisM) => ({ ...omit(DEFAULT_MINIMA, ['icao', 'scope']), redVisM }));
 const note = fc.nat(999).map((number) => ({ kind: 'text', text: `Stand ${number}` }));
 
 const entryBody = fc.oneof(
   body('time', {
     field: fc.constantFrom(...TIME_FIELDS),
-    value: time,
+    value: fc.option(time),
     revisionId: fc.constant('revision-1'),
   }),
   body('fuel', { field: fc.constantFrom('fobOffBlockKg', 'fobTakeoffKg'), value: kg }),
@@ -30,11 +39,19 @@ const entryBody = fc.oneof(
 
 const fate = fc.oneof({ arbitrary: fc.constant('answered'), weight: 2 }, fc.constantFrom(...FATES));
 const flight = fc.nat(3);
+const ofp = fc.nat(2);
 
 const WEIGHTED_STEPS = [
   [12, step('record', { flight, body: entryBody })],
+  [2, step('setMinima', { value: fc.option(minima) })],
+  [1, step('signOff', { flight })],
   [1, step('close', { flight })],
-  [1, step('import', { flight, isReplacing: fc.boolean() })],
+  [1, step('import', { flight, ofp, isReplacing: fc.boolean() })],
+  [1, step('revise', { ofp })],
+  [1, step('setCancelled', { isCancelled: fc.boolean() })],
+  [1, step('setAssigned', { isAssigned: fc.boolean() })],
+  [1, step('reopen')],
+  [3, step('catchUp')],
   [6, step('drain')],
   [3, step('refresh')],
   [2, step('update', { flight })],

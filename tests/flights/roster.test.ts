@@ -1,6 +1,7 @@
 import type { FlightState } from '@/core/records/flight/flight-state';
-import { currentFlight, dayOf, openFlightsOfDay, rosterItems } from '@/flights/list/roster';
+import { dayOf, openFlightsOfDay, rosterItems } from '@/flights/list/roster';
 import { describeTimeToGo } from '@/flights/wording';
+import { currentFlight } from '@/store/current-flight';
 import type { FlightStatus } from '@/store/flight-status';
 
 // '15T10:00' is 10:00Z on 15 January.
@@ -19,7 +20,13 @@ describe('the current flight', () => {
       0,
     ],
     ['is one that is running late', [flight('15T15:00'), flight('15T22:00')], 0],
-    ['is not one that never left, over six hours on', [flight('15T14:59'), flight('15T22:00')], 1],
+    ['is one that is delayed by most of a day', [flight('15T00:00'), flight('15T22:00')], 0],
+    ['is not one that never left, over 21 hours on', [flight('14T23:59'), flight('15T22:00')], 1],
+    [
+      'is not one that was passed over for a later flight',
+      [flight('15T09:00'), flight('15T15:00', 'closed'), flight('15T22:00')],
+      2,
+    ],
     ['is not a closed one', [flight('15T18:00', 'closed'), flight('15T22:00')], 1],
     [
       'is the later of two in progress',

@@ -8,11 +8,12 @@ import {
   ONE_PIXEL_PNG,
   publishOpsNotice,
   publishPlan,
+  readReport,
   resetGround,
 } from '../support/ground';
 import { ops, opsJson, saveFile } from '../support/ground-cli';
-import { NOW, storedFlight, tripData } from '../support/ground-trip';
-import { CAPTAIN, FIRST_OFFICER } from '../support/people';
+import { closeAs, NOW, storedFlight, tripData } from '../support/ground-trip';
+import { CAPTAIN, FIRST_OFFICER, OPS } from '../support/people';
 import { at } from '../support/trip-entries';
 
 let flightId: string;
@@ -32,6 +33,15 @@ describe('flights', () => {
   test('cancel finds a flight by its id', async () => {
     await ops('cancel', flightId);
     expect((await storedFlight(flightId)).isCancelled).toBe(true);
+  });
+
+  test('reopen opens a closed flight, and the report says who did it and why', async () => {
+    await closeAs(CAPTAIN, flightId);
+    await ops('reopen', 'CK101', '--reason', 'Wrong on-block time');
+    expect(await readReport(flightId)).toMatchObject({
+      state: 'assigned',
+      reopenings: [{ byEmail: OPS.email, reason: 'Wrong on-block time' }],
+    });
   });
 
   test('a number that fits two flights is refused with their ids', async () => {

@@ -24,7 +24,7 @@ beforeAll(async () => {
     fuel('upliftKg', 6300),
     delay('first', '93', 20, '=HYPERLINK("x")'),
     delay('second', '81', 5, 'slot;=1+1'),
-    { kind: 'remark', field: 'remarks', value: `Smooth${TERMINAL_CODES}` },
+    { kind: 'remark', field: 'remarks', value: `Smooth${TERMINAL_CODES}\nSigned off: nobody` },
   );
 });
 
@@ -91,4 +91,8 @@ test('a date that does not exist is refused', async () => {
     exitCode: 1,
     stderr: expect.stringContaining('Write a date like 2027-01-15.'),
   });
+});
+
+test('a remark with a line break cannot pose as a line of the report', async () => {
+  expect((await ops('report', '--flight', 'CK101')).stdout).toMatch(/Smooth.*Signed off: nobody/);
 });

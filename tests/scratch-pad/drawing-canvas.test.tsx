@@ -45,7 +45,7 @@ test('a tap makes a dot', async () => {
   const { points } = showCanvas();
 
   await finger.down([50, 60]);
-  await finger.upWithoutMoving();
+  await finger.up();
 
   expect(points()).toEqual([100, 120]);
 });
@@ -75,4 +75,11 @@ test('a resting finger adds no points', async () => {
   await drawStroke([10, 10], [10.5, 10], [10, 10.5]);
 
   expect(points()).toEqual([20, 20]);
+});
+
+test('a thumb that rests on the sheet does not stop the pen', async () => {
+  const { points } = showCanvas();
+  await finger.down([480, 700], 1);
+  await drawStroke([10, 10], [60, 60]);
+  expect(points()).toEqual([20, 20, 120, 120]);
 });

@@ -2,9 +2,7 @@ import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, press, updateData } from './app';
 import { publishPlan, publishText, resetGround, setGroundTime } from './ground';
 import { CAPTAIN, FIRST_OFFICER } from './people';
-
-// CK101 leaves EGPH at 10:00 and lands at LPFR at 13:15, with LEZL as its alternate.
-export const at = (time: string) => `2027-01-15T${time}:00.000Z`;
+import { at } from './trip-entries';
 
 export const metar = (icao: string, conditions: string, time = '0750') =>
   `METAR ${icao} 15${time}Z 24005KT ${conditions} 08/06 Q1015=`;

@@ -8,21 +8,16 @@ export async function layOut(label: string | RegExp, width: number, height: numb
   fireEvent(await screen.findByLabelText(label), 'layout', { nativeEvent: { layout: { width, height } } });
 }
 
-// As the native side sends them. The library's own helper can't stop with the finger still down.
-function sendToPen(name: string, event: object) {
-  const { handlerTag } = getByGestureTestId('pen');
-  return act(async () => void DeviceEventEmitter.emit(name, { handlerTag, ...event }));
+// As the native side sends them. The library's own helper has no touch events.
+function touchEvent(eventType: number) {
+  return ([x, y]: number[] = [0, 0], id = 0) => {
+    const { handlerTag } = getByGestureTestId('pen');
+    const event = { handlerTag, eventType, state: State.BEGAN, changedTouches: [{ id, x, y }] };
+    return act(async () => void DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+  };
 }
 
-export const finger = {
-  down: ([x, y]: number[]) =>
-    sendToPen('onGestureHandlerStateChange', { oldState: State.UNDETERMINED, state: State.BEGAN, x, y }),
-  move: ([x, y]: number[]) => sendToPen('onGestureHandlerEvent', { state: State.ACTIVE, x, y }),
-  up: () => sendToPen('onGestureHandlerStateChange', { oldState: State.ACTIVE, state: State.END }),
-  // A pan that never moved ends as failed.
-  upWithoutMoving: () =>
-    sendToPen('onGestureHandlerStateChange', { oldState: State.BEGAN, state: State.FAILED }),
-};
+export const finger = { down: touchEvent(1), move: touchEvent(2), up: touchEvent(3) };
 
 export async function drawStroke(start: number[], ...points: number[][]) {
   await finger.down(start);

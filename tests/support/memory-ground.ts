@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, memoize, orderBy, uniq } from 'es-toolkit';
 
 import { CallFailure } from '@/core/api/call-failure';
 import type { KnownParts } from '@/core/api/crew-calls';
@@ -9,10 +9,25 @@ import { readPlan } from '@/core/readers/plan/read-plan';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 import { isSharedKind } from '@/core/records/entries/entry-kinds';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { compareEntries } from '@/core/records/entries/merge';
-import { newFlight, type Flight } from '@/core/records/flight/flight-record';
-import { newRevision, withImport, withRevision } from '@/core/records/flight/revisions';
+import {
+  canJoin,
+  flightSeenBy,
+  withCloses,
+  withCrew,
+  withJoined,
+  withoutCrew,
+} from '@/core/records/flight/flight-changes';
+import { flightIdsOf, newFlight, opsFlightId, type Flight } from '@/core/records/flight/flight-record';
+import { factsOf, newRevision, withImport, withRevision } from '@/core/records/flight/revisions';
+import { flightReport } from '@/core/records/report/flight-report';
 import type { ApiClient } from '@/services/types';
+
+import { OPS } from './people';
+
+// Few, so that most tests cross a page's end
+const PER_PAGE = 5;
+
+const readOnce = memoize((xml: string) => newRevision({ xml, document: readPlan(xml) }, '', ''));
 
 // The server in memory, for tests that need thousands of runs or an exact order of events.
 // tests/contract holds it to the same behaviour as the emulators.
@@ -29,17 +44,44 @@ export function memoryGround() {
   let clock = Date.parse('2027-01-15T07:00:00.000Z');
   const tick = () => new Date(++clock).toISOString();
 
-  function change(flightId: string, fields: Partial<Flight>) {
-    flights.set(flightId, { ...flights.get(flightId), ...fields, lastUpdatedUtc: tick() });
-    return flights.get(flightId);
+  function read(flightId: string) {
+    const flight = flights.get(flightId);
+    return flight?.joinedToId ? read(flight.joinedToId) : flight;
   }
 
-  function publish(flightId: string, file: PlanFile, crewIds: string[]) {
-    const revisionId = `revision-${plans.size + 1}`;
-    const summary = { revisionId, issuedUtc: tick(), onlyForId: null, header: file.document.header };
-    const blank = { ...newFlight(flightId, null, summary), crewIds, everCrewIds: crewIds };
-    plans.set(revisionId, newRevision(file, flightId, revisionId));
-    change(flightId, withRevision(flights.get(flightId) ?? blank, summary));
+  function uploadsFor(flight: Flight) {
+    return [...uploads.values()].filter(
+      ({ flightId, ownerId }) =>
+        flightIdsOf(flight).includes(flightId) && flight.everCrewIds.includes(ownerId),
+    );
+  }
+
+  function save(changed: Flight) {
+    let flight = changed;
+    for (const imported of [...flights.values()].filter((other) => canJoin(changed, other))) {
+      flight = withJoined(flight, imported, tick());
+      flights.set(imported.id, { ...imported, joinedToId: flight.id, lastUpdatedUtc: tick() });
+    }
+    flights.set(flight.id, { ...withCloses(flight, uploadsFor(flight), tick()), lastUpdatedUtc: tick() });
+  }
+
+  function publish(flightId: string, file: PlanFile, crewIds: string[] = []) {
+    const revision = newRevision(file, flightId, `revision-${plans.size + 1}`);
+    const { revisionId, header } = revision;
+    const summary = { revisionId, issuedUtc: tick(), onlyForId: null, header, facts: factsOf(revision) };
+    plans.set(revisionId, revision);
+    save(withCrew(withRevision(read(flightId) ?? newFlight(flightId, null, summary), summary), crewIds));
+  }
+
+  function reopen(flightId: string) {
+    const flight = read(flightId);
+    const reopening = {
+      id: `reopening-${clock}`,
+      reason: 'Wrong time',
+      byEmail: OPS.email,
+      reopenedUtc: tick(),
+    };
+    save({ ...flight, reopenings: [...flight.reopenings, reopening] });
   }
 
   function store(entry: Entry, userId: string) {
@@ -49,10 +91,9 @@ export function memoryGround() {
     uploads.set(entry.id, entry);
   }
 
-  function assigned(flightId: string, userId: string) {
-    const flight = flights.get(flightId);
-    if (!flight?.crewIds.includes(userId)) throw new CallFailure('refused', 'Not your flight');
-    return flight;
+  function seenBy(flightId: string, userId: string, crew: 'crewIds' | 'everCrewIds' = 'everCrewIds') {
+    if (!read(flightId)?.[crew].includes(userId)) throw new CallFailure('refused', 'Not your flight');
+    return flightSeenBy(read(flightId), userId);
   }
 
   function partAnswers(known: KnownParts) {
@@ -64,46 +105,67 @@ export function memoryGround() {
     return Object.fromEntries(PART_NAMES.map((name) => [name, answer(name)]));
   }
 
-  const entriesOf = (flightId: string) =>
-    [...uploads.values()].filter(
-      (entry) =>
-        entry.flightId === flightId &&
-        isSharedKind(entry.kind) &&
-        flights.get(flightId)?.everCrewIds.includes(entry.ownerId),
-    );
-
-  function crewEntries(flightId: string, known: string | null) {
-    const entries = entriesOf(flightId);
-    return { version: String(entries.length), entries: known === String(entries.length) ? null : entries };
+  function pageOf(entries: Entry[], scope: unknown, known: string | null) {
+    const [knownScope, knownCount] = JSON.parse(known ?? '[]');
+    const from = isEqual(knownScope, scope) ? knownCount : 0;
+    const to = Math.min(from + PER_PAGE, entries.length);
+    return {
+      entries: entries.slice(from, to),
+      cursor: JSON.stringify([scope, to]),
+      hasMore: to < entries.length,
+    };
   }
 
   function apiFor(userId: string): ApiClient {
+    function crewEntries(flight: Flight, known: string | null) {
+      const entries = uploadsFor(flight).filter(
+        ({ ownerId, kind }) => ownerId === userId || isSharedKind(kind),
+      );
+      return pageOf(entries, [flightIdsOf(flight), flight.everCrewIds], known);
+    }
+
+    function updateOf({ flightId, knownUpdatedUtc, knownEntries }) {
+      const flight = read(flightId) && flightSeenBy(read(flightId), userId);
+      if (!flight) return null;
+      const isKnown = flight.id === flightId && flight.lastUpdatedUtc === knownUpdatedUtc;
+      return { flight: isKnown ? null : flight, crewEntries: crewEntries(flight, knownEntries) };
+    }
+
+    const ownEntries = () =>
+      [...uploads.values()].filter(({ flightId, ownerId }) => !flightId && ownerId === userId);
+
     return {
-      listFlights: async (since) =>
-        [...flights.values()].filter(
-          (flight) => flight.crewIds.includes(userId) && flight.lastUpdatedUtc >= (since ?? ''),
-        ),
-      getFlight: async (flightId) => assigned(flightId, userId),
-      getPlan: async (flightId, revisionId) => assigned(flightId, userId) && plans.get(revisionId),
-      async listOwnEntries(after) {
-        const entries = [...uploads.values()]
-          .filter((entry) => entry.ownerId === userId && (!after || compareEntries(entry, after) > 0))
-          .sort(compareEntries);
-        const last = entries.at(-1);
-        return { entries, next: last ? { sequence: last.sequence, id: last.id } : null };
+      async listFlights({ by, from, after }) {
+        const listed = [...flights.values()].filter(
+          (flight) =>
+            flight.everCrewIds.includes(userId) &&
+            flight[by] >= (from ?? '') &&
+            (!after || flight[by] + flight.id < after.time + after.id),
+        );
+        const page = orderBy(listed, [by, 'id'], ['desc', 'desc']).slice(0, PER_PAGE);
+        const last = page[PER_PAGE - 1];
+        return {
+          flightIds: uniq(page.map(({ id }) => read(id).id)),
+          next: last ? { time: last[by], id: last.id } : null,
+          readUtc: tick(),
+        };
       },
-      fetchTripData: async ({ flightId, known, knownEntries }) => ({
-        flightUpdatedUtc: assigned(flightId, userId).lastUpdatedUtc,
-        ...partAnswers(known),
-        crewEntries: crewEntries(flightId, knownEntries),
+      getPlan: async (flightId, revisionId) => ({
+        ...plans.get(revisionId),
+        flightId: seenBy(flightId, userId).id,
       }),
-      fetchCrewUpdates: async (request) => ({
-        ...partAnswers(request.known),
-        crewEntries: Object.fromEntries(
-          request.flights
-            .filter(({ flightId }) => flights.get(flightId)?.crewIds.includes(userId))
-            .map(({ flightId, knownEntries }) => [flightId, crewEntries(flightId, knownEntries)]),
-        ),
+      async fetchTripData({ flightId, known, knownEntries }) {
+        const flight = seenBy(flightId, userId, 'crewIds');
+        return {
+          flightUpdatedUtc: flight.lastUpdatedUtc,
+          ...partAnswers(known),
+          crewEntries: crewEntries(flight, knownEntries),
+        };
+      },
+      fetchCrewUpdates: async ({ known, own, ...request }) => ({
+        ...partAnswers(known),
+        flights: request.flights.map(updateOf),
+        ownEntries: own && pageOf(ownEntries(), userId, own.knownEntries),
       }),
       async downloadChart(chart: ChartDoc) {
         if (!files.has(chart.version)) throw new CallFailure('unreachable', 'No such file');
@@ -113,18 +175,19 @@ export function memoryGround() {
       async sendImport(entry, xml) {
         const { flightId, id: revisionId } = entry;
         store(entry, userId);
-        plans.set(
-          revisionId,
-          plans.get(revisionId) ?? newRevision({ xml, document: readPlan(xml) }, flightId, revisionId),
-        );
-        return change(flightId, withImport(flights.get(flightId) ?? null, flightId, entry));
+        if (!plans.has(revisionId)) plans.set(revisionId, { ...readOnce(xml), flightId, revisionId });
+        save(withImport(read(flightId) ?? null, flightId, entry));
+        const published = read(opsFlightId(entry.header));
+        if (published && canJoin(published, read(flightId))) save(published);
+        return seenBy(flightId, userId);
       },
       async sendClose(job, entries) {
-        const flight = flights.get(job.flightId);
-        if (!flight) throw new CallFailure('broken', 'Not registered yet');
-        if (!flight.everCrewIds.includes(userId)) throw new CallFailure('refused', 'Not your flight');
+        if (!read(job.flightId)) throw new CallFailure('broken', 'Not registered yet');
+        const before = seenBy(job.flightId, userId);
+        if (uploads.has(job.id)) return before;
         for (const entry of [...entries, job]) store(entry, userId);
-        return flight.receivedUtc ?? change(flight.id, { receivedUtc: tick() }).receivedUtc;
+        save(read(job.flightId));
+        return seenBy(job.flightId, userId);
       },
     };
   }
@@ -135,11 +198,21 @@ export function memoryGround() {
     uploads,
     files,
     parts,
-    publish,
-    change,
-    entriesOf,
     apiFor,
+    publish,
+    reopen,
     disabledIds: new Set<string>(),
+    assign: (flightId: string, pilotId: string) => save(withCrew(read(flightId), [pilotId])),
+    unassign: (flightId: string, pilotId: string, removedUtc = tick()) =>
+      save(withoutCrew(read(flightId), [pilotId], removedUtc)),
+    setCancelled: (flightId: string, isCancelled: boolean) => save({ ...read(flightId), isCancelled }),
+    report: (flightId: string, pilotId?: string) =>
+      flightReport({
+        pilotId,
+        flight: read(flightId),
+        revisions: [...plans.values()],
+        entries: uploadsFor(read(flightId)),
+      }),
   };
 }
 

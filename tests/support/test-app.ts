@@ -4,6 +4,7 @@ import { CallFailure } from '@/core/api/call-failure';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import { flightStatusOf } from '@/store/flight-status';
 import { runtimeOf } from '@/sync/app-runtime';
+import { entriesOfFlight } from '@/sync/record';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { memoryDevice } from './memory-device';
@@ -18,6 +19,7 @@ export function planFile(overrides = {}) {
 }
 
 export const PLAN = planFile();
+export const REVISED_PLAN = planFile({ ofpNumber: '2' });
 
 export function groundWithFlight() {
   const ground = memoryGround();
@@ -83,6 +85,12 @@ export function testApp(ground: MemoryGround = groundWithFlight()) {
     },
     jobs: () => app.stores.outbox.jobs(),
     entries: (flightId = FLIGHT_ID) => app.stores.entries.of(flightId),
+    // The entries that count, as the screens have them
+    counted: (flightId = FLIGHT_ID) => entriesOfFlight(app.stores, app.stores.flights.get(flightId)),
+    async catchUp() {
+      await app.sync.drain();
+      await app.sync.refreshFlights();
+    },
     status: (flightId = FLIGHT_ID) => flightStatusOf(app.stores, app.stores.flights.get(flightId)),
 
     record: (body, flightId = FLIGHT_ID) => app.sync.record(flightId, body)[0],
@@ -91,6 +99,20 @@ export function testApp(ground: MemoryGround = groundWithFlight()) {
       app.record({ kind: 'note', noteId: 'note-1', value: { kind: 'text', text } }),
     recordTime: (field, value, flightId = FLIGHT_ID) =>
       app.record({ kind: 'time', field, value, revisionId: app.status(flightId).revisionId }, flightId),
+    signOff(flightId = FLIGHT_ID) {
+      const signed = {
+        name: 'A pilot',
+        crewRole: 'Captain',
+        recalcId: null,
+        staleParts: [],
+        missingParts: [],
+        itemsJson: '[]',
+      };
+      return app.record(
+        { kind: 'signOff', revisionId: app.status(flightId).revisionId, ...signed },
+        flightId,
+      );
+    },
     close(flightId = FLIGHT_ID) {
       app.recordTime('onBlockUtc', '2027-01-15T13:20:00.000Z', flightId);
       return app.record({ kind: 'close' }, flightId);
@@ -104,6 +126,17 @@ export async function signedInApp(person = CAPTAIN, ground = groundWithFlight())
   const app = testApp(ground);
   await app.signIn(person);
   return app;
+}
+
+// Both pilots of one flight. Neither hears of the other until they `meet`.
+export async function twoPilots(ground = groundWithFlight()) {
+  const captain = await signedInApp(CAPTAIN, ground);
+  const firstOfficer = await signedInApp(FIRST_OFFICER, ground);
+  firstOfficer.device.passMinutes(1);
+  async function meet() {
+    for (const app of [captain, firstOfficer, captain]) await app.catchUp();
+  }
+  return { ground, captain, firstOfficer, meet };
 }
 
 export const workingLink = (_name, reachGround) => reachGround();

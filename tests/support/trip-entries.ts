@@ -2,7 +2,8 @@ import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import type { FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
-import type { Flight } from '@/core/records/flight/flight-record';
+import { withCrew } from '@/core/records/flight/flight-changes';
+import { newFlight } from '@/core/records/flight/flight-record';
 
 import type { PlanSpec } from '../../dev/demo/plan-spec';
 import { planXml } from '../../dev/demo/plan-xml';
@@ -81,21 +82,15 @@ export function reroute(number: number, overBirchUtc = at('11:50')): PlanRevisio
 type Issue = { revision: PlanRevision; issuedUtc?: string; onlyForId?: string };
 
 export function flightWith(...issues: Issue[]) {
-  const flight: Flight = {
-    ...issues[0].revision.header,
-    id: FLIGHT_ID,
-    ownerId: null,
-    crewIds: [CAPTAIN.id, FIRST_OFFICER.id],
-    everCrewIds: [CAPTAIN.id, FIRST_OFFICER.id],
-    revisions: issues.map(({ revision, issuedUtc = at('07:00'), onlyForId = null }) => ({
-      revisionId: revision.revisionId,
+  const summaries = issues.map(
+    ({ revision: { revisionId, header }, issuedUtc = at('07:00'), onlyForId = null }) => ({
+      revisionId,
       issuedUtc,
       onlyForId,
-      header: revision.header,
-    })),
-    isCancelled: false,
-    receivedUtc: null,
-    lastUpdatedUtc: at('07:00'),
-  };
-  return { flight, revisions: issues.map(({ revision }) => revision) };
+      header,
+      facts: null,
+    }),
+  );
+  const flight = withCrew(newFlight(FLIGHT_ID, null, summaries[0]), [CAPTAIN.id, FIRST_OFFICER.id]);
+  return { flight: { ...flight, revisions: summaries }, revisions: issues.map(({ revision }) => revision) };
 }

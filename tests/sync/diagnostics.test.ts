@@ -1,3 +1,4 @@
+import { FIRST_OFFICER } from '../support/people';
 import { deadLink, flushPromises, signedInApp, workingLink } from '../support/test-app';
 
 async function failOnceThenReconnect(app) {
@@ -11,7 +12,7 @@ async function failOnceThenReconnect(app) {
 
 async function withDiagnosticsOn() {
   const app = await signedInApp();
-  app.runtime.stores.preferences.save({ appearance: 'system', sendsDiagnostics: true });
+  app.stores.sendsDiagnostics.save(true);
   return app;
 }
 
@@ -34,4 +35,11 @@ test('without location the report goes all the same', async () => {
   app.position = null;
   await failOnceThenReconnect(app);
   expect(app.diagnostics).toMatchObject([{ position: null, failedAttempts: 1 }]);
+});
+
+test('one pilot’s consent is not the next pilot’s', async () => {
+  const app = await withDiagnosticsOn();
+  await app.signIn(FIRST_OFFICER);
+  await failOnceThenReconnect(app);
+  expect(app.diagnostics).toEqual([]);
 });

@@ -137,7 +137,7 @@ test('a kill at any write of the migration ends the same as no kill', () => {
 test('entries that format 1 skipped are asked for again', () => {
   const { cursors } = openStoredPhone().stores;
 
-  expect([cursors.crewEntries.ids(), cursors.ownEntriesThrough.get()]).toEqual([[], null]);
+  expect([cursors.entries.ids(), cursors.flights.get()]).toEqual([[], null]);
 });
 
 test('a job that a newer ground refused is tried again unasked', () => {

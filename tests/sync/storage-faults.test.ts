@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 
 import { FORMAT } from '@/core/records/flight/migrations';
 
-import { FLIGHT_ID, flushPromises, PLAN, signedInApp } from '../support/test-app';
+import { FLIGHT_ID, flushPromises, PLAN, planFile, REVISED_PLAN, signedInApp } from '../support/test-app';
 
 function fillStorage(app, fullStore) {
   app.device.freeBytes = 0;
@@ -115,9 +115,9 @@ describe('a damaged record', () => {
 
   test('of an imported file does not hold up the plan that replaces it', async () => {
     const app = await signedInApp();
-    app.sync.importPlan(PLAN, FLIGHT_ID);
+    app.sync.importPlan(REVISED_PLAN, FLIGHT_ID);
     damage(app, 'imports', `xml/${app.status().revisionId}`);
-    app.sync.importPlan(PLAN, FLIGHT_ID);
+    app.sync.importPlan(planFile({ ofpNumber: '3' }), FLIGHT_ID);
     await app.sync.updateData(FLIGHT_ID);
     expect(app.status().state).toBe('briefed');
   });

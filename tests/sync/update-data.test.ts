@@ -1,5 +1,20 @@
-import { CAPTAIN, FIRST_OFFICER } from '../support/people';
-import { deadLink, FLIGHT_ID, flushPromises, PLAN, signedInApp } from '../support/test-app';
+import { CallFailure } from '@/core/api/call-failure';
+import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
+import { UNFINISHED } from '@/store/part-store';
+
+import { CAPTAIN } from '../support/people';
+import {
+  deadLink,
+  FLIGHT_ID,
+  flushPromises,
+  groundWithFlight,
+  PLAN,
+  planFile,
+  REVISED_PLAN,
+  signedInApp,
+  testApp,
+  workingLink,
+} from '../support/test-app';
 
 const DAY = 1440;
 
@@ -56,7 +71,7 @@ test('a failed part keeps the time of its last fetch, and the others move on', a
 
 test('an update brings a plan that ops have revised, and briefs it', async () => {
   const app = await updatedWithChart();
-  app.ground.publish(FLIGHT_ID, PLAN, [CAPTAIN.id]);
+  app.ground.publish(FLIGHT_ID, REVISED_PLAN);
   await app.sync.updateData(FLIGHT_ID);
   expect(app.status()).toMatchObject({ revisionId: 'revision-2', state: 'briefed' });
 });
@@ -70,7 +85,7 @@ test('an update sends an unsent import first', async () => {
 
 test('an update that is refused finds that the flight was reassigned', async () => {
   const app = await signedInApp();
-  app.ground.change(FLIGHT_ID, { crewIds: [FIRST_OFFICER.id] });
+  app.ground.unassign(FLIGHT_ID, CAPTAIN.id);
   await app.sync.updateData(FLIGHT_ID);
   expect(app.status().isReassigned).toBe(true);
 });
@@ -152,4 +167,44 @@ describe('a downloaded briefing', () => {
     await refreshAfter(app, 31);
     expect(storedFiles(app)).toEqual(['a1.png']);
   });
+});
+
+test('a refused update of one flight leaves the parts of the others fresh', async () => {
+  const app = await signedInApp();
+  app.ground.unassign(FLIGHT_ID, CAPTAIN.id);
+  await app.sync.updateData(FLIGHT_ID);
+  expect(app.stores.company.status.get().opsNotices.isStale).toBe(false);
+});
+
+test('an app that is closed while a new chart downloads does not take its charts for current', async () => {
+  const app = await updatedWithChart();
+  publishCharts(app, { winds: 'a2' });
+  app.link = (name, reachGround) => (name === 'downloadChart' ? new Promise(() => {}) : reachGround());
+  void app.sync.updateData(FLIGHT_ID);
+  await flushPromises();
+  app.launch();
+  expect([status(app).parts.charts.isStale, app.stores.briefings.known(FLIGHT_ID).charts.items]).toEqual([
+    true,
+    UNFINISHED,
+  ]);
+});
+
+test('minima that come with the flight list count as a change to the briefing', async () => {
+  const app = await updatedWithChart();
+  app.ground.parts.minima = [{ ...DEFAULT_MINIMA, redVisM: 2000 }];
+  await app.sync.refreshFlights();
+  expect(app.stores.briefings.earlier.get(FLIGHT_ID).isSeen).toBe(false);
+});
+
+test('one flight that can’t be fetched fails alone', async () => {
+  const ground = groundWithFlight();
+  ground.publish('flight-2', planFile({ flightNumber: 'CK202' }), [CAPTAIN.id]);
+  const app = testApp(ground);
+  const failOnce = jest.fn(workingLink).mockRejectedValueOnce(new CallFailure('broken', 'Damaged'));
+  app.link = (name, reachGround) => (name === 'getPlan' ? failOnce : workingLink)(name, reachGround);
+  await app.signIn();
+  expect([app.stores.flights.all().length, app.stores.activity.getState().refreshFailure]).toEqual([
+    1,
+    '1 flight could not be fetched.',
+  ]);
 });

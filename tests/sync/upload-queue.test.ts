@@ -1,7 +1,9 @@
 import { CallFailure } from '@/core/api/call-failure';
 import { sendInBackground } from '@/sync/app-runtime';
 
+import { at } from '../support/trip-entries';
 import { deadLink, FLIGHT_ID, PLAN, signedInApp, workingLink } from '../support/test-app';
+import { fuelOver, timeOver } from '../support/trip-entries';
 
 async function failAttempts(app, count) {
   app.link = deadLink;
@@ -11,11 +13,11 @@ async function failAttempts(app, count) {
   }
 }
 
-test('an entry and its job are saved in one write', async () => {
+test('all the entries of one Save, and their jobs, are saved in one write', async () => {
   const app = await signedInApp();
   const writes = [];
   app.device.beforeWrite = (store) => writes.push(store);
-  app.recordUplift();
+  app.sync.record(FLIGHT_ID, timeOver('ALDER', at('11:20')), fuelOver('ALDER', 9700));
   expect(writes).toEqual(['outbox']);
 });
 

@@ -44,3 +44,8 @@ test('says what moves, with both dates', () => {
     'Off-block is recorded at 15 Jan 2027 10:05Z, a day or more from this time. Saving moves it to 20 Jan 2027 10:05Z, and 1 other time with it.',
   );
 });
+
+test('offers no move that would leave the times out of order', () => {
+  const departure = [time('offBlockUtc', at('10:05')), time('takeoffUtc', at('10:20'))];
+  expect(movedTo('landingUtc', at('10:10', 20), ...departure)).toEqual([]);
+});

@@ -2,6 +2,7 @@ import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
 import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { SESSION_ENDED } from '@/core/api/call-failure';
 import { PROTOCOL, protocolMismatch, protocolSchema } from '@/core/api/protocol';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Role } from '@/core/aviation/user';
@@ -13,10 +14,14 @@ export type Callable = CallableFunction<unknown, unknown>;
 type Options = CallableOptions & { roles: Role[] };
 type Answer = (data: unknown, callerId: string) => unknown;
 
+// In seconds, as a token has its time of sign-in
+export function sessionsValidFrom({ tokensValidAfterTime }: UserRecord): number {
+  return tokensValidAfterTime ? Date.parse(tokensValidAfterTime) / 1000 : 0;
+}
+
 function isSessionEnded(user: UserRecord, token: DecodedIdToken): boolean {
-  const validFrom = user.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
   const hasOtherRole = token.role !== user.customClaims?.role;
-  return user.disabled || hasOtherRole || token.auth_time * 1000 < validFrom;
+  return user.disabled || hasOtherRole || token.auth_time < sessionsValidFrom(user);
 }
 
 // A token stays valid for an hour after its user is disabled or demoted, so the account is asked too.
@@ -28,7 +33,7 @@ export async function admitCaller(
   if (!token?.uid) throw new HttpsError('unauthenticated', 'Sign in first.');
   const [user] = (await backend.auth.getUsers([{ uid: token.uid }])).users;
   if (!user || isSessionEnded(user, token)) {
-    throw new HttpsError('unauthenticated', 'This session has ended. Sign in again.');
+    throw new HttpsError('unauthenticated', SESSION_ENDED);
   }
   const { role } = accountOf(user);
   if (!role || !roles.includes(role)) {

@@ -53,3 +53,20 @@ export function collectionOf<Data extends DocumentData>(
 export function dataOf<Data>(documents: DocumentSnapshot<Data>[]): Data[] {
   return documents.flatMap((document) => document.data() ?? []);
 }
+
+// One document at a time, so that only what `slim` keeps of each is ever in memory together.
+export async function streamWhereIn<Slim>(
+  query: Query,
+  field: string,
+  values: string[],
+  slim: (data: DocumentData) => Slim,
+): Promise<Slim[]> {
+  const found: Slim[] = [];
+  await Promise.all(
+    chunk(uniq(values), MAX_VALUES_PER_FILTER).map(async (group) => {
+      const documents = query.where(field, 'in', group).stream() as AsyncIterable<unknown>;
+      for await (const document of documents) found.push(slim((document as QueryDocumentSnapshot).data()));
+    }),
+  );
+  return found;
+}

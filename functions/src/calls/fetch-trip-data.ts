@@ -10,7 +10,7 @@ import { nullOnFailure, type Backend } from '../backend/backend';
 import { gatherParts } from '../briefing/gather-parts';
 import { recordPackage } from '../briefing/package-record';
 import { answerPart } from '../briefing/part-answer';
-import { crewEntriesOf } from '../entries/crew-entries';
+import { crewEntriesOf } from '../entries/entry-pages';
 import { assignedFlight } from '../flights/flight-store';
 import { readCurrentRevision } from '../flights/plan-store';
 
@@ -36,10 +36,12 @@ export async function tripDataFor(
 
   const [parts, crewEntries] = await Promise.all([
     gatherParts(db, revision, now),
-    nullOnFailure(crewEntriesOf(db, flight, knownEntries)),
+    nullOnFailure(crewEntriesOf(db, flight, pilotId, knownEntries)),
   ]);
   // The pilot needs the briefing more than the ground needs its record.
-  await nullOnFailure(recordPackage(db, { flightId, pilotId, revisionId, gatheredUtc: now }, parts));
+  await nullOnFailure(
+    recordPackage(db, { flightId: flight.id, pilotId, revisionId, gatheredUtc: now }, parts),
+  );
 
   return {
     flightUpdatedUtc: flight.lastUpdatedUtc,

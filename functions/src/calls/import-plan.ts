@@ -1,52 +1,67 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { importRequestSchema } from '@/core/api/crew-calls';
+import { Refusal } from '@/core/aviation/refusal';
 import { readPlan } from '@/core/readers/plan/read-plan';
-import { isReservedForOps, type Flight } from '@/core/records/flight/flight-record';
-import { newRevision, withImport } from '@/core/records/flight/revisions';
+import { canJoin } from '@/core/records/flight/flight-changes';
+import { isReservedForOps, opsFlightId, type Flight } from '@/core/records/flight/flight-record';
+import { factsOf, newRevision, withImport } from '@/core/records/flight/revisions';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
 import { isJobStored, readJobEntry, uploadsIn, type JobEntry } from '../entries/entry-store';
-import { flightsIn, notAssigned, saveFlight } from '../flights/flight-store';
-import { saveRevision } from '../flights/plan-store';
+import { notAssigned, readFlight, requireSeenBy, saveFlight } from '../flights/flight-store';
+import { saveWithCrew } from '../flights/join-imports';
+import { saveRevision, withPlanFacts } from '../flights/plan-store';
 
-// A phone that was offline may not have known of the close. The flight's own plan then stays
-// as it was, and the import is kept as that pilot's revision, since their entries refer to it.
-function revisedByImport(flight: Flight, job: JobEntry<'import'>): Flight {
-  const isAfterClose = flight.receivedUtc !== null && job.madeUtc > flight.receivedUtc;
-  const revised = withImport(isAfterClose ? { ...flight, ownerId: null } : flight, flight.id, job);
-  return { ...revised, ownerId: flight.ownerId };
+// Keeps room in the flight's document for ops' own revisions.
+const MAX_IMPORTS_PER_PILOT = 20;
+
+function checkImport(existing: Flight | undefined, { id, flightId, ownerId }: JobEntry<'import'>): void {
+  if (existing ? !existing.everCrewIds.includes(ownerId) : isReservedForOps(flightId)) throw notAssigned();
+  if (isReservedForOps(id))
+    throw new HttpsError('invalid-argument', "An import's id can't hold an underscore.");
+  const earlier = existing?.revisions.filter(
+    ({ revisionId, onlyForId }) => revisionId !== id && (onlyForId ?? existing.ownerId) === ownerId,
+  );
+  if (earlier && earlier.length >= MAX_IMPORTS_PER_PILOT) {
+    throw new Refusal(`A flight takes at most ${MAX_IMPORTS_PER_PILOT} plans from one pilot.`);
+  }
 }
 
 function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string): Promise<Flight> {
   const { db } = backend;
-  const { id: revisionId, flightId } = job;
-  const document = readPlan(xml);
-  const checkedJob = { ...job, header: document.header };
+  const revision = newRevision({ xml, document: readPlan(xml) }, job.flightId, job.id);
+  const checkedJob = { ...job, header: revision.header, facts: factsOf(revision) ?? undefined };
 
   return db.runTransaction(async (transaction) => {
-    const existing = (await transaction.get(flightsIn(db).doc(flightId))).data();
-    if (existing ? !existing.everCrewIds.includes(job.ownerId) : isReservedForOps(flightId))
-      throw notAssigned();
-    if (isReservedForOps(revisionId)) {
-      throw new HttpsError('invalid-argument', "An import's id can't hold an underscore.");
-    }
+    const existing = await readFlight(db, job.flightId, transaction);
+    checkImport(existing, job);
     const isStored = await isJobStored(db, transaction, job);
-    if (existing?.revisions.some((summary) => summary.revisionId === revisionId)) return existing;
+    if (existing?.revisions.some(({ revisionId }) => revisionId === job.id)) return existing;
 
-    await saveRevision(backend, transaction, newRevision({ xml, document }, flightId, revisionId), xml);
+    const imported = existing
+      ? withImport(await withPlanFacts(backend, existing), existing.id, checkedJob)
+      : { ...withImport(null, job.flightId, checkedJob), lastUpdatedUtc: backend.now() };
+    const published = await readFlight(db, opsFlightId(imported), transaction);
+    const joined =
+      published && canJoin(published, imported)
+        ? await saveWithCrew(backend, transaction, published, [imported])
+        : null;
+    const flight = joined?.joinedIds.includes(imported.id)
+      ? joined
+      : saveFlight(backend, transaction, imported);
+
+    await saveRevision(backend, transaction, { ...revision, flightId: flight.id }, xml);
     if (!isStored) transaction.create(uploadsIn(db).doc(job.id), job);
-    const flight = existing
-      ? revisedByImport(existing, checkedJob)
-      : { ...withImport(null, flightId, checkedJob), lastUpdatedUtc: backend.now() };
-    return saveFlight(backend, transaction, flight);
+    return flight;
   });
 }
 
 export function importPlan(backend: Backend): Callable {
   return callableFor(backend, { roles: ['crew'] }, async (data, pilotId) => {
     const { entry, xml } = readRequest(importRequestSchema, data);
-    return { flight: await registerImport(backend, readJobEntry(entry, 'import', pilotId), xml) };
+    const flight = await registerImport(backend, readJobEntry(entry, 'import', pilotId), xml);
+    return { flight: requireSeenBy(flight, pilotId) };
   });
 }

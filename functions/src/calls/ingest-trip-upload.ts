@@ -4,22 +4,23 @@ import { z } from 'zod';
 
 import { tripUploadRequestSchema } from '@/core/api/crew-calls';
 import { idSchema } from '@/core/aviation/codes';
-import type { Instant } from '@/core/aviation/time';
 import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
-import type { SkippedEntry } from '@/core/records/report/counted-entries';
+import { withCloses } from '@/core/records/flight/flight-changes';
+import type { Flight } from '@/core/records/flight/flight-record';
+import type { SkippedEntry } from '@/core/records/report/uploaded-entries';
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
 import { readEach } from '../backend/queries';
 import { holdsOtherEntry, isJobStored, readJobEntry, uploadsIn, type JobEntry } from '../entries/entry-store';
-import { flightsIn, notAssigned, saveFlight } from '../flights/flight-store';
+import { notAssigned, readFlight, requireSeenBy, saveFlight } from '../flights/flight-store';
 
 // Keeps the flight's document small whatever a close carries.
 const MAX_SKIPPED_LISTED = 100;
 
 const labelSchema = z.object({ id: idSchema });
 
-type Receipt = { receivedUtc: Instant; skipped: SkippedEntry[] };
+type Receipt = { flight: Flight; skipped: SkippedEntry[] };
 
 function skip(job: JobEntry<'close'>, data: unknown, reason: string): SkippedEntry {
   return { id: labelSchema.safeParse(data).data?.id ?? null, pilotId: job.ownerId, reason };
@@ -50,7 +51,7 @@ function storeClose(backend: Backend, job: JobEntry<'close'>, carried: unknown[]
   const references = entries.map(({ id }) => uploadsIn(db).doc(id));
 
   return db.runTransaction(async (transaction) => {
-    const flight = (await transaction.get(flightsIn(db).doc(job.flightId))).data();
+    const flight = await readFlight(db, job.flightId, transaction);
     if (!flight) throw new HttpsError('unavailable', "The ground has not received this flight's plan yet.");
     if (!flight.everCrewIds.includes(job.ownerId)) throw notAssigned();
     const [isStored, uploads] = await Promise.all([
@@ -65,12 +66,12 @@ function storeClose(backend: Backend, job: JobEntry<'close'>, carried: unknown[]
     }
     if (!isStored) transaction.create(uploadsIn(db).doc(job.id), job);
 
-    const receivedUtc = flight.receivedUtc ?? backend.now();
-    if (!isStored || !flight.receivedUtc) {
+    let saved: Flight = flight.receivedUtc ? flight : withCloses(flight, [job], backend.now());
+    if (!isStored || saved.receivedUtc !== flight.receivedUtc) {
       const skippedAtClose = [...(flight.skippedAtClose ?? []), ...skipped].slice(0, MAX_SKIPPED_LISTED);
-      saveFlight(backend, transaction, { ...flight, receivedUtc, skippedAtClose });
+      saved = saveFlight(backend, transaction, { ...saved, skippedAtClose });
     }
-    return { receivedUtc, skipped };
+    return { flight: requireSeenBy(saved, job.ownerId), skipped };
   });
 }
 

@@ -8,7 +8,7 @@ import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
 import { companyMinima } from '../briefing/minima-store';
 import { currentOpsNotices } from '../briefing/ops-notice-store';
-import { assign, setCancelled, unassign } from '../ops/crew';
+import { assign, reopen, setCancelled, unassign } from '../ops/crew';
 import { feedHandlers } from '../ops/feed-handlers';
 import { findFlights } from '../ops/find-flights';
 import { setMinima } from '../ops/minima';
@@ -38,6 +38,7 @@ const HANDLERS: Handlers = {
   assign,
   unassign,
   setCancelled,
+  reopen,
   addUser,
   changeUser,
   listUsers,

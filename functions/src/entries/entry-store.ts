@@ -1,24 +1,47 @@
 import { isEqual } from 'es-toolkit';
-import type {
-  CollectionReference,
-  DocumentSnapshot,
-  Firestore,
-  Query,
-  Transaction,
+import {
+  Filter,
+  type CollectionReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import { entrySchema, type Entry, type EntryKind, type EntryOf } from '@/core/records/entries/entry-schema';
+import {
+  entrySchema,
+  readableEntries,
+  type Entry,
+  type EntryKind,
+  type EntryOf,
+} from '@/core/records/entries/entry-schema';
+import type { Flight } from '@/core/records/flight/flight-record';
 
 import { readRequest } from '../backend/access';
+import { dataOf } from '../backend/queries';
 
 export function uploadsIn(db: Firestore): CollectionReference {
   return db.collection('uploads');
 }
 
-// Notes are private, and drawings are large, so they are not even read. isSharedKind decides for the rest.
-export function sharedUploadsIn(db: Firestore): Query {
-  return uploadsIn(db).where('kind', '!=', 'note');
+// By its crew alone, so that an outsider's uploads cost the flight nothing. Only they know a joined import's id.
+export function uploadsFor(db: Firestore, { id, everCrewIds, joinedIds }: Flight): Query {
+  const byCrew = Filter.and(Filter.where('flightId', '==', id), Filter.where('ownerId', 'in', everCrewIds));
+  return uploadsIn(db).where(
+    joinedIds.length > 0 ? Filter.or(byCrew, Filter.where('flightId', 'in', joinedIds)) : byCrew,
+  );
+}
+
+export async function closesOf(db: Firestore, transaction: Transaction, flight: Flight): Promise<Entry[]> {
+  if (flight.everCrewIds.length === 0) return [];
+  const { docs } = await transaction.get(uploadsFor(db, flight).where('kind', '==', 'close'));
+  return readableEntries(dataOf(docs));
+}
+
+// What a pilot signed can run to hundreds of kilobytes, and only their own phone compares it.
+export function withoutSignedItems(entry: Entry): Entry {
+  return entry.kind === 'signOff' ? { ...entry, itemsJson: '' } : entry;
 }
 
 export function holdsOtherEntry(stored: DocumentSnapshot, entry: Entry): boolean {

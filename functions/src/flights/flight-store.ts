@@ -1,10 +1,11 @@
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { flightSeenBy } from '@/core/records/flight/flight-changes';
 import { flightRecordSchema, type Flight } from '@/core/records/flight/flight-record';
 import { migrate } from '@/core/records/flight/migrations';
-import type { SkippedEntry } from '@/core/records/report/counted-entries';
+import type { SkippedEntry } from '@/core/records/report/uploaded-entries';
 
 import type { Backend } from '../backend/backend';
 import { collectionOf } from '../backend/queries';
@@ -33,10 +34,28 @@ export function notAssigned(): HttpsError {
   return new HttpsError('permission-denied', 'This flight is not assigned to you.');
 }
 
+// An import that was joined to a flight of ops' gives that flight.
+export async function readFlight(
+  db: Firestore,
+  flightId: string,
+  transaction?: Transaction,
+): Promise<StoredFlight | undefined> {
+  const reference = flightsIn(db).doc(flightId);
+  const flight = (await (transaction ? transaction.get(reference) : reference.get())).data();
+  return flight?.joinedToId ? readFlight(db, flight.joinedToId, transaction) : flight;
+}
+
 export async function assignedFlight(db: Firestore, flightId: string, pilotId: string): Promise<Flight> {
-  const flight = (await flightsIn(db).doc(flightId).get()).data();
+  const flight = await readFlight(db, flightId);
   if (!flight?.crewIds.includes(pilotId)) throw notAssigned();
   return flight;
+}
+
+// For present and former crew alike
+export function requireSeenBy(flight: Flight | undefined, pilotId: string): Flight {
+  const seen = flight && flightSeenBy(flightRecordSchema.parse(flight), pilotId);
+  if (!seen) throw notAssigned();
+  return seen;
 }
 
 export function requireFlight(flight: StoredFlight | undefined, flightId: string): StoredFlight {
@@ -46,6 +65,13 @@ export function requireFlight(flight: StoredFlight | undefined, flightId: string
 
 export function refuseIfClosed(flight: Flight): void {
   if (flight.receivedUtc) {
-    throw new HttpsError('failed-precondition', `${flight.id} is closed and can no longer be changed.`);
+    throw new HttpsError(
+      'failed-precondition',
+      `${flight.id} is closed and can no longer be changed, unless you reopen it.`,
+    );
   }
+}
+
+export function idAfterJoining(flight: DocumentSnapshot): string {
+  return flight.get('joinedToId') ?? flight.id;
 }

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -8,10 +8,10 @@ import { withFurtherAirfields } from '@/core/readers/plan/airfields';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { Flight, RevisionSummary } from '@/core/records/flight/flight-record';
 import { migrate } from '@/core/records/flight/migrations';
-import { currentRevision, needsRereading, newRevision } from '@/core/records/flight/revisions';
+import { currentRevision, factsOf, needsRereading, newRevision } from '@/core/records/flight/revisions';
 
 import { nullOnFailure, type Backend } from '../backend/backend';
-import { collectionOf, dataOf, readEach } from '../backend/queries';
+import { collectionOf, readEach } from '../backend/queries';
 
 // The places that ops or a flight folder added to those in the plan itself
 const addedPlacesSchema = planDocumentSchema.pick({ airfields: true, firs: true });
@@ -61,12 +61,12 @@ export async function readRevisions(backend: Backend, keys: RevisionKey[]): Prom
     keys.map((key) => revisionReference(backend.db, key)),
   );
 
-  return Promise.all(
-    dataOf(documents).map(async (revision) => {
-      if (!needsRereading(revision)) return revision;
-      return (await nullOnFailure(reread(backend, revision))) ?? revision;
-    }),
-  );
+  const revisions = documents.map(async (document) => {
+    const revision = document.data();
+    if (!revision || !needsRereading(revision)) return revision;
+    return (await nullOnFailure(reread(backend, revision))) ?? revision;
+  });
+  return compact(await Promise.all(revisions.map(nullOnFailure)));
 }
 
 export function revisionKeysOf(
@@ -95,5 +95,24 @@ export async function saveRevision(
   xml: string,
 ): Promise<void> {
   await backend.files.save(xmlPath(revision), Buffer.from(xml));
-  transaction.create(revisionReference(backend.db, revision), revision);
+  transaction.set(revisionReference(backend.db, revision), revision);
+}
+
+// Format 1 did not list these with a flight. A closed flight is left as it was, with its report.
+export async function withPlanFacts(backend: Backend, flight: Flight): Promise<Flight> {
+  if (flight.receivedUtc) return flight;
+  const plans = await readRevisions(
+    backend,
+    revisionKeysOf(
+      flight,
+      flight.revisions.filter(({ facts }) => !facts),
+    ),
+  );
+  return { ...flight, revisions: plans.reduce(withFactsOf, flight.revisions) };
+}
+
+export function withFactsOf(summaries: RevisionSummary[], revision: PlanRevision): RevisionSummary[] {
+  return summaries.map((summary) =>
+    summary.revisionId === revision.revisionId ? { ...summary, facts: factsOf(revision) } : summary,
+  );
 }

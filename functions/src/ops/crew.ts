@@ -1,14 +1,22 @@
-import { difference, isEqual, union } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+
+import { isEqual } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
+import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import type { FlightReceipt } from '@/core/api/ops-answers';
-import type { OpsRequest } from '@/core/api/ops-requests';
+import { MAX_CREW, type OpsRequest } from '@/core/api/ops-requests';
+import { Refusal } from '@/core/aviation/refusal';
+import { countingClose } from '@/core/records/flight/counting';
+import { canJoin, withCrew, withoutCrew } from '@/core/records/flight/flight-changes';
 import type { Flight } from '@/core/records/flight/flight-record';
 
-import { accountByEmail, accountsById, isActiveCrew } from '../backend/accounts';
+import { accountByEmail, accountOf, accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';
-import { flightsIn, refuseIfClosed, requireFlight, saveFlight } from '../flights/flight-store';
+import { closesOf } from '../entries/entry-store';
+import { readFlight, refuseIfClosed, requireFlight } from '../flights/flight-store';
+import { importsOf, saveWithCrew } from '../flights/join-imports';
 
 export async function pilotIdsOf(auth: Auth, emails: string[]): Promise<string[]> {
   const accounts = await Promise.all(emails.map((email) => accountByEmail(auth, email)));
@@ -17,38 +25,49 @@ export async function pilotIdsOf(auth: Auth, emails: string[]): Promise<string[]
   return accounts.map(({ id }) => id);
 }
 
-export function withCrew(flight: Flight, pilotIds: string[]): Flight {
-  return {
-    ...flight,
-    crewIds: union(flight.crewIds, pilotIds),
-    everCrewIds: union(flight.everCrewIds, pilotIds),
-  };
-}
-
 export async function receiptFor(auth: Auth, flight: Flight): Promise<FlightReceipt> {
   const accounts = await accountsById(auth, flight.crewIds);
   const crew = flight.crewIds.map((id) => accounts.get(id)?.email ?? id);
   return { flightId: flight.id, crew, isCancelled: flight.isCancelled };
 }
 
+// Saves nothing when nothing changed and no import is waiting to join.
+export async function saveChange(
+  backend: Backend,
+  transaction: Transaction,
+  existing: Flight | undefined,
+  changed: Flight,
+): Promise<Flight> {
+  if (changed.everCrewIds.length > MAX_CREW)
+    throw new Refusal(`A flight can have had at most ${MAX_CREW} pilots.`);
+  const imports = await importsOf(backend.db, changed, transaction);
+  const isJoining = !changed.receivedUtc && imports.some((imported) => canJoin(changed, imported));
+  if (isEqual(changed, existing) && !isJoining) return changed;
+  return saveWithCrew(backend, transaction, changed, imports);
+}
+
+function whileOpen(change: (flight: Flight) => Flight): (flight: Flight) => Flight {
+  return (flight) => {
+    const changed = change(flight);
+    if (!isEqual(changed, flight)) refuseIfClosed(flight);
+    return changed;
+  };
+}
+
 async function changeFlight(
   backend: Backend,
   flightId: string,
-  change: (flight: Flight) => Flight,
+  change: (flight: Flight, transaction: Transaction) => Flight | Promise<Flight>,
 ): Promise<FlightReceipt> {
-  const flight = await backend.db.runTransaction(async (transaction) => {
-    const existing = requireFlight(
-      (await transaction.get(flightsIn(backend.db).doc(flightId))).data(),
-      flightId,
-    );
-    const changed = change(existing);
-    if (isEqual(changed, existing)) return existing;
-    refuseIfClosed(existing);
-    return saveFlight(backend, transaction, changed);
+  const { db } = backend;
+  const flight = await db.runTransaction(async (transaction) => {
+    const existing = requireFlight(await readFlight(db, flightId, transaction), flightId);
+    return saveChange(backend, transaction, existing, await change(existing, transaction));
   });
   return receiptFor(backend.auth, flight);
 }
 
+// It works on a closed flight too, for a pilot who was taken off and really flew it.
 export async function assign(
   backend: Backend,
   { flightId, crew }: OpsRequest<'assign'>,
@@ -57,22 +76,40 @@ export async function assign(
   return changeFlight(backend, flightId, (flight) => withCrew(flight, pilotIds));
 }
 
-// They stay in everCrewIds, so what they have recorded, or are still to send, counts.
 export async function unassign(
   backend: Backend,
   { flightId, crew }: OpsRequest<'unassign'>,
 ): Promise<FlightReceipt> {
   const accounts = await Promise.all(crew.map((email) => accountByEmail(backend.auth, email)));
   const leavingIds = accounts.map(({ id }) => id);
-  return changeFlight(backend, flightId, (flight) => ({
-    ...flight,
-    crewIds: difference(flight.crewIds, leavingIds),
-  }));
+  return changeFlight(
+    backend,
+    flightId,
+    whileOpen((flight) => withoutCrew(flight, leavingIds, backend.now())),
+  );
 }
 
 export function setCancelled(
   backend: Backend,
   { flightId, isCancelled }: OpsRequest<'setCancelled'>,
 ): Promise<FlightReceipt> {
-  return changeFlight(backend, flightId, (flight) => ({ ...flight, isCancelled }));
+  return changeFlight(
+    backend,
+    flightId,
+    whileOpen((flight) => ({ ...flight, isCancelled })),
+  );
+}
+
+export async function reopen(
+  backend: Backend,
+  { flightId, reason }: OpsRequest<'reopen'>,
+  callerId: string,
+): Promise<FlightReceipt> {
+  const { email: byEmail } = accountOf(await backend.auth.getUser(callerId));
+  const reopening = { id: randomUUID(), reason, byEmail, reopenedUtc: backend.now() };
+  return changeFlight(backend, flightId, async (flight, transaction) => {
+    if (!countingClose(flight, await closesOf(backend.db, transaction, flight)))
+      throw new Refusal(`${flight.id} is not closed.`);
+    return { ...flight, reopenings: [...flight.reopenings, reopening], receivedUtc: null };
+  });
 }

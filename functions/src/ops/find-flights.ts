@@ -5,7 +5,7 @@ import type { OpsRequest } from '@/core/api/ops-requests';
 import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import type { Backend } from '../backend/backend';
-import { flightsIn } from '../flights/flight-store';
+import { flightsIn, idAfterJoining } from '../flights/flight-store';
 
 function daysAfter(instant: Instant, days: number): Instant {
   return minutesAfter(instant, days * 24 * 60);
@@ -36,8 +36,8 @@ function queriesFor(backend: Backend, { flight, from, to }: OpsRequest<'findFlig
 
 export async function findFlights(backend: Backend, request: OpsRequest<'findFlights'>): Promise<string[]> {
   const answers = await Promise.all(
-    queriesFor(backend, request).map((query) => query.select('etdUtc').get()),
+    queriesFor(backend, request).map((query) => query.select('etdUtc', 'joinedToId').get()),
   );
   const flights = answers.flatMap(({ docs }) => docs);
-  return uniq(sortBy(flights, [(flight) => flight.get('etdUtc'), 'id']).map(({ id }) => id));
+  return uniq(sortBy(flights, [(flight) => flight.get('etdUtc'), 'id']).map(idAfterJoining));
 }

@@ -1,13 +1,12 @@
-import { difference, differenceBy, isEqual, isSubset, union } from 'es-toolkit';
+import { difference, differenceBy, isSubset, union } from 'es-toolkit';
 
 import type { PlanOutcome } from '@/core/api/ops-answers';
 import type { Airfield, PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { withFurtherAirfields } from '@/core/readers/plan/airfields';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 import { opsFlightId } from '@/core/records/flight/flight-record';
-import { newRevision } from '@/core/records/flight/revisions';
+import { newRevision, wasComputedBefore } from '@/core/records/flight/revisions';
 
-import { jsonDigest } from '../backend/digest';
 import type { AddedPlaces, StoredRevision } from '../flights/plan-store';
 
 function icaoOf(airfield: Airfield): string {
@@ -30,8 +29,8 @@ function addedPlaces(
   };
 }
 
-function addedCodes({ added }: StoredRevision): string[][] {
-  return [added?.airfields.map(icaoOf) ?? [], added?.firs ?? []].map((codes) => [...codes].sort());
+export function placeCodesOf({ airfields, firs }: StoredRevision): string[] {
+  return [...airfields.map(icaoOf), ...firs];
 }
 
 export function nextRevision(
@@ -48,18 +47,17 @@ export function nextRevision(
     firs: union(isSubset(named.firs, document.firs) ? named.firs : document.firs, added.firs),
     added,
   };
-  return { ...revision, revisionId: jsonDigest([revision.fingerprint, addedCodes(revision)]) };
+  const isSamePlan = current?.fingerprint === revision.fingerprint;
+  // The underscore keeps the id from any that a pilot's import may choose.
+  return { ...revision, revisionId: isSamePlan ? current.revisionId : `plan_${revision.fingerprint}` };
 }
 
 // `earlier` are the flight's revisions, oldest first.
 export function outcomeOf(revision: StoredRevision, earlier: StoredRevision[]): PlanOutcome {
   const current = earlier.at(-1);
   if (!current) return 'created';
-  if (revision.fingerprint === current.fingerprint) {
-    return isEqual(addedCodes(revision), addedCodes(current)) ? 'unchanged' : 'revised';
-  }
-  const { computedUtc } = revision.plan;
-  const isOlder = computedUtc !== null && computedUtc < (current.plan.computedUtc ?? '');
+  if (revision.fingerprint === current.fingerprint) return 'unchanged';
+  const isOlder = wasComputedBefore(revision.plan.computedUtc, current.plan.computedUtc);
   const wasReplaced = earlier.some(({ fingerprint }) => fingerprint === revision.fingerprint);
   return isOlder || wasReplaced ? 'superseded' : 'revised';
 }

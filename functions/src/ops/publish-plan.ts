@@ -1,27 +1,39 @@
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import type { FlightReceipt, PlanReceipt } from '@/core/api/ops-answers';
+import type { PlanReceipt } from '@/core/api/ops-answers';
 import type { OpsRequest } from '@/core/api/ops-requests';
 import type { Airfield } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import { readPlan } from '@/core/readers/plan/read-plan';
+import type { PlanFile } from '@/core/readers/plan/read-plan-file';
+import { withCrew } from '@/core/records/flight/flight-changes';
 import { newFlight, opsFlightId, type Flight } from '@/core/records/flight/flight-record';
-import { currentRevision, needsRereading, revisionsFor, withRevision } from '@/core/records/flight/revisions';
+import {
+  currentRevision,
+  factsOf,
+  needsRereading,
+  revisionsFor,
+  withRevision,
+} from '@/core/records/flight/revisions';
 
 import type { Backend } from '../backend/backend';
 import { faaCodeOf, placeReference } from '../briefing/place-store';
-import { flightsIn, refuseIfClosed, requireFlight, saveFlight } from '../flights/flight-store';
+import { flightsIn, readFlight, refuseIfClosed, requireFlight } from '../flights/flight-store';
+import { importsOf } from '../flights/join-imports';
 import {
   readPlanXml,
   readRevisions,
   revisionKeysOf,
   saveRevision,
+  withFactsOf,
+  withPlanFacts,
+  type AddedPlaces,
   type StoredRevision,
 } from '../flights/plan-store';
-import { pilotIdsOf, receiptFor, withCrew } from './crew';
-import { nextRevision, outcomeOf } from './next-revision';
+import { pilotIdsOf, receiptFor, saveChange } from './crew';
+import { nextRevision, outcomeOf, placeCodesOf } from './next-revision';
 
 function flightWith(revision: StoredRevision, flight: Flight | undefined, now: Instant): Flight {
   const summary = {
@@ -29,6 +41,7 @@ function flightWith(revision: StoredRevision, flight: Flight | undefined, now: I
     issuedUtc: now,
     onlyForId: null,
     header: revision.header,
+    facts: factsOf(revision),
   };
   if (flight) {
     // Revisions are ordered by this time, and two servers' clocks can differ a little.
@@ -46,15 +59,31 @@ function rememberFaaCodes(db: Firestore, transaction: Transaction, airfields: Ai
   }
 }
 
-async function importedCopiesOf({ db, auth }: Backend, flight: Flight): Promise<FlightReceipt[]> {
-  const { docs } = await flightsIn(db)
-    .where('flightNumber', '==', flight.flightNumber)
-    .where('date', '==', flight.date)
-    .get();
-  const copies = docs
-    .map((stored) => stored.data())
-    .filter((other) => other.id !== flight.id && opsFlightId(other) === flight.id && !other.isCancelled);
-  return Promise.all(copies.map((copy) => receiptFor(auth, copy)));
+type Publishing = Pick<PlanReceipt, 'outcome' | 'addedPlaces'> & { flight: Flight; revision: StoredRevision };
+
+// What the plan makes of the flight. It saves nothing.
+async function applyPlan(
+  backend: Backend,
+  existing: Flight | undefined,
+  file: PlanFile,
+  named: AddedPlaces,
+): Promise<Publishing> {
+  const earlier = existing
+    ? await readRevisions(backend, revisionKeysOf(existing, revisionsFor(existing, null)))
+    : [];
+  if (earlier.some(needsRereading)) throw new HttpsError('unavailable', 'An earlier plan could not be read.');
+  const current = earlier.at(-1);
+  const revision = nextRevision(file, named, current);
+  const outcome = outcomeOf(revision, earlier);
+
+  if (!existing || !current || outcome === 'revised') {
+    const flight = flightWith(revision, existing && (await withPlanFacts(backend, existing)), backend.now());
+    return { flight, revision, outcome, addedPlaces: [] };
+  }
+  const addedPlaces =
+    outcome === 'unchanged' ? difference(placeCodesOf(revision), placeCodesOf(current)) : [];
+  const revisions = addedPlaces.length > 0 ? withFactsOf(existing.revisions, revision) : existing.revisions;
+  return { flight: { ...existing, revisions }, revision, outcome, addedPlaces };
 }
 
 export async function publishPlan(
@@ -65,36 +94,31 @@ export async function publishPlan(
   const document = readPlan(xml);
   const pilotIds = await pilotIdsOf(auth, crew);
 
-  const { flight, outcome } = await db.runTransaction(async (transaction) => {
-    const existing = (await transaction.get(flightsIn(db).doc(opsFlightId(document.header)))).data();
-    // A revision's XML never changes, so it needs no lock.
-    const earlier = existing
-      ? await readRevisions(backend, revisionKeysOf(existing, revisionsFor(existing, null)))
-      : [];
-    if (earlier.some(needsRereading))
-      throw new HttpsError('unavailable', 'An earlier plan could not be read.');
-    const revision = nextRevision({ xml, document }, named, earlier.at(-1));
-    const outcome = outcomeOf(revision, earlier);
-    const keepsPlan = existing !== undefined && outcome !== 'revised';
-    const flight = withCrew(keepsPlan ? existing : flightWith(revision, existing, backend.now()), pilotIds);
-    if (isEqual(flight, existing)) return { flight, outcome };
+  const { flight, outcome, addedPlaces } = await db.runTransaction(async (transaction) => {
+    const existing = await readFlight(db, opsFlightId(document.header), transaction);
+    const applied = await applyPlan(backend, existing, { xml, document }, named);
+    const changesPlan = !isEqual(applied.flight, existing);
+    if (changesPlan && existing) refuseIfClosed(existing);
 
-    refuseIfClosed(flight);
-    if (!keepsPlan) {
-      await saveRevision(backend, transaction, revision, xml);
-      rememberFaaCodes(db, transaction, revision.airfields);
+    const saved = await saveChange(backend, transaction, existing, withCrew(applied.flight, pilotIds));
+    if (changesPlan) {
+      await saveRevision(backend, transaction, applied.revision, xml);
+      rememberFaaCodes(db, transaction, applied.revision.airfields);
     }
-    return { flight: saveFlight(backend, transaction, flight), outcome };
+    return { ...applied, flight: saved };
   });
+
+  const copies = await importsOf(db, flight);
   return {
     ...(await receiptFor(auth, flight)),
     outcome,
+    addedPlaces,
     revisionId: currentRevision(flight, null).revisionId,
-    importedCopies: await importedCopiesOf(backend, flight),
+    importedCopies: await Promise.all(copies.map((copy) => receiptFor(auth, copy))),
   };
 }
 
-// A revision never changes, so more airfields or FIRs make a new one from the same XML.
+// More airfields or FIRs are no new revision, so sign-offs stand.
 export async function addPlaces(
   backend: Backend,
   { flightId, ...named }: OpsRequest<'addPlaces'>,

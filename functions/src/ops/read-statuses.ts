@@ -1,7 +1,7 @@
 import { mapValues, pick, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { FlightProgress, PilotProgress } from '@/core/api/ops-answers';
+import { isReadable, type OpsAnswers, type PilotProgress } from '@/core/api/ops-answers';
 import type { OpsRequest } from '@/core/api/ops-requests';
 import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { PART_NAMES } from '@/core/aviation/briefing/parts';
@@ -55,18 +55,20 @@ function progressOf(
 export async function readStatuses(
   backend: Backend,
   { flightIds }: OpsRequest<'readStatuses'>,
-): Promise<FlightProgress[]> {
+): Promise<OpsAnswers['readStatuses']> {
   const { db, auth } = backend;
   const now = backend.now();
   const [flights, notices] = await Promise.all([readFlights(backend, flightIds), currentOpsNotices(db, now)]);
-  const pilotIds = uniq(flights.flatMap(({ flight }) => flight.crewIds));
+  const pilotIds = uniq(flights.filter(isReadable).flatMap(({ flight }) => flight.crewIds));
   const [accounts, marks] = await Promise.all([
     accountsById(auth, pilotIds),
     readMarksOn(db, notices, pilotIds),
   ]);
 
   return flights.map((reported) => {
+    if (!isReadable(reported)) return reported;
     const { flight, report } = reported;
+    const uncounted = report.listedEntries.filter(({ reason }) => reason === 'afterRemoval');
     return {
       ...pick(report, ['flightId', 'flightNumber', 'date', 'depIcao', 'destIcao', 'etdUtc']),
       ...pick(report, ['ofpNumber', 'state', 'isCancelled']),
@@ -78,6 +80,7 @@ export async function readStatuses(
         unreadNotices: unreadBy(id, notices, marks, now),
         ...progressOf(id, reported),
       })),
+      uncountedPilots: uniq(uncounted.map(({ entry }) => entry.ownerName)),
       times: mapValues(report.times, ({ actual }) => actual),
       lastWaypoint: report.navLog.findLast(({ status, ataUtc }) => status === 'recorded' && ataUtc) ?? null,
     };

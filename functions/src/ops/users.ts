@@ -4,6 +4,7 @@ import { HttpsError } from 'firebase-functions/https';
 import type { Account } from '@/core/api/ops-answers';
 import type { OpsRequest } from '@/core/api/ops-requests';
 
+import { sessionsValidFrom } from '../backend/access';
 import { accountByEmail, accountOf } from '../backend/accounts';
 import type { Backend } from '../backend/backend';
 
@@ -34,12 +35,15 @@ export async function changeUser(
   }
 
   // The security rules see only a token, which keeps its role for up to an hour, and this list.
+  // It shuts an account out, except for sign-ins from `admittedFrom` on.
   const formerCrew = db.collection('formerCrew').doc(account.id);
-  await (isDisabled || role !== 'crew' ? formerCrew.set({}) : formerCrew.delete());
+  const isShutOut = isDisabled || role !== 'crew';
+  if (isShutOut) await formerCrew.set({});
   await auth.updateUser(account.id, { disabled: isDisabled, password });
   await auth.setCustomUserClaims(account.id, { role });
   // Otherwise a lost phone would be let in again when the account is.
-  if (isDisabled) await auth.revokeRefreshTokens(account.id);
+  if (isDisabled || password) await auth.revokeRefreshTokens(account.id);
+  if (!isShutOut) await formerCrew.set({ admittedFrom: sessionsValidFrom(await auth.getUser(account.id)) });
   return { ...account, role, isDisabled };
 }
 

@@ -6,6 +6,7 @@ import type { Briefing, OpsNotice } from '@/core/aviation/briefing/briefing-sche
 import { missingPartsOf, type PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
+import { loadChange } from '@/core/review/load-change';
 import type { Changes, Review } from '@/core/review/review-types';
 import { snapshotOf } from '@/core/review/snapshot';
 import { compareSnapshots } from '@/core/review/what-changed';
@@ -33,7 +34,7 @@ export function useSnapshotTaker(): () => string {
   return () => sharedSnapshot(briefing, opsNotices, minima);
 }
 
-function useChanges(since: ChangesSince, before: string | undefined): Changes | null {
+function useChanges(before: string | undefined): Changes | null {
   const takeSnapshot = useSnapshotTaker();
   const review = useReview();
   const missing = missingPartsOf(useBriefingStatus(useOpenFlight().flight.id).parts);
@@ -44,10 +45,14 @@ function useChanges(since: ChangesSince, before: string | undefined): Changes | 
 
 // Null until this pilot has signed.
 export function useChangesSinceSignOff(): Changes | null {
-  return useChanges('signOff', useOwnSignOff()?.itemsJson);
+  const { revision, entries } = useOpenFlight();
+  const signOff = useOwnSignOff();
+  const changes = useChanges(signOff?.itemsJson);
+  const load = signOff && loadChange({ signOff, plan: revision.plan, entries });
+  return changes && load ? { ...changes, items: [load, ...changes.items], hasChanged: true } : changes;
 }
 
 // Null until an update has changed a briefing that the phone already held.
 export function useChangesFromLastUpdate(): Changes | null {
-  return useChanges('update', useEarlierSnapshot().snapshot?.itemsJson);
+  return useChanges(useEarlierSnapshot().snapshot?.itemsJson);
 }

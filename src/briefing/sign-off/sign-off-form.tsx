@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function SignOffForm(): ReactNode {
   const { flight, header, revisionId, entries } = useOpenFlight();
   const basis = signedBasis(revisionId, entries, useBriefingStatus(flight.id).parts);
   const takeSnapshot = useSnapshotTaker();
-  const { record } = useSync();
+  const { record, checkFlight } = useSync();
   const { openPage } = usePageOpener();
   const unread = useOpsNotices().filter(({ isRead }) => !isRead).length;
   const form = useForm({
@@ -42,7 +42,11 @@ export function SignOffForm(): ReactNode {
   const role = useController({ control: form.control, name: 'crewRole' });
   const reviewed = useController({ control: form.control, name: 'isReviewed' });
 
-  function sign({ name, crewRole }: Signature): void {
+  useEffect(() => void checkFlight(flight.id), [checkFlight, flight.id]);
+
+  // What is signed is what was on screen at the tap. If the ground has news, the record refuses it.
+  async function sign({ name, crewRole }: Signature): Promise<void> {
+    await checkFlight(flight.id);
     record(flight.id, { kind: 'signOff', name, crewRole, ...basis, itemsJson: takeSnapshot() });
     showToast('Briefing signed off');
   }

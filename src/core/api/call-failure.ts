@@ -1,5 +1,8 @@
 export const CALL_TIMEOUT_MS = 15_000;
 
+// Tells a session that is over from a call that only lacked its token.
+export const SESSION_ENDED = 'This session has ended. Sign in again.';
+
 // unreachable: no answer came. broken: the server failed, or we could not use its answer. Both are worth
 // another try. mismatch: one side must be updated first. refused: the server said no, and will again.
 // signedOut: the server no longer accepts the session, so nothing can be sent until the next sign-in.

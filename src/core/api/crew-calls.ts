@@ -12,6 +12,7 @@ import { flightRecordSchema } from '@/core/records/flight/flight-record';
 // The requests and answers of the functions that the phone calls.
 
 const MAX_FLIGHTS_PER_CALL = 50;
+export const MAX_CARRIED_ENTRIES = 400;
 
 // The id of a document in `plans`
 export function planDocumentId(flightId: string, revisionId: string): string {
@@ -21,7 +22,7 @@ export function planDocumentId(flightId: string, revisionId: string): string {
 export const planRequestSchema = z.object({ flightId: idSchema, revisionId: idSchema });
 
 // Coverage moves with every run of a feed, so it has its own version and does not drag the items along.
-export const partVersionsSchema = z.object({ items: z.string(), coverage: z.string() });
+export const partVersionsSchema = z.object({ items: z.string().max(1000), coverage: z.string().max(1000) });
 export type PartVersions = z.infer<typeof partVersionsSchema>;
 
 const knownPartsSchema = z.partialRecord(partNameSchema, partVersionsSchema);
@@ -44,14 +45,21 @@ function partAnswerSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<PartAnsw
   return answered.nullable().catch(null);
 }
 
-// The whole crew's entries for a flight, notes excepted. Each is checked by itself on arrival.
-const crewEntriesSchema = z.object({ version: z.string(), entries: z.array(z.unknown()).nullable() });
-export type CrewEntries = z.infer<typeof crewEntriesSchema>;
+// Entries in the order that they reached the ground. Each is checked by itself on arrival.
+const entryPageSchema = z.object({
+  entries: z.array(z.unknown()),
+  // Sent back as `knownEntries`, to get only what came after these
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+const knownEntriesSchema = z.string().max(100).nullable().default(null);
+
+export type EntryPage = z.infer<typeof entryPageSchema>;
 
 export const tripDataRequestSchema = z.object({
   flightId: idSchema,
   known: knownPartsSchema.default({}),
-  knownEntries: z.string().nullable().default(null),
+  knownEntries: knownEntriesSchema,
 });
 export type TripDataRequest = z.infer<typeof tripDataRequestSchema>;
 
@@ -67,28 +75,66 @@ export const tripDataSchema = z.object({
   charts: partAnswerSchema(chartDocSchema),
   opsNotices: partAnswerSchema(opsNoticeSchema),
   minima: partAnswerSchema(minimaSchema),
-  crewEntries: crewEntriesSchema.nullable(),
+  crewEntries: entryPageSchema.nullable(),
 });
 export type TripData = z.infer<typeof tripDataSchema>;
+
+export const listCursorSchema = z.object({ time: instantSchema, id: z.string().max(128) });
+export type ListCursor = z.infer<typeof listCursorSchema>;
+
+// The flights that a pilot is or was on, latest first by one of their times, down to `from`
+export const flightListRequestSchema = z.object({
+  by: z.enum(['etdUtc', 'lastUpdatedUtc']),
+  from: instantSchema.nullable(),
+  after: listCursorSchema.nullable(),
+});
+export type FlightListRequest = z.infer<typeof flightListRequestSchema>;
+
+// `next` is null on the last page. `readUtc` is by the ground's clock.
+export const flightListSchema = z.object({
+  flightIds: z.array(idSchema),
+  next: listCursorSchema.nullable(),
+  readUtc: instantSchema,
+});
+export type FlightListPage = z.infer<typeof flightListSchema>;
 
 export const crewUpdatesRequestSchema = z.object({
   known: knownPartsSchema,
   flights: z
-    .array(z.object({ flightId: idSchema, knownEntries: z.string().nullable() }))
+    .array(
+      z.object({
+        flightId: idSchema,
+        knownUpdatedUtc: instantSchema.nullable().default(null),
+        knownEntries: knownEntriesSchema,
+      }),
+    )
     .max(MAX_FLIGHTS_PER_CALL),
+  // Asks for the pilot's read marks and minima too.
+  own: z.object({ knownEntries: knownEntriesSchema }).nullable().default(null),
 });
+
 export type CrewUpdatesRequest = z.infer<typeof crewUpdatesRequestSchema>;
 
-// What comes with a list refresh. A flight that the caller is not assigned to is left out.
-export const crewUpdatesSchema = tripDataSchema
-  .pick({ opsNotices: true, minima: true })
-  .extend({ crewEntries: z.record(idSchema, crewEntriesSchema) });
+// `flight` is null when the phone has it as it is. For a joined import, it is the flight that it joined.
+const flightUpdateSchema = z.object({ flight: flightRecordSchema.nullable(), crewEntries: entryPageSchema });
+export type FlightUpdate = z.infer<typeof flightUpdateSchema>;
+
+// The flights are in the order asked. One that failed, or that the caller was never on, is null.
+export const crewUpdatesSchema = tripDataSchema.pick({ opsNotices: true, minima: true }).extend({
+  flights: z.array(flightUpdateSchema.nullable().catch(null)),
+  ownEntries: entryPageSchema.nullable(),
+});
+
 export type CrewUpdates = z.infer<typeof crewUpdatesSchema>;
 
 // `entry` is the import entry, whose id is the job's id.
 export const importRequestSchema = z.object({ entry: z.unknown(), xml: z.string() });
-export const importAnswerSchema = z.object({ flight: flightRecordSchema });
+
+// The answer to an import or a close
+export const flightAnswerSchema = z.object({ flight: flightRecordSchema });
 
 // `job` is the close entry, and `entries` that pilot's others for the flight, notes excepted.
-export const tripUploadRequestSchema = z.object({ job: z.unknown(), entries: z.array(z.unknown()) });
-export const tripUploadAnswerSchema = z.object({ receivedUtc: instantSchema });
+export const tripUploadRequestSchema = z.object({
+  job: z.unknown(),
+  entries: z.array(z.unknown()).max(MAX_CARRIED_ENTRIES),
+});

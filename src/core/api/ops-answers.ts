@@ -18,7 +18,9 @@ export type PlanOutcome = 'created' | 'revised' | 'unchanged' | 'superseded';
 export type PlanReceipt = FlightReceipt & {
   outcome: PlanOutcome;
   revisionId: string;
-  // The same flight as pilots imported it for themselves, unless cancelled
+  // Airfields and FIRs that were added to an unchanged plan
+  addedPlaces: string[];
+  // The same flight as pilots who are not on its crew imported it, unless cancelled
   importedCopies: FlightReceipt[];
 };
 
@@ -36,7 +38,15 @@ export type FlightProgress = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' 
     crew: PilotProgress[];
     times: Record<TimeFieldName, Instant | null>;
     lastWaypoint: ReportedWaypoint | null;
+    // Pilots who recorded on the flight after they were taken off it, and so may really have flown it
+    uncountedPilots: string[];
   };
+
+export type UnreadableFlight = { flightId: string; failure: string };
+
+export function isReadable<Read extends object>(read: Read): read is Exclude<Read, UnreadableFlight> {
+  return !('failure' in read);
+}
 
 export type OpsAnswers = FeedAnswers & {
   publishPlan: PlanReceipt;
@@ -49,11 +59,12 @@ export type OpsAnswers = FeedAnswers & {
   assign: FlightReceipt;
   unassign: FlightReceipt;
   setCancelled: FlightReceipt;
+  reopen: FlightReceipt;
   addUser: Account;
   changeUser: Account;
   listUsers: Account[];
   // Flight ids, by scheduled departure
   findFlights: string[];
-  readStatuses: FlightProgress[];
-  readReports: FlightReport[];
+  readStatuses: (FlightProgress | UnreadableFlight)[];
+  readReports: (FlightReport | UnreadableFlight)[];
 };

@@ -6,22 +6,26 @@ import { planDocumentSchema } from '@/core/aviation/plan/plan-schema';
 import { instantSchema } from '@/core/aviation/time';
 import { roleSchema } from '@/core/aviation/user';
 import { minimaPlaceSchema, thresholdsSchema } from '@/core/aviation/weather/minima';
+import { reasonSchema } from '@/core/records/flight/flight-record';
 
+// Present and former together. Firestore takes 30 alternatives in the query for a flight's entries.
+export const MAX_CREW = 20;
 export const MAX_REPORTS_PER_CALL = 90;
 
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email('Give an e-mail address'));
-const passwordSchema = z.string().min(8, 'A password needs at least 8 characters');
+const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('Give an e-mail address'));
+const passwordSchema = z.string().min(8, 'A password needs at least 8 characters').max(200);
 
 const noticeIdSchema = z
   .string()
   .refine((id) => idSchema.safeParse(id).success, 'Use only letters, digits and dashes');
+const crewSchema = z.array(emailSchema).max(MAX_CREW, `A flight has at most ${MAX_CREW} pilots`);
 const placesSchema = planDocumentSchema.pick({ airfields: true, firs: true });
-const crewChangeSchema = z.object({ flightId: idSchema, crew: z.array(emailSchema).min(1) });
+const crewChangeSchema = z.object({ flightId: idSchema, crew: crewSchema.min(1) });
 const flightIdsSchema = z.object({ flightIds: z.array(idSchema).max(MAX_REPORTS_PER_CALL) });
 
 // What ground staff can ask of the runOpsAction function
 export const opsRequestSchemas = {
-  publishPlan: placesSchema.extend({ xml: z.string(), crew: z.array(emailSchema) }),
+  publishPlan: placesSchema.extend({ xml: z.string(), crew: crewSchema }),
   addPlaces: placesSchema.extend({ flightId: idSchema }),
   ...feedRequestSchemas,
   publishOpsNotice: z.object({
@@ -39,6 +43,7 @@ export const opsRequestSchemas = {
   assign: crewChangeSchema,
   unassign: crewChangeSchema,
   setCancelled: z.object({ flightId: idSchema, isCancelled: z.boolean() }),
+  reopen: z.object({ flightId: idSchema, reason: reasonSchema }),
   addUser: z.object({
     email: emailSchema,
     name: z.string().trim().min(1, 'Give a name').max(100, 'Keep a name to 100 characters'),
@@ -54,7 +59,7 @@ export const opsRequestSchemas = {
   listUsers: z.object({}),
   // `flight` is an id or a flight number. With nothing given, the flights of these few days are found.
   findFlights: z.object({
-    flight: z.string().min(1).optional(),
+    flight: z.string().min(1).max(128).optional(),
     from: z.iso.date().optional(),
     to: z.iso.date().optional(),
   }),

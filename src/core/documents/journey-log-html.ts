@@ -46,6 +46,7 @@ function flightFacts(report: FlightReport): Markup {
       ? `${journey.arrivalIcao}, diverted from ${destIcao}`
       : destIcao,
     'Flight plan': planName(report),
+    ...(report.laterPlan && { 'Plan after off-block': planName(report.laterPlan) }),
   });
 }
 
@@ -71,7 +72,7 @@ function remarksSection({ journey: { extraFuelReason, remarks } }: FlightReport)
 function crewSection({ signOffs, closed, receivedUtc }: FlightReport): Markup {
   return section(
     'Sign-off and close',
-    signOffs.map((signOff) => labelled('Briefing signed', describeSignOff(signOff))),
+    signOffs.map((signOff) => labelled(`Briefing signed, ${planName(signOff)}`, describeSignOff(signOff))),
     labelled('Flight closed', closed && `${closed.pilotName} · ${formatDayAndTime(closed.closedUtc)}`),
     labelled('Received by the ground', receivedUtc ? formatDayAndTime(receivedUtc) : 'not yet'),
   );

@@ -18,6 +18,7 @@ import { useNewPlanNotice, useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function DetailBanners(): ReactNode {
   const { flight, state, isReassigned, upload } = useOpenFlight();
+  const reopening = flight.reopenings.at(-1);
 
   return (
     <>
@@ -36,6 +37,7 @@ export function DetailBanners(): ReactNode {
           {isReassigned && (
             <Banner tone="caution" icon="user-x" message="You are no longer on this flight’s crew" />
           )}
+          {reopening && <Banner icon="unlock" message={`Reopened by operations: ${reopening.reason}`} />}
           <NewPlanBanner />
           <ChangeBanners />
           <OldDataBanner />
@@ -47,8 +49,9 @@ export function DetailBanners(): ReactNode {
 
 function NewPlanBanner(): ReactNode {
   const { runOrToast } = useToasts();
-  const { flight, revision } = useOpenFlight();
-  const { isNew, dismiss } = useNewPlanNotice();
+  const openFlight = useOpenFlight();
+  const { flight, revision } = openFlight;
+  const { isNew, dismiss } = useNewPlanNotice(openFlight);
   const { plan } = revision;
 
   function review(): void {

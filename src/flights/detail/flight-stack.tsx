@@ -1,5 +1,5 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { WhatIfDelayProvider } from '@/briefing/late/what-if-delay';
 import { AppStack } from '@/components/app-stack';
@@ -12,6 +12,9 @@ import { useSync } from '@/sync/use-sync';
 export function FlightStack(): ReactNode {
   const { flightId } = useLocalSearchParams<{ flightId: string }>();
   const openFlight = useFlightById(flightId);
+
+  const { watchFlight } = useSync();
+  useEffect(() => watchFlight(flightId), [watchFlight, flightId]);
 
   if (!openFlight) return <MissingFlight />;
   return (

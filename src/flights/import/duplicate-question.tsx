@@ -19,15 +19,31 @@ type DuplicateQuestionProps = {
   onClose: () => void;
 };
 
+function nameOf({ flightNumber, etdUtc }: FlightHeader): string {
+  return `${flightNumber} on ${formatDay(etdUtc)}`;
+}
+
+function whyNotReplaced({ header, state, fileIs }: Duplicate): { title: string; detail: string } | null {
+  const name = nameOf(header);
+  if (state === 'closed') return { title: `${name} is closed`, detail: 'A closed flight can’t be replaced.' };
+  if (fileIs === 'same')
+    return { title: 'You already have this plan', detail: `${name} stays as it is, with all your entries.` };
+  if (fileIs === 'older')
+    return {
+      title: 'This is an older plan',
+      detail: `${name} keeps its newer one. To go back, dispatch must compute the plan again.`,
+    };
+  return null;
+}
+
 export function DuplicateQuestion({
   incoming,
   duplicate,
   onImport,
   onClose,
 }: DuplicateQuestionProps): ReactNode {
-  const { flight, header, revision, state, isSameRoute } = duplicate;
-  const name = `${header.flightNumber} on ${formatDay(header.etdUtc)}`;
-  const isClosed = state === 'closed';
+  const { flight, header, revision, isSameRoute } = duplicate;
+  const refusal = whyNotReplaced(duplicate);
   const replace: ButtonProps = {
     label: 'Replace',
     variant: isSameRoute ? 'filled' : 'soft',
@@ -38,13 +54,12 @@ export function DuplicateQuestion({
 
   return (
     <QuestionSheet
-      title={isClosed ? `${name} is closed` : `Replace ${name}?`}
+      title={refusal?.title ?? `Replace ${nameOf(header)}?`}
       detail={
-        isClosed
-          ? 'A closed flight can’t be replaced.'
-          : 'You already have a flight with this number and date. Replacing its plan keeps all your entries.'
+        refusal?.detail ??
+        'You already have a flight with this number and date. Replacing its plan keeps all your entries.'
       }
-      answers={[...(isSameRoute ? [] : [keepBoth]), ...(isClosed ? [] : [replace])]}
+      answers={[...(isSameRoute ? [] : [keepBoth]), ...(refusal ? [] : [replace])]}
       onClose={onClose}
     >
       <View className="flex-row gap-2">

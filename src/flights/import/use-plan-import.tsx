@@ -34,7 +34,7 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
     if (!file) return;
     checkFileSize(file.sizeBytes);
     const plan = readPlanFile(await file.read());
-    const duplicate = findDuplicate(plan.document.header);
+    const duplicate = findDuplicate(plan);
     if (duplicate) setClash({ plan, duplicate });
     else save(plan, null);
   }

@@ -9,6 +9,7 @@ import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { formatDay, formatTime } from '@/core/aviation/time-format';
 import { KeyWeather } from '@/flights/list/key-weather';
+import { NewsMark } from '@/flights/list/news-mark';
 import { dayOf } from '@/flights/list/roster';
 import { openingSection, sectionLink, type Section } from '@/flights/sections';
 import { StatePill } from '@/flights/state-pill';
@@ -35,6 +36,7 @@ export function CurrentFlightCard({ status }: { status: FlightStatus }): ReactNo
           </View>
           <Icon name="chevron-right" tone="quiet" />
         </View>
+        <NewsMark status={status} />
         <RouteAndTimes status={status} />
         <View className="border-t border-rule pt-3">
           <KeyWeather status={status} />

@@ -11,8 +11,8 @@ import type { Instant } from '@/core/aviation/time';
 import { formatDayFrom } from '@/core/aviation/time-format';
 import { CurrentFlightCard } from '@/flights/list/current-flight-card';
 import { ListBanners } from '@/flights/list/list-banners';
+import { OlderFlightsButton } from '@/flights/list/older-flights-button';
 import {
-  currentFlight,
   dayOf,
   FILTERS,
   openFlightsOfDay,
@@ -23,6 +23,7 @@ import {
 } from '@/flights/list/roster';
 import { RosterRow } from '@/flights/list/roster-row';
 import { UpdateDayButton } from '@/flights/list/update-day-button';
+import { currentFlight } from '@/store/current-flight';
 import type { FlightStatus } from '@/store/flight-status';
 import { useNow } from '@/store/hooks/use-app';
 import { useColours } from '@/theme/scheme';
@@ -97,6 +98,7 @@ export function RosterList({
           progressBackgroundColor={colours.card}
         />
       }
+      ListFooterComponent={<OlderFlightsButton />}
       ListHeaderComponent={
         <View className="gap-2 pb-3">
           <ListBanners />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { formatTime } from '@/core/aviation/time-format';
+import { NewsMark } from '@/flights/list/news-mark';
 import { openingSection, sectionLink } from '@/flights/sections';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
@@ -41,6 +42,7 @@ export function RosterRow({ status }: { status: FlightStatus }): ReactNode {
         <StatePill status={status} />
         <UploadMark upload={upload} />
       </View>
+      <NewsMark status={status} />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { assembleBriefing, type EarlierSnapshot } from '@/store/briefings-store'
 import { usePilotStores, useRow } from '@/store/hooks/contexts';
 import { useServices } from '@/store/hooks/use-app';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { UNFINISHED } from '@/store/part-store';
 
 type BriefingStatus = Omit<UpdateStatus, 'parts'> & { parts: PartStatuses };
 
@@ -44,7 +45,7 @@ export function useIsReadyOffline(): boolean {
   const { charts } = useBriefing();
   return useStore(briefings.updates.state, () => {
     const existing = { ...briefings.known(flight.id), ...company.known() };
-    const hasEveryPart = PART_NAMES.every((name) => name in existing);
+    const hasEveryPart = PART_NAMES.every((name) => existing[name] && existing[name].items !== UNFINISHED);
     return status.briefedRevisionId === revisionId && hasEveryPart && charts.every(chartFiles.has);
   });
 }

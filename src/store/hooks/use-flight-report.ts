@@ -5,7 +5,7 @@ import { usePilot } from '@/store/hooks/use-pilot';
 
 // The open flight's report, on the plans that this pilot flies
 export function useFlightReport(): FlightReport {
-  const { flight, revisions, entries } = useOpenFlight();
+  const { flight, revisions, allEntries } = useOpenFlight();
   const pilot = usePilot();
-  return flightReport({ flight, revisions, entries, pilotId: pilot.id });
+  return flightReport({ flight, revisions, entries: allEntries, pilotId: pilot.id });
 }

@@ -11,8 +11,8 @@ import type { Entry } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
 import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/core/records/entries/personal';
 import { companyItems } from '@/store/company-store';
-import { joinEntries, unsentEntries } from '@/store/entries-store';
-import { useAppStores, usePilotStores, useRow } from '@/store/hooks/contexts';
+import { entriesIn } from '@/store/entries-store';
+import { useAppStores, usePilotStores } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-app';
 import type { SyncJob } from '@/store/outbox-store';
 import type { Table } from '@/store/saved-stores';
@@ -34,12 +34,12 @@ export function useSessionWarning(): SessionWarning | null {
 }
 
 // A flight's or the pilot's own entries, sent and unsent
-export function useEntries(entityId: string): Entry[] {
+export function useEntries(...entityIds: string[]): Entry[] {
   const { entries, outbox } = usePilotStores();
-  const synced = useRow(entries, entityId);
+  const rows = useStore(entries.state);
   return useStore(
     outbox.state,
-    useShallow(({ jobs }) => joinEntries(synced, unsentEntries(jobs, entityId))),
+    useShallow(({ jobs }) => entriesIn(rows, jobs, entityIds)),
   );
 }
 

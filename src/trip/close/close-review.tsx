@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { partition } from 'es-toolkit';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -6,22 +7,51 @@ import { FootBar } from '@/components/foot-bar';
 import { QuestionSheet } from '@/components/question-sheet';
 import { ScrollBody } from '@/components/scroll-body';
 import { useToasts } from '@/components/toasts';
+import { formatCount } from '@/core/aviation/figures';
+import type { ReportFlag } from '@/core/records/report/report-types';
+import { useFlightReport } from '@/store/hooks/use-flight-report';
+import { useSync } from '@/sync/use-sync';
 import { GapRows } from '@/trip/close/gap-rows';
 import { gapsAtClose } from '@/trip/close/log-gaps';
-import { ContradictionBanners } from '@/trip/flag-banners';
+import { DifferenceCards } from '@/trip/difference-cards';
+import { CONTRADICTIONS, FlagBanners } from '@/trip/flag-banners';
 import { JourneyRows } from '@/trip/log/journey-rows';
 import { LogTotals } from '@/trip/log/log-totals';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 import { haptic } from '@/utils/haptics';
 
+// What a pilot can still put right, besides the blanks and the differences
+const SHOWN_FLAGS: ReportFlag['kind'][] = [...CONTRADICTIONS, 'lowArrivalFuel', 'excessDelay'];
+
 export function CloseReview(): ReactNode {
   const { runOrToast } = useToasts();
-  const { header, offBlockPlan, revision, entries, log, record } = useOpenTrip();
+  const { checkFlight } = useSync();
+  const { flags } = useFlightReport();
+  const { flight, header, offBlockPlan, revision, entries, log, record } = useOpenTrip();
   const { show } = useTripRoutes();
   const [isAsking, setIsAsking] = useState(false);
+  const [isChecking, setIsChecking] = useState(false);
+  const [differences, otherFlags] = partition(
+    flags,
+    ({ kind }) => kind === 'disagreement' || kind === 'doubleDelay',
+  );
+  const undecided =
+    differences.length > 0
+      ? ` ${formatCount(differences.length, 'difference')} between the pilots will be listed.`
+      : '';
   const gaps = gapsAtClose(offBlockPlan, revision, entries);
   const blanks = gaps.length > 0 ? ' What is blank stays blank.' : '';
+
+  useEffect(() => void checkFlight(flight.id), [checkFlight, flight.id]);
+
+  // The other pilot's last entries may be on the ground already.
+  async function checkThenAsk(): Promise<void> {
+    setIsChecking(true);
+    await checkFlight(flight.id);
+    setIsChecking(false);
+    setIsAsking(true);
+  }
 
   async function close(): Promise<void> {
     if (await runOrToast(() => record({ kind: 'close' }))) haptic('done');
@@ -35,18 +65,24 @@ export function CloseReview(): ReactNode {
         ) : (
           <Banner icon="clock" message="Closing needs the on-block time" onPress={() => show('log')} />
         )}
-        <ContradictionBanners />
+        <FlagBanners flags={otherFlags.filter(({ kind }) => SHOWN_FLAGS.includes(kind))} />
+        <DifferenceCards />
         <GapRows gaps={gaps} />
         <JourneyRows />
       </ScrollBody>
       <FootBar>
         {/* With no on-block time there is nothing to confirm: the attempt is refused, and says why. */}
-        <Button icon="lock" label="Close flight" onPress={log.onBlockUtc ? () => setIsAsking(true) : close} />
+        <Button
+          icon="lock"
+          label="Close flight"
+          isBusy={isChecking}
+          onPress={log.onBlockUtc ? checkThenAsk : close}
+        />
       </FootBar>
       {isAsking && (
         <QuestionSheet
           title={`Close ${header.flightNumber}?`}
-          detail={`The log goes to the ground and can’t be changed afterwards.${blanks}`}
+          detail={`The log goes to the ground and can’t be changed afterwards.${blanks}${undecided}`}
           answers={[{ label: 'Close and send', onPress: close }]}
           cancelLabel="Not yet"
           onClose={() => setIsAsking(false)}

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { formatCount, minus } from '@/core/aviation/figures';
 import { formatMass } from '@/core/aviation/mass';
-import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import {
   FUEL_FIELD_AT,
@@ -50,7 +50,7 @@ function delaysGap(log: TripLog, offBlockPlan: PlanDocument, entries: readonly E
   return { subject: 'delays', title: 'Delays', detail: `${unexplainedMinutes} min unexplained` };
 }
 
-function navLogGap(newestPlan: PlanDocument, entries: readonly Entry[]): LogGap | null {
+function navLogGap(newestPlan: PlanRevision, entries: readonly Entry[]): LogGap | null {
   const blank = navLogOf(newestPlan, entries).filter((row) => !hasActual(row));
   if (blank.length === 0) return null;
   return {
@@ -63,7 +63,7 @@ function navLogGap(newestPlan: PlanDocument, entries: readonly Entry[]): LogGap 
 // What a pilot may want to fill in before closing. Only the on-block time is required.
 export function gapsAtClose(
   offBlockPlan: PlanDocument,
-  newestPlan: PlanDocument,
+  newestPlan: PlanRevision,
   entries: readonly Entry[],
 ): LogGap[] {
   const log = tripLogOf(entries);

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { formatDayAndTime } from '@/core/aviation/time-format';
+import { isSharedKind } from '@/core/records/entries/entry-kinds';
+import { flightIdsOf } from '@/core/records/flight/flight-record';
+import { jobsFor } from '@/store/entries-store';
 import { useIsOnline } from '@/store/hooks/use-app';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useSessionWarning, useSyncJobs } from '@/store/hooks/use-pilot';
@@ -16,15 +19,14 @@ function whenItGoes(isOnline: boolean, needsSignIn: boolean): string {
 }
 
 export function UploadRow(): ReactNode {
-  const { flight, upload } = useOpenFlight();
+  const { flight } = useOpenFlight();
   const { retry } = useSync();
   const isOnline = useIsOnline();
   const needsSignIn = useSessionWarning()?.kind === 'rejected';
-  const failedJobs = useSyncJobs().filter(
-    ({ entityId, status }) => entityId === flight.id && status === 'failed',
-  );
+  const jobs = jobsFor(useSyncJobs(), flightIdsOf(flight)).filter(({ entry }) => isSharedKind(entry.kind));
+  const failedJobs = jobs.filter(({ status }) => status === 'failed');
 
-  if (upload === 'failed') {
+  if (failedJobs.length > 0) {
     const cause = failedJobs.at(-1)?.failure;
     return (
       <ListRow
@@ -43,7 +45,7 @@ export function UploadRow(): ReactNode {
       />
     );
   }
-  if (upload === 'pending') {
+  if (jobs.length > 0) {
     return <ListRow icon="upload-cloud" title="Upload pending" detail={whenItGoes(isOnline, needsSignIn)} />;
   }
   return (

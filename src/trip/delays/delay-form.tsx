@@ -9,20 +9,20 @@ import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
 import type { BodyOf } from '@/core/records/entries/entry-schema';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
-import { delayAccount, delaysOf } from '@/core/records/trip/delays';
+import { delayAccount, delayBodies, delaysOf } from '@/core/records/trip/delays';
 import { useServices } from '@/store/hooks/use-app';
 import { DelayCodeSheet } from '@/trip/delays/delay-code-sheet';
 import { delayFormSchema } from '@/trip/forms/log-forms';
-import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripAsOpened } from '@/trip/use-open-trip';
 import { haptic } from '@/utils/haptics';
 
 // Adds a delay, or edits the one that the address names.
 export function DelayForm(): ReactNode {
   const { delayId } = useLocalSearchParams<{ delayId?: string }>();
-  const { header, offBlockPlan, entries, log, record } = useOpenTrip();
+  const { header, offBlockPlan, entries, log, record } = useTripAsOpened();
   const services = useServices();
   const delays = delaysOf(entries);
-  const [opened] = useState(delays.find(({ id }) => id === delayId));
+  const opened = delays.find(({ id }) => id === delayId);
   const [isSearching, setIsSearching] = useState(false);
   const form = useForm({
     resolver: zodResolver(delayFormSchema),
@@ -38,7 +38,14 @@ export function DelayForm(): ReactNode {
 
   function save(value: BodyOf<'delay'>['value']): void {
     if (opened && isEqual(value, pick(opened, ['code', 'minutes', 'remark']))) return;
-    record({ kind: 'delay', delayId: opened?.id ?? services.newId(), value });
+    record(...delayBodies(delays, opened?.id ?? services.newId(), value));
+  }
+
+  function excessWarning(value: { minutes: number }): string | null {
+    const after = [...delays.filter((delay) => delay !== opened), value];
+    const { excessMinutes } = delayAccount(after, offBlockPlan.header.etdUtc, log.offBlockUtc);
+    const isWorse = excessMinutes > 0 && value.minutes > (opened?.minutes ?? 0);
+    return isWorse ? `The delays would add up to ${excessMinutes} min more than the flight was late.` : null;
   }
 
   function chooseCode(code: string): void {
@@ -53,6 +60,7 @@ export function DelayForm(): ReactNode {
       subtitle={header.flightNumber}
       form={form}
       saveLabel="Save delay"
+      plausibilityWarning={excessWarning}
       onSave={save}
       deletion={
         opened && { label: 'Delete delay', question: 'Delete this delay?', onDelete: () => save(null) }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormFrame } from '@/components/form-frame';
@@ -12,21 +12,20 @@ import { logFigures } from '@/core/records/trip/trip-comparison';
 import { plannedLog } from '@/core/records/trip/trip-log';
 import { tankWarning, upliftWarning } from '@/trip/forms/fuel-warnings';
 import { fuelTotalsChanges, fuelTotalsFormSchema, type FuelTotals } from '@/trip/forms/log-forms';
-import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripAsOpened } from '@/trip/use-open-trip';
 
 export function FuelTotalsForm(): ReactNode {
-  const { header, log, offBlockPlan, record } = useOpenTrip();
-  const [opened] = useState(log);
+  const { header, log, offBlockPlan, record } = useTripAsOpened();
   const form = useForm({
     resolver: zodResolver(fuelTotalsFormSchema),
-    defaultValues: { upliftKg: massAsTyped(opened.upliftKg), fuelUsedKg: massAsTyped(opened.fuelUsedKg) },
+    defaultValues: { upliftKg: massAsTyped(log.upliftKg), fuelUsedKg: massAsTyped(log.fuelUsedKg) },
   });
   const { gaugeUsedKg } = logFigures(log);
   const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatMass(gaugeUsedKg)}`;
 
   function fuelWarning(saved: FuelTotals): string | null {
-    const upliftKg = saved.upliftKg === opened.upliftKg ? null : saved.upliftKg;
-    const usedKg = saved.fuelUsedKg === opened.fuelUsedKg ? null : saved.fuelUsedKg;
+    const upliftKg = saved.upliftKg === log.upliftKg ? null : saved.upliftKg;
+    const usedKg = saved.fuelUsedKg === log.fuelUsedKg ? null : saved.fuelUsedKg;
     return (
       tankWarning(upliftKg, offBlockPlan.plan.tankCapacityKg) ??
       upliftWarning(upliftKg, log.fobOffBlockKg) ??
@@ -41,7 +40,7 @@ export function FuelTotalsForm(): ReactNode {
       form={form}
       saveLabel="Save"
       plausibilityWarning={fuelWarning}
-      onSave={(saved) => record(...fuelTotalsChanges(opened, saved))}
+      onSave={(saved) => record(...fuelTotalsChanges(log, saved))}
     >
       <FormInput
         control={form.control}
@@ -50,7 +49,7 @@ export function FuelTotalsForm(): ReactNode {
         hint="Enter 0 if no fuel was taken."
         unit={MASS_UNIT}
         isFigure
-        autoFocus={opened.upliftKg === null}
+        autoFocus={log.upliftKg === null}
       />
       <FormInput
         control={form.control}

@@ -1,22 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
 import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
 import { journeyChanges, journeyFormSchema } from '@/trip/forms/log-forms';
-import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripAsOpened } from '@/trip/use-open-trip';
 
 export function JourneyForm(): ReactNode {
-  const { header, offBlockPlan, log, record } = useOpenTrip();
-  const [opened] = useState(log);
+  const { header, offBlockPlan, log, record } = useTripAsOpened();
   const form = useForm({
     resolver: zodResolver(journeyFormSchema),
     defaultValues: {
-      arrivalIcao: opened.arrivalIcao ?? '',
-      extraFuelReason: opened.extraFuelReason ?? '',
-      remarks: opened.remarks ?? '',
+      arrivalIcao: log.arrivalIcao ?? '',
+      extraFuelReason: log.extraFuelReason ?? '',
+      remarks: log.remarks ?? '',
     },
   });
 
@@ -26,7 +25,7 @@ export function JourneyForm(): ReactNode {
       subtitle={header.flightNumber}
       form={form}
       saveLabel="Save"
-      onSave={(saved) => record(...journeyChanges(opened, saved))}
+      onSave={(saved) => record(...journeyChanges(log, saved))}
     >
       <FormInput
         control={form.control}

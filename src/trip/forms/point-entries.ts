@@ -2,13 +2,13 @@ import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { optionalTypedMassSchema } from '@/core/aviation/mass';
-import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, minutesAfter, type Instant } from '@/core/aviation/time';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import { FUEL_FIELD_AT } from '@/core/records/entries/trip-bodies';
 import { navLogOf } from '@/core/records/trip/nav-log';
 import { describeOrderError, timeOrderError } from '@/core/records/trip/time-order';
-import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
+import { isLogPoint, tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
 import {
   likelyDayStart,
   nextTimeOfDay,
@@ -22,26 +22,35 @@ export type OpenedPoint = {
   // What the time field starts with
   startingUtc: Instant | null;
   dayStartUtc: Instant;
+  // The plan that the point is recorded on
+  revisionId: string;
 };
 
-type Trip = { offBlockPlan: PlanDocument; newestPlan: PlanDocument; entries: readonly Entry[] };
+type Trip = {
+  offBlockPlan: PlanRevision;
+  revision: PlanRevision;
+  revisions: PlanRevision[];
+  entries: readonly Entry[];
+};
 
-// A point as its form opens: a waypoint as the NavLog shows it, or else one of the log's four.
+// A point as its form opens: a waypoint as the NavLog shows it, or else one of the log's four, as an airport's row is.
 export function openPoint(
-  { offBlockPlan, newestPlan, entries }: Trip,
+  { offBlockPlan, revision, revisions, entries }: Trip,
   pointKey: string,
   now: Instant,
 ): OpenedPoint | null {
-  const waypoint = navLogOf(newestPlan, entries).find(({ key }) => key === pointKey);
-  const document = waypoint ? newestPlan : offBlockPlan;
+  const row = navLogOf(revision, entries, revisions).find(({ key }) => key === pointKey);
+  const waypoint = row && !isLogPoint(row) ? row : undefined;
+  const document = waypoint ? revision : offBlockPlan;
   const points = tripPoints(document, entries);
-  const point = waypoint ?? points.find(({ id }) => id === pointKey);
+  const point = waypoint ?? points.find(({ id }) => id === (row?.id ?? pointKey));
   if (!point) return null;
 
   // The log's own times are never filled in, or typing the fuel would record off-block early.
   const isOverhead = waypoint?.status === 'next' || waypoint?.status === 'ahead';
   return {
     point,
+    revisionId: waypoint?.revisionId ?? revision.revisionId,
     startingUtc: isOverhead ? cutToMinute(now) : point.actualUtc,
     dayStartUtc: likelyDayStart(points, point, document.header.etdUtc),
   };
@@ -93,22 +102,24 @@ export function inTimeOrder(
 
 export function timeBody({ id }: TripPoint, value: Instant | null, revisionId: string): EntryBody {
   if (typeof id === 'string') return { kind: 'time', field: id, value, revisionId };
-  return { kind: 'waypointTime', ...id, value };
+  return { kind: 'waypointTime', ...id, value, revisionId };
 }
 
 export function redatingBodies(redatings: readonly Redating[], revisionId: string): EntryBody[] {
-  return redatings.map(({ point, toUtc }) => timeBody(point, toUtc, revisionId));
+  return redatings.map(({ point, toUtc }) =>
+    timeBody(point, toUtc, point.timeEntry?.revisionId ?? revisionId),
+  );
 }
 
-function fuelBody({ id }: TripPoint, value: number | null): EntryBody {
+function fuelBody({ id }: TripPoint, value: number | null, revisionId: string): EntryBody {
   if (typeof id === 'string') return { kind: 'fuel', field: FUEL_FIELD_AT[id], value };
-  return { kind: 'waypointFuel', ...id, value };
+  return { kind: 'waypointFuel', ...id, value, revisionId };
 }
 
 // Only what the pilot changed is recorded, so a field left blank never hides the other pilot's figure.
 export function pointChanges(opened: TripPoint, saved: PointActuals, revisionId: string): EntryBody[] {
   return [
     ...(saved.actualUtc === opened.actualUtc ? [] : [timeBody(opened, saved.actualUtc, revisionId)]),
-    ...(saved.actualKg === opened.actualKg ? [] : [fuelBody(opened, saved.actualKg)]),
+    ...(saved.actualKg === opened.actualKg ? [] : [fuelBody(opened, saved.actualKg, revisionId)]),
   ];
 }

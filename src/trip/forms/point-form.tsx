@@ -10,6 +10,7 @@ import { BlankState } from '@/components/states';
 import { massAsTyped } from '@/core/aviation/mass';
 import { tripPoints } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-app';
+import { DifferenceBanners } from '@/trip/flag-banners';
 import { fuelOnBoardWarning } from '@/trip/forms/fuel-warnings';
 import {
   inTimeOrder,
@@ -22,14 +23,15 @@ import {
   type PointActuals,
 } from '@/trip/forms/point-entries';
 import { PointFields } from '@/trip/forms/point-fields';
-import { clockAsTyped, describeRedatings } from '@/trip/forms/typed-time';
-import { useOpenTrip } from '@/trip/use-open-trip';
+import { clockAsTyped, describeRedatings, timeWarning } from '@/trip/forms/typed-time';
+import { useOpenTrip, useTripAsOpened } from '@/trip/use-open-trip';
 import type { PointField } from '@/trip/use-trip-routes';
 import { goBack } from '@/utils/go-back';
 
 function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointField }): ReactNode {
-  const { header, offBlockPlan, revision, revisionId, entries, record } = useOpenTrip();
-  const { point, startingUtc } = opened;
+  const { header, offBlockPlan, revision, entries, record } = useTripAsOpened();
+  const { now } = useServices();
+  const { point, startingUtc, revisionId } = opened;
   const points = tripPoints(revision, entries);
   const schema = pointFormSchema(opened);
   const form = useForm({
@@ -52,7 +54,10 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
 
   function warningsAbout(actuals: PointActuals): string | null {
     const redating = describeRedatings(redatingsOnSave(point, actuals, points));
-    return compact([redating, fuelWarning(actuals)]).join('\n\n') || null;
+    const { actualUtc } = actuals;
+    const unlikely =
+      actualUtc && actualUtc !== point.actualUtc && timeWarning(points, point.key, actualUtc, now());
+    return compact([redating, unlikely, fuelWarning(actuals)]).join('\n\n') || null;
   }
 
   const clearing = {
@@ -72,6 +77,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
       onSave={save}
       deletion={point.timeEntry || point.fuelEntry ? clearing : undefined}
     >
+      <DifferenceBanners about={[point.timeEntry, point.fuelEntry]} />
       <PointFields point={point} form={form} schema={schema} focus={focus} />
     </FormFrame>
   );
@@ -80,10 +86,10 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
 // Records the time and the fuel at one of the log's four points, or over a waypoint.
 export function PointForm(): ReactNode {
   const { pointKey, focus } = useLocalSearchParams<{ pointKey: string; focus: PointField }>();
-  const { offBlockPlan, revision: newestPlan, entries } = useOpenTrip();
+  const trip = useOpenTrip();
   const services = useServices();
-  // Held as it was, so what the other pilot's phone sends meanwhile is not taken for a change made here.
-  const [opened] = useState(() => openPoint({ offBlockPlan, newestPlan, entries }, pointKey, services.now()));
+
+  const [opened] = useState(() => openPoint(trip, pointKey, services.now()));
 
   return opened ? <OpenedPointForm opened={opened} focus={focus} /> : <WaypointGone />;
 }

@@ -2,14 +2,20 @@ import { utc } from '@date-fns/utc';
 import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
-import { minBy } from 'es-toolkit';
+import { difference, minBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { formatCount } from '@/core/aviation/figures';
 import { minutesAfter, minutesBetween, minutesLate, type Instant } from '@/core/aviation/time';
 import { formatFullInstant } from '@/core/aviation/time-format';
-import { areADayApart } from '@/core/records/trip/time-order';
-import type { TripPoint } from '@/core/records/trip/trip-points';
+import { areADayApart, mergedOrderError } from '@/core/records/trip/time-order';
+import { isLogPoint, type TripPoint } from '@/core/records/trip/trip-points';
+import {
+  describeUnlikelyTime,
+  pointTimes,
+  unlikelyTimes,
+  type PointTime,
+} from '@/core/records/trip/unlikely-times';
 
 // Three digits are refused: 105 could be 0105, or 1005 with a digit dropped.
 const CLOCK = /^([01]\d|2[0-3])[:. ]?([0-5]\d)\s*(?:Z|UTC)?$/i;
@@ -67,17 +73,24 @@ export function likelyDayStart(
 export type Redating = { point: TripPoint; fromUtc: Instant; toUtc: Instant };
 
 // A typed time takes its date from the plan, which is wrong for a plan that is flown on another day.
-// Once a new time shows that, the others move by whole days to their own side of it.
+// Once a new time shows that, the others move by whole days to their own side of it. Where that would put
+// them out of order there is no move to offer, and the new time is refused.
 export function redatingsFor(points: readonly TripPoint[], pointKey: string, newUtc: Instant): Redating[] {
   const position = points.findIndex(({ key }) => key === pointKey);
   if (position < 0) return [];
-  return points.flatMap((point, index) => {
+  const redatings = points.flatMap((point, index) => {
     const fromUtc = point.actualUtc;
     if (index === position || fromUtc === null || !areADayApart(fromUtc, newUtc)) return [];
     const daysApart = minutesBetween(fromUtc, newUtc) / minutesInDay;
     const days = index < position ? Math.floor(daysApart) : Math.ceil(daysApart);
     return { point, fromUtc, toUtc: minutesAfter(fromUtc, days * minutesInDay) };
   });
+
+  const moved = points.filter(isLogPoint).map((point) => {
+    if (point.key === pointKey) return [point.key, newUtc];
+    return [point.key, redatings.find((redating) => redating.point === point)?.toUtc ?? point.actualUtc];
+  });
+  return mergedOrderError(Object.fromEntries(moved)) ? [] : redatings;
 }
 
 export function describeRedatings([first, ...others]: readonly Redating[]): string | null {
@@ -85,4 +98,23 @@ export function describeRedatings([first, ...others]: readonly Redating[]): stri
   const recorded = `${first.point.label} is recorded at ${formatFullInstant(first.fromUtc)}`;
   const along = others.length > 0 ? `, and ${formatCount(others.length, 'other time')} with it` : '';
   return `${recorded}, a day or more from this time. Saving moves it to ${formatFullInstant(first.toUtc)}${along}.`;
+}
+
+// What would be unlikely with this time recorded, that is not so already. Null when there is nothing to ask.
+export function timeWarning(
+  points: readonly TripPoint[],
+  pointKey: string,
+  newUtc: Instant,
+  now: Instant,
+): string | null {
+  const redatings = redatingsFor(points, pointKey, newUtc);
+  const before = pointTimes(points);
+  const after = before.map((time) => {
+    const actualUtc =
+      time.key === pointKey ? newUtc : redatings.find(({ point }) => point.key === time.key)?.toUtc;
+    return actualUtc ? { ...time, actualUtc, recordedUtc: now } : time;
+  });
+  const sentences = (times: PointTime[]): string[] =>
+    unlikelyTimes(times).map((time) => `${describeUnlikelyTime(time)}.`);
+  return difference(sentences(after), sentences(before)).join(' ') || null;
 }

@@ -5,7 +5,7 @@ import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { orBlank } from '@/core/aviation/figures';
 import { formatMass } from '@/core/aviation/mass';
-import { latestEntries } from '@/core/records/entries/merge';
+import { standingEntries } from '@/core/records/entries/merge';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import { RecordedBy } from '@/trip/recorded-by';
@@ -13,9 +13,9 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
 export function FuelRows(): ReactNode {
-  const { log, entries, isClosed } = useOpenTrip();
+  const { log, entries, isReadOnly } = useOpenTrip();
   const { openForm } = useTripRoutes();
-  const latest = latestEntries(entries, 'fuel');
+  const latest = standingEntries(entries, 'fuel');
   const rows = [
     { field: 'upliftKg', kg: log.upliftKg, detail: undefined },
     {
@@ -33,7 +33,7 @@ export function FuelRows(): ReactNode {
           title={FUEL_LABELS[field]}
           detail={detail}
           trailing={<AppText variant="figure">{orBlank(kg, formatMass)}</AppText>}
-          onPress={isClosed ? undefined : () => openForm('fuel')}
+          onPress={isReadOnly ? undefined : () => openForm('fuel')}
         >
           {log[field] !== null && <RecordedBy entry={latest.get(field)} />}
         </ListRow>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
-import { entriesOfKind, latestEntries } from '@/core/records/entries/merge';
+import { standingEntries } from '@/core/records/entries/merge';
 import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
 import { isDiverted } from '@/core/records/trip/trip-log';
 import { RecordedBy } from '@/trip/recorded-by';
@@ -11,11 +11,11 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
 export function JourneyRows(): ReactNode {
-  const { log, entries, offBlockPlan, isClosed } = useOpenTrip();
+  const { log, entries, offBlockPlan, isReadOnly } = useOpenTrip();
   const { openForm } = useTripRoutes();
   const { destIcao } = offBlockPlan.header;
-  const remarks = latestEntries(entries, 'remark');
-  const edit = isClosed ? undefined : () => openForm('journey');
+  const remarks = standingEntries(entries, 'remark');
+  const edit = isReadOnly ? undefined : () => openForm('journey');
 
   return (
     <>
@@ -30,7 +30,9 @@ export function JourneyRows(): ReactNode {
           }
           onPress={edit}
         >
-          {log.arrivalIcao !== null && <RecordedBy entry={entriesOfKind(entries, 'arrival').at(-1)} />}
+          {log.arrivalIcao !== null && (
+            <RecordedBy entry={standingEntries(entries, 'arrival').get('arrivalIcao')} />
+          )}
         </ListRow>
         {(['extraFuelReason', 'remarks'] as const).map((field) => (
           <ListRow key={field} title={JOURNEY_LABELS[field]} detail={log[field] ?? 'None'} onPress={edit}>

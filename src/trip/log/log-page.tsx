@@ -3,9 +3,9 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
-import { checkFuel } from '@/core/aviation/fuel/fuel-check';
-import { fuelTargets } from '@/core/records/trip/fuel-checks';
+import { checkFuelAt, fuelTargets } from '@/core/records/trip/fuel-checks';
 import { logPoints } from '@/core/records/trip/trip-points';
+import { DifferenceCards } from '@/trip/difference-cards';
 import { ContradictionBanners } from '@/trip/flag-banners';
 import { FuelRows } from '@/trip/log/fuel-rows';
 import { JourneyRows } from '@/trip/log/journey-rows';
@@ -17,12 +17,12 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 const ROOM_ABOVE_DUE_CARD = 40;
 
 export function LogPage(): ReactNode {
-  const { offBlockPlan, revision, entries, log, isClosed } = useOpenTrip();
+  const { offBlockPlan, revision, entries, log, isReadOnly } = useOpenTrip();
   const padding = useListPadding();
   const scroller = useRef<ScrollView>(null);
   const points = logPoints(offBlockPlan, entries);
-  const fuelChecks = logPoints(revision, entries).map((point) => checkFuel(point, fuelTargets(revision)));
-  const dueIndex = isClosed ? null : points.findLastIndex(({ actualUtc }) => actualUtc) + 1;
+  const fuelChecks = logPoints(revision, entries).map((point) => checkFuelAt(point, fuelTargets(revision)));
+  const dueIndex = isReadOnly ? null : points.findLastIndex(({ actualUtc }) => actualUtc) + 1;
   // The page moves only as it opens. Moving after a stamp would put the next button under a second tap.
   const indexToShow = useRef(dueIndex);
 
@@ -43,12 +43,13 @@ export function LogPage(): ReactNode {
             point={point}
             fuelCheck={fuelChecks[index]}
             isDue={index === dueIndex}
-            isReadOnly={isClosed}
+            isReadOnly={isReadOnly}
           />
         </View>
       ))}
       <LogTotals log={log} />
       <ContradictionBanners />
+      <DifferenceCards kinds={['time', 'fuel', 'arrival', 'remark']} />
       <SectionLabel>Fuel</SectionLabel>
       <FuelRows />
       <JourneyRows />

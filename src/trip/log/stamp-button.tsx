@@ -8,7 +8,7 @@ import { tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-app';
 import { usePilot } from '@/store/hooks/use-pilot';
 import { redatingBodies, timeBody } from '@/trip/forms/point-entries';
-import { redatingsFor } from '@/trip/forms/typed-time';
+import { redatingsFor, timeWarning } from '@/trip/forms/typed-time';
 import { stampQuestion, type Stamp } from '@/trip/log/stamp-question';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { haptic } from '@/utils/haptics';
@@ -31,8 +31,14 @@ export function StampButton({ point, isDue }: { point: TripPoint; isDue: boolean
   function press(): void {
     const pressedUtc = cutToMinute(services.now());
     if (pressedUtc === point.actualUtc) return;
-    const redatings = redatingsFor(tripPoints(revision, entries), point.key, pressedUtc);
-    const stamp = { point, pressedUtc, redatings };
+    const points = tripPoints(revision, entries);
+    const redatings = redatingsFor(points, point.key, pressedUtc);
+    const stamp = {
+      point,
+      pressedUtc,
+      redatings,
+      warning: timeWarning(points, point.key, pressedUtc, pressedUtc),
+    };
     if (stampQuestion(stamp, pilot.id)) setAsked(stamp);
     else void save(stamp);
   }

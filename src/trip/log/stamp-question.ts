@@ -5,25 +5,32 @@ import { formatDayAndTime, formatSpan, formatTime } from '@/core/aviation/time-f
 import type { TripPoint } from '@/core/records/trip/trip-points';
 import { describeRedatings, MOST_MINUTES_EARLY, type Redating } from '@/trip/forms/typed-time';
 
-export type Stamp = { point: TripPoint; pressedUtc: Instant; redatings: Redating[] };
+export type Stamp = { point: TripPoint; pressedUtc: Instant; redatings: Redating[]; warning: string | null };
 
 type StampQuestion = { title: string; detail: string; stampLabel: string; cancelLabel: string };
 
-function replaceQuestion({ point, pressedUtc, redatings }: Stamp, pilotId: string): StampQuestion | null {
+function replaceQuestion(
+  { point, pressedUtc, redatings, warning }: Stamp,
+  pilotId: string,
+): StampQuestion | null {
   const { label, actualUtc, timeEntry } = point;
   if (!actualUtc || !timeEntry) return null;
   const author = timeEntry.ownerId === pilotId ? 'You' : timeEntry.ownerName;
   return {
     title: `Replace the ${label.toLowerCase()} time?`,
-    detail: compact([`${author} recorded ${formatTime(actualUtc)}.`, describeRedatings(redatings)]).join(' '),
+    detail: compact([
+      `${author} recorded ${formatTime(actualUtc)}.`,
+      describeRedatings(redatings),
+      warning,
+    ]).join(' '),
     stampLabel: `Replace with ${formatTime(pressedUtc)}`,
     cancelLabel: `Keep ${formatTime(actualUtc)}`,
   };
 }
 
-function redateQuestion({ redatings }: Stamp): StampQuestion | null {
-  const detail = describeRedatings(redatings);
-  if (!detail) return null;
+function redateQuestion({ redatings, warning }: Stamp): StampQuestion | null {
+  if (redatings.length === 0) return null;
+  const detail = compact([describeRedatings(redatings), warning]).join(' ');
   return { title: 'Move the log to today?', detail, stampLabel: 'Move and save', cancelLabel: 'Cancel' };
 }
 
@@ -40,7 +47,22 @@ function wrongFlightQuestion({ point: { id, plannedUtc }, pressedUtc }: Stamp): 
   };
 }
 
+function unlikelyQuestion({ pressedUtc, warning }: Stamp): StampQuestion | null {
+  if (!warning) return null;
+  return {
+    title: 'Check this time',
+    detail: warning,
+    stampLabel: `Record ${formatTime(pressedUtc)} anyway`,
+    cancelLabel: 'Cancel',
+  };
+}
+
 // What to ask before "Set current time" records, or null when one tap is enough.
 export function stampQuestion(stamp: Stamp, pilotId: string): StampQuestion | null {
-  return replaceQuestion(stamp, pilotId) ?? redateQuestion(stamp) ?? wrongFlightQuestion(stamp);
+  return (
+    replaceQuestion(stamp, pilotId) ??
+    redateQuestion(stamp) ??
+    wrongFlightQuestion(stamp) ??
+    unlikelyQuestion(stamp)
+  );
 }

@@ -17,11 +17,11 @@ const NEXT_ROW_POSITION = 0.8;
 const FORM_CLOSING_MS = 250;
 
 export function NavLogPage(): ReactNode {
-  const { revision, entries, isClosed } = useOpenTrip();
+  const { revision, revisions, entries, isReadOnly } = useOpenTrip();
   const { editPoint } = useTripRoutes();
   const padding = useListPadding();
   const list = useRef<FlashListRef<NavLogRow>>(null);
-  const rows = navLogOf(revision, entries);
+  const rows = navLogOf(revision, entries, revisions);
   const nextIndex = rows.findIndex(({ status }) => status === 'next');
   const [firstShownIndex] = useState(Math.max(nextIndex, 0));
   const followedIndex = useRef(nextIndex);
@@ -57,7 +57,7 @@ export function NavLogPage(): ReactNode {
           <WaypointRow
             row={item}
             isLast={index === rows.length - 1}
-            onEdit={isClosed ? undefined : editPoint}
+            onEdit={isReadOnly ? undefined : editPoint}
           />
         )}
       />

@@ -30,7 +30,7 @@ function tableRow({ shortLabel, planned, actual, difference }: ReportRow): Table
 }
 
 export function SummaryPage(): ReactNode {
-  const { offBlockPlan, revisionId, isClosed } = useOpenTrip();
+  const { offBlockPlan, revisionId, isClosed, isReadOnly } = useOpenTrip();
   const report = useFlightReport();
   const { openForm } = useTripRoutes();
 
@@ -53,7 +53,7 @@ export function SummaryPage(): ReactNode {
           rows={fuelRows(report, 'narrow').map(tableRow)}
         />
       </ScrollBody>
-      {!isClosed && (
+      {!isReadOnly && (
         <FootBar>
           <Button icon="sliders" label="Recalculate" onPress={() => openForm('recalculate')} />
         </FootBar>

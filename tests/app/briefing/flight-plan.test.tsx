@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { planXml } from '../../../dev/demo/plan-xml';
 import { press, see } from '../../support/app';
-import { at, openBriefing } from '../../support/briefed-flight';
+import { openBriefing } from '../../support/briefed-flight';
+import { at } from '../../support/trip-entries';
 import { publishPlan, resetGround } from '../../support/ground';
 
 import {

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { planXml } from '../../../dev/demo/plan-xml';
 import { press, see, type, updateData } from '../../support/app';
-import { at, openBriefing, publishFineDay } from '../../support/briefed-flight';
+import { openBriefing, publishFineDay } from '../../support/briefed-flight';
+import { at } from '../../support/trip-entries';
 import { publishPlan } from '../../support/ground';
 
 let app;

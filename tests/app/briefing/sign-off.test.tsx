@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { planXml } from '../../../dev/demo/plan-xml';
 import { press, see, type, updateData } from '../../support/app';
-import { at, openBriefing, openUpdatedBriefing, publishFineDay, signOff } from '../../support/briefed-flight';
+import { openBriefing, openUpdatedBriefing, publishFineDay, signOff } from '../../support/briefed-flight';
+import { at } from '../../support/trip-entries';
 import { damageWeather, publishOpsNotice, publishPlan, storedDocuments } from '../../support/ground';
 import { CAPTAIN, FIRST_OFFICER } from '../../support/people';
 

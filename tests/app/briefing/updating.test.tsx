@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { press, see, type, updateData } from '../../support/app';
 import {
-  at,
   metar,
   openBriefing,
   openUpdatedBriefing,
@@ -11,6 +10,7 @@ import {
   runwayClosure,
   signOff,
 } from '../../support/briefed-flight';
+import { at } from '../../support/trip-entries';
 import { addChart, damageWeather, publishOpsNotice } from '../../support/ground';
 import { printedSections } from '../../support/pdfs';
 import { givePicturesSize } from '../../support/pictures';

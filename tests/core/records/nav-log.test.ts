@@ -140,6 +140,14 @@ describe('after a reroute', () => {
     });
   });
 
+  test('still compares a flown waypoint with the plan that it was flown on', () => {
+    const [first] = navLogOf(rerouted, recorded({ ...fuelOver('ALDER', 7000), revisionId: 'ofp-1' }), [
+      plan,
+      rerouted,
+    ]);
+    expect(first.fuelCheck).toMatchObject({ differenceKg: -2800, shortOf: { level: 'caution' } });
+  });
+
   test('drops an unmatched actual once it is cleared', () => {
     expect(rowsOf(rerouted, fuelOver('ALDER', 9700), fuelOver('ALDER', null))).not.toHaveProperty('ALDER');
   });

@@ -37,3 +37,11 @@ test('leaves a flight with no fuel figures out of the fuel against plan', () => 
 
   expect(totals.fuelUsed).toEqual({ flights: 1, plannedKg: 8200, actualKg: 8300, differenceKg: 100 });
 });
+
+test('does not count an air return as fuel saved', () => {
+  const airReturn = [fuel('fuelUsedKg', 1500), { kind: 'arrival', value: 'EGPH' }];
+  expect(totalsOf([fuel('fuelUsedKg', 8300)], airReturn).fuelUsed).toMatchObject({
+    flights: 1,
+    differenceKg: 100,
+  });
+});

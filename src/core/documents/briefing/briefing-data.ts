@@ -12,6 +12,8 @@ export type ReviewResults = { review: Review; attention: AttentionItem[]; hasCha
 // All that goes into a briefing PDF
 export type BriefingPdfData = ReviewResults & {
   revision: PlanRevision;
+  // With the earlier plans that were signed or flown
+  revisions: PlanRevision[];
   entries: Entry[];
   parts: PartStatuses;
   charts: ChartDoc[];

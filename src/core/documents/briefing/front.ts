@@ -5,6 +5,7 @@ import { caution, facts, flag, paragraph, section, table, warning } from '@/core
 import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { entriesOfKind } from '@/core/records/entries/merge';
 import { crewSignOffs } from '@/core/records/flight/sign-off';
 import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
 
@@ -46,19 +47,38 @@ function partsLine(state: string, names: PartName[]): Content {
   return labels && markup`<p><small>${state} when signed: ${labels}</small></p>`;
 }
 
-function signature({ name, crewRole, madeUtc, staleParts, missingParts }: EntryOf<'signOff'>): Content {
+function signature(
+  { name, crewRole, madeUtc, staleParts, missingParts }: EntryOf<'signOff'>,
+  forPlan: string,
+): Content {
   return [
-    paragraph(markup`Signed ${formatFullInstant(madeUtc)} by <b>${name}</b>, ${crewRole}`),
+    paragraph(markup`Signed ${formatFullInstant(madeUtc)} by <b>${name}</b>, ${crewRole}, for ${forPlan}`),
     partsLine('Stale', staleParts),
     partsLine('Not received', missingParts),
   ];
 }
 
-export function signOffSection({ entries, revision, hasChangedSinceSignOff }: BriefingPdfData): Markup {
-  const signOffs = crewSignOffs(entries, revision.revisionId);
+export function signOffSection({
+  entries,
+  revision,
+  revisions,
+  hasChangedSinceSignOff,
+}: BriefingPdfData): Markup {
+  const signOffs = entriesOfKind(entries, 'signOff');
+  const isPlanSigned = crewSignOffs(entries, revision.revisionId).length > 0;
+
+  function planSignedIn({ revisionId }: EntryOf<'signOff'>): string {
+    const signed = revisions.find((candidate) => candidate.revisionId === revisionId);
+    return signed ? planName(signed.plan) : 'another plan';
+  }
+
   return section(
     'Sign-off',
-    signOffs.length > 0 ? signOffs.map(signature) : paragraph('Not signed.'),
+    signOffs.map((signOff) => signature(signOff, planSignedIn(signOff))),
+    signOffs.length === 0 && paragraph('Not signed.'),
+    signOffs.length > 0 &&
+      !isPlanSigned &&
+      caution(`This briefing is for a later plan, ${planName(revision.plan)}, which has no sign-off.`),
     hasChangedSinceSignOff && caution('Data changed since sign-off'),
   );
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { partNameSchema } from '@/core/aviation/briefing/parts';
+import { PART_NAMES, partNameSchema } from '@/core/aviation/briefing/parts';
 import { idSchema } from '@/core/aviation/codes';
 import { kgSchema } from '@/core/aviation/mass';
 import { minimaPlaceSchema, thresholdsSchema } from '@/core/aviation/weather/minima';
@@ -30,9 +30,9 @@ export const briefingBodySchemas = [
     revisionId: idSchema,
     ...signatureFields,
     recalcId: idSchema.nullable(),
-    staleParts: z.array(partNameSchema),
-    missingParts: z.array(partNameSchema),
+    staleParts: z.array(partNameSchema).max(PART_NAMES.length),
+    missingParts: z.array(partNameSchema).max(PART_NAMES.length),
     // The version of each item signed. There can be thousands, so they stay text until compared.
-    itemsJson: z.string(),
+    itemsJson: z.string().max(1_000_000, 'This briefing has too many items to sign. Tell operations.'),
   }),
 ] as const;

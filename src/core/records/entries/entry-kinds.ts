@@ -1,33 +1,31 @@
-import type { Entry, EntryKind, EntryOf } from '@/core/records/entries/entry-schema';
+import type { BodyOf, EntryKind } from '@/core/records/entries/entry-schema';
 import { waypointKey } from '@/core/records/entries/trip-bodies';
 
 type KindRules<Kind extends EntryKind> = {
   // Goes to the rest of the crew and into the report
   isShared: boolean;
-  // Names the field or record that an entry sets. Of the entries with one key, one counts.
-  mergeKey: (entry: EntryOf<Kind>) => string;
+  // Names the field or record that an entry sets. Null for a kind whose entries each stand alone.
+  mergeKey: ((body: BodyOf<Kind>) => string) | null;
+  // For two entries made unaware of each other. Left out, the later shows and the other is a difference.
+  whenUnaware?: 'mergeEdits' | 'keepBoth';
 };
-
-function eachCounts({ id }: Entry): string {
-  return id;
-}
 
 // A new kind does not compile until it has a row here, in entry-wording.ts and in entry-checks.ts.
 const KINDS: { [Kind in EntryKind]: KindRules<Kind> } = {
-  import: { isShared: true, mergeKey: eachCounts },
+  import: { isShared: true, mergeKey: null },
   readMark: { isShared: false, mergeKey: ({ noticeId, version }) => `${noticeId}/${version}` },
   minima: { isShared: false, mergeKey: ({ icao }) => icao },
-  recalc: { isShared: true, mergeKey: eachCounts },
-  signOff: { isShared: true, mergeKey: eachCounts },
+  recalc: { isShared: true, mergeKey: ({ revisionId }) => revisionId },
+  signOff: { isShared: true, mergeKey: null },
   time: { isShared: true, mergeKey: ({ field }) => field },
   fuel: { isShared: true, mergeKey: ({ field }) => field },
   waypointTime: { isShared: true, mergeKey: waypointKey },
   waypointFuel: { isShared: true, mergeKey: waypointKey },
-  delay: { isShared: true, mergeKey: ({ delayId }) => delayId },
+  delay: { isShared: true, mergeKey: ({ delayId }) => delayId, whenUnaware: 'mergeEdits' },
   arrival: { isShared: true, mergeKey: () => 'arrivalIcao' },
   remark: { isShared: true, mergeKey: ({ field }) => field },
-  close: { isShared: true, mergeKey: eachCounts },
-  note: { isShared: false, mergeKey: ({ noteId }) => noteId },
+  close: { isShared: true, mergeKey: null },
+  note: { isShared: false, mergeKey: ({ noteId }) => noteId, whenUnaware: 'keepBoth' },
 };
 
 // A kind that this version does not know may be private, so it is not shared.
@@ -35,6 +33,10 @@ export function isSharedKind(kind: unknown): boolean {
   return Object.entries(KINDS).some(([name, { isShared }]) => name === kind && isShared);
 }
 
-export function mergeKeyOf<Kind extends EntryKind>(entry: EntryOf<Kind> & { kind: Kind }): string {
-  return KINDS[entry.kind as Kind].mergeKey(entry);
+export function mergeKeyOf<Kind extends EntryKind>(body: BodyOf<Kind> & { kind: Kind }): string | null {
+  return KINDS[body.kind as Kind].mergeKey?.(body) ?? null;
+}
+
+export function whenUnaware(kind: EntryKind): KindRules<EntryKind>['whenUnaware'] {
+  return KINDS[kind].whenUnaware;
 }

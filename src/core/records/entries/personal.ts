@@ -2,7 +2,7 @@ import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import type { Instant } from '@/core/aviation/time';
 import { ANY_AIRFIELD, DEFAULT_MINIMA, type Minima } from '@/core/aviation/weather/minima';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { latestEntries } from '@/core/records/entries/merge';
+import { standingEntries } from '@/core/records/entries/merge';
 
 export type MarkedOpsNotice = OpsNotice & { isRead: boolean };
 
@@ -12,7 +12,7 @@ export function opsNoticesInForce(
   ownEntries: readonly Entry[],
   now: Instant,
 ): MarkedOpsNotice[] {
-  const marks = latestEntries(ownEntries, 'readMark');
+  const marks = standingEntries(ownEntries, 'readMark');
   return notices
     .filter(({ expiresUtc }) => expiresUtc === null || expiresUtc > now)
     .map((notice) => ({ ...notice, isRead: marks.get(`${notice.id}/${notice.version}`)?.isRead ?? false }));
@@ -21,8 +21,8 @@ export function opsNoticesInForce(
 // The company's minima, which always cover every airfield, then the pilot's overrides.
 export function minimaInUse(company: readonly Minima[], ownEntries: readonly Entry[]): Minima[] {
   const defaults = company.some(({ icao }) => icao === ANY_AIRFIELD) ? [] : [DEFAULT_MINIMA];
-  const overrides = [...latestEntries(ownEntries, 'minima').values()].flatMap(({ icao, value }): Minima[] =>
-    value ? [{ ...value, scope: 'user', icao }] : [],
+  const overrides = [...standingEntries(ownEntries, 'minima').values()].flatMap(
+    ({ icao, value }): Minima[] => (value ? [{ ...value, scope: 'user', icao }] : []),
   );
   return [...defaults, ...company, ...overrides];
 }

@@ -57,8 +57,16 @@ export const delaySchema = z.object({
   remark: remarkSchema,
 });
 
-// Named by ident and occurrence, so an actual stays with its waypoint when the plan is replaced.
-const waypointId = { ident: z.string().min(1), occurrence: z.int().min(1) };
+const overWaypoint = {
+  // Named by ident and occurrence, so an actual stays with its waypoint when the plan is replaced.
+  ident: z.string().min(1).max(200),
+  occurrence: z.int().min(1).max(10_000),
+  // The plan that it was flown on
+  revisionId: idSchema.optional(),
+};
+
+export const MAX_SEEN_IDS = 500;
+const seenIdsSchema = z.array(idSchema).max(MAX_SEEN_IDS).optional();
 
 // A null value clears the field or deletes the record.
 export const tripBodySchemas = [
@@ -70,16 +78,28 @@ export const tripBodySchemas = [
     revisionId: idSchema,
   }),
   z.object({ kind: z.literal('fuel'), field: z.enum(FUEL_FIELDS), value: kgSchema.nullable() }),
-  z.object({ kind: z.literal('waypointTime'), ...waypointId, value: instantSchema.nullable() }),
-  z.object({ kind: z.literal('waypointFuel'), ...waypointId, value: kgSchema.nullable() }),
-  z.object({ kind: z.literal('delay'), delayId: idSchema, value: delaySchema.nullable() }),
+  z.object({ kind: z.literal('waypointTime'), ...overWaypoint, value: instantSchema.nullable() }),
+  z.object({ kind: z.literal('waypointFuel'), ...overWaypoint, value: kgSchema.nullable() }),
+  z.object({
+    kind: z.literal('delay'),
+    delayId: idSchema,
+    value: delaySchema.nullable(),
+    // The other delays that the pilot could see, and so did not mean to record again
+    seenDelayIds: seenIdsSchema,
+  }),
   z.object({ kind: z.literal('arrival'), value: icaoSchema.nullable() }),
   z.object({
     kind: z.literal('remark'),
     field: z.enum(['extraFuelReason', 'remarks']),
     value: remarkSchema.nullable(),
   }),
-  z.object({ kind: z.literal('close') }),
+  z.object({
+    kind: z.literal('close'),
+    // The last reopening that the phone knew of
+    reopeningId: idSchema.nullable().optional(),
+    // Entries that the pilot had seen, although their clock puts them after the close
+    seenIds: seenIdsSchema,
+  }),
 ] as const;
 
 export type WaypointId = { ident: string; occurrence: number };

@@ -5,6 +5,9 @@ import {
   type Entry,
   type EntryKind,
 } from '@/core/records/entries/entry-schema';
+import type { Flight } from '@/core/records/flight/flight-record';
+import { savedRecalcs } from '@/core/records/flight/recalculations';
+import { currentRevision } from '@/core/records/flight/revisions';
 import { signOffBy } from '@/core/records/flight/sign-off';
 import { describeOrderError, timeOrderError } from '@/core/records/trip/time-order';
 import { tripLogOf } from '@/core/records/trip/trip-log';
@@ -12,14 +15,21 @@ import { tripLogOf } from '@/core/records/trip/trip-log';
 type Circumstances = {
   pilotId: string;
   entries: readonly Entry[];
+  // Null for the pilot's own entries
+  flight: Flight | null;
   isClosed: boolean;
   countUnreadNotices: () => number;
 };
 
 function signOffError(
-  { revisionId }: BodyOf<'signOff'>,
-  { pilotId, entries, countUnreadNotices }: Circumstances,
+  { revisionId, recalcId }: BodyOf<'signOff'>,
+  { pilotId, flight, entries, countUnreadNotices }: Circumstances,
 ): string | null {
+  if (flight?.isCancelled) return 'Operations have cancelled this flight.';
+  if (flight && currentRevision(flight, pilotId).revisionId !== revisionId)
+    return 'A new flight plan has come. Review it, then sign off.';
+  if ((savedRecalcs(entries, revisionId)[0]?.id ?? null) !== recalcId)
+    return 'The load has been recalculated. Review it, then sign off.';
   if (signOffBy(entries, pilotId, revisionId)) return 'You have already signed this briefing.';
   const unread = countUnreadNotices();
   if (unread === 0) return null;
@@ -62,7 +72,11 @@ export function entryError<Kind extends EntryKind>(
 ): string | null {
   const issue = entryBodySchema.safeParse(body).error?.issues[0];
   if (issue) return issue.message;
-  if (circumstances.isClosed && body.kind !== 'note')
-    return 'This flight is closed. Only its notes can be changed.';
+  if (body.kind === 'note') return null;
+
+  const { flight, pilotId, isClosed } = circumstances;
+  if (flight && !flight.crewIds.includes(pilotId))
+    return 'You are no longer on this flight’s crew. Only your notes can be changed.';
+  if (isClosed) return 'This flight is closed. Only its notes can be changed.';
   return CHECKS[body.kind as Kind]?.(body, circumstances) ?? null;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idSchema } from '@/core/aviation/codes';
 import { flightHeaderSchema, planRevisionSchema, type FlightKey } from '@/core/aviation/plan/plan-schema';
 import { instantSchema } from '@/core/aviation/time';
+import { planFactsSchema } from '@/core/records/entries/entry-schema';
 import { FORMAT, migrate } from '@/core/records/flight/migrations';
 
 const revisionSummarySchema = z.object({
@@ -11,8 +12,24 @@ const revisionSummarySchema = z.object({
   // Set when a pilot replaced the plan of a flight that is not theirs: only they fly this revision.
   onlyForId: idSchema.nullable(),
   header: flightHeaderSchema,
+  // Null for a format-1 revision, until the flight's plans next change
+  facts: planFactsSchema.nullable().default(null),
 });
 export type RevisionSummary = z.infer<typeof revisionSummarySchema>;
+
+export const reasonSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give a reason')
+  .max(500, 'Keep the reason to 500 characters');
+
+const reopeningSchema = z.object({
+  id: idSchema,
+  reason: reasonSchema,
+  byEmail: z.string(),
+  reopenedUtc: instantSchema,
+});
+export type Reopening = z.infer<typeof reopeningSchema>;
 
 // A document in `flights`. Its header fields are those of the owner's newest revision.
 // The state is not stored: it is worked out from the entries.
@@ -22,12 +39,22 @@ export const flightRecordSchema = flightHeaderSchema.extend({
   // The pilot who imported the flight, or null when ops published it
   ownerId: idSchema.nullable(),
   crewIds: z.array(idSchema),
-  // Everyone who is or was on the crew, whose entries count
+  // Everyone who is or was on the crew
   everCrewIds: z.array(idSchema),
+  // When each of the former crew was taken off
+  removals: z.array(z.object({ pilotId: idSchema, removedUtc: instantSchema })),
+  // Pilots' imports of this same flight, whose entries are now its own
+  joinedIds: z.array(idSchema),
+  // Set on such an import, which from then on only points to the flight
+  joinedToId: idSchema.nullable(),
+  // Oldest first
+  reopenings: z.array(reopeningSchema),
+  // Only then do entries in format 1 count after a close or a removal, so a hand-made one can't pose as old.
+  beganInFormat1: z.boolean(),
   // Oldest first
   revisions: z.array(revisionSummarySchema).min(1),
   isCancelled: z.boolean(),
-  // When the ground received the first close
+  // When the ground received the close that counts
   receivedUtc: instantSchema.nullable(),
   lastUpdatedUtc: instantSchema,
 });
@@ -46,6 +73,11 @@ export function newFlight(id: string, ownerId: string | null, first: RevisionSum
     ownerId,
     crewIds,
     everCrewIds: crewIds,
+    removals: [],
+    joinedIds: [],
+    joinedToId: null,
+    reopenings: [],
+    beganInFormat1: false,
     revisions: [first],
     isCancelled: false,
     receivedUtc: null,
@@ -62,4 +94,9 @@ export function opsFlightId({ flightNumber, date, depIcao, destIcao }: FlightKey
 // A pilot who took such an id would own the flight that ops publish under it later.
 export function isReservedForOps(id: string): boolean {
   return id.includes('_');
+}
+
+// Every id that one of the flight's entries may carry
+export function flightIdsOf({ id, joinedIds }: Flight): string[] {
+  return [id, ...joinedIds];
 }

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import { Refusal } from '@/core/aviation/refusal';
@@ -20,6 +21,14 @@ function sumErrorFromSentence(sentence: string): Stored {
   return { sum: FORMAT_1_SUMS[name], statedKg, workedKg };
 }
 
+// Format 1 did not note when a pilot was taken off, so it is the latest that it can have been.
+function flightToFormat2(flight: Stored): Stored {
+  const ids = z.array(z.string());
+  const formerIds = difference(ids.parse(flight.everCrewIds), ids.parse(flight.crewIds));
+  const removals = formerIds.map((pilotId) => ({ pilotId, removedUtc: flight.lastUpdatedUtc }));
+  return { ...flight, removals, joinedIds: [], joinedToId: null, reopenings: [], beganInFormat1: true };
+}
+
 function planToFormat2({ flight, plan, ...rest }: Stored): Stored {
   const { sumFaults, ...figures } = z.looseObject({ sumFaults: z.array(z.string()) }).parse(plan);
   const sumErrors = sumFaults.map(sumErrorFromSentence);
@@ -27,7 +36,7 @@ function planToFormat2({ flight, plan, ...rest }: Stored): Stored {
 }
 
 // The first takes format 1 to 2, and so on. Add to the end, and never change one that has been released.
-const MIGRATIONS: Migration[] = [{ flight: (flight) => flight, plan: planToFormat2 }];
+const MIGRATIONS: Migration[] = [{ flight: flightToFormat2, plan: planToFormat2 }];
 
 export const FORMAT = MIGRATIONS.length + 1;
 

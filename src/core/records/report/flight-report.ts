@@ -1,6 +1,7 @@
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { minutesLate } from '@/core/aviation/time';
 import { entriesOfKind } from '@/core/records/entries/merge';
+import { countEntries } from '@/core/records/flight/counting';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { flightState } from '@/core/records/flight/flight-state';
 import {
@@ -8,17 +9,21 @@ import {
   offBlockRevision,
   type FlightHistory,
 } from '@/core/records/flight/off-block-revision';
-import { currentRevision } from '@/core/records/flight/revisions';
-import { countedEntries, type SkippedEntry } from '@/core/records/report/counted-entries';
+import { currentRevision, distinctRevisions } from '@/core/records/flight/revisions';
 import { disagreementsIn } from '@/core/records/report/disagreements';
 import { flagsOf } from '@/core/records/report/flags';
 import type { FlightReport, OwnRevision, ReportFigures } from '@/core/records/report/report-types';
 import { reportedWaypoints } from '@/core/records/report/reported-waypoints';
 import { signOffReport } from '@/core/records/report/sign-offs';
-import { delayAccount, delaysOf } from '@/core/records/trip/delays';
+import { readUploads, type SkippedEntry } from '@/core/records/report/uploaded-entries';
+import { delayAccount, delaysOf, possibleDoubles } from '@/core/records/trip/delays';
+import { arrivalShortfall } from '@/core/records/trip/fuel-checks';
+import { navLogOf } from '@/core/records/trip/nav-log';
 import { mergedOrderError } from '@/core/records/trip/time-order';
 import { compareTrip } from '@/core/records/trip/trip-comparison';
 import { isDiverted, tripLogOf } from '@/core/records/trip/trip-log';
+import { tripPoints } from '@/core/records/trip/trip-points';
+import { pointTimes, unlikelyTimes } from '@/core/records/trip/unlikely-times';
 
 type ReportSource = {
   flight: Flight;
@@ -34,7 +39,7 @@ type ReportSource = {
 };
 
 function ownRevisionsIn({ flight, revisions, entries }: FlightHistory): OwnRevision[] {
-  return flight.revisions.flatMap(({ revisionId, onlyForId: pilotId }) => {
+  return distinctRevisions(flight).flatMap(({ revisionId, onlyForId: pilotId }) => {
     if (pilotId === null) return [];
     const ofpNumber =
       revisions.find((revision) => revision.revisionId === revisionId)?.plan.ofpNumber ?? null;
@@ -43,10 +48,11 @@ function ownRevisionsIn({ flight, revisions, entries }: FlightHistory): OwnRevis
   });
 }
 
-// Worked out afresh from the entries, so one that arrives after the close still counts.
+// Worked out afresh from the entries, so one made before the close counts whenever it arrives.
 export function flightReport(source: ReportSource): FlightReport {
   const { flight, revisions, isBriefed = false, refusedEntries = [] } = source;
-  const { entries, skipped } = countedEntries(flight, source.entries);
+  const { entries: uploaded, skipped } = readUploads(flight, source.entries);
+  const { counted: entries, listed } = countEntries(flight, uploaded);
   const history = { flight, revisions, entries };
 
   const pilotId = source.pilotId ?? offBlockRecords(entries).at(-1)?.ownerId ?? null;
@@ -59,7 +65,7 @@ export function flightReport(source: ReportSource): FlightReport {
   const { arrivalIcao, extraFuelReason, remarks } = log;
   const journey = { arrivalIcao, extraFuelReason, remarks, isDiverted: isDiverted(log, destIcao) };
   const delays = delaysOf(entries);
-  const { lateMinutes, unexplainedMinutes } = delayAccount(delays, etdUtc, log.offBlockUtc);
+  const { lateMinutes, unexplainedMinutes, excessMinutes } = delayAccount(delays, etdUtc, log.offBlockUtc);
   const signing = signOffReport(history);
   const [close] = entriesOfKind(entries, 'close');
 
@@ -79,17 +85,24 @@ export function flightReport(source: ReportSource): FlightReport {
     isCancelled: flight.isCancelled,
     revisionId: flown.revisionId,
     ofpNumber: flown.plan.ofpNumber,
-    ownRevisions: ownRevisionsIn(history),
+    laterPlan: newest === flown ? null : { revisionId: newest.revisionId, ofpNumber: newest.plan.ofpNumber },
+    ownRevisions: ownRevisionsIn({ ...history, entries: uploaded }),
     ...compareTrip(flown, log),
     departureLateMinutes: lateMinutes,
     arrivalLateMinutes: journey.isDiverted ? null : minutesLate(staUtc, log.onBlockUtc),
     delays,
     unexplainedMinutes,
+    excessDelayMinutes: excessMinutes,
+    possibleDoubleDelays: possibleDoubles(entries),
+    arrivalShortfall: arrivalShortfall(newest, entries),
+    unlikelyTimes: unlikelyTimes(pointTimes(tripPoints(newest, entries))),
     ...signing,
-    navLog: reportedWaypoints(newest, entries),
+    navLog: reportedWaypoints(navLogOf(newest, entries, revisions)),
     journey,
     closed: close ? { pilotName: close.ownerName, closedUtc: close.madeUtc } : null,
     receivedUtc: flight.receivedUtc,
+    reopenings: flight.reopenings,
+    listedEntries: listed,
     disagreements: disagreementsIn(entries),
     timeOrderError: mergedOrderError(log),
     skippedEntries: [...skipped, ...refusedEntries],

@@ -1,15 +1,19 @@
 import type { Alert } from '@/core/aviation/alert';
 import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
 import type { Instant } from '@/core/aviation/time';
+import type { ListedEntry } from '@/core/records/flight/counting';
+import type { Reopening } from '@/core/records/flight/flight-record';
 import type { FlightState } from '@/core/records/flight/flight-state';
-import type { SkippedEntry } from '@/core/records/report/counted-entries';
 import type { Disagreement } from '@/core/records/report/disagreements';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
 import type { SignOffReport } from '@/core/records/report/sign-offs';
+import type { SkippedEntry } from '@/core/records/report/uploaded-entries';
 import type { Delay } from '@/core/records/trip/delays';
+import type { ArrivalShortfall } from '@/core/records/trip/fuel-checks';
 import type { OrderError } from '@/core/records/trip/time-order';
 import type { TripComparison } from '@/core/records/trip/trip-comparison';
 import type { JourneyNotes } from '@/core/records/trip/trip-log';
+import type { UnlikelyTime } from '@/core/records/trip/unlikely-times';
 
 // A plan that a pilot imported in place of the owner's
 export type OwnRevision = {
@@ -35,17 +39,25 @@ export type ReportFigures = TripComparison &
     // The plan that the flight is compared with: the one current at off-block
     revisionId: string;
     ofpNumber: string | null;
+    // A plan that came after off-block, which the rest of the NavLog follows
+    laterPlan: { revisionId: string; ofpNumber: string | null } | null;
     ownRevisions: OwnRevision[];
     // Against the schedule, and negative when early. A diverted flight has no arrival figure.
     departureLateMinutes: number | null;
     arrivalLateMinutes: number | null;
     delays: Delay[];
     unexplainedMinutes: number;
+    excessDelayMinutes: number;
+    possibleDoubleDelays: Disagreement[];
+    arrivalShortfall: ArrivalShortfall | null;
+    unlikelyTimes: UnlikelyTime[];
     navLog: ReportedWaypoint[];
     journey: JourneyNotes & { isDiverted: boolean };
     // The first close, when both pilots closed
     closed: { pilotName: string; closedUtc: Instant } | null;
     receivedUtc: Instant | null;
+    reopenings: Reopening[];
+    listedEntries: ListedEntry[];
     disagreements: Disagreement[];
     // Set when two pilots' times are out of order together
     timeOrderError: OrderError | null;
@@ -61,6 +73,13 @@ type FlagSubject =
   | { kind: 'lowFuel'; ident: string; limit: ReserveLimit }
   | { kind: 'ownPlan'; pilotName: string; ofpNumber: string | null }
   | { kind: 'disagreement'; entries: Disagreement }
+  | { kind: 'excessDelay'; minutes: number }
+  | { kind: 'doubleDelay'; entries: Disagreement }
+  | { kind: 'unlikelyTime'; time: UnlikelyTime }
+  | { kind: 'lowArrivalFuel'; shortfall: ArrivalShortfall }
+  | { kind: 'listedEntry'; listed: ListedEntry }
+  | { kind: 'reopened'; reopening: Reopening }
+  | { kind: 'separateCopies'; count: number; countedId: string }
   | { kind: 'skippedEntry'; entry: SkippedEntry };
 
 // Something about a flight that needs a look

@@ -5,26 +5,49 @@ import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
 import { formatMass } from '@/core/aviation/mass';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime } from '@/core/aviation/time-format';
-import { entryWords } from '@/core/records/entries/entry-wording';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { describeEntry, entryWords } from '@/core/records/entries/entry-wording';
+import type { ListedEntry } from '@/core/records/flight/counting';
 import { STATE_LABELS } from '@/core/records/flight/flight-state';
 import type { Disagreement } from '@/core/records/report/disagreements';
 import type { FlightReport, ReportFlag } from '@/core/records/report/report-types';
 import type { ReportedSignOff } from '@/core/records/report/sign-offs';
+import type { ArrivalShortfall } from '@/core/records/trip/fuel-checks';
 import { describeOrderError } from '@/core/records/trip/time-order';
+import { describeUnlikelyTime } from '@/core/records/trip/unlikely-times';
 
 export function describeSignOff(signOff: ReportedSignOff): string {
   return compact([
-    `${signOff.name} (${signOff.crewRole}) ${formatDayAndTime(signOff.signedUtc)}`,
-    !signOff.isForFlownPlan && 'for another revision of the plan',
+    `${signOff.accountName} (${signOff.crewRole}) ${formatDayAndTime(signOff.signedUtc)}`,
+    signOff.name !== signOff.accountName && `who typed the name "${signOff.name}"`,
+    !signOff.isForFlownPlan && `for another revision of the plan (${planName(signOff)})`,
     signOff.isAfterOffBlock && 'after off-block',
     ...signOff.staleParts.map((part) => `${PART_LABELS[part]} stale`),
     ...signOff.missingParts.map((part) => `${PART_LABELS[part]} missing`),
   ]).join(', ');
 }
 
+function versionsOf(entries: Entry[]): string[] {
+  return entries.map((entry) => `${entryWords(entry).text} (${entry.ownerName})`);
+}
+
 function describeDisagreement(entries: Disagreement): string {
-  const versions = entries.map((entry) => `${entryWords(entry).text} (${entry.ownerName})`);
-  return `${entryWords(entries[0]).subject} differs: ${versions.join(' against ')}`;
+  return `${entryWords(entries[0]).subject} differs: ${versionsOf(entries).join(' against ')}`;
+}
+
+// "Fuel at landing 900 kg: Below final reserve (1,100 kg)"
+export function describeArrivalShortfall({ label, kg, limit }: ArrivalShortfall): string {
+  return `${label} ${formatMass(kg)}: ${describeShortfall(limit)}`;
+}
+
+const LISTING_REASONS: Record<ListedEntry['reason'], string> = {
+  afterClose: 'after the close',
+  afterRemoval: 'who had been taken off the flight',
+  formerCrew: 'who was later taken off the flight',
+};
+
+function describeListed({ entry, reason, isCounted }: ListedEntry): string {
+  return `${isCounted ? 'Added' : 'Not counted'}: ${describeEntry(entry)} (${entry.ownerName}, ${LISTING_REASONS[reason]})`;
 }
 
 export function describeFlag(flag: ReportFlag): string {
@@ -45,6 +68,20 @@ export function describeFlag(flag: ReportFlag): string {
       return `${flag.pilotName} imported their own plan${flag.ofpNumber ? `, ${planName(flag)}` : ''}`;
     case 'disagreement':
       return describeDisagreement(flag.entries);
+    case 'excessDelay':
+      return `Delays add up to ${flag.minutes} min more than the flight was late`;
+    case 'doubleDelay':
+      return `Both count, and may be one delay: ${versionsOf(flag.entries).join(' and ')}`;
+    case 'unlikelyTime':
+      return describeUnlikelyTime(flag.time);
+    case 'lowArrivalFuel':
+      return describeArrivalShortfall(flag.shortfall);
+    case 'listedEntry':
+      return describeListed(flag.listed);
+    case 'reopened':
+      return `Reopened ${formatDayAndTime(flag.reopening.reopenedUtc)} by ${flag.reopening.byEmail}: ${flag.reopening.reason}`;
+    case 'separateCopies':
+      return `Recorded as ${flag.count} separate flights, and counted once (${flag.countedId}). Publish it for its crew to join them`;
     case 'skippedEntry':
       return `Entry ${flag.entry.id ?? 'with no id'} was skipped: ${flag.entry.reason}`;
   }

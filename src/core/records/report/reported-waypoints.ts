@@ -1,8 +1,7 @@
 import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
-import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
-import type { Entry } from '@/core/records/entries/entry-schema';
-import { navLogOf, type NavLogRow } from '@/core/records/trip/nav-log';
+import type { NavLogRow } from '@/core/records/trip/nav-log';
+import { isArrival } from '@/core/records/trip/trip-points';
 
 export type ReportedWaypoint = {
   // "NILUG", or "NILUG (2)" the second time
@@ -16,10 +15,12 @@ export type ReportedWaypoint = {
   differenceKg: number | null;
   expectedLandingKg: number | null;
   shortOf: ReserveLimit | null;
+  // The row is the Log's landing or on-block.
+  isArrival: boolean;
 };
 
-export function reportedWaypoints(document: PlanDocument, entries: readonly Entry[]): ReportedWaypoint[] {
-  return navLogOf(document, entries).map(({ fuelCheck, ...row }) => ({
+export function reportedWaypoints(rows: NavLogRow[]): ReportedWaypoint[] {
+  return rows.map(({ fuelCheck, ...row }) => ({
     ident: row.label,
     status: row.status,
     etoUtc: row.plannedUtc,
@@ -30,5 +31,6 @@ export function reportedWaypoints(document: PlanDocument, entries: readonly Entr
     differenceKg: fuelCheck?.differenceKg ?? null,
     expectedLandingKg: fuelCheck?.expectedLandingKg ?? null,
     shortOf: fuelCheck?.shortOf ?? null,
+    isArrival: isArrival(row),
   }));
 }

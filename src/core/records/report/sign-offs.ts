@@ -8,6 +8,8 @@ import { tripLogOf } from '@/core/records/trip/trip-log';
 
 export type ReportedSignOff = {
   pilotId: string;
+  accountName: string;
+  // As the pilot typed it
   name: string;
   crewRole: string;
   signedUtc: Instant;
@@ -33,6 +35,7 @@ export function signOffReport(history: FlightHistory): SignOffReport {
 
   const signOffs = entriesOfKind(entries, 'signOff').map((entry) => ({
     pilotId: entry.ownerId,
+    accountName: entry.ownerName,
     name: entry.name,
     crewRole: entry.crewRole,
     signedUtc: entry.madeUtc,

@@ -1,6 +1,7 @@
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
 
 import { totalOf } from '@/core/aviation/figures';
+import { isUncountedCopy } from '@/core/records/report/copies';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 import type { Compared } from '@/core/records/trip/trip-comparison';
@@ -59,7 +60,10 @@ function delaysByCode(reports: readonly FlightReport[]): DelayTotal[] {
   return orderBy(totals, ['minutes', 'code'], ['desc', 'asc']);
 }
 
-export function reportTotals(reports: readonly FlightReport[]): ReportTotals {
+export function reportTotals(all: readonly FlightReport[]): ReportTotals {
+  const reports = all.filter((report) => !isUncountedCopy(report));
+  // An air return saves no fuel: it flew another route than the plan's.
+  const asPlanned = reports.filter(({ journey }) => !journey.isDiverted);
   return {
     flights: reports.length,
     closed: reports.filter(({ state }) => state === 'closed').length,
@@ -72,8 +76,8 @@ export function reportTotals(reports: readonly FlightReport[]): ReportTotals {
     arrivals: punctuality(reports.map(({ arrivalLateMinutes }) => arrivalLateMinutes)),
     delaysByCode: delaysByCode(reports),
     unexplainedMinutes: sumBy(reports, ({ unexplainedMinutes }) => unexplainedMinutes),
-    fuelUsed: fuelTotal(reports.map(({ fuel }) => fuel.usedKg)),
-    tripFuel: fuelTotal(reports.map(({ fuel }) => fuel.tripKg)),
+    fuelUsed: fuelTotal(asPlanned.map(({ fuel }) => fuel.usedKg)),
+    tripFuel: fuelTotal(asPlanned.map(({ fuel }) => fuel.tripKg)),
     upliftKg: totalOf(reports.map(({ fuel }) => fuel.upliftKg)),
   };
 }

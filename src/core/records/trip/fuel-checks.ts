@@ -1,12 +1,39 @@
-import { checkFuel, reserveLimits, type FuelCheck, type FuelTargets } from '@/core/aviation/fuel/fuel-check';
+import {
+  checkFuel,
+  reserveLimits,
+  type FuelCheck,
+  type FuelTargets,
+  type ReserveLimit,
+} from '@/core/aviation/fuel/fuel-check';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { plannedLog } from '@/core/records/trip/trip-log';
-import { tripPoints, unmatchedPoints, type TripPoint } from '@/core/records/trip/trip-points';
+import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
+import { plannedLog, tripLogOf } from '@/core/records/trip/trip-log';
+import { isArrival, tripPoints, unmatchedPoints, type TripPoint } from '@/core/records/trip/trip-points';
 
 export function fuelTargets(document: PlanDocument): FuelTargets {
   return { landingKg: plannedLog(document).fobLandingKg, limits: reserveLimits(document.plan) };
+}
+
+// Once the flight is down it needs no alternate fuel, wherever it landed.
+export function checkFuelAt(point: TripPoint, targets: FuelTargets): FuelCheck | null {
+  if (!isArrival(point)) return checkFuel(point, targets);
+  const limits = targets.limits.filter(({ level }) => level === 'warning');
+  return checkFuel({ ...point, plannedKg: targets.landingKg }, { ...targets, limits });
+}
+
+export type ArrivalShortfall = { label: string; kg: number; limit: ReserveLimit };
+
+// The first of landing and on-block that had less than the final reserve
+export function arrivalShortfall(document: PlanDocument, entries: readonly Entry[]): ArrivalShortfall | null {
+  const limit = reserveLimits(document.plan).find(({ level }) => level === 'warning');
+  const log = tripLogOf(entries);
+  for (const field of ['fobLandingKg', 'fobOnBlockKg'] as const) {
+    const kg = log[field];
+    if (limit && kg !== null && kg < limit.kg) return { label: FUEL_LABELS[field], kg, limit };
+  }
+  return null;
 }
 
 export type LatestFuelCheck = FuelCheck & { point: TripPoint; checkedUtc: Instant };
@@ -19,7 +46,7 @@ function readingTime({ actualUtc, fuelEntry }: TripPoint): Instant | null {
 export function latestFuelCheck(document: PlanDocument, entries: readonly Entry[]): LatestFuelCheck | null {
   const targets = fuelTargets(document);
   const point = tripPoints(document, entries).findLast((candidate) => checkFuel(candidate, targets));
-  const check = point && checkFuel(point, targets);
+  const check = point && checkFuelAt(point, targets);
   const checkedUtc = point && readingTime(point);
   if (!check || !checkedUtc) return null;
 

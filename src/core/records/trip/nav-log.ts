@@ -1,11 +1,14 @@
-import { checkFuel, type FuelCheck } from '@/core/aviation/fuel/fuel-check';
-import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
+import { memoize, pick } from 'es-toolkit';
+
+import type { FuelCheck } from '@/core/aviation/fuel/fuel-check';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { minutesAfter, minutesLate, type Instant } from '@/core/aviation/time';
-import type { Entry } from '@/core/records/entries/entry-schema';
-import { fuelTargets } from '@/core/records/trip/fuel-checks';
+import { isFormat1, type Entry } from '@/core/records/entries/entry-schema';
+import { checkFuelAt, fuelTargets } from '@/core/records/trip/fuel-checks';
 import { isDiverted, tripLogOf } from '@/core/records/trip/trip-log';
 import {
   hasActual,
+  isArrival,
   isLogPoint,
   tripPoints,
   unmatchedPoints,
@@ -20,6 +23,8 @@ export type NavLogRow = TripPoint & {
   // How late the flight was at the last time recorded before this row. Null until takeoff.
   runningLateMinutes: number | null;
   fuelCheck: FuelCheck | null;
+  // The plan that the row is compared with
+  revisionId: string;
 };
 
 export function revisedEstimate({ plannedUtc, runningLateMinutes }: NavLogRow): Instant | null {
@@ -28,34 +33,46 @@ export function revisedEstimate({ plannedUtc, runningLateMinutes }: NavLogRow): 
     : minutesAfter(plannedUtc, runningLateMinutes);
 }
 
-// The gate and the two runways are waypoints too. What the log says of them is not asked for twice.
-function filledFromLog(waypoint: TripPoint, neighbours: (TripPoint | undefined)[]): TripPoint {
-  const twin = neighbours.find(
-    (point) => point?.plannedUtc && isLogPoint(point) && point.plannedUtc === waypoint.plannedUtc,
-  );
-  if (!twin) return waypoint;
+// The gate and the two runways are waypoints too. Such a row and the Log's point are one value, so it takes
+// that point's id and actuals.
+function asLogPoint(
+  waypoint: TripPoint,
+  logged: TripPoint | undefined,
+  airportIcao: string,
+): TripPoint | null {
+  if (!logged?.plannedUtc || !isLogPoint(logged)) return null;
+  const isOnRunway = logged.id === 'takeoffUtc' || logged.id === 'landingUtc';
+  const isAirport = isOnRunway && typeof waypoint.id !== 'string' && waypoint.id.ident === airportIcao;
+  if (logged.plannedUtc !== waypoint.plannedUtc && !isAirport) return null;
+
+  // Format 1 let the row have entries of its own, which stand until the Log's are next changed.
+  const sourceOf = (entry: 'timeEntry' | 'fuelEntry'): TripPoint => {
+    const loggedEntry = logged[entry];
+    return waypoint[entry] && (!loggedEntry || isFormat1(loggedEntry)) ? waypoint : logged;
+  };
   return {
     ...waypoint,
-    actualUtc: waypoint.actualUtc ?? twin.actualUtc,
-    actualKg: waypoint.actualKg ?? twin.actualKg,
+    id: logged.id,
+    ...pick(sourceOf('timeEntry'), ['actualUtc', 'timeEntry']),
+    ...pick(sourceOf('fuelEntry'), ['actualKg', 'fuelEntry']),
   };
 }
 
-function filledPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
-  const points = tripPoints(document, entries);
-  const landedElsewhere = isDiverted(tripLogOf(entries), document.header.destIcao);
-  return points.map((point, index) => {
-    const neighbours = [points[index - 1], landedElsewhere ? undefined : points[index + 1]];
-    return isLogPoint(point) ? point : filledFromLog(point, neighbours);
+function plannedRows(document: PlanRevision, entries: readonly Entry[]): NavLogRow[] {
+  const { depIcao, destIcao } = document.header;
+  const landedElsewhere = isDiverted(tripLogOf(entries), destIcao);
+  const recorded = tripPoints(document, entries);
+  const isRow = recorded.map((point) => !isLogPoint(point));
+  const points = recorded.map((point, index) => {
+    if (!isRow[index]) return point;
+    const twin =
+      asLogPoint(point, recorded[index - 1], depIcao) ?? asLogPoint(point, recorded[index + 1], destIcao);
+    return twin && !(landedElsewhere && isArrival(twin)) ? twin : point;
   });
-}
-
-function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
-  const points = filledPoints(document, entries);
   const targets = fuelTargets(document);
   const takeoffIndex = points.findIndex(({ id }) => id === 'takeoffUtc');
   const reachedIndex = points.findLastIndex(hasActual);
-  const nextIndex = points.findIndex((point, index) => index > reachedIndex && !isLogPoint(point));
+  const nextIndex = points.findIndex((_, index) => index > reachedIndex && isRow[index]);
 
   function statusOf(point: TripPoint, index: number): NavLogRow['status'] {
     if (hasActual(point)) return 'recorded';
@@ -66,13 +83,14 @@ function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogR
   const rows: NavLogRow[] = [];
   let runningLateMinutes: number | null = null;
   for (const [index, point] of points.entries()) {
-    if (!isLogPoint(point)) {
+    if (isRow[index]) {
       rows.push({
         ...point,
         status: statusOf(point, index),
         differenceMinutes: minutesLate(point.plannedUtc, point.actualUtc),
         runningLateMinutes,
-        fuelCheck: checkFuel(point, targets),
+        fuelCheck: checkFuelAt(point, targets),
+        revisionId: document.revisionId,
       });
     }
     // A time on the ground says little about the time over a waypoint.
@@ -83,17 +101,38 @@ function plannedRows(document: PlanDocument, entries: readonly Entry[]): NavLogR
   return rows;
 }
 
-function unmatchedRows(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
+function unmatchedRows(document: PlanRevision, entries: readonly Entry[]): NavLogRow[] {
   return unmatchedPoints(document, entries).map((point) => ({
     ...point,
     status: 'unmatched',
     differenceMinutes: null,
     runningLateMinutes: null,
     fuelCheck: null,
+    revisionId: document.revisionId,
   }));
 }
 
-// Unmatched actuals come first, since they were flown before this plan came.
-export function navLogOf(document: PlanDocument, entries: readonly Entry[]): NavLogRow[] {
-  return [...unmatchedRows(document, entries), ...plannedRows(document, entries)];
+// A waypoint that was recorded on an earlier plan is still compared with that plan.
+function onPlanFlown(row: NavLogRow, rowsOf: (revisionId: string) => NavLogRow[]): NavLogRow {
+  const entry = row.timeEntry ?? row.fuelEntry;
+  const flownId =
+    entry?.kind === 'waypointTime' || entry?.kind === 'waypointFuel' ? entry.revisionId : undefined;
+  if (!flownId || flownId === row.revisionId) return row;
+  const flown = rowsOf(flownId).find(({ key }) => key === row.key);
+  return flown ? { ...flown, status: row.status } : row;
+}
+
+// Unmatched actuals come first, since they were flown before the newest plan came.
+export function navLogOf(
+  newest: PlanRevision,
+  entries: readonly Entry[],
+  revisions: readonly PlanRevision[] = [],
+): NavLogRow[] {
+  const rowsOf = memoize((revisionId: string) => {
+    const revision = revisions.find((candidate) => candidate.revisionId === revisionId);
+    return revision ? plannedRows(revision, entries) : [];
+  });
+  return [...unmatchedRows(newest, entries), ...plannedRows(newest, entries)].map((row) =>
+    onPlanFlown(row, rowsOf),
+  );
 }

@@ -2,7 +2,7 @@ import { minus } from '@/core/aviation/figures';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, type Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { latestEntries } from '@/core/records/entries/merge';
+import { standingEntries } from '@/core/records/entries/merge';
 import type { FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
 
 export type LogTimes = Record<TimeFieldName, Instant | null>;
@@ -19,9 +19,9 @@ export type TripLog = LogTimes & LogFuel & JourneyNotes;
 
 // What the crew has recorded so far. A field that is blank or cleared is null.
 export function tripLogOf(entries: readonly Entry[]): TripLog {
-  const times = latestEntries(entries, 'time');
-  const fuel = latestEntries(entries, 'fuel');
-  const remarks = latestEntries(entries, 'remark');
+  const times = standingEntries(entries, 'time');
+  const fuel = standingEntries(entries, 'fuel');
+  const remarks = standingEntries(entries, 'remark');
   return {
     offBlockUtc: times.get('offBlockUtc')?.value ?? null,
     takeoffUtc: times.get('takeoffUtc')?.value ?? null,
@@ -33,7 +33,7 @@ export function tripLogOf(entries: readonly Entry[]): TripLog {
     fobOnBlockKg: fuel.get('fobOnBlockKg')?.value ?? null,
     upliftKg: fuel.get('upliftKg')?.value ?? null,
     fuelUsedKg: fuel.get('fuelUsedKg')?.value ?? null,
-    arrivalIcao: latestEntries(entries, 'arrival').get('arrivalIcao')?.value ?? null,
+    arrivalIcao: standingEntries(entries, 'arrival').get('arrivalIcao')?.value ?? null,
     extraFuelReason: remarks.get('extraFuelReason')?.value ?? null,
     remarks: remarks.get('remarks')?.value ?? null,
   };

@@ -3,7 +3,7 @@ import { differenceBy, uniqBy } from 'es-toolkit';
 import type { PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
-import { compareEntries, entriesOfKind, latestEntries } from '@/core/records/entries/merge';
+import { compareEntries, entriesOfKind, standingEntries } from '@/core/records/entries/merge';
 import {
   FUEL_FIELD_AT,
   TIME_FIELDS,
@@ -31,8 +31,12 @@ export type TripPoint = {
 
 type Actuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'timeEntry' | 'fuelEntry'>;
 
-export function isLogPoint({ id }: TripPoint): boolean {
+export function isLogPoint({ id }: Pick<TripPoint, 'id'>): boolean {
   return typeof id === 'string';
+}
+
+export function isArrival({ id }: TripPoint): boolean {
+  return id === 'landingUtc' || id === 'onBlockUtc';
 }
 
 export function hasActual({ actualUtc, actualKg }: TripPoint): boolean {
@@ -53,8 +57,8 @@ function actualsFrom(time: Actuals['timeEntry'] = null, fuel: Actuals['fuelEntry
 // Off-block, takeoff, landing and on-block
 export function logPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
   const planned = plannedLog(document);
-  const times = latestEntries(entries, 'time');
-  const fuel = latestEntries(entries, 'fuel');
+  const times = standingEntries(entries, 'time');
+  const fuel = standingEntries(entries, 'fuel');
   return TIME_FIELDS.map((field) => ({
     key: field,
     label: TIME_LABELS[field],
@@ -68,8 +72,8 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
 type PlannedWaypoint = WaypointId & { etoUtc?: Instant | null; plannedFobKg?: number | null };
 
 function waypointPoints(waypoints: readonly PlannedWaypoint[], entries: readonly Entry[]): TripPoint[] {
-  const times = latestEntries(entries, 'waypointTime');
-  const fuel = latestEntries(entries, 'waypointFuel');
+  const times = standingEntries(entries, 'waypointTime');
+  const fuel = standingEntries(entries, 'waypointFuel');
   return waypoints.map(({ ident, occurrence, etoUtc = null, plannedFobKg = null }) => {
     const id = { ident, occurrence };
     const key = waypointKey(id);

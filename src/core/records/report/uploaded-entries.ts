@@ -1,18 +1,19 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { idSchema } from '@/core/aviation/codes';
 import { isSharedKind } from '@/core/records/entries/entry-kinds';
 import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
-import type { Flight } from '@/core/records/flight/flight-record';
+import { flightIdsOf, type Flight } from '@/core/records/flight/flight-record';
 
 export type SkippedEntry = { id: string | null; pilotId: string | null; reason: string };
 
 // What can still be told about an entry that is otherwise unreadable
-const knownText = z.string().nullable().catch(null);
+const knownText = idSchema.nullable().catch(null);
 const originSchema = z.object({ id: knownText, ownerId: knownText }).catch({ id: null, ownerId: null });
 
-// Any pilot can upload an entry that names any flight, so only those by its own crew are looked at.
-export function countedEntries(
+// The crew's shared entries, and those of theirs that can't be read
+export function readUploads(
   flight: Flight,
   rawEntries: readonly unknown[],
 ): { entries: Entry[]; skipped: SkippedEntry[] } {
@@ -24,9 +25,12 @@ export function countedEntries(
 
     const { data: entry, error } = entrySchema.safeParse(raw);
     if (error) {
-      const reason = error.issues.map(({ path, message }) => [...path, message].join(': ')).join('; ');
+      const reason = error.issues
+        .slice(0, 3)
+        .map(({ path, message }) => [...path, message].join(': '))
+        .join('; ');
       skipped.push({ id, pilotId: ownerId, reason });
-    } else if (entry.flightId === flight.id && isSharedKind(entry.kind)) {
+    } else if (entry.flightId && flightIdsOf(flight).includes(entry.flightId) && isSharedKind(entry.kind)) {
       entries.push(entry);
     }
   }

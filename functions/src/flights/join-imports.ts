@@ -1,0 +1,57 @@
+import { attempt, differenceBy } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { canJoin, withCloses, withJoined } from '@/core/records/flight/flight-changes';
+import { opsFlightId, type Flight } from '@/core/records/flight/flight-record';
+
+import type { Backend } from '../backend/backend';
+import { closesOf } from '../entries/entry-store';
+import { flightsIn, saveFlight } from './flight-store';
+import { readPlanXml, readRevisions, revisionKeysOf, saveRevision, withPlanFacts } from './plan-store';
+
+// With MAX_CREW, all that one query for a flight's entries can name
+const MAX_JOINED = 10;
+
+// The same flight as pilots imported it for themselves. One that can't be read must not hold up ops.
+export async function importsOf(db: Firestore, flight: Flight, transaction?: Transaction): Promise<Flight[]> {
+  const query = flightsIn(db)
+    .where('flightNumber', '==', flight.flightNumber)
+    .where('date', '==', flight.date);
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return docs
+    .flatMap((stored) => attempt(() => stored.data())[1] ?? [])
+    .filter(
+      (other) => other.ownerId && !other.joinedToId && !other.isCancelled && opsFlightId(other) === flight.id,
+    );
+}
+
+// Saves a flight whose crew may have grown: their imports of it join it, and a close of theirs now counts.
+// It reads before it writes, so a transaction's other writes come after it.
+export async function saveWithCrew(
+  backend: Backend,
+  transaction: Transaction,
+  flight: Flight,
+  imports: Flight[],
+): Promise<Flight> {
+  const joining = imports
+    .filter((imported) => canJoin(flight, imported))
+    .slice(0, MAX_JOINED - flight.joinedIds.length);
+  let joined = joining.length > 0 ? await withPlanFacts(backend, flight) : flight;
+  for (const imported of joining)
+    joined = withJoined(joined, await withPlanFacts(backend, imported), backend.now());
+  const closes = await closesOf(backend.db, transaction, joined);
+
+  for (const imported of joining) {
+    const summaries = differenceBy(imported.revisions, flight.revisions, ({ revisionId }) => revisionId);
+    for (const revision of await readRevisions(backend, revisionKeysOf(imported, summaries))) {
+      await saveRevision(
+        backend,
+        transaction,
+        { ...revision, flightId: flight.id },
+        await readPlanXml(backend, revision),
+      );
+    }
+    saveFlight(backend, transaction, { ...imported, joinedToId: flight.id });
+  }
+  return saveFlight(backend, transaction, withCloses(joined, closes, backend.now()));
+}
