@@ -50,8 +50,9 @@ export function mentionsIn(subject: string, state: State): Mention[] {
     const mentions = (mayBeList ? cutAt(piece, BETWEEN_LISTED) : [piece]).flatMap((words) => {
       const listed = words === piece ? facility : facilityOf(words);
       const wording = listed && wordingOf(listed, { words, lead, where }, state);
-      // Before a comma, an aerodrome is an address or ends another clause: "EXAMPLE AIRPORT, TWY A CLSD".
-      const isAside = listed === AERODROME && wording !== 'plain' && piece.includes(`${words},`);
+      // Before a comma and another facility, an aerodrome only says where: "EXAMPLE AIRPORT, TWY A CLSD".
+      const isAside =
+        listed === AERODROME && facility !== AERODROME && wording !== 'plain' && piece.includes(`${words},`);
       return wording && !isAside ? { facility: listed, runways: runwaysNamedIn(words), wording } : [];
     });
     return mentions.some((mention) => mention.facility === RUNWAY)
