@@ -33,7 +33,7 @@ function headerXml(spec: PlanSpec, { defects }: PlanDetails): string {
       `<MELCDLItem mELCDLType="${kind}"><ReferenceId>${reference}</ReferenceId><Title>${escape(title)}</Title></MELCDLItem>`,
   );
   const flow = massXml(spec.finalReserveKg * 2, spec).replace(spec.unit, '$&/h');
-  return `<AuthorInformation><AuthorName>Morag Tulloch</AuthorName>
+  return `<AuthorInformation><AuthorName>Isla Tulloch</AuthorName>
       <AuthorContact><PhoneNumber>+44 131 496 0142</PhoneNumber><DispatchOffice>EDI</DispatchOffice></AuthorContact>
     </AuthorInformation>
     <PerformanceFactor>1.014</PerformanceFactor>

@@ -46,9 +46,9 @@ function fuelXml(spec: PlanSpec): string {
     <AdditionalFuels>${weightXml('AdditionalFuel', spec.additionalKg, spec)}</AdditionalFuels>
     <ExtraFuels>${lineXml('ExtraFuel', spec.extraKg).replace('<ExtraFuel', `$&${extraReason}`)}</ExtraFuels>
     <PossibleExtraFuel><MaximumFuelWeight><Weight>${massXml(spec.tankKg, spec)}</Weight></MaximumFuelWeight></PossibleExtraFuel>
-    ${lineXml('TakeOffFuel', takeoffFuelOf(spec))}
+    ${weightXml('TakeOffFuel', takeoffFuelOf(spec), spec)}
     ${weightXml('TaxiFuel', spec.taxiKg, spec, durationXml(spec.taxiOutMinutes))}
-    ${lineXml('BlockFuel', takeoffFuelOf(spec) + spec.taxiKg)}
+    ${weightXml('BlockFuel', takeoffFuelOf(spec) + spec.taxiKg, spec)}
   </FuelHeader>`;
 }
 

@@ -29,7 +29,7 @@ export function PartsCard({ parts }: { parts: PlanCard }): ReactNode {
 function Part({ part }: { part: PlanPart }): ReactNode {
   switch (part.kind) {
     case 'heading':
-      return <Heading heading={part} />;
+      return <PartHeading heading={part} />;
     case 'facts':
       return <FactGrid facts={part.facts} />;
     case 'text':
@@ -51,7 +51,7 @@ function Part({ part }: { part: PlanPart }): ReactNode {
   }
 }
 
-function Heading({ heading: { title, detail, badge } }: { heading: PlanHeading }): ReactNode {
+function PartHeading({ heading: { title, detail, badge } }: { heading: PlanHeading }): ReactNode {
   return (
     <View accessible>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -69,8 +69,9 @@ function Heading({ heading: { title, detail, badge } }: { heading: PlanHeading }
   );
 }
 
-// Three to a row. A long value or large text takes more room, so that no figure breaks across lines.
+// Up to three to a row. A long value or large text takes more room, so that no figure breaks across lines.
 function FactGrid({ facts }: { facts: Facts }): ReactNode {
+  const width = Object.keys(facts).length === 2 ? 'min-w-[50%]' : 'min-w-[33%]';
   return (
     <View className="-mr-3 flex-row flex-wrap gap-y-2">
       {Object.entries(facts).map(([label, value]) => (
@@ -78,7 +79,7 @@ function FactGrid({ facts }: { facts: Facts }): ReactNode {
           key={label}
           accessible
           aria-label={`${label}, ${value ?? NOT_AVAILABLE}`}
-          className="min-w-[33%] max-w-full pr-3"
+          className={`max-w-full pr-3 ${width}`}
         >
           <AppText variant="caption" tone="quiet">
             {label}

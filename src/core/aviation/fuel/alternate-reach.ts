@@ -9,7 +9,7 @@ export function plannedLandingFuel(plan: FlightPlan): number | null {
 }
 
 // What is left above `limit` on landing at the alternate. Below zero, it is out of reach.
-export type AlternateReach = { spareKg: number; limit: ReserveLimit };
+type AlternateReach = { spareKg: number; limit: ReserveLimit };
 
 // For a diversion from the destination with the planned fuel. Null when a figure is missing.
 export function alternateReach(alternate: Airfield, plan: FlightPlan): AlternateReach | null {

@@ -45,7 +45,6 @@ const reservePartsSchema = z.object({
   etopsKg: plannedKg,
   additionalKg: plannedKg,
 });
-export type ReserveParts = z.infer<typeof reservePartsSchema>;
 
 // One of the plan's own sums that does not add up
 const sumErrorSchema = z.object({
