@@ -1,4 +1,4 @@
-import { difference, intersection, sortBy, union } from 'es-toolkit';
+import { difference, intersection, pick, sortBy, union } from 'es-toolkit';
 
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
@@ -69,8 +69,10 @@ export function flightSeenBy(flight: Flight, pilotId: string): Flight | null {
     revisions,
     crewIds: [],
     everCrewIds: [pilotId],
+    crewRoles: pick(flight.crewRoles, [pilotId]),
     removals: [removal],
     reopenings: [],
+    opsNotices: [],
     isCancelled: false,
     receivedUtc: null,
   };

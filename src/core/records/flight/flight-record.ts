@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { opsNoticeSchema } from '@/core/aviation/briefing/briefing-schema';
 import { idSchema } from '@/core/aviation/codes';
 import { flightHeaderSchema, planRevisionSchema, type FlightKey } from '@/core/aviation/plan/plan-schema';
 import { instantSchema } from '@/core/aviation/time';
@@ -41,6 +42,8 @@ export const flightRecordSchema = flightHeaderSchema.extend({
   crewIds: z.array(idSchema),
   // Everyone who is or was on the crew
   everCrewIds: z.array(idSchema),
+  // By pilot, such as "Captain". A pilot whom ops gave no role is left out.
+  crewRoles: z.record(idSchema, z.string()).default({}),
   // When each of the former crew was taken off
   removals: z.array(z.object({ pilotId: idSchema, removedUtc: instantSchema })),
   // Pilots' imports of this same flight, whose entries are now its own
@@ -53,6 +56,8 @@ export const flightRecordSchema = flightHeaderSchema.extend({
   beganInFormat1: z.boolean(),
   // Oldest first
   revisions: z.array(revisionSummarySchema).min(1),
+  // For this crew alone. Ended ones and earlier wordings stay, since a pilot may have signed for them.
+  opsNotices: z.array(opsNoticeSchema).default([]),
   isCancelled: z.boolean(),
   // When the ground received the close that counts
   receivedUtc: instantSchema.nullable(),
@@ -73,12 +78,14 @@ export function newFlight(id: string, ownerId: string | null, first: RevisionSum
     ownerId,
     crewIds,
     everCrewIds: crewIds,
+    crewRoles: {},
     removals: [],
     joinedIds: [],
     joinedToId: null,
     reopenings: [],
     beganInFormat1: false,
     revisions: [first],
+    opsNotices: [],
     isCancelled: false,
     receivedUtc: null,
     lastUpdatedUtc: first.issuedUtc,
