@@ -92,7 +92,7 @@ test('the sign-off is printed, with a change that came after it', async () => {
   await updateData();
 
   expect((await shareBriefing(app))['Sign-off']).toMatch(
-    /^Signed 15 Jan 2027 08:00Z by .*, Captain CAUTION Data changed since sign-off$/,
+    /^Signed 15 Jan 2027 08:00Z by .*, Captain, for OFP 1 CAUTION Data changed since sign-off$/,
   );
 });
 

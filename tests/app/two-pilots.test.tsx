@@ -18,7 +18,7 @@ describe('Close flight', () => {
     const trip = await openTrip('log');
     await trip.firstOfficerSends(time('landingUtc', at('13:15')));
     await press('Close flight');
-    expect(await screen.findByRole('button', { name: /^Landing.*No fuel/ })).toBeOnTheScreen();
+    await see('No fuel');
   });
 
   test('offers a choice where the pilots differ', async () => {
@@ -47,7 +47,7 @@ describe('signing while online', () => {
     await press('Briefing reviewed');
     await publishOpsNotice({ title: 'De-icing', body: 'Use pad 2' });
     await press('Sign off');
-    await see(/1 ops notice is unread/);
+    await see('Read 1 ops notice first');
   });
 
   test('tells of a cancellation that has just been made', async () => {

@@ -68,7 +68,7 @@ test('an entry that the phone had already sent is not listed as skipped', async 
 test("the second pilot's close keeps the time of the first", async () => {
   await closeAs(CAPTAIN, flightId);
   setGroundTime(at('09:00'));
-  expect((await closeAs(FIRST_OFFICER, flightId)).receivedUtc).toBe(NOW);
+  expect((await closeAs(FIRST_OFFICER, flightId)).flight.receivedUtc).toBe(NOW);
 });
 
 test('a pilot taken off the flight while offline can still close it', async () => {

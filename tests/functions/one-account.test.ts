@@ -53,7 +53,7 @@ test('a pilot’s own large entries come a page at a time', async () => {
 });
 
 test('a flight that can’t be read fails alone in ops’ reports', async () => {
-  await storeDocument('flights/damaged', { ...(await storedFlight(FLIGHT)), id: 'damaged', revisions: [] });
+  await storeDocument('flights/damaged', { id: 'damaged', revisions: [] });
   expect(await asOps('readReports', { flightIds: ['damaged', FLIGHT] })).toMatchObject([
     { flightId: 'damaged', failure: expect.any(String) },
     { flightNumber: 'CK101' },

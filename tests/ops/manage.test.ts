@@ -108,7 +108,7 @@ describe('users', () => {
   test('add prints a password that lets the pilot in', async () => {
     const login = await opsJson('user', 'add', 'ines@chocks.test', '--name', 'Inês Varga');
     await expect(callAs(login, 'fetchCrewUpdates', { known: {}, flights: [] })).resolves.toMatchObject({
-      crewEntries: {},
+      flights: [],
     });
   });
 

@@ -65,7 +65,7 @@ test('a flight that its pilot has already imported is named as a second one', as
   await callAs(CAPTAIN, 'importPlan', importRequest(CAPTAIN, 'own-copy', planXml()));
   const { stdout } = await ops('publish', saveFile('plan.xml', planXml()));
   expect(stdout).toContain(
-    `${CAPTAIN.email} also imported this flight, so there are two. To drop theirs: cancel own-copy`,
+    `${CAPTAIN.email} also imported this flight, so there are two. To join them, assign that pilot. To drop theirs: cancel own-copy`,
   );
 });
 

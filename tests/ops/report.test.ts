@@ -55,7 +55,7 @@ test('totals cover the chosen dates only', async () => {
 test('CSV has a heading and a row for each flight', async () => {
   const rows = (await ops('report', '--csv')).stdout
     .trim()
-    .split('\n')
+    .split(/\n(?=CK)/)
     .map((row) => row.split(','));
   const column = rows[0].indexOf('fuelUsedKg');
   expect(rows.map((row) => row[column])).toEqual(['fuelUsedKg', '7950', '']);

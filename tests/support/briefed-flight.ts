@@ -1,3 +1,4 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, press, updateData } from './app';
 import { publishPlan, publishText, resetGround, setGroundTime } from './ground';
@@ -62,4 +63,6 @@ export async function signOff(role = 'Captain') {
   await press(role);
   await press('Briefing reviewed');
   await press('Sign off');
+  // It asks the ground first.
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Sign off', busy: true })).toBeNull());
 }

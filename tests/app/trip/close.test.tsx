@@ -96,7 +96,7 @@ test('leaves nothing to press that would change a closed flight', async () => {
 });
 
 test('brings all of the log to the ground’s report, after a flight offline and a restart', async () => {
-  const { app, report } = await openTrip('log');
+  const { app, report } = await openTrip('log', { now: at('14:10') });
   await app.setOnline(false);
   await enter(/^Off-block time/, { time: '1020', fuel: '12600' });
   await enter(/^Takeoff time/, { time: '1033', fuel: '12400' });

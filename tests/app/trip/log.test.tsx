@@ -75,7 +75,7 @@ describe('the order of the times', () => {
 
 describe('a plan that is flown days after its date', () => {
   test('moves the typed times to the day of a stamp', async () => {
-    const { stamp, report } = await openTrip('log');
+    const { stamp, report } = await openTrip('log', { now: at('10:00', 18) });
     await enter(/^Off-block time/, { time: '1005' });
     await enter(/^On-block time/, { time: '1325' });
 
@@ -90,7 +90,7 @@ describe('a plan that is flown days after its date', () => {
   });
 
   test('moves them with a time whose date is changed', async () => {
-    const { report } = await openTrip('log');
+    const { report } = await openTrip('log', { now: at('10:00', 18) });
     await enter(/^Off-block time/, { time: '1005' });
     await press(/^On-block time/);
     await type('Actual time (UTC)', '1325');
@@ -108,7 +108,7 @@ describe('a plan that is flown days after its date', () => {
 
 describe('typing', () => {
   test('lets the date of a time be changed', async () => {
-    const { report } = await openTrip('log');
+    const { report } = await openTrip('log', { now: at('10:00', 16) });
     await press(/^Off-block time/);
     await type('Actual time (UTC)', '0930');
 
@@ -159,7 +159,7 @@ describe('two pilots', () => {
   });
 
   test('does not hide a figure that this phone has yet to see behind a blank field', async () => {
-    const { firstOfficerSends, report } = await openTrip('log');
+    const { firstOfficerSends, report } = await openTrip('log', { now: at('10:05') });
     await firstOfficerSends(fuel('fobOffBlockKg', 12100));
 
     await enter(/^Off-block time/, { time: '1003' });

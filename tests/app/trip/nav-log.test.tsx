@@ -19,7 +19,7 @@ async function airborne(options) {
 
 describe('recording a waypoint', () => {
   test('acceptance 8: an ATA of 10:56 against an ETO of 11:00 shows −4 min', async () => {
-    await openTrip('navlog');
+    await openTrip('navlog', { now: at('11:30') });
 
     await enter(/^ALDER/, { time: '1056' });
 
@@ -41,7 +41,7 @@ describe('recording a waypoint', () => {
   });
 
   test('keeps the recorded time when the fuel is corrected later', async () => {
-    const { app } = await openTrip('navlog');
+    const { app } = await openTrip('navlog', { now: at('11:30') });
     await enter(/^ALDER/, { time: '1056', fuel: '9700' });
     await app.setTime(at('11:30'));
 
@@ -51,7 +51,7 @@ describe('recording a waypoint', () => {
   });
 
   test('can be cleared', async () => {
-    const { report } = await openTrip('navlog');
+    const { report } = await openTrip('navlog', { now: at('11:30') });
     await enter(/^ALDER/, { time: '1056', fuel: '9700' });
 
     await press(/^ALDER/);
@@ -72,7 +72,7 @@ describe('the timeline', () => {
   });
 
   test('shows a waypoint passed without an entry as skipped', async () => {
-    await openTrip('navlog');
+    await openTrip('navlog', { now: at('11:30') });
 
     await enter(/^BIRCH/, { time: '1145' });
 
@@ -80,7 +80,7 @@ describe('the timeline', () => {
   });
 
   test('still lists an actual whose waypoint a new plan has dropped', async () => {
-    await openTrip('navlog');
+    await openTrip('navlog', { now: at('11:30') });
     await enter(/^ALDER/, { time: '1056' });
     const waypoints = ['EGPH', 'DELTA', 'LPFR'].map((ident, index) => ({ ident, minutes: index * 90 }));
 
@@ -94,7 +94,7 @@ describe('the timeline', () => {
 
 describe('fuel checks', () => {
   test('caution when the fuel expected at landing is below alternate plus final reserve', async () => {
-    await openTrip('navlog');
+    await openTrip('navlog', { now: at('11:30') });
 
     await enter(/^ALDER/, { fuel: '8000' });
 
@@ -104,7 +104,7 @@ describe('fuel checks', () => {
   });
 
   test('ask for a new one when the plan no longer has the waypoint of the last', async () => {
-    const { firstOfficerSends } = await openTrip('navlog');
+    const { firstOfficerSends } = await openTrip('navlog', { now: at('11:30') });
     await firstOfficerSends(fuelOver('OAKEN', 5000));
 
     await updateData();
@@ -113,7 +113,7 @@ describe('fuel checks', () => {
   });
 
   test('show the time since the last one', async () => {
-    const { app } = await openTrip('navlog');
+    const { app } = await openTrip('navlog', { now: at('11:30') });
     await enter(/^ALDER/, { time: '1100', fuel: '9800' });
 
     await app.setTime(at('11:35'));
@@ -125,7 +125,7 @@ describe('fuel checks', () => {
     ['Correct it', null],
     ['Save anyway', 980],
   ])('ask about a dropped digit, and "%s" records %s', async (answer, fobKg) => {
-    const { report } = await openTrip('navlog');
+    const { report } = await openTrip('navlog', { now: at('11:30') });
 
     await enter(/^ALDER/, { fuel: '980' });
     await press(answer);

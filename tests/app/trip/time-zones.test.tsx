@@ -21,10 +21,11 @@ describe.each([
   });
 
   test('logs a flight across midnight UTC', async () => {
-    const { stamp, report } = await openTrip('log', { plan: { stdUtc: at('23:00') } });
+    const { app, stamp, report } = await openTrip('log', { plan: { stdUtc: at('23:00') }, now: at('23:00') });
 
     await enter(/^Off-block time/, { time: '2258' });
     await stamp('takeoff', at('23:12:40'));
+    await app.setTime(at('06:00', 16));
     await enter(/^Landing time/, { time: '0210' });
     await press('NavLog');
     await enter(/^ALDER/, { time: '2356' });
@@ -34,10 +35,11 @@ describe.each([
   });
 
   test('logs a flight that leaves 16 hours late', async () => {
-    const { stamp, report } = await openTrip('log');
+    const { app, stamp, report } = await openTrip('log', { now: at('02:00', 16) });
 
     await enter(/^Off-block time/, { time: '0200' });
     await stamp('takeoff', at('02:15:40', 16));
+    await app.setTime(at('06:00', 16));
     await enter(/^Landing time/, { time: '0512' });
     await press('NavLog');
     await enter(/^ALDER/, { time: '0300' });
