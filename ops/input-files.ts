@@ -7,8 +7,9 @@ import { sortBy } from 'es-toolkit';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import { checkSize } from '@/core/readers/files/limits';
-import { mergeContent, type FileContent } from '@/core/readers/folder/file-content';
-import { readFile as readContent } from '@/core/readers/folder/read-file';
+import { mergeContent } from '@/core/readers/folder/file-content';
+
+import { readDownload, type InputContent } from './downloads/read-download';
 
 // Read only when its turn comes, so a folder of a thousand plans is never in memory at once.
 export type InputFile = { name: string; read: () => Promise<Uint8Array> };
@@ -45,9 +46,9 @@ export async function inputFilesAt(paths: string[]): Promise<InputFile[]> {
   return files.map((name) => ({ name, read: () => readBytes(name) }));
 }
 
-export async function contentOf(input: InputFile, now: Instant): Promise<FileContent> {
+export async function contentOf(input: InputFile, now: Instant): Promise<InputContent> {
   try {
-    return readContent(await input.read(), now);
+    return readDownload(await input.read(), now);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return mergeContent([{ problems: [error.message] }]);

@@ -15,6 +15,7 @@ import { judgeConditions } from '@/core/aviation/weather/judgement';
 import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
 import type { FileContent } from '@/core/readers/folder/file-content';
 
+import type { InputContent } from '../downloads/read-download';
 import { contentOf, inputFilesAt } from '../input-files';
 import { labelled, lines, printJson, printText } from '../output/terminal';
 import { describeMessage, feedMessagesOf } from '../publish/publish-feed';
@@ -34,7 +35,7 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
       ...report,
       colour: report.type === 'METAR' ? judgeConditions(report, [DEFAULT_MINIMA]).colour : 'none',
     })),
-    notices,
+    notices: notices.map((notice) => ({ ...notice, rank: classifyNotice(notice).rank })),
     sigmets,
     withdrawals,
     charts: charts.map(({ bytes, ...chart }) => ({ ...chart, sizeBytes: bytes.length })),
@@ -62,8 +63,8 @@ function detailOf({ kind, item }: FeedMessage, now: Instant): string {
   return `${COLOUR_LABELS[colour]}, ${reason}`;
 }
 
-function describeContent(file: string, content: FileContent, now: Instant): string {
-  const { plan, airfields, firs, charts, skipped, problems } = content;
+function describeContent(file: string, content: InputContent, now: Instant): string {
+  const { plan, airfields, firs, charts, skipped, problems, page } = content;
   const found = lines(
     plan && describePlan(plan.document),
     airfields.length > 0 && `Airfields ${airfields.map(({ icao, role }) => `${icao} (${role})`).join(', ')}`,
@@ -72,6 +73,7 @@ function describeContent(file: string, content: FileContent, now: Instant): stri
       .map((message) => `${describeMessage(message)}: ${detailOf(message, now)}`)
       .join('\n'),
     ...charts.map(({ title, kind, format }) => `Chart ${title ?? file} (${kind}, ${format})`),
+    page ? `One page of an answer: ${page.size} of ${page.total} notices` : null,
     labelled('Skipped', skipped),
     labelled('Problem', problems),
   );

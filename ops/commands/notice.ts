@@ -4,7 +4,7 @@ import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import { formatFullInstant } from '@/core/aviation/time-format';
-import { binaryFormatOf, decodeText, isText } from '@/core/readers/files/bytes';
+import { binaryFormatOf, checkEncoding, decodeText, isText } from '@/core/readers/files/bytes';
 
 import { readBytes } from '../input-files';
 import { table } from '../output/terminal';
@@ -29,6 +29,7 @@ async function bodyOf({ body, file }: PublishOptions): Promise<string> {
   const bytes = await readBytes(file);
   const text = decodeText(bytes);
   if (binaryFormatOf(bytes) || !isText(text)) throw new Refusal(`${file} is not a plain text file.`);
+  checkEncoding(bytes);
   return text.replace(/\r\n?/g, '\n');
 }
 

@@ -17,7 +17,13 @@ import { checkedBy, inCapitals, listOf } from './arguments';
 import { describeReceipt } from './flights';
 import { examples, runSignedIn } from './run';
 
-type Options = { crew?: string[]; fir?: string[]; complete?: FeedKind[]; for?: string[] };
+type Options = {
+  crew?: string[];
+  fir?: string[];
+  complete?: FeedKind[];
+  for?: string[];
+  confirmWithdrawals?: boolean;
+};
 
 const KINDS = feedKindSchema.options.join(', ');
 
@@ -27,7 +33,10 @@ const parsePlaces = listOf(
   inCapitals(checkedBy(placeSchema, 'Give ICAO codes, and put paths before options.')),
 );
 
-function completeSetOf(paths: string[], { complete: kinds, for: places }: Options): CompleteSet | undefined {
+function completeSetOf(
+  paths: string[],
+  { complete: kinds, for: places, confirmWithdrawals }: Options,
+): CompleteSet | undefined {
   if (!kinds && !places) {
     if (paths.length === 0) throw new Refusal('Name the files or folders to publish, before any option.');
     return undefined;
@@ -38,7 +47,7 @@ function completeSetOf(paths: string[], { complete: kinds, for: places }: Option
     .flatMap((place) => [place, place.toLowerCase()])
     .find((name) => existsSync(pathAsTyped(name)));
   if (paths.length === 0 && mistaken) throw new Refusal(`Put the path ${mistaken} before --for.`);
-  return { kinds, places };
+  return { kinds, places, mayWithdrawMost: confirmWithdrawals };
 }
 
 // A download that failed may leave its folder empty, and crews would be told that nothing is in force.
@@ -78,6 +87,7 @@ export function addPublishCommand(program: Command): void {
       parseKinds,
     )
     .option('--for <place...>', 'the airfields or FIRs that --complete speaks for', parsePlaces)
+    .option('--confirm-withdrawals', 'let the files withdraw more than half of 20 or more notices')
     .addHelpText(
       'after',
       examples(

@@ -3,7 +3,6 @@ import { chunk, sortBy, zip } from 'es-toolkit';
 import { MAX_MESSAGES_PER_CALL, type MessageOutcome } from '@/core/api/ops-feed-calls';
 import { feedMessageSchema, filedKindOf, filingOf, type FeedMessage } from '@/core/api/ops-messages';
 import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
-import { Refusal } from '@/core/aviation/refusal';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { FileContent } from '@/core/readers/folder/file-content';
 
@@ -12,12 +11,13 @@ import type { OpsSession } from '../session';
 import { tally, type PublishOutcome } from './outcome';
 
 export type FileMessage = { file: string; message: FeedMessage };
-export type CompleteSet = { kinds: FeedKind[]; places: string[] };
+export type CompleteSet = { kinds: FeedKind[]; places: string[]; mayWithdrawMost?: boolean };
 
 const SKIP_REASONS = {
   superseded: 'a newer or corrected report is already published',
   withdrawn: 'it has been replaced or cancelled',
   ended: 'it has ended',
+  leftOut: 'a later complete set leaves it out',
 };
 
 export function feedMessagesOf({ weather, notices, sigmets, withdrawals }: FileContent): FeedMessage[] {
@@ -65,33 +65,16 @@ export async function publishFeed(
   ops: OpsSession,
   found: FileMessage[],
   outcome: PublishOutcome,
-  onProgress?: OnProgress,
+  { setNumber, onProgress }: { setNumber?: number; onProgress?: OnProgress },
 ): Promise<void> {
   // A call writes once to each place that it touches, so each place is kept to as few calls as can be.
   const ordered = sortBy(sendable(found, outcome), [({ message }) => filingOf(message).place]);
   for (const [index, batch] of chunk(ordered, MAX_MESSAGES_PER_CALL).entries()) {
     onProgress?.('Publishing messages', index * MAX_MESSAGES_PER_CALL, ordered.length);
-    const results = await ops.call('publishMessages', { messages: batch.map(({ message }) => message) });
+    const results = await ops.call('publishMessages', {
+      messages: batch.map(({ message }) => message),
+      setNumber,
+    });
     for (const [sent, result] of zip(batch, results)) note(outcome, sent, result);
-  }
-}
-
-export async function markComplete(
-  ops: OpsSession,
-  { kinds, places }: CompleteSet,
-  found: FileMessage[],
-  outcome: PublishOutcome,
-): Promise<void> {
-  // The message that failed may be in force, and crews would be told that nothing is.
-  if (outcome.failures.length > 0) {
-    throw new Refusal('Something above failed, so nothing was withdrawn and the set is not marked complete.');
-  }
-  const keptIds = found
-    .filter(({ message }) => message.kind !== 'withdrawal')
-    .map(({ message }) => filingOf(message).id);
-  for (const kind of kinds) {
-    const { withdrawnCount } = await ops.call('completeSet', { kind, places, keptIds });
-    tally(outcome, filedKindOf(kind), 'withdrawn', withdrawnCount);
-    outcome.completed.push(`${kind} for ${places.join(', ')}`);
   }
 }

@@ -1,16 +1,12 @@
 import type { Instant } from '@/core/aviation/time';
 
+import type { Page } from '../downloads/download';
 import { contentOf, type InputFile } from '../input-files';
 import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';
+import { markComplete } from './mark-complete';
 import { emptyOutcome, noteFailure, type PublishOutcome } from './outcome';
-import {
-  feedMessagesOf,
-  markComplete,
-  publishFeed,
-  type CompleteSet,
-  type FileMessage,
-} from './publish-feed';
+import { feedMessagesOf, publishFeed, type CompleteSet, type FileMessage } from './publish-feed';
 import { publishLooseDocuments, publishPlanFile, type FlightDocuments } from './publish-flight';
 
 type PublishOptions = {
@@ -31,6 +27,9 @@ export async function publishFiles(
   const outcome = emptyOutcome();
   const messages: FileMessage[] = [];
   const looseDocuments: FlightDocuments[] = [];
+  const pages: Page[] = [];
+  // First of all, so that whatever others publish during this run is safe from it
+  const begun = complete && (await ops.call('beginSet', { kinds: complete.kinds, places: complete.places }));
 
   for (const [index, input] of inputs.entries()) {
     onProgress?.('Reading files', index, inputs.length);
@@ -40,7 +39,8 @@ export async function publishFiles(
     for (const reason of content.skipped) outcome.skipped.push(`${file}: ${reason}`);
     for (const message of feedMessagesOf(content)) messages.push({ file, message });
 
-    const { plan } = content;
+    const { plan, page } = content;
+    if (page) pages.push(page);
     if (plan) {
       const firs = [...content.firs, ...options.firs];
       await noteFailure(outcome, file, () =>
@@ -61,9 +61,13 @@ export async function publishFiles(
     await noteFailure(outcome, documents.file, () => publishLooseDocuments(ops, documents, outcome));
   }
   await noteFailure(outcome, 'Not all messages were sent', () =>
-    publishFeed(ops, messages, outcome, onProgress),
+    publishFeed(ops, messages, outcome, { setNumber: begun?.setNumber, onProgress }),
   );
-  if (complete)
-    await noteFailure(outcome, '--complete', () => markComplete(ops, complete, messages, outcome));
+  if (complete && begun) {
+    // Naming no file is itself a way to say that none are in force.
+    const set = { ...complete, ...begun, mayWithdrawMost: complete.mayWithdrawMost || inputs.length === 0 };
+    const read = { messages: messages.map(({ message }) => message), pages };
+    await noteFailure(outcome, '--complete', () => markComplete(ops, set, read, outcome));
+  }
   return outcome;
 }

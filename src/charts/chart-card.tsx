@@ -3,28 +3,30 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PAPER } from '@/charts/picture-viewer';
 import { useIsOnPhone } from '@/charts/use-charts-on-phone';
+import { useOtherPlanLabel } from '@/charts/use-other-plan';
+import { usePaper } from '@/charts/use-paper';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import { describePublishing, isPicture } from '@/core/aviation/briefing/charts';
+import { describeChartTimes, isPicture } from '@/core/aviation/briefing/charts';
 import { useServices } from '@/store/hooks/use-app';
+
+export function openChart({ flightId, id }: ChartDoc): void {
+  router.navigate({ pathname: '/flights/[flightId]/chart/[chartId]', params: { flightId, chartId: id } });
+}
 
 export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
   const { chartFiles } = useServices();
   const isOnPhone = useIsOnPhone(chart);
+  const otherPlan = useOtherPlanLabel(chart);
+  const paper = usePaper();
   const [isDamaged, setIsDamaged] = useState(false);
 
-  function open(): void {
-    const params = { flightId: chart.flightId, chartId: chart.id };
-    router.navigate({ pathname: '/flights/[flightId]/chart/[chartId]', params });
-  }
-
   return (
-    <Card className="flex-row items-center gap-3 p-2.5" onPress={open}>
+    <Card className="flex-row items-center gap-3 p-2.5" onPress={() => openChart(chart)}>
       <View
         aria-hidden
         className="h-[72px] w-24 items-center justify-center gap-1 overflow-hidden rounded-input border border-rule bg-well"
@@ -35,7 +37,7 @@ export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
             // A copy on disk would outlast sign-out.
             cachePolicy="memory"
             onError={() => setIsDamaged(true)}
-            style={[StyleSheet.absoluteFill, { backgroundColor: PAPER }]}
+            style={[StyleSheet.absoluteFill, paper]}
           />
         ) : (
           <>
@@ -50,9 +52,12 @@ export function ChartCard({ chart }: { chart: ChartDoc }): ReactNode {
         <AppText variant="strong" maxFontSizeMultiplier={1.5}>
           {chart.title}
         </AppText>
-        <AppText variant="small" tone="quiet">
-          {describePublishing(chart)}
-        </AppText>
+        {describeChartTimes(chart).map((time) => (
+          <AppText key={time} variant="small" tone="quiet">
+            {time}
+          </AppText>
+        ))}
+        {otherPlan && <Pill tone="caution" icon="alert-triangle" label={otherPlan} />}
         {!isOnPhone && <Pill tone="caution" icon="download-cloud" label="Not on this phone" />}
         {isDamaged && <Pill tone="caution" icon="alert-triangle" label="Can’t be opened" />}
       </View>

@@ -7,17 +7,21 @@ import type { PartStates } from '@/charts/charts-page';
 import { PictureViewer } from '@/charts/picture-viewer';
 import { TextViewer } from '@/charts/text-viewer';
 import { useIsOnPhone } from '@/charts/use-charts-on-phone';
+import { useOtherPlanLabel } from '@/charts/use-other-plan';
+import { usePaper } from '@/charts/use-paper';
+import { Banner } from '@/components/banner';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { BlankState, FailedState } from '@/components/states';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import { describePublishing } from '@/core/aviation/briefing/charts';
+import { describeChartTimes } from '@/core/aviation/briefing/charts';
 import { useServices } from '@/store/hooks/use-app';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 
 function ChartViewer({ chart, notReceived }: { chart: ChartDoc; notReceived: ReactNode }): ReactNode {
   const { chartFiles, PdfView } = useServices();
   const isOnPhone = useIsOnPhone(chart);
+  const { opacity } = usePaper();
   const [hasFailed, setHasFailed] = useState(false);
   const fail = (): void => setHasFailed(true);
 
@@ -36,12 +40,17 @@ function ChartViewer({ chart, notReceived }: { chart: ChartDoc; notReceived: Rea
   if (chart.format === 'txt') return <TextViewer chart={chart} onError={fail} />;
   if (chart.format === 'pdf') {
     return (
-      <SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
+      <SafeAreaView edges={['bottom']} style={{ flex: 1, opacity }}>
         <PdfView uri={chartFiles.uriOf(chart)} onError={fail} />
       </SafeAreaView>
     );
   }
   return <PictureViewer uri={chartFiles.uriOf(chart)} title={chart.title} onError={fail} />;
+}
+
+function OtherPlanBanner({ chart }: { chart: ChartDoc }): ReactNode {
+  const label = useOtherPlanLabel(chart);
+  return label && <Banner tone="caution" message={label} />;
 }
 
 export function ChartPage({ ageMark, notReceived }: PartStates): ReactNode {
@@ -61,8 +70,11 @@ export function ChartPage({ ageMark, notReceived }: PartStates): ReactNode {
     );
   }
   return (
-    <PageFrame isBare title={chart.title} subtitle={describePublishing(chart)}>
-      <View className="px-gutter pb-2">{fetchedUtc && ageMark}</View>
+    <PageFrame isBare title={chart.title} subtitle={describeChartTimes(chart)[0]}>
+      <View className="gap-2 px-gutter pb-2">
+        <OtherPlanBanner chart={chart} />
+        {fetchedUtc && ageMark}
+      </View>
       <ChartViewer key={chart.version} chart={chart} notReceived={notReceived} />
     </PageFrame>
   );

@@ -1,12 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { ChartCard } from '@/charts/chart-card';
+import { ChartCard, openChart } from '@/charts/chart-card';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
 import { AppText } from '@/components/app-text';
+import { Banner } from '@/components/banner';
 import { PageFrame } from '@/components/page-frame';
 import { SectionLabel } from '@/components/section-label';
 import { BlankState } from '@/components/states';
-import { groupCharts } from '@/core/aviation/briefing/charts';
+import { groupCharts, LEFT_OUT_TITLE } from '@/core/aviation/briefing/charts';
 import { PART_LABELS } from '@/core/aviation/briefing/parts';
 import { useBriefing, useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
@@ -18,6 +19,7 @@ export function ChartsPage({ ageMark, notReceived }: PartStates): ReactNode {
   const { charts } = useBriefing();
   const { fetchedUtc } = useBriefingStatus(useOpenFlight().flight.id).parts.charts;
   const onPhone = useChartsOnPhone(charts);
+  const leftOut = charts.find(({ title }) => title === LEFT_OUT_TITLE);
 
   if (charts.length === 0 && !fetchedUtc)
     return <PageFrame title={PART_LABELS.charts}>{notReceived}</PageFrame>;
@@ -36,6 +38,7 @@ export function ChartsPage({ ageMark, notReceived }: PartStates): ReactNode {
   return (
     <PageFrame title={PART_LABELS.charts} subtitle={onPhone.text}>
       {fetchedUtc && ageMark}
+      {leftOut && <Banner message="Some of the folder can’t be shown" onPress={() => openChart(leftOut)} />}
       {groupCharts(charts).map((group) => (
         <Fragment key={group.label}>
           <SectionLabel>{group.label}</SectionLabel>

@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 
 import { measurePicture } from '@/charts/measure-picture';
 import { useLoaded } from '@/charts/use-loaded';
+import { usePaper } from '@/charts/use-paper';
 import { Zoomable } from '@/charts/zoomable';
 import { AppText } from '@/components/app-text';
 import { FootBar } from '@/components/foot-bar';
@@ -12,9 +13,6 @@ import { Measured } from '@/components/measured';
 import { LoadingState } from '@/components/states';
 import { fitInside, type Size } from '@/core/aviation/route/geometry';
 
-// Charts are drawn for paper, and some leave their background clear.
-export const PAPER = 'white';
-
 // Zooming needs every pixel. On Android a filling picture is cut down only when it is too large to draw.
 const FULL_DETAIL = { contentFit: 'fill', allowDownscaling: Platform.OS === 'android' } as const;
 
@@ -22,6 +20,7 @@ type PictureViewerProps = { uri: string; title: string; onError: () => void };
 
 export function PictureViewer({ uri, title, onError }: PictureViewerProps): ReactNode {
   const shape = useLoaded(() => measurePicture(uri), onError);
+  const paper = usePaper();
   const [isTurned, setIsTurned] = useState(false);
   if (!shape) return <LoadingState label="Opening the chart" />;
 
@@ -43,7 +42,7 @@ export function PictureViewer({ uri, title, onError }: PictureViewerProps): Reac
                 onError={onError}
                 style={{
                   ...turned(picture),
-                  backgroundColor: PAPER,
+                  ...paper,
                   transform: [{ rotate: isTurned ? '90deg' : '0deg' }],
                 }}
               />

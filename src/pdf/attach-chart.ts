@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { measurePicture } from '@/charts/measure-picture';
 import type { ChartDoc, ChartFormat } from '@/core/aviation/briefing/briefing-schema';
-import { describePublishing } from '@/core/aviation/briefing/charts';
+import { describeChartTimes } from '@/core/aviation/briefing/charts';
 import { headline } from '@/core/documents/blocks';
 import type { ChartAttachment } from '@/core/documents/briefing/briefing-data';
 import { markup, type Markup } from '@/core/documents/markup';
@@ -23,7 +23,7 @@ async function printPicture(chart: ChartDoc, bytes: Uint8Array, printer: Printer
   // Base64 has nothing to escape, and there are megabytes of it.
   const data: Markup = { html: toBase64(bytes) };
   const html = pageHtml(chart.title, [
-    headline(chart.title, describePublishing(chart)),
+    headline(chart.title, describeChartTimes(chart).join(' · ')),
     markup`<img class="${orientation}" src="data:image/${chart.format};base64,${data}" />`,
   ]);
   return printer.printToPdf(html, orientation);

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
+import { planXml } from '../../dev/demo/plan-xml';
 import { press, see, updateData } from '../support/app';
-import { openBriefing, openUpdatedBriefing, publishFineDay } from '../support/briefed-flight';
+import { folderOf, PDF } from '../support/arinc-documents';
+import { at, openBriefing, openUpdatedBriefing, publishFineDay } from '../support/briefed-flight';
 import { layOut } from '../support/gestures';
-import { addChart } from '../support/ground';
-import { blankPdf } from '../support/pdfs';
+import { addChart, publishContents } from '../support/ground';
+import { blankPdf, printedText } from '../support/pdfs';
 import { givePicturesSize } from '../support/pictures';
 
 beforeEach(() => givePicturesSize(1600, 1100));
@@ -114,4 +116,57 @@ test('before any update the charts are not received, which is not the same as no
 
   await see('Not received');
   expect(screen.queryByText('None published')).toBeNull();
+});
+
+describe('a text document wider than the screen', () => {
+  const LINE = 'FIX      FL350'.padEnd(150, '.');
+  const sizeOfLine = async () =>
+    (await screen.findByText(LINE, { normalizer: (text) => text })).props.style.fontSize;
+
+  test('keeps its columns, and zooms', async () => {
+    await openCharts({ kind: 'document', title: 'Log', bytes: Buffer.from(LINE) });
+    await press(/Log/);
+    const before = await sizeOfLine();
+    await press('Larger text');
+    expect(await sizeOfLine()).toBeGreaterThan(before);
+  });
+});
+
+describe('a folder’s charts', () => {
+  async function openFolder(members, ...laterPlans) {
+    const flightId = await publishFineDay();
+    await publishContents([folderOf({ 'plan.xml': planXml(), ...members }), ...laterPlans]);
+    const app = await openUpdatedBriefing(flightId);
+    await app.openPage('charts');
+    return app;
+  }
+
+  const NEWER_PLAN = planXml({ ofpNumber: '2', computedUtc: at('08:30') });
+
+  test('say so when a newer plan came without them', async () => {
+    await openFolder({ 'Paper plan.pdf': PDF }, NEWER_PLAN);
+    await see('From an earlier plan');
+    await press(/Paper plan/);
+    expect(await screen.findByText('From an earlier plan')).toBeOnTheScreen();
+  });
+
+  test('say so in the briefing PDF too', async () => {
+    const app = await openFolder({ 'Paper plan.txt': 'BLOCK 9000' }, NEWER_PLAN);
+    await app.openPage('pdf');
+    await press('Share PDF');
+    await waitFor(() => expect(app.shared).toHaveLength(1));
+    expect(app.printed.map(printedText).join()).toMatch(/Paper plan\W+From another plan/);
+  });
+
+  test('carry no such mark beside their own plan', async () => {
+    await openFolder({ 'Paper plan.pdf': PDF });
+    await see('Paper plan');
+    expect(screen.queryByText(/From an/)).toBeNull();
+  });
+
+  test('come with a list of what Chocks can’t show', async () => {
+    await openFolder({ 'RaimOutages.xml': '<RaimBriefing/>' });
+    await press('Some of the folder can’t be shown');
+    expect(await screen.findByText('Raim Outages')).toBeOnTheScreen();
+  });
 });

@@ -161,7 +161,7 @@ test('a damaged document is named, and the briefing is still shared', async () =
   await addChart(flightId, {
     kind: 'document',
     title: 'Bulletin',
-    bytes: (await blankPdf(2)).subarray(0, 200),
+    bytes: Buffer.from('%PDF-1.7 damaged %%EOF'),
   });
 
   const sections = await shareBriefing(await openUpdatedBriefing(flightId));

@@ -7,7 +7,7 @@ import { CAPTAIN, OTHER_PILOT } from '../support/people';
 const LIMIT = 20 * 1024 * 1024;
 
 function pdfOf(sizeBytes: number) {
-  return Buffer.concat([Buffer.from('%PDF-1.7')], sizeBytes);
+  return Buffer.from(`${'%PDF-1.7'.padEnd(sizeBytes - 5)}%%EOF`);
 }
 
 let flightId: string;
@@ -41,6 +41,8 @@ test.each([
   ['over the limit of 20 MB', pdfOf(LIMIT + 1)],
   ['must be a PNG, JPEG, GIF, PDF or plain text', Uint8Array.of(77, 90, 0, 3)],
   ['is empty', new Uint8Array()],
+  ['PNG file is cut short', ONE_PIXEL_PNG.slice(0, 40)],
+  ['Windows-1252', Buffer.from('MALMÖ', 'latin1')],
 ])('a file is refused with "%s"', async (message, bytes) => {
   await expect(addChart(flightId, { bytes })).rejects.toThrow(message);
 });

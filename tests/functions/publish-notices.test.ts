@@ -192,3 +192,34 @@ describe('a complete set', () => {
     expect(await airfieldNotices()).toEqual(['EGPH A0100/27']);
   });
 });
+
+describe('a nationwide FDC notice', () => {
+  const areaOf = async (plan) =>
+    (await tripData(await publishPlan(planXml({ flightNumber: 'CK9', ...plan })))).area!;
+
+  beforeEach(() => publishText('!FDC 7/1234 FDC SPECIAL NOTICE. GPS UNRELIABLE 2701150600-PERM'));
+
+  test('reaches a US flight once, under its first US FIR', async () => {
+    expect((await areaOf({ firs: ['CZQX', 'KZBW', 'KZNY'] })).items).toMatchObject([
+      { location: 'KZBW', type: 'FIR_NOTAM' },
+    ]);
+  });
+
+  test('does not make that FIR look published', async () => {
+    expect((await areaOf({ firs: ['KZBW'] })).coverage).toMatchObject([
+      { publishedUtc: null },
+      { publishedUtc: null },
+    ]);
+  });
+
+  test('reaches a flight that has a US airfield and knows no US FIR', async () => {
+    expect(await areaOf({ enroute: [{ icao: 'KJFK', iata: 'JFK' }] })).toMatchObject({
+      items: [{ location: 'KFDC' }],
+      coverage: expect.arrayContaining([expect.objectContaining({ place: 'KFDC' })]),
+    });
+  });
+
+  test('does not reach a flight elsewhere', async () => {
+    expect((await areaOf({})).items).toEqual([]);
+  });
+});

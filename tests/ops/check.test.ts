@@ -1,4 +1,9 @@
+import { range } from 'es-toolkit';
+
+import { MAX_LINES } from '@/core/readers/files/limits';
+
 import { planXml } from '../../dev/demo/plan-xml';
+import { zipOf } from '../support/arinc-documents';
 import { opsWith, saveFile } from '../support/ground-cli';
 import { notam } from '../support/ground-trip';
 
@@ -43,4 +48,32 @@ test('names what is wrong with each file, and fails', async () => {
   );
   expect(stdout).toMatch(/Invalid flight plan file.*no such file or directory.*over the limit of 20 MB/s);
   expect(exitCode).toBe(1);
+});
+
+test('gives each notice its rank', async () => {
+  const { stdout } = await check('--json', saveFile('closure.txt', notam()));
+  expect(JSON.parse(stdout).notices).toMatchObject([{ rank: 1 }]);
+});
+
+test('fails on a file with no message', async () => {
+  expect(await check(saveFile('busy.txt', '503'))).toMatchObject({ exitCode: 1 });
+});
+
+const largeFolder = (root: string) => {
+  const xml = Buffer.from(`<${root}>${'<a/>'.repeat(1_300_000)}</${root}>`);
+  return zipOf(Object.fromEntries(range(19).map((index) => [`${index}.xml`, xml])));
+};
+
+test.each([
+  ['a folder of 19 members with 5 MB of elements each', () => largeFolder('EFUSUB')],
+  ['20 MB of one-letter lines', () => 'a\n'.repeat(10 * 1024 * 1024)],
+  ['as many unreadable messages as a file may have lines', () => 'a=\n'.repeat(MAX_LINES - 1)],
+])('%s is answered within a heap of 512 MB', async (_, content) => {
+  const { stdout } = await opsWith(
+    { NODE_OPTIONS: '--max-old-space-size=512' },
+    'check',
+    '--json',
+    saveFile('large', content()),
+  );
+  expect(JSON.parse(stdout).problems).not.toEqual([]);
 });

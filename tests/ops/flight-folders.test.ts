@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit';
 
+import { LEFT_OUT_TITLE } from '@/core/aviation/briefing/charts';
+
 import { planXml } from '../../dev/demo/plan-xml';
 import {
   airspaces,
@@ -13,6 +15,7 @@ import {
 } from '../support/arinc-documents';
 import { addChart, publishContents, publishPlan, resetGround, storedDocuments } from '../support/ground';
 import { storedFlight, tripData } from '../support/ground-trip';
+import { publishUntil } from '../support/paused-run';
 import { CAPTAIN } from '../support/people';
 import { at } from '../support/trip-entries';
 
@@ -77,4 +80,31 @@ test('a document on its own adds its FIR to the flight, even when it is read bef
 test('the weather in a document is published although its flight is not', async () => {
   await publishContents([PORTO_WEATHER]);
   expect(await storedDocuments('weather')).toMatchObject([{ place: 'LPPR' }]);
+});
+
+test.each(['saveChartFile', 'setFolderCharts'] as const)(
+  'a newer folder keeps its charts when it overtakes one that waits before %s',
+  async (step) => {
+    const finish = await publishUntil(step, FIRST);
+    const flightId = await publishPlan(SECOND);
+    await finish();
+    expect(await chartTitles(flightId)).toEqual(['Wind 12Z']);
+  },
+);
+
+test('two folders at the same moment leave the newer plan with its own charts', async () => {
+  const [flightId] = await Promise.all([publishPlan(FIRST), publishPlan(SECOND)]);
+  expect(await chartTitles(flightId)).toEqual(['Wind 12Z']);
+});
+
+test('a half-written picture fails, and the sound copy stays', async () => {
+  const flightId = await publishPlan(FIRST);
+  const { failures } = await publishContents([
+    folderOf({ 'plan.xml': planXml(), 'Wind 06Z.gif': GIF.slice(0, -1) }),
+  ]);
+  expect(failures).toEqual(['file-1: Wind 06Z.gif: The GIF file is cut short.']);
+  expect((await tripData(flightId)).charts!.items).toMatchObject([
+    { title: LEFT_OUT_TITLE },
+    { title: 'Wind 06Z', sizeBytes: GIF.length },
+  ]);
 });

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { planXml } from '../../dev/demo/plan-xml';
 import {
   callAs,
@@ -7,7 +9,7 @@ import {
   resetGround,
   storedDocuments,
 } from '../support/ground';
-import { ops, opsWith, saveFile } from '../support/ground-cli';
+import { ops, opsJson, opsWith, saveFile } from '../support/ground-cli';
 import { importRequest, notam, NOW, tripData } from '../support/ground-trip';
 import { CAPTAIN } from '../support/people';
 
@@ -80,4 +82,18 @@ test.each([
 ])('%s is named, and the command fails', async (_, env, message) => {
   const run = await opsWith(env, 'publish', saveFile('plan.xml', planXml()));
   expect(run).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(message) });
+});
+
+test('--confirm-withdrawals lets a set withdraw most of many notices', async () => {
+  await publishText(
+    range(20)
+      .map((index) => notam({ number: `A${1000 + index}/27` }))
+      .join('\n'),
+  );
+  const command = ['publish', saveFile('few.txt', notam()), '--complete', 'NOTAM', '--for', 'EGPH'];
+  expect(await ops(...command)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('--confirm-withdrawals'),
+  });
+  expect((await opsJson(...command, '--confirm-withdrawals')).tallies.NOTAM.withdrawn).toBe(20);
 });

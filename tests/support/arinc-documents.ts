@@ -8,8 +8,8 @@ import { headersXml } from '../../dev/demo/plan-xml';
 
 const READ_AT = '2027-01-15T09:00:00.000Z';
 
-export const GIF = strToU8('GIF89a\0\0');
-export const PDF = strToU8('%PDF-1.7\n');
+export const GIF = strToU8('GIF89a\0\0;');
+export const PDF = strToU8('%PDF-1.7\n%%EOF\n');
 
 type Members = Record<string, string | Uint8Array>;
 

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
@@ -16,11 +17,11 @@ import {
   type StoredMessage,
 } from './message-store';
 import { companyMinima } from './minima-store';
-import { AIRFIELD_NOTICE_KINDS, AREA_NOTICE_KINDS, noticesFor, type NoticeKinds } from './notice-parts';
+import { AIRFIELD_NOTICE_KINDS, AREA_NOTICE_KINDS, noticesFor } from './notice-parts';
 import { currentOpsNotices } from './ops-notice-store';
 import { withoutCoverage, type Part } from './part-answer';
 import { coverageOf, readPlaces, type PlaceRecord, type RoutePlace } from './place-store';
-import { airfieldPlaces, firPlaces } from './route-places';
+import { airfieldPlaces, firPlaces, nationwidePlaces } from './route-places';
 
 type Parts = {
   weather: Part<WeatherReport> | null;
@@ -35,7 +36,7 @@ type Parts = {
 // The airfields or the FIRs of a route, with what has been published for them
 type Survey = { places: RoutePlace[]; codes: string[]; records: Map<string, PlaceRecord> };
 
-type Found = Survey & { stored: QueryDocumentSnapshot<StoredMessage>[] };
+type Found = Survey & { stored: QueryDocumentSnapshot<StoredMessage>[]; now: Instant };
 
 // Read before the messages, so that coverage never vouches for a set that came after they were read.
 async function survey(db: Firestore, places: RoutePlace[]): Promise<Survey> {
@@ -43,35 +44,62 @@ async function survey(db: Firestore, places: RoutePlace[]): Promise<Survey> {
   return { places, codes, records: await readPlaces(db, codes) };
 }
 
-function weatherPart({ places, records, stored }: Found): Part<WeatherReport> {
+function weatherPart({ places, records, stored, now }: Found): Part<WeatherReport> {
   const items = stored.map((report) => weatherReportSchema.parse(report.get('item')));
-  return { items, coverage: coverageOf(records, places, ['METAR', 'TAF']) };
+  return { items, coverage: coverageOf(records, places, ['METAR', 'TAF'], now) };
 }
 
-function noticePart({ places, records, stored }: Found, kinds: NoticeKinds): Part<Notice> {
-  return { items: noticesFor(places, stored, kinds), coverage: coverageOf(records, places, kinds) };
+function airfieldNoticePart({ places, records, stored, now }: Found): Part<Notice> {
+  return {
+    items: noticesFor(places, stored, AIRFIELD_NOTICE_KINDS),
+    coverage: coverageOf(records, places, AIRFIELD_NOTICE_KINDS, now),
+  };
 }
 
-function sigmetPart({ places, records, stored }: Found): Part<Sigmet> {
+function sigmetPart({ places, records, stored, now }: Found): Part<Sigmet> {
   const items = stored.map((sigmet) => sigmetSchema.parse(sigmet.get('item')));
-  return { items, coverage: coverageOf(records, places, ['SIGMET']) };
+  return { items, coverage: coverageOf(records, places, ['SIGMET'], now) };
 }
 
 export async function gatherParts(db: Firestore, plan: PlanRevision, now: Instant): Promise<Parts> {
   async function find(name: MessageCollection, where: Promise<Survey>): Promise<Found> {
     const surveyed = await where;
-    return { ...surveyed, stored: await messagesInForce(messageCollection(db, name), surveyed.codes, now) };
+    return {
+      ...surveyed,
+      now,
+      stored: await messagesInForce(messageCollection(db, name), surveyed.codes, now),
+    };
   }
 
   const airfields = survey(db, airfieldPlaces(plan));
   const airfieldNotices = find('notices', airfields);
   // Without the airfields' NOTAMs a FIR could be missing, so the parts for FIRs wait for them.
-  const firs = airfieldNotices.then(({ stored }) => survey(db, firPlaces(plan, stored)));
+  const firs = airfieldNotices.then(({ records, stored }) => survey(db, firPlaces(plan, records, stored)));
+
+  async function areaPart(found: Found): Promise<Part<Notice>> {
+    const nationwide = nationwidePlaces(plan, found.places);
+    const stored = await messagesInForce(
+      messageCollection(db, 'notices'),
+      nationwide.flatMap(({ codes }) => codes),
+      now,
+    );
+    const places = stored.length > 0 ? [...found.places, ...nationwide] : found.places;
+    return {
+      items: noticesFor(places, [...found.stored, ...stored], AREA_NOTICE_KINDS),
+      // A nationwide notice says nothing of how fresh a FIR's own are.
+      coverage: coverageOf(
+        found.records,
+        uniqBy(places, ({ icao }) => icao),
+        AREA_NOTICE_KINDS,
+        now,
+      ),
+    };
+  }
 
   const [weather, notices, area, sigmets, charts, opsNotices, minima] = await Promise.all([
     nullOnFailure(find('weather', airfields).then(weatherPart)),
-    nullOnFailure(airfieldNotices.then((found) => noticePart(found, AIRFIELD_NOTICE_KINDS))),
-    nullOnFailure(find('notices', firs).then((found) => noticePart(found, AREA_NOTICE_KINDS))),
+    nullOnFailure(airfieldNotices.then(airfieldNoticePart)),
+    nullOnFailure(find('notices', firs).then(areaPart)),
     nullOnFailure(find('sigmets', firs).then(sigmetPart)),
     nullOnFailure(withoutCoverage(chartsOf(db, plan.flightId))),
     nullOnFailure(withoutCoverage(currentOpsNotices(db, now))),

@@ -1,5 +1,11 @@
 import { sortBy } from 'es-toolkit';
-import type { CollectionReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  QueryDocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import type { FiledKind } from '@/core/api/ops-messages';
 import type { Instant } from '@/core/aviation/time';
@@ -19,6 +25,8 @@ export type StoredMessage = {
   endsUtc: Instant | null;
   // Firestore's time-to-live policy deletes the document after this.
   deleteAfter: Date | null;
+  // The set that last brought it, or the last to have begun when it came alone. Only a later set withdraws it.
+  setNumber?: number;
 };
 
 export type MessageCollection = 'weather' | 'notices' | 'sigmets';
@@ -44,6 +52,12 @@ export async function messagesInForce(
   collection: CollectionReference<StoredMessage>,
   places: string[],
   now: Instant,
+  transaction?: Transaction,
 ): Promise<QueryDocumentSnapshot<StoredMessage>[]> {
-  return sortBy(await whereIn(collection.where('endsUtc', '>', now), 'place', places), ['id']);
+  return sortBy(await whereIn(collection.where('endsUtc', '>', now), 'place', places, transaction), ['id']);
+}
+
+// Complete sets are numbered as they begin, since no two clocks agree on which of two runs was first.
+export function setCounter(db: Firestore): DocumentReference<{ lastNumber?: number }> {
+  return db.collection('counters').doc('completeSets');
 }

@@ -4,7 +4,7 @@ import { noticeSchema, type Notice } from '@/core/aviation/notices/notice-schema
 import { withoutSuperseded } from '@/core/aviation/notices/superseding';
 
 import type { StoredMessage } from './message-store';
-import type { RoutePlace } from './place-store';
+import { icaosByCode, type RoutePlace } from './place-store';
 
 // The kinds that a part shows. The first takes in any other kind found at its places.
 export type NoticeKinds = [Notice['type'], Notice['type']];
@@ -18,7 +18,7 @@ export function noticesFor(
   stored: QueryDocumentSnapshot<StoredMessage>[],
   kinds: NoticeKinds,
 ): Notice[] {
-  const icaoByCode = new Map(places.flatMap(({ icao, codes }) => codes.map((code) => [code, icao])));
+  const icaoByCode = icaosByCode(places);
   const notices = stored.map((document) => {
     const notice = noticeSchema.parse(document.get('item'));
     const type = kinds.includes(notice.type) ? notice.type : kinds[0];

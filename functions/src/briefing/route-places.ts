@@ -1,14 +1,10 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { icaoSchema } from '@/core/aviation/codes';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 
 import type { StoredMessage } from './message-store';
-import { faaCodeOf, type RoutePlace } from './place-store';
-
-// A Q-line says EGXX for "several FIRs of this state", which is not a FIR.
-const firSchema = icaoSchema.refine((code) => !code.endsWith('XX'));
+import { faaCodeOf, firsNamedIn, type PlaceRecord, type RoutePlace } from './place-store';
 
 export function airfieldPlaces({ airfields }: PlanDocument): RoutePlace[] {
   return uniqBy(airfields, ({ icao }) => icao).map((airfield) => ({
@@ -17,22 +13,38 @@ export function airfieldPlaces({ airfields }: PlanDocument): RoutePlace[] {
   }));
 }
 
-function firsNamedIn(notices: QueryDocumentSnapshot<StoredMessage>[]): string[] {
-  return notices.flatMap((stored) => firSchema.safeParse(stored.get('item.fir')).data ?? []);
-}
-
-// The plan's FIRs in flying order, with those that only the airfields' NOTAMs name.
+// The plan's FIRs in flying order, with those that only the airfields' NOTAMs name or once named.
 export function firPlaces(
   plan: PlanDocument,
+  airfieldRecords: Map<string, PlaceRecord>,
   airfieldNotices: QueryDocumentSnapshot<StoredMessage>[],
 ): RoutePlace[] {
-  const firsAt = (icao: string): string[] =>
-    firsNamedIn(airfieldNotices.filter((stored) => stored.get('place') === icao));
+  function firsAt(code: string): string[] {
+    // Format 1 kept no record of them, so the notices in force are asked too.
+    const notices = airfieldNotices.filter((stored) => stored.get('place') === code);
+    return [
+      ...(airfieldRecords.get(code)?.firs ?? []),
+      ...firsNamedIn(notices.map((stored) => stored.get('item'))),
+    ];
+  }
   const firs = [
     ...firsAt(plan.header.depIcao),
     ...plan.firs,
     ...firsAt(plan.header.destIcao),
-    ...firsNamedIn(airfieldNotices).sort(),
+    ...[...airfieldRecords.keys()].flatMap(firsAt).sort(),
   ];
   return uniq(firs).map((icao) => ({ icao, codes: [icao] }));
+}
+
+// Where the FAA files a notice for the whole country
+const NATIONWIDE: RoutePlace = { icao: 'KFDC', codes: ['KFDC', 'FDC', 'ZZZ'] };
+
+// The airfields and FIRs of the United States and its territories
+const IN_THE_US = /^(?:K|P[AFGHOP]|T[IJ]|NST)/;
+
+// A flight in the US meets nationwide notices once, under its first US FIR if one is known.
+export function nationwidePlaces({ airfields }: PlanDocument, firs: RoutePlace[]): RoutePlace[] {
+  const fir = firs.find(({ icao }) => IN_THE_US.test(icao));
+  if (fir) return [{ ...NATIONWIDE, icao: fir.icao }];
+  return airfields.some(({ icao }) => IN_THE_US.test(icao)) ? [NATIONWIDE] : [];
 }

@@ -2,15 +2,17 @@ import type { OpsRequest } from '@/core/api/ops-requests';
 
 import type { Backend } from '../backend/backend';
 import { chartsOf } from '../briefing/chart-store';
-import { keepFolderCharts, publishChart, removeChart } from './charts';
-import { completeSet } from './complete-set';
+import { publishChart, removeChart, saveChartFile, setFolderCharts } from './charts';
+import { beginSet, completeSet } from './complete-set';
 import { publishMessages } from './publish-messages';
 
 export const feedHandlers = {
+  beginSet,
   publishMessages,
   completeSet,
   publishChart,
-  keepFolderCharts,
+  saveChartFile,
+  setFolderCharts,
   removeChart,
   listCharts: ({ db }: Backend, { flightId }: OpsRequest<'listCharts'>) => chartsOf(db, flightId),
 };

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, uniqBy } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { MessageOutcome } from '@/core/api/ops-feed-calls';
@@ -9,23 +9,19 @@ import type { Instant } from '@/core/aviation/time';
 
 import type { Backend } from '../backend/backend';
 import { readEach, whereIn } from '../backend/queries';
-import { COLLECTION_OF, messageCollection } from '../briefing/message-store';
-import { placeReference, type PlaceRecord } from '../briefing/place-store';
+import { COLLECTION_OF, messageCollection, setCounter } from '../briefing/message-store';
+import { hasLaterSet, placeReference, readPlaces, updatePlace } from '../briefing/place-store';
 import { decideMessage } from './decide-message';
 
+// `items` are the message and whatever it took the place of.
+type Heard = { place: string; filedKind: FiledKind; items: unknown[] };
+
 // Recorded even when nothing changed, so that a phone can tell a quiet feed from a dead one.
-function recordHeard(
-  db: Firestore,
-  transaction: Transaction,
-  heard: { place: string; filedKind: FiledKind }[],
-  now: Instant,
-): void {
-  const feedsByPlace = new Map<string, PlaceRecord['feeds']>();
-  for (const { place, filedKind } of heard) {
-    feedsByPlace.set(place, { ...feedsByPlace.get(place), [filedKind]: { publishedUtc: now } });
-  }
-  for (const [place, feeds] of feedsByPlace) {
-    transaction.set(placeReference(db, place), { feeds }, { merge: true });
+function recordHeard(db: Firestore, transaction: Transaction, heard: Heard[], now: Instant): void {
+  for (const [place, atPlace] of Object.entries(groupBy(heard, (message) => message.place))) {
+    const feeds = Object.fromEntries(atPlace.map(({ filedKind }) => [filedKind, { heardUtc: now }]));
+    const notams = atPlace.flatMap(({ filedKind, items }) => (filedKind === 'NOTAM' ? items : []));
+    updatePlace(transaction, placeReference(db, place), feeds, notams);
   }
 }
 
@@ -43,9 +39,9 @@ async function sharingWithdrawnNumbers(
   return (await Promise.all(searches)).flat().map(({ ref }) => ref);
 }
 
-export function publishMessages(
+export async function publishMessages(
   backend: Backend,
-  { messages }: OpsRequest<'publishMessages'>,
+  { messages, setNumber: ownSet }: OpsRequest<'publishMessages'>,
 ): Promise<MessageOutcome[]> {
   const { db } = backend;
   const now = backend.now();
@@ -67,24 +63,45 @@ export function publishMessages(
     filings.filter(({ message }) => message.kind === 'withdrawal').map(({ own }) => own.path),
   );
 
+  // A message that comes alone is safe from every set that has begun by now.
+  const setNumber = ownSet ?? (await setCounter(db).get()).data()?.lastNumber ?? 0;
+  const placesOfSet = ownSet ? filings.map(({ place }) => place) : [];
+
   return db.runTransaction(async (transaction) => {
+    const places = await readPlaces(db, placesOfSet, transaction);
     const stored = await readEach(transaction, references);
     const existing = new Map(stored.map((document) => [document.ref.path, document.data()]));
     for (const sharing of await sharingWithdrawnNumbers(db, transaction, messages))
       transaction.delete(sharing);
 
-    const outcomes = filings.map(({ message, own, quoted }): MessageOutcome => {
-      const isWithdrawn = withdrawnNow.has(quoted.path) || existing.get(quoted.path)?.item === null;
-      if (isWithdrawn && message.kind !== 'withdrawal') return 'withdrawn';
-      const { outcome, replacement } = decideMessage(message, existing.get(own.path), now);
-      if (replacement) {
-        existing.set(own.path, replacement);
-        transaction.set(own, replacement);
+    const heard = filings.map(({ message, own, ...filing }) => ({
+      ...filing,
+      items: [message.item, existing.get(own.path)?.item],
+    }));
+
+    const outcomes = filings.map(({ message, own, quoted, place, filedKind }): MessageOutcome => {
+      const before = existing.get(own.path);
+      if (message.kind !== 'withdrawal') {
+        if (withdrawnNow.has(quoted.path) || existing.get(quoted.path)?.item === null) return 'withdrawn';
+        if (hasLaterSet(places.get(place), filedKind, setNumber)) return before ? 'unchanged' : 'leftOut';
+      }
+      const { outcome, replacement } = decideMessage(message, before, now);
+      // An unchanged notice is numbered too, or an earlier set that ends later would withdraw it.
+      const kept =
+        replacement ?? (outcome === 'unchanged' && message.kind !== 'weather' ? before : undefined);
+      const after = kept && { ...kept, setNumber: Math.max(setNumber, before?.setNumber ?? 0) };
+      if (after && !isEqual(after, before)) {
+        existing.set(own.path, after);
+        transaction.set(own, after);
       }
       return outcome;
     });
-    const heard = filings.filter((_, index) => outcomes[index] !== 'postdated');
-    recordHeard(db, transaction, heard, now);
+    recordHeard(
+      db,
+      transaction,
+      heard.filter((_, index) => outcomes[index] !== 'postdated'),
+      now,
+    );
     return outcomes;
   });
 }

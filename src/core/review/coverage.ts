@@ -29,7 +29,8 @@ export function describeCoverage(coverage: PlaceCoverage, now: Instant): Coverag
     noneInForce: 'None in force',
     notReceived: 'Not received',
   };
-  const event = state === 'notReceived' ? 'no complete set, last message' : 'published';
+  const lastNews = state === 'notReceived' ? 'no complete set, last message' : 'published';
+  const event = coverage.hasExpired ? 'last complete set' : lastNews;
   const age = coverage.publishedUtc && `${event} ${formatAge(coverage.publishedUtc, now)}`;
   return { state, summary: summaries[state], age };
 }

@@ -23,6 +23,10 @@ export const chartDocSchema = z.object({
   // Changes when the file's bytes do
   version: idSchema,
   publishedUtc: instantSchema,
+  // The plan that it was published with. Format 1 did not record it.
+  revisionId: idSchema.optional(),
+  // The time that a weather chart is for, where its folder says
+  validUtc: instantSchema.optional(),
 });
 export type ChartDoc = z.infer<typeof chartDocSchema>;
 
@@ -45,10 +49,12 @@ export type FeedKind = z.infer<typeof feedKindSchema>;
 export const coverageSchema = z.object({
   place: z.string(),
   kind: feedKindSchema,
-  // The last time, even if nothing changed. Null means "not received".
+  // The time of the last complete set, or with none, of the last message. Null means "not received".
   publishedUtc: instantSchema.nullable(),
   // Only after a complete set does an empty list mean "none in force".
   isComplete: z.boolean(),
+  // There was a complete set, but it is too old to speak for now.
+  hasExpired: z.boolean().optional(),
 });
 export type Coverage = z.infer<typeof coverageSchema>;
 

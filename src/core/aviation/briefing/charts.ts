@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { chartKindSchema, type ChartDoc, type ChartKind } from '@/core/aviation/briefing/briefing-schema';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 
@@ -6,6 +8,10 @@ const KIND_LABELS: Record<ChartKind, string> = {
   sigWx: 'Significant weather',
   document: 'Documents',
 };
+
+// The two text documents that Chocks makes from a flight folder are known by their titles.
+export const FILED_PLAN_TITLE = 'Filed ATC flight plan';
+export const LEFT_OUT_TITLE = 'In the folder but not shown';
 
 type ChartGroup<Chart> = { label: string; charts: Chart[] };
 
@@ -26,6 +32,14 @@ export function isPicture({ format }: ChartDoc): boolean {
   return format !== 'pdf' && format !== 'txt';
 }
 
-export function describePublishing({ publishedUtc }: ChartDoc): string {
-  return `Published ${formatDayAndTime(publishedUtc)}`;
+// "Valid 15 Jan 12:00Z", where that is known, and "Published 15 Jan 08:00Z"
+export function describeChartTimes({ validUtc, publishedUtc }: ChartDoc): string[] {
+  return compact([
+    validUtc && `Valid ${formatDayAndTime(validUtc)}`,
+    `Published ${formatDayAndTime(publishedUtc)}`,
+  ]);
+}
+
+export function isFromOtherPlan(chart: ChartDoc, revisionId: string): boolean {
+  return chart.revisionId !== undefined && chart.revisionId !== revisionId;
 }

@@ -23,7 +23,7 @@ export function noticeId(notice: Pick<Notice, 'type' | 'location' | 'number' | '
   // SNOWTAM and ASHTAM numbers start again each year, and a correction keeps its number.
   if (number === null || type === 'SNOWTAM' || type === 'ASHTAM') return idFrom(location, textHash(text));
   const part = partOf(foldText(text));
-  return notamId(location, number) + (part === 1 ? '' : SHARED_NUMBER_MARK + part);
+  return notamId(location, number, foreignOfficeOf(notice)) + (part === 1 ? '' : SHARED_NUMBER_MARK + part);
 }
 
 // "PART 2 OF 3", "PART 2/3", or the B of A1234/27B03
@@ -33,17 +33,51 @@ function partOf(folded: string): number {
   return Number(/\bPART (\d\d?)(?: OF |\/)\d/.exec(folded)?.[1] ?? 1);
 }
 
+// A code's first two letters name its state, or its first alone in the largest states.
+function stateOf(code: string): string {
+  return code.slice(0, /^[CKUYZ]/.test(code) ? 1 : 2);
+}
+
+// In the Q-line. An aerodrome has one office, even where that is abroad.
+const AERODROME_SCOPE = /\/ ?A[EW]? ?\/ ?\d{3} ?\//i;
+
+// Two states may issue notices for one FIR. Some feeds then name the office first: WRRR-A0392/26.
+export function foreignOfficeOf({
+  type,
+  location,
+  text,
+}: Pick<Notice, 'type' | 'location' | 'text'>): string | null {
+  const office = /^\(? ?([A-Z]{4})-/i.exec(text)?.[1]?.toUpperCase();
+  if (!office || stateOf(office) === stateOf(location)) return null;
+  return type === 'NOTAM' && AERODROME_SCOPE.test(text) ? null : office;
+}
+
 // Numbers repeat between states, so the place is part of the id.
-export function notamId(location: string, number: string): string {
-  return idFrom(location, number);
+export function notamId(location: string, number: string, foreignOffice: string | null = null): string {
+  return foreignOffice ? idFrom(location, foreignOffice, number) : idFrom(location, number);
+}
+
+// Of two notices in one file with one number and different words, neither may overwrite the other.
+export function withDistinctIds(notices: Notice[]): Notice[] {
+  const firstTexts = new Map<string, string>();
+  return notices.map((notice) => {
+    const firstText = firstTexts.get(notice.id);
+    if (firstText === undefined) firstTexts.set(notice.id, notice.text);
+    if (firstText === undefined || wordingHash(firstText) === wordingHash(notice.text)) return notice;
+    return { ...notice, id: notice.id + SHARED_NUMBER_MARK + wordingHash(notice.text) };
+  });
+}
+
+// Feeds differ in their spaces and stops.
+function wordingHash(text: string): string {
+  return textHash(text.replace(/\W/g, ''));
 }
 
 export function sigmetId({ fir, text, validTo }: Pick<Sigmet, 'fir' | 'text' | 'validTo'>): string {
   const [message, issuer, sequence] = /\b([A-Z]{4}) SIGMET (.{1,20}?) VALID\b.*/.exec(foldText(text)) ?? [];
   if (!message || !issuer || !sequence) return idFrom(fir, textHash(text));
-  // Feeds differ in their spaces and stops.
-  const wording = textHash(message.replace(/\W/g, ''));
-  return quotedSigmetId({ fir, issuer, sequence, validTo }) + SHARED_NUMBER_MARK + wording;
+
+  return quotedSigmetId({ fir, issuer, sequence, validTo }) + SHARED_NUMBER_MARK + wordingHash(message);
 }
 
 // Sequences start again each day. A cancellation may quote only what is left of the period, so the id

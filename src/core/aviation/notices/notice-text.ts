@@ -20,7 +20,7 @@ export function letteredItems(folded: string, freeTextLetter?: string): Lettered
 
 // !ABC 01/023 ABC: who numbered it, the number, and the place. Its ICAO number or its part may come between.
 export const FAA_HEADING =
-  /^!? ?([A-Z0-9]{3,4}) (\d{1,2}\/\d{3,4}) (?:\([A-Z]\d{4}\/\d\d\) |PART \d+ OF \d+ )?([A-Z0-9]{3,4})\b ?/;
+  /^!? ?([A-Z0-9]{3,5}) (\d{1,2}\/\d{3,5}|[A-Z]\d{4}\/\d\d) (?:\([A-Z]\d{4}\/\d\d\) |PART \d+ OF \d+ )?([A-Z0-9]{3,4})\b ?/;
 
 // Item C without the volcano's catalogue number
 export function volcanoOf(text: string): string | null {

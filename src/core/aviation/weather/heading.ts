@@ -9,7 +9,7 @@ export type WeatherParts = {
 
 // METAR COR ESSA 101220Z AUTO: keywords may stand before the station, after it, or after the time.
 const HEADING =
-  /^((?:(?:METAR|SPECI|TAF|AMD|COR|RTD|CC[A-Z]) )*)([A-Z][A-Z0-9]{3})((?: (?:TAF|AMD|COR))*)(?: (\d{6})(?:Z|\b)|(?= |$))((?: (?:AUTO|AMD|COR|RTD|CC[A-Z])\b)*)/;
+  /^((?:(?:METAR|SPECI|TAF|AUTO|AMD|COR|RTD|CC[A-Z]) )*)([A-Z][A-Z0-9]{3})((?: (?:TAF|AMD|COR))*)(?: (\d{6})(?:Z|\b)|(?= |$))((?: (?:AUTO|AMD|COR|RTD|CC[A-Z])\b)*)/;
 export function splitHeading(raw: string): WeatherParts | null {
   const heading = HEADING.exec(raw);
   if (!heading?.[2]) return null;

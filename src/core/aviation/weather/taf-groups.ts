@@ -38,6 +38,10 @@ const NEXT_CHANGE = / (?=FM ?\d|BECMG|PROB)|(?<!PROB ?\d\d) (?=TEMPO|INTER)/;
 // Captures a change group's keywords and its times, even from a damaged one.
 const CHANGE = /^(FM|BECMG|(?:PROB ?\d{0,2})? ?(?:TEMPO|INTER)?)[A-Z]? ?(\d{4}\/\d{4}|\d{6}(?:Z|\b))?/;
 const WELL_FORMED_CHANGE = /^(?:FM\d{6}Z?|(?:BECMG|PROB\d\d|(?:PROB\d\d )?(?:TEMPO|INTER)) \d{4}\/\d{4}) /;
+// A US military forecast adds WND 06006KT AFT 0308, whose day and hour would pass for a visibility.
+const LATER_WIND =
+  / WND (?:\w{5,9}KT|\d{3}V\d{3}|VRB)(?: \d{3}V\d{3})?(?: (?:AFT|AFTER|TIL|TILL) ?\d{2,6}Z?\b| \d{4}\/\d{4})?/g;
+
 // Fog at the airfield itself, and not shallow, in patches or nearby
 const FOG = / (?:FZ)?FG\b/;
 
@@ -91,7 +95,7 @@ function changeNamed(keywords: string): TafGroup['change'] {
 }
 
 function withConditions(rest: string, group: Omit<TafGroup, 'visibility' | 'sky'>): TafGroup {
-  const conditions = ` ${rest.trim()}`;
+  const conditions = ` ${rest.trim()}`.replace(LATER_WIND, '');
   // The whole miles of 1 1/2SM are a word of their own.
   const words = conditions
     .replace(/ \d (?=\d\/\d)/g, ' ')

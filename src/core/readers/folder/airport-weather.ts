@@ -1,7 +1,8 @@
 import { Refusal } from '@/core/aviation/refusal';
-import { all, attribute, first, paragraphsOf } from '@/core/readers/files/xml-paths';
+import { attribute, first, paragraphsOf } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
 import { instantOf } from '@/core/readers/files/xml-values';
+import { elementsNamed } from '@/core/readers/folder/elements-named';
 import { mergeContent, readAlone, type ContentPart } from '@/core/readers/folder/file-content';
 import { weatherFromParts } from '@/core/readers/messages/read-weather';
 import { airfieldOf, icaoOf } from '@/core/readers/plan/airfields';
@@ -33,7 +34,7 @@ function readBulletin(bulletin: XmlElement, index: number): ContentPart {
   if (!icao) return { problems: [`Weather bulletin ${index + 1}: it names no airfield`] };
 
   const reports = WEATHER_KINDS.flatMap((kind) =>
-    all(bulletin, kind.element).map((report) =>
+    elementsNamed(bulletin, kind.element).map((report) =>
       readAlone(`${kind.type} ${icao}`, () => readWeather(report, kind, icao)),
     ),
   );
@@ -42,5 +43,5 @@ function readBulletin(bulletin: XmlElement, index: number): ContentPart {
 }
 
 export function readAirportWeather(document: XmlElement): ContentPart {
-  return mergeContent(all(document, 'WeatherBulletins/WeatherBulletin').map(readBulletin));
+  return mergeContent(elementsNamed(document, 'WeatherBulletin').map(readBulletin));
 }

@@ -4,7 +4,9 @@ import type { ChartFormat, ChartKind } from '@/core/aviation/briefing/briefing-s
 import type { Notice, Sigmet, Withdrawal } from '@/core/aviation/notices/notice-schema';
 import type { Airfield, FlightKey } from '@/core/aviation/plan/plan-schema';
 import { Refusal } from '@/core/aviation/refusal';
+import type { Instant } from '@/core/aviation/time';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+import { checkEncoding } from '@/core/readers/files/bytes';
 import { mergeAirfields, withFurtherAirfields } from '@/core/readers/plan/airfields';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 
@@ -14,6 +16,9 @@ export type ChartFile = {
   kind: ChartKind;
   format: ChartFormat;
   bytes: Uint8Array;
+  validUtc?: Instant;
+  // On a folder's list of what is not shown: the charts that came damaged, whose earlier copies must stay
+  damagedTitles?: string[];
 };
 
 // All that one file holds for publishing.
@@ -73,4 +78,25 @@ export function withPlan(plan: PlanFile, others: FileContent): FileContent {
     firs: union(others.firs, firs),
     airfields: withFurtherAirfields(airfields, others.airfields),
   };
+}
+
+// A download that failed may hold only "503", and must not pass for a set with nothing in force.
+export function refuseIfNothingRead(content: ContentPart): ContentPart {
+  const hasAnything =
+    content.plan || Object.values(content).some((list) => Array.isArray(list) && list.length > 0);
+  if (!hasAnything) throw new Refusal('The file holds no message.');
+  return content;
+}
+
+// The messages or the plan are still read, since a closure must not be lost over an accent.
+export function withEncodingProblem(
+  bytes: Uint8Array,
+  content: ContentPart,
+  where: string | null = null,
+): FileContent {
+  const checked = readAlone(where, () => {
+    checkEncoding(bytes);
+    return {};
+  });
+  return mergeContent([content, checked]);
 }

@@ -7,6 +7,7 @@ import { cutToMinute } from '@/core/aviation/time';
 import { all, attribute, first, paragraphsOf, textAt } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
 import { instantOf } from '@/core/readers/files/xml-values';
+import { elementsNamed } from '@/core/readers/folder/elements-named';
 import { mergeContent, readAlone, type ContentPart } from '@/core/readers/folder/file-content';
 import { placesOf, qLineFirOf } from '@/core/readers/folder/notam-places';
 import { airfieldOf } from '@/core/readers/plan/airfields';
@@ -97,7 +98,7 @@ function readNotam(notam: XmlElement, sentTime: string | null): ContentPart {
 export function readNotamBriefing(document: XmlElement): ContentPart {
   const sentTime = attribute(first(document, 'M633Header'), 'timestamp');
   return mergeContent(
-    all(document, 'NOTAMs/NOTAM').map((notam, index) =>
+    elementsNamed(document, 'NOTAM').map((notam, index) =>
       readAlone(`NOTAM ${numberOfNotam(notam) ?? index + 1}`, () => readNotam(notam, sentTime)),
     ),
   );

@@ -7,6 +7,7 @@ import { minutesAfter } from '@/core/aviation/time';
 import { all, attribute, first, paragraphsOf } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
 import { instantOf } from '@/core/readers/files/xml-values';
+import { elementsNamed } from '@/core/readers/folder/elements-named';
 import { mergeContent, readAlone, type ContentPart } from '@/core/readers/folder/file-content';
 import { readFeed } from '@/core/readers/messages/read-feed';
 import { firCodesOf } from '@/core/readers/plan/waypoints';
@@ -43,7 +44,7 @@ function readBulletin(bulletin: XmlElement, sentTime: string | null): ContentPar
 export function readRegionWeather(document: XmlElement): ContentPart {
   const sentTime = attribute(first(document, 'M633Header'), 'timestamp');
   return mergeContent(
-    all(document, 'RegionWeathers/RegionWeather').map((bulletin, index) => {
+    elementsNamed(document, 'RegionWeather').map((bulletin, index) => {
       const where = `Area bulletin ${index + 1}`;
       const type = attribute(bulletin, 'type') ?? 'SIGMET';
       if (!/SIGMET/i.test(type)) return { skipped: [`${where}: ${type} is not a SIGMET`] };

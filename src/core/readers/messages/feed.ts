@@ -7,6 +7,8 @@ export type Feed = {
   notices: Notice[];
   sigmets: Sigmet[];
   withdrawals: Withdrawal[];
-  // One sentence for each message that was skipped, with its line and the cause
+  // One sentence for each message that could not be read, with its line and the cause
   problems: string[];
+  // The same for each message of a kind that Chocks does not show
+  skipped: string[];
 };

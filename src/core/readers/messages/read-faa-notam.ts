@@ -6,7 +6,8 @@ import { FAA_HEADING } from '@/core/aviation/notices/notice-text';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import type { Feed } from '@/core/readers/messages/feed';
-import { readNotamPeriod } from '@/core/readers/messages/notam-period';
+import { readNotamPeriod, startsOnReceipt } from '@/core/readers/messages/notam-period';
+import { FAA_PERIOD, FAA_VALIDITY } from '@/core/readers/messages/notice-ends';
 
 const MAINLAND_CENTRE = /^Z(?:AB|AK|AU|BW|DC|DV|FW|HU|ID|JX|KC|LA|LC|MA|ME|MP|NY|OA|OB|SE|TL|WY)$/;
 const OTHER_CENTRES: Partial<Record<string, string>> = { ZAN: 'PAZA', ZHN: 'PHZH', ZSU: 'TJZS', ZUA: 'PGZU' };
@@ -19,7 +20,7 @@ export function firOfCentre(code: string): string | null {
 // !ABC C01/023, !ABC 01/030 DEF CANCEL 01/023 or !FDC 7/1300 FDC CANCEL 7/1234 DEF
 const CANCELLATION =
   /^!? ?(\w{3,4}) (?:C|[\d/]+ (?:(\w{3,4}) )?(?:CANCEL|CNL) )(\d{1,2}\/\d{3,4})(?: (\w{3,4})$)?/;
-const PERIOD = /\b(\d{10}|WIE) ?- ?(\d{10}(?: ?EST)?|PERM|UFN)\b/g;
+
 const DAYS = /^(?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN)\b/;
 const HOURS = /^(?:\d{4}|SR|SS)-(?:\d{4}|SR|SS)$/;
 
@@ -36,20 +37,30 @@ export function readFaaNotam(text: string, now: Instant): Pick<Feed, 'notices' |
   if (!issuer || !serial || !place) {
     throw new Refusal('it does not start with a number and a place, as !ABC 01/023 ABC');
   }
-  const period = [...folded.matchAll(PERIOD)].pop();
-  if (!period) throw new Refusal('it has no period such as 2701101200-2701101800');
+  const { start, end, body } = validityOf(text.toUpperCase());
 
   const fir = firOfCentre(place);
   const named = { type: fir ? 'FIR_NOTAM' : 'NOTAM', ...nameOf(issuer, serial, place), text } as const;
   const notice = {
     id: noticeId(named),
     ...named,
-    ...readNotamPeriod(period[1] ?? '', period[2] ?? '', now),
+    ...readNotamPeriod(start, end, now),
     qCode: null,
     fir,
-    schedule: scheduleAtEnd(folded.slice(0, period.index).replace(FAA_HEADING, '').trim()),
+    schedule: scheduleAtEnd(foldText(body).replace(FAA_HEADING, '').trim()),
   };
   return { notices: [notice], withdrawals: [] };
+}
+
+// `body` is the text before the validity.
+function validityOf(text: string): { start: string; end: string; body: string } {
+  const validity = [...text.matchAll(new RegExp(FAA_VALIDITY, 'gm'))].pop();
+  if (validity)
+    return { start: validity[1] ?? '', end: validity[2] ?? '', body: text.slice(0, validity.index) };
+  if (!FAA_PERIOD.test(text)) throw new Refusal('it has no period such as 2701101200-2701101800');
+  // With times in its text alone, it holds from the earliest until it is withdrawn.
+  const [earliest = ''] = (text.match(/\b\d{10}/g) ?? []).sort();
+  return { start: startsOnReceipt(text) ? 'WIE' : earliest, end: '', body: '' };
 }
 
 // An airfield keeps its three-letter code, since no rule turns OGG into PHOG. Each issuer counts for itself.

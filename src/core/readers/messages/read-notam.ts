@@ -1,16 +1,20 @@
 import { uniq } from 'es-toolkit';
 
 import { foldText } from '@/core/aviation/message-text';
-import { notamId, notamNumber, noticeId } from '@/core/aviation/notices/ids';
+import { foreignOfficeOf, notamId, notamNumber, noticeId } from '@/core/aviation/notices/ids';
 import type { Notice, Withdrawal } from '@/core/aviation/notices/notice-schema';
 import { letteredItems } from '@/core/aviation/notices/notice-text';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import type { Feed } from '@/core/readers/messages/feed';
-import { readNotamPeriod } from '@/core/readers/messages/notam-period';
+import { periodInWords, readNotamPeriod } from '@/core/readers/messages/notam-period';
+import { PERIOD_IN_WORDS } from '@/core/readers/messages/notice-ends';
 import { firOfCentre } from '@/core/readers/messages/read-faa-notam';
 
 type QLine = Pick<Notice, 'fir' | 'qCode'> & { isEnRoute: boolean };
+
+// The message as one of its places gets it
+type Copy = Pick<Notice, 'type' | 'location' | 'text'>;
 
 // A1234/27. The FAA also uses this form with its own numbers, such as 01/023.
 const NUMBER = /\b(?:[A-Z] ?)?\d{1,5}\/\d{2,4}/;
@@ -30,26 +34,34 @@ export function readNotam(text: string, now: Instant): Pick<Feed, 'notices' | 'w
   const number = numberIn(beforeAction);
   const replaced = action === 'N' ? null : numberIn(afterAction);
   const items = letteredItems(folded, 'E');
-  const locations = readLocations(items.A ?? '');
+  const locations = readLocations(items.A?.split(PERIOD_IN_WORDS)[0] ?? '');
+  const { fir, qCode, isEnRoute } = readQLine(items.Q ?? '');
+  // An airfield's own notice may have an en-route scope too, as for a mast nearby.
+  const isForSeveralFirs = isEnRoute && (fir === null || locations.length > 1);
+  const copies = locations.map((location): Copy => ({
+    type: isForSeveralFirs || location === fir ? 'FIR_NOTAM' : 'NOTAM',
+    location,
+    text,
+  }));
 
   // A cancellation may repeat the old text, so it is never a notice itself.
   if (action === 'C') {
     if (!replaced) throw new Refusal('it does not say which NOTAM it cancels');
-    return { notices: [], withdrawals: withdrawalsOf(replaced, locations) };
+    return { notices: [], withdrawals: withdrawalsOf(replaced, copies) };
   }
 
-  const { fir, qCode, isEnRoute } = readQLine(items.Q ?? '');
-  const period = readNotamPeriod(items.B ?? '', items.C ?? '', now);
+  const inWords = /^(?:\d|WIE)/.test(items.B ?? '') ? null : periodInWords(folded);
+  const [start = '', end = ''] = inWords ?? [items.B, items.C];
+  const period = readNotamPeriod(start, end, now);
   if (!/E\) ?\S/.test(folded)) throw new Refusal('it has no text (item E), so it may have been cut short');
-
-  // An airfield's own notice may have an en-route scope too, as for a mast nearby.
-  const isForSeveralFirs = isEnRoute && (fir === null || locations.length > 1);
-  const notices = locations.map((location): Notice => {
-    const type = isForSeveralFirs || location === fir ? 'FIR_NOTAM' : 'NOTAM';
+  const notices = copies.map(({ type, location }): Notice => {
     const id = noticeId({ type, location, number, text });
     return { id, type, location, number, text, ...period, qCode, fir, schedule: items.D || null };
   });
-  return { notices, withdrawals: replaced && replaced !== number ? withdrawalsOf(replaced, locations) : [] };
+  return {
+    notices,
+    withdrawals: replaced && replaced !== number ? withdrawalsOf(replaced, copies) : [],
+  };
 }
 
 function numberIn(words: string): string | null {
@@ -78,12 +90,14 @@ function readQLine(itemQ: string): QLine {
   };
 }
 
-function withdrawalsOf(number: string, locations: string[]): Withdrawal[] {
+function withdrawalsOf(number: string, copies: Copy[]): Withdrawal[] {
   // A notice with an FAA number may have arrived in domestic form, which says JFK for KJFK.
-  const domestic = /^\d/.test(number) ? locations.filter((code) => /^K...$/.test(code)) : [];
-  return [...locations, ...domestic.map((code) => code.slice(1))].map((location) => ({
+  const domestic = copies
+    .filter(({ location }) => /^\d/.test(number) && /^K...$/.test(location))
+    .map((copy) => ({ ...copy, location: copy.location.slice(1) }));
+  return [...copies, ...domestic].map((copy) => ({
     kind: 'notice',
-    targetId: notamId(location, number),
-    location,
+    targetId: notamId(copy.location, number, foreignOfficeOf(copy)),
+    location: copy.location,
   }));
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 
 import { foldText } from '@/core/aviation/message-text';
 import { readDayTime } from '@/core/aviation/message-time';
@@ -14,8 +14,11 @@ const HEADING = /^((?:[A-Z]{4} ){1,6})SIGMET (.{1,20}?) VALID (\d{6})Z? ?[/-] ?(
 const WEATHER_OFFICE = /^[A-Z]{4}(?: ?[-–] ?| (?=[A-Z]{4} ))/;
 // CNL SIGMET A2 101200/101600: captures the number and the end
 const CANCELLATION =
-  /\b(?:CNL|CNCL|CANCEL) (?:W[SVC] )?SIGMET (?:NR )?((?:[A-Z]{1,10} ?)?\d{1,3})\b(?: (?:VALID )?\d{6} ?\/ ?(\d{6}))?/;
+  /\b(?:CNL|CNCL|CANCEL) (?:W[SVC] |[A-Z]{4} )?SIGMET (?:NR )?((?:[A-Z]{1,10} ?)?\d{1,3})\b(?: (?:VALID )?\d{6} ?\/ ?(\d{6}))?/;
 const MAX_VALID_HOURS = 48;
+
+// These FIRs also go by the code of their air traffic unit, so a route may name either.
+const UNITS_USED_AS_FIRS = ['FYWH', 'MHTG', 'MMEX', 'MMID', 'MMTY', 'MMZT', 'SVMI', 'UBBB'];
 
 // One SIGMET for each FIR that it covers. Throws a Refusal when its heading can't be read.
 export function readSigmet(text: string, now: Instant): Pick<Feed, 'sigmets' | 'withdrawals'> {
@@ -31,7 +34,7 @@ export function readSigmet(text: string, now: Instant): Pick<Feed, 'sigmets' | '
   const units = unitList.trim().split(' ');
   const issuer = units[units.length - 1] ?? '';
   const named = firsNamedIn(body, issuer);
-  const firs = uniq(named.length > 0 ? named : units);
+  const firs = uniq(named.length > 0 ? [...named, ...intersection(units, UNITS_USED_AS_FIRS)] : units);
 
   const message = { hazard: hazardOf(body), text, validFrom, validTo };
   const sigmets = firs.map((fir) => ({ id: sigmetId({ fir, text, validTo }), fir, ...message }));

@@ -15,13 +15,23 @@ const VALIDITY = /^ (?:\d{3,5}\/\d|\d{6} )/;
 const END_OF_CONDITIONS =
   / (?:[QA][\d/]{4}|RMK|TEMPO|BECMG|NOSIG|INTER|PROB|FM ?\d|Q(?:NH|FE|\b)|BLU|WHT|GRN|YLO|AMB|RED\b|BLACK)/;
 
+// Only a forecast has these, and only an observation has a temperature with its dew point, or a pressure.
+const FORECAST_GROUP = / (?:\d{4}\/\d{4}|FM\d{6}|PROB\d\d|T[XN]M?\d\d\/\d{4}Z)\b/;
+const OBSERVED_GROUP = / (?:M?\d\d\/M?\d\d|[QA]\d{4})\b/;
+
+function isForecast({ keywords, groups }: WeatherParts, isAmongForecasts: boolean): boolean {
+  if (keywords.includes('TAF') || VALIDITY.test(groups)) return true;
+  if (/METAR|SPECI|AUTO/.test(keywords) || OBSERVED_GROUP.test(groups)) return false;
+  return isAmongForecasts || FORECAST_GROUP.test(groups);
+}
+
 // A METAR, SPECI or TAF. Throws a Refusal when it has no station or no time.
-export function readWeather(text: string, now: Instant): WeatherReport {
+export function readWeather(text: string, now: Instant, isAmongForecasts: boolean = false): WeatherReport {
   const raw = foldText(text);
   const parts = splitHeading(raw);
   if (!parts) throw new Refusal('it has no four-letter station code');
 
-  const isTaf = parts.keywords.includes('TAF') || VALIDITY.test(parts.groups);
+  const isTaf = isForecast(parts, isAmongForecasts);
   const dayTime = parts.dayTime ?? (isTaf ? startOfValidity(parts.groups) : undefined);
   const obsTimeUtc = dayTime && readDayTime(dayTime, now);
   if (!obsTimeUtc) throw new Refusal('its time is missing or is not a day and time such as 101220Z');

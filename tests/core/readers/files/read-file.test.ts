@@ -1,6 +1,7 @@
 import { planXml } from '../../../../dev/demo/plan-xml';
 import {
   airport,
+  areaBulletin,
   contentOf,
   documentXml,
   notam,
@@ -82,8 +83,33 @@ test('a second plan in an envelope is listed as skipped', () => {
   expect(contentOf(`<Plans>${plan}${plan}</Plans>`).skipped).toEqual(['Only the first of 2 plans is read']);
 });
 
-test('an empty file is listed as skipped', () => {
-  expect(contentOf('\n')).toMatchObject({ skipped: ['The file is empty'], problems: [] });
+test.each([
+  ['\n', 'The file is empty.'],
+  ['503', 'The file holds no message.'],
+  ['*** SERVICE UNAVAILABLE ***', 'The file holds no message.'],
+  ['NOTAM for EGPH:', 'The file holds no message.'],
+  [notamsXml(), 'The file holds no message.'],
+  ['<!DOCTYPE html><html><p>Sign in', 'The file is a web page.'],
+  ['HTTP/1.1 502\n\n<HTML><BODY>Bad gateway', 'The file is a web page.'],
+  ['<iwxxm:METAR xmlns:iwxxm="urn:example"/>', 'Chocks does not read <METAR> documents.'],
+])('a download that went wrong is a problem: %#', (text, problem) => {
+  expect(contentOf(text).problems).toEqual([expect.stringContaining(problem)]);
+});
+
+test('a Windows-1252 feed names its encoding, and loses no notice', () => {
+  const bytes = Buffer.from('A0001/27 NOTAMN A) ESMS B) 2701150000 C) PERM E) MALMÖ AD CLSD', 'latin1');
+  expect(contentOf(bytes)).toMatchObject({
+    notices: [{ location: 'ESMS' }],
+    problems: [expect.stringContaining('Windows-1252')],
+  });
+});
+
+test.each([
+  ['notices', documentXml('NOTAMBriefing', notam())],
+  ['weather', documentXml('AirportWeather', observation('LPFR', 'CAVOK'))],
+  ['sigmets', documentXml('RegionWeatherBriefing', areaBulletin('SEV TURB', ['LPPC']))],
+])('%s outside their usual list are read', (kind, xml) => {
+  expect(contentOf(xml)[kind]).toHaveLength(1);
 });
 
 test('an encoding that cannot be read is a problem that says what to do', () => {

@@ -1,5 +1,7 @@
 import { strFromU8 } from 'fflate';
 
+import { FILED_PLAN_TITLE, LEFT_OUT_TITLE } from '@/core/aviation/briefing/charts';
+
 import { planXml } from '../../../../dev/demo/plan-xml';
 import {
   airspaces,
@@ -10,6 +12,7 @@ import {
   notam,
   notamsXml,
   observation,
+  paragraphs,
   PDF,
   weatherXml,
   zipOf,
@@ -114,5 +117,54 @@ test('a folder with no plan still says which flight its charts are for', () => {
     plan: null,
     flightKey: { flightNumber: 'CK101', date: '2027-01-15' },
     charts: [{ title: 'a' }],
+  });
+});
+
+describe('a chart’s title', () => {
+  const chartsTitled = (topic, ...titles) => {
+    const contents = tableOfContents(...titles.map((title, index) => listing(`${index}.gif`, title, topic)));
+    return withPlan({
+      'eff.xml': contents,
+      ...Object.fromEntries(titles.map((_, index) => [`${index}.gif`, GIF])),
+    }).charts;
+  };
+
+  test.each([
+    ['Biscay 1800000900', 'Weather/Chart/Sat', 'Satellite Biscay', '2027-01-15T08:15:00.000Z'],
+    ['SIGWX_MED_EUR_151800', 'SigWx', 'Medium-level significant weather EUR', '2027-01-15T18:00:00.000Z'],
+    ['UAD FL340', 'Upper Winds', 'Wind and temperature FL340', undefined],
+    ['FuelOrder 1234567890', '', 'Fuel Order 1234567890', undefined],
+  ])('%s is put in words, apart from its validity', (given, topic, title, validUtc) => {
+    const [chart] = chartsTitled(topic, given);
+    expect([chart.title, chart.validUtc]).toEqual([title, validUtc]);
+  });
+
+  test('has its time where only that tells two apart', () => {
+    expect(chartsTitled('', 'Wind 151200', 'Wind 151800').map(({ title }) => title)).toEqual([
+      'Wind 12:00Z',
+      'Wind 18:00Z',
+    ]);
+  });
+});
+
+test('the filed ATC plan becomes a text document', () => {
+  const xml = documentXml('FlightPlanAtcIcao', paragraphs('AtcMessageText', '(FPL-CKS101-IS', '-A320/M)'));
+  const [{ title, bytes }] = withPlan({ 'atc.xml': xml }).charts;
+  expect([title, strFromU8(bytes)]).toEqual([FILED_PLAN_TITLE, '(FPL-CKS101-IS\n-A320/M)']);
+});
+
+test('the pilot gets a list of what is not shown', () => {
+  const [{ title, bytes }] = withPlan({
+    'RaimOutages.xml': '<RaimBriefing/>',
+    'Wind.gif': GIF.slice(0, -1),
+  }).charts;
+  expect(title).toBe(LEFT_OUT_TITLE);
+  expect(strFromU8(bytes)).toMatch(/^Raim Outages\n.*cannot show\n\nWind\n +Damaged/);
+});
+
+test('a Windows-1252 document is named with the cause, and not garbled', () => {
+  expect(withPlan({ 'alert.txt': Buffer.from('MALMÖ', 'latin1') })).toMatchObject({
+    charts: [{ title: LEFT_OUT_TITLE }],
+    problems: [expect.stringMatching(/^alert.txt: .*Windows-1252/)],
   });
 });

@@ -211,3 +211,33 @@ describe('the end of a notice', () => {
     expect(describeValidity(ending(end))).toBe(words);
   });
 });
+
+test.each(['PERM', '2712312359'])(
+  'a notice from the last century that ends %s is in force since then',
+  (end) => {
+    expect(noticeFrom(notam({ times: `B) 9802120440 C) ${end}`, text: 'MAST' })).validFrom).toBe(
+      '1998-02-12T04:40:00.000Z',
+    );
+  },
+);
+
+describe('two states that use one number in one FIR', () => {
+  const issued = (heading, text) => notam({ number: heading, place: 'WSJC', text }).replace('/A/', '/W/');
+
+  test('have two notices, also in separate files', () => {
+    expect(noticeFrom(issued('WSSS-A0392/26 NOTAMN', 'FIRING')).id).not.toBe(
+      noticeFrom(issued('WRRR-A0392/26 NOTAMN', 'ROCKET')).id,
+    );
+  });
+
+  test('have two notices in one file that names no office', () => {
+    const { notices } = read(['FIRING', 'ROCKET'].map((text) => issued('A0392/26 NOTAMN', text)).join('\n'));
+    expect(new Set(notices.map(({ id }) => id)).size).toBe(2);
+  });
+
+  test('each cancel their own', () => {
+    expect(read(issued('WRRR-A0400/26 NOTAMC A0392/26', 'CNL')).withdrawals).toMatchObject([
+      { targetId: noticeFrom(issued('WRRR-A0392/26 NOTAMN', 'ROCKET')).id },
+    ]);
+  });
+});

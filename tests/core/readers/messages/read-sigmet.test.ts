@@ -82,3 +82,8 @@ test.each([
 ])('names the hazard in "%s" as %s', (text, hazard) => {
   expect(hazardOf(text)).toBe(hazard);
 });
+
+test('a FIR that also goes by its unit’s code gets the SIGMET under both', () => {
+  const { sigmets } = read('MMEX SIGMET A1 VALID 101200/101600 MMMX- MMFR MEXICO FIR SEV TURB FCST');
+  expect(sigmets.map(({ fir }) => fir)).toEqual(['MMFR', 'MMEX']);
+});

@@ -1,7 +1,8 @@
+import { forecastFor } from '@/core/aviation/weather/forecast';
 import { judgeConditions } from '@/core/aviation/weather/judgement';
 import { weatherFromParts } from '@/core/readers/messages/read-weather';
 
-import { at, read, reportFrom } from './messages';
+import { at, between, read, reportFrom } from './messages';
 
 const metar = (groups) => reportFrom(`METAR ZZZZ 101220Z 24005KT ${groups}`);
 const colourOf = (groups) => judgeConditions(metar(groups), []).colour;
@@ -162,4 +163,28 @@ describe('a report from an ARINC 633 bulletin', () => {
     });
     expect(report.raw).toBe('TAF ZZZZ 101100Z 1012/1112 24005KT CAVOK');
   });
+});
+
+test.each(['AUTO', 'METAR AUTO'])('reads a report with %s before its station', (words) => {
+  expect(reportFrom(`${words} ZZZA 101150Z 10002KT 9999NDV NCD 01/M00 Q1015`)).toMatchObject({
+    icao: 'ZZZA',
+    type: 'METAR',
+    visibilityM: 10_000,
+    sky: 'none',
+  });
+});
+
+test.each([
+  ['TAF', 'ZZZA 100559Z VRB02KT 3000 BR SCT008 TEMPO 1006/1008 1500'],
+  ['TAF', 'FTZZ31 ZZZM 100500\nZZZA 100559Z VRB02KT 3000 BR SCT008'],
+  ['METAR', 'ZZZA 100600Z VRB02KT 9999 SCT008 20/18 Q1010 INTER 0600/0900 3000'],
+])('a report with no keyword and no validity is a %s: %s', (type, text) => {
+  expect(reportFrom(text).type).toBe(type);
+});
+
+test('a military forecast’s later wind leaves its colour standing', () => {
+  const taf = reportFrom(
+    'TAF ZZZA 101100Z 1012/1118 24005KT 9999 SKC BECMG 1016/1017 30009KT 9999 FEW200 QNH2992INS WND 06006KT AFT 1108 TX12/1020Z',
+  );
+  expect(forecastFor(taf, between('11 09:00'), []).colour).toBe('green');
 });
