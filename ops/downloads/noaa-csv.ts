@@ -1,11 +1,12 @@
 import { CsvError, parse } from 'csv-parse/sync';
+import { snakeCase } from 'es-toolkit';
 
 import { Refusal } from '@/core/aviation/refusal';
 
 import { MAX_RECORDS, noaaRecord, type Download } from './download';
 
 // Older files have a few lines about the request above it.
-const HEADER_ROW = /^(?:[\w" ]*[,;\t])*[" ]*raw_text[" ]*(?:[,;\t].*)?$/im;
+const HEADER_ROW = /^(?:[\w" ]*[,;\t])*[" ]*raw[_ ]text[" ]*(?:[,;\t].*)?$/im;
 const OPENING_CHARACTERS = 20_000;
 
 // Null for any other text.
@@ -14,7 +15,7 @@ export function readNoaaCsv(text: string): Download | null {
   if (!header) return null;
   try {
     const rows = parse<Record<string, string>>(text.slice(header.index), {
-      columns: (names: string[]) => names.map((name) => name.toLowerCase()),
+      columns: (names: string[]) => names.map((name) => snakeCase(name)),
       delimiter: /[,;\t]/.exec(header[0])?.[0],
       record_delimiter: ['\r\n', '\n', '\r'],
       // A forecast's row is as long as its groups need.
@@ -24,7 +25,7 @@ export function readNoaaCsv(text: string): Download | null {
       to: MAX_RECORDS + 1,
     });
     const lastRow = rows.at(-1);
-    if (lastRow && /station_id/i.test(header[0]) && lastRow.station_id === undefined)
+    if (lastRow && /station[_ ]id/i.test(header[0]) && lastRow.station_id === undefined)
       throw new Refusal('The CSV is cut short.');
     return { records: rows.map(noaaRecord) };
   } catch (error) {

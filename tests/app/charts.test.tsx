@@ -4,11 +4,12 @@ import { Image } from 'react-native';
 import { planXml } from '../../dev/demo/plan-xml';
 import { press, see, updateData } from '../support/app';
 import { folderOf, PDF } from '../support/arinc-documents';
-import { at, openBriefing, openUpdatedBriefing, publishFineDay } from '../support/briefed-flight';
+import { openBriefing, openUpdatedBriefing, publishFineDay } from '../support/briefed-flight';
 import { layOut } from '../support/gestures';
 import { addChart, publishContents } from '../support/ground';
 import { blankPdf, printedText } from '../support/pdfs';
 import { givePicturesSize } from '../support/pictures';
+import { at } from '../support/trip-entries';
 
 beforeEach(() => givePicturesSize(1600, 1100));
 

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { delay as pause } from 'es-toolkit';
 
 import { recalcBody } from '@/core/records/flight/recalculations';

@@ -22,6 +22,7 @@ test.each([
   ['CSV', CSV, METAR],
   ['CSV under the lines of an older server', `No errors\nNo warnings\n4 ms\n1 results\n${CSV}`, METAR],
   ['CSV saved by a spreadsheet', `\ufeff${CSV.replaceAll(',', ';').replaceAll('\n', '\r\n')};;;\r\n`, METAR],
+  ['CSV with its headings in words', CSV.replace('raw_text,station_id', 'Raw Text,Station ID'), METAR],
   ['XML', XML, TAF],
   ['XML in gzip', gzipSync(XML), TAF],
   ['XML over the limit for a plan', XML.padEnd(6 * 1024 * 1024), TAF],

@@ -3,7 +3,7 @@ import { omit, range } from 'es-toolkit';
 import { planXml } from '../../dev/demo/plan-xml';
 import { asOps, publishPlan, resetGround } from '../support/ground';
 import { callAs, storeDocument } from '../support/ground-direct';
-import { entryBy, importRequest, NOW, storedFlight, tripData } from '../support/ground-trip';
+import { entryBy, importRequest, NOW, tripData } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { fuel } from '../support/trip-entries';
 

@@ -48,7 +48,8 @@ const DAMAGED_STARTS: [MessageKind, RegExp][] = [
   ],
   ['sigmet', /^(?!CNCL)(?:[A-Z]{4} ){1,6}SIGMET \S*\d/],
   ['notShown', /^(?:(?:[A-Z]{4} ){0,6}(?:AIRMET|GAMET) |Z[A-Z]{2}\d? (?:CWA|MIS) \d|\(?TDM TRK )/],
-  ['notShown', /^(?:VA|VOLCANIC ASH|TC|TROPICAL CYCLONE|SWX) ADVISORY\b/],
+  ['notShown', /^(?:(?:VA|VOLCANIC ASH|TC|SWX|[A-Z -]{3,40} ICAO) ADVISORY|DAY \d CONVECTIVE OUTLOOK)\b/],
+  ['usSigmet', /^CANCEL SIGMET [A-Z]+ \d+\. (?:CONDS|SEE)/],
   // Without its exclamation mark
   ['faaNotam', /^(?!RWY|TWY)[A-Z0-9]{3} \d\d?\/\d{3,4} [A-Z0-9]{3,4} /],
 ];
@@ -62,10 +63,10 @@ export const DATE_LINE = /^\d{4}[/-]\d\d[/-]\d\d \d\d:\d\d$/;
 
 // Telex framing and addresses, NOAA's product codes, comments and rules
 const FRAMING =
-  /^(?:ZCZC\b|NNNN$|(?:GG|FF|DD|\d{6})(?: [A-Z]{8})+$|(?:SIG|WS[TV])[AP][A-Z0-9]{2}$|HAZARD: |#|[-=*_]{3})/;
+  /^(?:ZCZC\b|NNNN$|(?:GG|FF|DD|\d{6})(?: [A-Z]{8})+$|(?:SIG|WS[TV])[AP][A-Z0-9]{2}$|(?:TYPE: \w+ )?HAZARD: |\$\$$|#|[-=*_]{3})/;
 
 // MKCE WST 101155, perhaps behind the product's code or a record separator written as ^^
-const US_PRODUCT_LINE = /^(?:\w{4,6} )?(?:\^\^)?[A-Z]{4} (?:WST?|UWS|WA) \d{6}(?: AMD| COR)?$/;
+const US_PRODUCT_LINE = /^(?:\w{4,6} )?(?:\^\^)?[A-Z]{3,4} (?:WST?|UWS|WA|AC) \d{6}(?: AMD| COR)?$/;
 
 // "METAR", "TAFs for ESSA:", "NOTAM and SNOWTAM"
 const KIND_TITLE =

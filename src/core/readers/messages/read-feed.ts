@@ -77,7 +77,14 @@ function readMessage(message: RawMessage, now: Instant): Partial<Feed> {
     case 'sigmet':
       return readSigmet(text, now);
     case 'usSigmet':
-      return { sigmets: readUsSigmet(message, now) };
+      // Its names are used again within days, so a lasting mark would shut out a later SIGMET.
+      return /^CANCEL/i.test(text)
+        ? {
+            skipped: [
+              `${whereIs(message)}: the SIGMET stays until its end, or until a complete set leaves it out`,
+            ],
+          }
+        : { sigmets: readUsSigmet(message, now) };
   }
 }
 

@@ -98,6 +98,7 @@ test.each([
   ['a part number', `${METAR}\nPART 2 OF 2\n${TAF}`],
   ['a part number on the same line', `${METAR}=\nPART 2 OF 2 ${TAF}`],
   ['a US product’s headings', `${METAR}=\n768\nFTUS41 KZZZ 101100 RTD\nTAFZZA\n${TAF}`],
+  ['a line that names a type and a hazard', `${METAR}\n$$\nType: SIGMET Hazard: CONVECTIVE\n${TAF}`],
   ['a line that names a hazard', `${METAR}=\n-----\nHazard: ICE\n${TAF}`],
 ])('%s is framing', (_, text) => {
   expect(read(text)).toEqual(read(`${METAR}\n${TAF}`));
@@ -107,6 +108,7 @@ test.each([
   SIGMET.replace('SIGMET', 'AIRMET'),
   'WAUS41 KKCI 101445\nWA1S\nBOSS WA 101445\nAIRMET SIERRA UPDT 2 FOR IFR VALID UNTIL 102100\n.\nCIG BLW 010.',
   'CONVECTIVE SIGMET...NONE',
+  'ACUS01 KWNS 101200\nSWODY1\nSPC AC 101200\n\nDay 1 Convective Outlook\n\nStorms are possible.',
   'OUTLOOK VALID 101355-101755\nTS ARE NOT EXPD.\n\nREFER TO LATER ISSUES.',
   'FVXX20 ZZZM 101200\nVA ADVISORY\nDTG: 20270110/1200Z\n\nVOLCANO: EMBER\nFCST VA CLD +6HR: 10/1800Z SFC/FL200',
   'ZZZ1 CWA 101200\nAREA OF LOW CIG',

@@ -59,3 +59,10 @@ test('an oceanic cancellation may repeat its FIR', () => {
     read('PAZA SIGMET LIMA 3 VALID 101200/101215 PANC-\nANCHORAGE FIR. CNL PAZA SIGMET LIMA 2 WEF 101200.'),
   ).toMatchObject({ sigmets: [], withdrawals: [{ location: 'PAZA' }] });
 });
+
+test('a domestic cancellation is named as skipped', () => {
+  expect(read('CANCEL SIGMET OSCAR 2. CONDS HV ENDED.')).toMatchObject({
+    skipped: [expect.stringContaining('stays until its end')],
+    problems: [],
+  });
+});
