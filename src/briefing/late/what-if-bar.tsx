@@ -16,7 +16,13 @@ export function WhatIfBar(): ReactNode {
   const { times } = useShownReview();
   const now = useNow();
   const { minutes, choose } = useWhatIfDelay();
-  if (times.basis === 'overdue') return <Banner icon="clock" message={describeOverdue(times)} />;
+  if (times.basis === 'overdue') {
+    return (
+      <View className="pt-1">
+        <Banner icon="clock" message={describeOverdue(times)} />
+      </View>
+    );
+  }
   if (times.basis !== 'delay') return null;
 
   return (

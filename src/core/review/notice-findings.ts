@@ -90,7 +90,11 @@ function causeFinding(cause: string, hits: Hit[]): Finding[] {
   if (!worst) return [];
   const { notice, code, concerns } = worst;
   const places = uniq(hits.map((hit) => hit.code)).join(', ');
-  const roles = uniq(hits.map(({ roleLabel }) => roleLabel)).join(', ');
+  // Plans list the destination and the alternates as en-route airfields too.
+  const keyHits = hits.filter(
+    (hit) => hit.concerns !== 'enroute' || hit === hits.find((first) => first.code === hit.code),
+  );
+  const roles = uniq(keyHits.map(({ roleLabel }) => roleLabel)).join(', ');
   const { heading, details } = describeCause(worst, hits);
   return [
     {

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 
 import { reviewBriefing } from '@/core/review/review-briefing';
 
-import { press, see } from '../../support/app';
+import { press, see, updateData } from '../../support/app';
 import {
   metar,
   notam,
@@ -12,7 +12,8 @@ import {
   publishFineDay,
   runwayClosure,
 } from '../../support/briefed-flight';
-import { publishText } from '../../support/ground';
+import { addChart, publishOpsNotice, publishText } from '../../support/ground';
+import { givePicturesSize } from '../../support/pictures';
 
 jest.mock('@/core/review/review-briefing', () => ({
   reviewBriefing: jest.fn(jest.requireActual('@/core/review/review-briefing').reviewBriefing),
@@ -96,4 +97,35 @@ test('the briefing is not judged again for a clock tick, another page or an entr
   await press('Save recalculation');
 
   expect(reviewBriefing).not.toHaveBeenCalled();
+});
+
+describe('a change opens at its own source', () => {
+  async function openChangesAfter(publishMore) {
+    const app = await openUpdatedBriefing(flightId);
+    await publishMore(app);
+    await updateData();
+    await app.openPage('changes');
+    return app;
+  }
+
+  test('a chart', async () => {
+    givePicturesSize(800, 600);
+    const app = await openChangesAfter(() => addChart(flightId, { title: 'Wind FL340' }));
+    await press(/New: Wind FL340/);
+    expect(app.pathname()).toContain('/chart/');
+  });
+
+  test('an ops notice, above a newer one', async () => {
+    await openChangesAfter(async (app) => {
+      await publishOpsNotice({ title: 'De-icing', body: 'Use pad 2' });
+      await app.passTimeTo('08:05');
+      await publishOpsNotice({ title: 'Catering', body: 'Loads late' });
+    });
+    await press(/New: De-icing/);
+    expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+      'Ops notices',
+      'De-icing',
+      'Catering',
+    ]);
+  });
 });

@@ -9,8 +9,8 @@ export function bodyOf(text: string): string {
       .replace(FAA_HEADING, '')
       .replace(/\s\d{10} ?-.{1,15}$/, '')
       .trim();
-  const itemE = text.indexOf('E)');
-  if (itemE < 0 || !/B\) ?(?:\d\d|WIE)/.test(text.slice(0, itemE))) return text;
+  const itemE = text.search(/[Ee]\)/);
+  if (itemE < 0 || !/B\)\s*(?:\d\d|WIE)/i.test(text.slice(0, itemE))) return text;
   const body = text.slice(itemE + 2).trim();
   return text.startsWith('(') ? body.replace(/\)$/, '') : body;
 }
