@@ -6,6 +6,7 @@ import { sortBy } from 'es-toolkit';
 
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
+import { binaryFormatOf, checkEncoding, decodeText, isText } from '@/core/readers/files/bytes';
 import { checkSize } from '@/core/readers/files/limits';
 import { mergeContent } from '@/core/readers/folder/file-content';
 
@@ -19,14 +20,27 @@ export function pathAsTyped(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path);
 }
 
+// Any error that is not the file system's is given back as it is.
+export function fileRefusal(failure: string, error: unknown): unknown {
+  const [, cause] = getSystemErrorMap().get((error as NodeJS.ErrnoException).errno ?? 0) ?? [];
+  return cause ? new Refusal(`${failure}: ${cause}.`) : error;
+}
+
 export async function readBytes(path: string): Promise<Uint8Array> {
   try {
     checkSize('file', (await stat(pathAsTyped(path))).size);
     return await readFile(pathAsTyped(path));
   } catch (error) {
-    const [, cause] = getSystemErrorMap().get((error as NodeJS.ErrnoException).errno ?? 0) ?? [];
-    throw cause ? new Refusal(`The file could not be read: ${cause}.`) : error;
+    throw fileRefusal('The file could not be read', error);
   }
+}
+
+export async function readText(path: string): Promise<string> {
+  const bytes = await readBytes(path);
+  const text = decodeText(bytes);
+  if (binaryFormatOf(bytes) || !isText(text)) throw new Refusal(`${path} is not a plain text file.`);
+  checkEncoding(bytes);
+  return text.replace(/\r\n?/g, '\n');
 }
 
 async function filesAt(path: string): Promise<string[]> {

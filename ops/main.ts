@@ -2,6 +2,7 @@ import { program } from 'commander';
 
 import { Refusal } from '@/core/aviation/refusal';
 
+import { refuseEmptyValues } from './commands/arguments';
 import { addChartCommands } from './commands/chart';
 import { addCheckCommand } from './commands/check';
 import { addFlightCommands } from './commands/flights';
@@ -9,6 +10,7 @@ import { addMinimaCommands } from './commands/minima';
 import { addNoticeCommands } from './commands/notice';
 import { addPublishCommand } from './commands/publish';
 import { addReportCommand } from './commands/report';
+import { addRosterCommand } from './commands/roster';
 import { examples } from './commands/run';
 import { addStatusCommand } from './commands/status';
 import { addUserCommands } from './commands/user';
@@ -22,6 +24,7 @@ program
   .name('ops')
   .description('Publish flights and briefings to Chocks, and read what crews send back.')
   .option('--json', 'print JSON for scripts instead of tables')
+  .hook('preAction', (_, command) => refuseEmptyValues(command))
   .configureHelp({ showGlobalOptions: true })
   .addHelpText('after', SIGN_IN_HELP)
   .addHelpText('after', examples('publish CK101.eff --crew anna@example.com', 'status', 'help report'));
@@ -30,6 +33,7 @@ addPublishCommand(program);
 addCheckCommand(program);
 addStatusCommand(program);
 addReportCommand(program);
+addRosterCommand(program);
 addFlightCommands(program);
 addChartCommands(program);
 addNoticeCommands(program);

@@ -1,6 +1,7 @@
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 
+import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import { instantOf } from '@/core/readers/files/xml-values';
 
@@ -20,13 +21,26 @@ export function inCapitals<Value>(parse: Parser<Value>): Parser<Value> {
 
 // For an option with several values, parted by spaces or commas
 export function listOf<Value>(parse: Parser<Value>): (text: string, earlier?: Value[]) => Value[] {
-  return (text, earlier = []) => [
-    ...earlier,
-    ...text
-      .split(/[\s,]+/)
-      .filter(Boolean)
-      .map(parse),
+  return (text, earlier = []) => {
+    const values = text.split(/[\s,]+/).filter(Boolean);
+    if (values.length === 0) throw new InvalidArgumentError('It is empty.');
+    return [...earlier, ...values.map(parse)];
+  };
+}
+
+// A script's unset variable must not pass for "any flight" or "this folder".
+export function refuseEmptyValues(command: Command): void {
+  const given = [
+    ...command.options.map((option) => [option.long, command.getOptionValue(option.attributeName())]),
+    ...command.registeredArguments.map((argument, index) => [
+      `<${argument.name()}>`,
+      command.processedArgs[index],
+    ]),
   ];
+  for (const [name, value] of given) {
+    if ([value].flat().some((text) => typeof text === 'string' && !text.trim()))
+      throw new Refusal(`${name} is empty.`);
+  }
 }
 
 export const parseDate = checkedBy(z.iso.date(), 'Write a date like 2027-01-15.');

@@ -1,4 +1,4 @@
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
 import { chunk } from 'es-toolkit';
 
 import { isReadable, type UnreadableFlight } from '@/core/api/ops-answers';
@@ -25,7 +25,9 @@ export function forOneFlight(command: Command): Command {
 export function forManyFlights(command: Command): Command {
   return command
     .option('--flight <flight>', 'a flight number or id')
-    .option('--date <date>', 'flights of this date', parseDate)
+    .addOption(
+      new Option('--date <date>', 'flights of this date').argParser(parseDate).conflicts(['from', 'to']),
+    )
     .option('--from <date>', 'flights of this date and later', parseDate)
     .option('--to <date>', 'flights of this date and earlier', parseDate)
     .addHelpText(

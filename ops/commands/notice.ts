@@ -4,14 +4,21 @@ import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Instant } from '@/core/aviation/time';
 import { formatFullInstant } from '@/core/aviation/time-format';
-import { binaryFormatOf, checkEncoding, decodeText, isText } from '@/core/readers/files/bytes';
 
-import { readBytes } from '../input-files';
+import { readText } from '../input-files';
 import { table } from '../output/terminal';
-import { parseTime } from './arguments';
+import type { OpsSession } from '../session';
+import { parseDate, parseTime } from './arguments';
+import { oneFlightId, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 
-type PublishOptions = { title: string; body?: string; file?: string; id?: string; expires?: Instant };
+type PublishOptions = FlightChoice & {
+  title: string;
+  body?: string;
+  file?: string;
+  id?: string;
+  expires?: Instant;
+};
 
 function describeNotices(...notices: OpsNotice[]): string {
   const rows = notices.map(({ id, title, publishedUtc, expiresUtc }) => [
@@ -26,32 +33,43 @@ function describeNotices(...notices: OpsNotice[]): string {
 async function bodyOf({ body, file }: PublishOptions): Promise<string> {
   if (body !== undefined) return body;
   if (file === undefined) throw new Refusal('Give the text with --body or --file.');
-  const bytes = await readBytes(file);
-  const text = decodeText(bytes);
-  if (binaryFormatOf(bytes) || !isText(text)) throw new Refusal(`${file} is not a plain text file.`);
-  checkEncoding(bytes);
-  return text.replace(/\r\n?/g, '\n');
+  return readText(file);
+}
+
+function forAnyScope(command: Command): Command {
+  return command
+    .option('--flight <flight>', "only for this flight's crew: its number or id")
+    .option('--date <date>', "that flight's date, where the number alone fits several", parseDate);
+}
+
+async function scopeOf(ops: OpsSession, choice: FlightChoice): Promise<{ flightId?: string }> {
+  if (choice.date && !choice.flight) throw new Refusal('--date goes with --flight.');
+  return choice.flight ? { flightId: await oneFlightId(ops, choice.flight, choice) } : {};
 }
 
 export function addNoticeCommands(program: Command): void {
-  async function endNotice(id: string, expiresUtc: Instant | null): Promise<void> {
-    await runSignedIn(program, (ops) => ops.call('expireOpsNotice', { id, expiresUtc }), describeNotices);
+  async function endNotice(id: string, expiresUtc: Instant | null, choice: FlightChoice): Promise<void> {
+    await runSignedIn(
+      program,
+      async (ops) => ops.call('expireOpsNotice', { ...(await scopeOf(ops, choice)), id, expiresUtc }),
+      describeNotices,
+    );
   }
 
   const notice = program
     .command('notice')
-    .description('publish, expire, withdraw and list the ops notices that every pilot must read')
+    .description('publish, expire, withdraw and list the ops notices that pilots must read before they sign')
     .addHelpText(
       'afterAll',
       examples(
         'notice publish --id fuel-12 --title "Fuel at LPFR" --body "Bowser only until 18:00Z."',
+        'notice publish --flight CK101 --title "Stand" --body "Stand 14, steps only."',
         'notice expire fuel-12 2027-01-15T18:00Z',
         'notice withdraw fuel-12',
       ),
     );
 
-  notice
-    .command('publish')
+  forAnyScope(notice.command('publish'))
     .description('publish a notice, or change one; a changed notice has to be read again')
     .requiredOption('--title <title>', 'its heading')
     .option('--body <text>', 'its text')
@@ -61,29 +79,30 @@ export function addNoticeCommands(program: Command): void {
     .action(async (options: PublishOptions) => {
       const { id, title, expires: expiresUtc = null } = options;
       const request = { id, title, body: await bodyOf(options), expiresUtc };
-      await runSignedIn(program, (ops) => ops.call('publishOpsNotice', request), describeNotices);
+      await runSignedIn(
+        program,
+        async (ops) => ops.call('publishOpsNotice', { ...(await scopeOf(ops, options)), ...request }),
+        describeNotices,
+      );
     });
 
-  notice
-    .command('expire')
+  forAnyScope(notice.command('expire'))
     .description('set when a notice ends')
     .argument('<id>', 'as `notice list` shows it')
     .argument('<time>', 'in UTC', parseTime)
-    .action((id: string, time: Instant) => endNotice(id, time));
+    .action((id: string, time: Instant, choice: FlightChoice) => endNotice(id, time, choice));
 
-  notice
-    .command('withdraw')
+  forAnyScope(notice.command('withdraw'))
     .description('end a notice now')
     .argument('<id>', 'as `notice list` shows it')
-    .action((id: string) => endNotice(id, null));
+    .action((id: string, choice: FlightChoice) => endNotice(id, null, choice));
 
-  notice
-    .command('list')
+  forAnyScope(notice.command('list'))
     .description('list the notices in force')
-    .action(async () => {
+    .action(async (choice: FlightChoice) => {
       await runSignedIn(
         program,
-        (ops) => ops.call('listOpsNotices', {}),
+        async (ops) => ops.call('listOpsNotices', await scopeOf(ops, choice)),
         (notices) => describeNotices(...notices),
       );
     });

@@ -1,10 +1,18 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+
 import type { Command } from 'commander';
 
+import { pathAsTyped } from '../input-files';
 import { printJson, printText } from '../output/terminal';
-import type { OpsSession } from '../session';
+import { openOpsSession, type OpsSession } from '../session';
 
 export function wantsJson(command: Command): boolean {
   return command.optsWithGlobals<{ json?: true }>().json === true;
+}
+
+export function signIn(): Promise<OpsSession> {
+  return openOpsSession(process.env, pathAsTyped(process.env.CHOCKS_HOME || join(homedir(), '.chocks')));
 }
 
 // Signs in, does the work, and prints its result as JSON or for a person.
@@ -14,9 +22,7 @@ export async function runSignedIn<Result>(
   describe: (result: Result) => string,
   asJson: (result: Result) => unknown = (result) => result,
 ): Promise<Result> {
-  // Loaded here, so that `check` and `--help` start without the Firebase SDK.
-  const { openOpsSession } = await import('../session');
-  const ops = await openOpsSession(process.env);
+  const ops = await signIn();
   try {
     const result = await work(ops);
     if (wantsJson(command)) printJson(asJson(result));

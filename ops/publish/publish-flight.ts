@@ -27,6 +27,16 @@ export async function publishPlanFile(
       `${file}: ${copy.crew.join(', ') || 'a pilot'} also imported this flight, so there are two. To join them, assign that pilot. To drop theirs: cancel ${copy.flightId}`,
     );
   }
+  for (const otherId of receipt.otherDestinations) {
+    outcome.warnings.push(
+      `${file}: ${flightId} differs from a live flight only in its destination, so crews have both. If it replaces that one: cancel ${otherId}`,
+    );
+  }
+  for (const email of receipt.leftOff) {
+    outcome.warnings.push(
+      `${file}: ${email} was taken off this flight, and stays off. To put them back: assign ${flightId} ${email}`,
+    );
+  }
   if (receipt.outcome === 'superseded') {
     const subject = charts.length > 0 ? 'the plan and its charts' : 'the plan';
     outcome.skipped.push(`${file}: ${subject}: ${flightId} already has a newer plan`);

@@ -8,7 +8,7 @@ import { idsReplacedBy } from '@/core/records/entries/merge';
 import { opsNoticesInForce } from '@/core/records/entries/personal';
 import { closeBody, countEntries } from '@/core/records/flight/counting';
 import { entryError } from '@/core/records/flight/entry-checks';
-import { flightIdsOf, type Flight } from '@/core/records/flight/flight-record';
+import { flightIdsOf, opsNoticesFor, type Flight } from '@/core/records/flight/flight-record';
 import { flightStatusOf } from '@/store/flight-status';
 import type { PilotStores } from '@/store/pilot-stores';
 import type { SyncContext } from '@/sync/sync-context';
@@ -57,10 +57,11 @@ export function makeEntries(
     pilotId: pilot.id,
     flight,
     isClosed: flight !== null && flightStatusOf(stores, flight).state === 'closed',
-    countUnreadNotices: () =>
-      opsNoticesInForce(company.opsNotices(), stores.entries.of(pilot.id), madeUtc).filter(
-        ({ isRead }) => !isRead,
-      ).length,
+    countUnreadNotices: () => {
+      const notices = flight ? opsNoticesFor(flight, company.opsNotices()) : company.opsNotices();
+      return opsNoticesInForce(notices, stores.entries.of(pilot.id), madeUtc).filter(({ isRead }) => !isRead)
+        .length;
+    },
   };
   for (const entry of entries) {
     // Entries that are saved together are checked together, so several times can change date at once.

@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { addressesFromEnv } from '../../dev/emulators/addresses';
@@ -9,6 +9,15 @@ import { OPS } from './people';
 // The folder that the dispatcher types in. It is deleted with the emulators' own.
 const desk = () => join(addressesFromEnv().folder, 'desk');
 
+export function deskPath(path: string) {
+  mkdirSync(desk(), { recursive: true });
+  return join(desk(), path);
+}
+
+export function readSaved(path: string) {
+  return readFileSync(deskPath(path), 'utf8');
+}
+
 export function saveFile(path: string, content: string | Uint8Array) {
   mkdirSync(dirname(join(desk(), path)), { recursive: true });
   writeFileSync(join(desk(), path), content);
@@ -16,7 +25,12 @@ export function saveFile(path: string, content: string | Uint8Array) {
 }
 
 export function opsWith(env: Record<string, string>, ...commandLine: string[]) {
-  return runOps(commandLine, { ...opsEnv(addressesFromEnv(), OPS), INIT_CWD: desk(), ...env });
+  return runOps(commandLine, {
+    ...opsEnv(addressesFromEnv(), OPS),
+    INIT_CWD: desk(),
+    CHOCKS_HOME: deskPath('home'),
+    ...env,
+  });
 }
 
 export function ops(...commandLine: string[]) {

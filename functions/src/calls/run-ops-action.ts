@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 import { info as logInfo } from 'firebase-functions/logger';
 import { z } from 'zod';
 
@@ -11,11 +13,13 @@ import { currentOpsNotices } from '../briefing/ops-notice-store';
 import { assign, reopen, setCancelled, unassign } from '../ops/crew';
 import { feedHandlers } from '../ops/feed-handlers';
 import { findFlights } from '../ops/find-flights';
+import { expireFlightNotice, listFlightNotices, publishFlightNotice } from '../ops/flight-notices';
 import { setMinima } from '../ops/minima';
 import { expireOpsNotice, publishOpsNotice } from '../ops/ops-notices';
 import { addPlaces, publishPlan } from '../ops/publish-plan';
 import { readReports } from '../ops/read-reports';
 import { readStatuses } from '../ops/read-statuses';
+import { setRoster } from '../ops/roster';
 import { addUser, changeUser, listUsers } from '../ops/users';
 
 type Handlers = {
@@ -30,13 +34,21 @@ const HANDLERS: Handlers = {
   publishPlan,
   addPlaces,
   ...feedHandlers,
-  publishOpsNotice,
-  expireOpsNotice,
-  listOpsNotices: ({ db, now }) => currentOpsNotices(db, now()),
+  publishOpsNotice: (backend, request) =>
+    request.flightId
+      ? publishFlightNotice(backend, request.flightId, request)
+      : publishOpsNotice(backend, request),
+  expireOpsNotice: (backend, request) =>
+    request.flightId
+      ? expireFlightNotice(backend, request.flightId, request)
+      : expireOpsNotice(backend, request),
+  listOpsNotices: (backend, { flightId }) =>
+    flightId ? listFlightNotices(backend, flightId) : currentOpsNotices(backend.db, backend.now()),
   setMinima,
   listMinima: ({ db }) => companyMinima(db),
   assign,
   unassign,
+  setRoster,
   setCancelled,
   reopen,
   addUser,
@@ -59,12 +71,26 @@ function run<Action extends OpsAction>(
   return HANDLERS[action](backend, checked, callerId);
 }
 
+const PASSING_CODES = [
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.ABORTED,
+  GrpcStatus.UNAVAILABLE,
+];
+
+// So that the command line can tell a busy database, which is worth another run, from a fault
+function namePassingFailure(error: { code?: GrpcStatus }): never {
+  throw error.code && PASSING_CODES.includes(error.code)
+    ? new HttpsError('unavailable', 'The database is busy.')
+    : error;
+}
+
 // All that ground staff do goes through one function, behind one check of their role.
 export function runOpsAction(backend: Backend): Callable {
   // Few at once, since a 20 MB chart is held several times over while it is decoded.
   return callableFor(backend, { roles: ['ops'], concurrency: 4, timeoutSeconds: 300 }, (data, callerId) => {
     const { action, request } = readRequest(envelopeSchema, data);
     logInfo('Ops action', { action, callerId });
-    return run(backend, action, request, callerId);
+    return run(backend, action, request, callerId).catch(namePassingFailure);
   });
 }

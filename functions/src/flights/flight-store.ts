@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import type { CollectionReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
@@ -74,4 +75,11 @@ export function refuseIfClosed(flight: Flight): void {
 
 export function idAfterJoining(flight: DocumentSnapshot): string {
   return flight.get('joinedToId') ?? flight.id;
+}
+
+// Without imports that have joined another flight. One that can't be read must not hold up the rest.
+export function readableFlights(documents: DocumentSnapshot<StoredFlight>[]): StoredFlight[] {
+  return documents
+    .flatMap((stored) => attempt(() => stored.data())[1] ?? [])
+    .filter(({ joinedToId }) => !joinedToId);
 }

@@ -1,4 +1,4 @@
-import { attempt, differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { canJoin, withCloses, withJoined } from '@/core/records/flight/flight-changes';
@@ -6,23 +6,28 @@ import { opsFlightId, type Flight } from '@/core/records/flight/flight-record';
 
 import type { Backend } from '../backend/backend';
 import { closesOf } from '../entries/entry-store';
-import { flightsIn, saveFlight } from './flight-store';
+import { flightsIn, readableFlights, saveFlight } from './flight-store';
 import { readPlanXml, readRevisions, revisionKeysOf, saveRevision, withPlanFacts } from './plan-store';
 
 // With MAX_CREW, all that one query for a flight's entries can name
 const MAX_JOINED = 10;
 
-// The same flight as pilots imported it for themselves. One that can't be read must not hold up ops.
-export async function importsOf(db: Firestore, flight: Flight, transaction?: Transaction): Promise<Flight[]> {
+// The flights with this one's number and date that are not cancelled
+export async function namesakesOf(
+  db: Firestore,
+  flight: Flight,
+  transaction?: Transaction,
+): Promise<Flight[]> {
   const query = flightsIn(db)
     .where('flightNumber', '==', flight.flightNumber)
     .where('date', '==', flight.date);
   const { docs } = await (transaction ? transaction.get(query) : query.get());
-  return docs
-    .flatMap((stored) => attempt(() => stored.data())[1] ?? [])
-    .filter(
-      (other) => other.ownerId && !other.joinedToId && !other.isCancelled && opsFlightId(other) === flight.id,
-    );
+  return readableFlights(docs).filter(({ isCancelled }) => !isCancelled);
+}
+
+// The same flight as pilots imported it for themselves
+export function importsAmong(namesakes: Flight[], flight: Flight): Flight[] {
+  return namesakes.filter((other) => other.ownerId && opsFlightId(other) === flight.id);
 }
 
 // Saves a flight whose crew may have grown: their imports of it join it, and a close of theirs now counts.

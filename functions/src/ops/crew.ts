@@ -16,7 +16,7 @@ import { accountByEmail, accountOf, accountsById, isActiveCrew } from '../backen
 import type { Backend } from '../backend/backend';
 import { closesOf } from '../entries/entry-store';
 import { readFlight, refuseIfClosed, requireFlight } from '../flights/flight-store';
-import { importsOf, saveWithCrew } from '../flights/join-imports';
+import { importsAmong, namesakesOf, saveWithCrew } from '../flights/join-imports';
 
 export async function pilotIdsOf(auth: Auth, emails: string[]): Promise<string[]> {
   const accounts = await Promise.all(emails.map((email) => accountByEmail(auth, email)));
@@ -40,13 +40,13 @@ export async function saveChange(
 ): Promise<Flight> {
   if (changed.everCrewIds.length > MAX_CREW)
     throw new Refusal(`A flight can have had at most ${MAX_CREW} pilots.`);
-  const imports = await importsOf(backend.db, changed, transaction);
+  const imports = importsAmong(await namesakesOf(backend.db, changed, transaction), changed);
   const isJoining = !changed.receivedUtc && imports.some((imported) => canJoin(changed, imported));
   if (isEqual(changed, existing) && !isJoining) return changed;
   return saveWithCrew(backend, transaction, changed, imports);
 }
 
-function whileOpen(change: (flight: Flight) => Flight): (flight: Flight) => Flight {
+export function whileOpen(change: (flight: Flight) => Flight): (flight: Flight) => Flight {
   return (flight) => {
     const changed = change(flight);
     if (!isEqual(changed, flight)) refuseIfClosed(flight);
@@ -54,17 +54,29 @@ function whileOpen(change: (flight: Flight) => Flight): (flight: Flight) => Flig
   };
 }
 
+type FlightChange = (flight: Flight, transaction: Transaction) => Flight | Promise<Flight>;
+
+export function updateFlight(
+  backend: Backend,
+  flightId: string,
+  change: FlightChange,
+): Promise<{ before: Flight; after: Flight }> {
+  const { db } = backend;
+  return db.runTransaction(async (transaction) => {
+    const before = requireFlight(await readFlight(db, flightId, transaction), flightId);
+    return {
+      before,
+      after: await saveChange(backend, transaction, before, await change(before, transaction)),
+    };
+  });
+}
+
 async function changeFlight(
   backend: Backend,
   flightId: string,
-  change: (flight: Flight, transaction: Transaction) => Flight | Promise<Flight>,
+  change: FlightChange,
 ): Promise<FlightReceipt> {
-  const { db } = backend;
-  const flight = await db.runTransaction(async (transaction) => {
-    const existing = requireFlight(await readFlight(db, flightId, transaction), flightId);
-    return saveChange(backend, transaction, existing, await change(existing, transaction));
-  });
-  return receiptFor(backend.auth, flight);
+  return receiptFor(backend.auth, (await updateFlight(backend, flightId, change)).after);
 }
 
 // It works on a closed flight too, for a pilot who was taken off and really flew it.

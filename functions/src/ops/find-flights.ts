@@ -7,11 +7,13 @@ import { minutesAfter, type Instant } from '@/core/aviation/time';
 import type { Backend } from '../backend/backend';
 import { flightsIn, idAfterJoining } from '../flights/flight-store';
 
-function daysAfter(instant: Instant, days: number): Instant {
+const [FIRST_DATE, LAST_DATE] = ['0000', '9999'];
+
+export function daysAfter(instant: Instant, days: number): Instant {
   return minutesAfter(instant, days * 24 * 60);
 }
 
-function dated(flights: Query, from: string = '0000', to: string = '9999'): Query {
+function dated(flights: Query, from: string = FIRST_DATE, to: string = LAST_DATE): Query {
   return flights.where('date', '>=', from).where('date', '<=', to);
 }
 
@@ -36,8 +38,12 @@ function queriesFor(backend: Backend, { flight, from, to }: OpsRequest<'findFlig
 
 export async function findFlights(backend: Backend, request: OpsRequest<'findFlights'>): Promise<string[]> {
   const answers = await Promise.all(
-    queriesFor(backend, request).map((query) => query.select('etdUtc', 'joinedToId').get()),
+    queriesFor(backend, request).map((query) => query.select('date', 'etdUtc', 'joinedToId').get()),
   );
-  const flights = answers.flatMap(({ docs }) => docs);
+  const { from = FIRST_DATE, to = LAST_DATE } = request;
+  // A flight that is found by its id must fit the dates too.
+  const flights = answers
+    .flatMap(({ docs }) => docs)
+    .filter((flight) => flight.get('date') >= from && flight.get('date') <= to);
   return uniq(sortBy(flights, [(flight) => flight.get('etdUtc'), 'id']).map(idAfterJoining));
 }

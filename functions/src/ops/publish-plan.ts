@@ -1,4 +1,4 @@
-import { difference, isEqual } from 'es-toolkit';
+import { difference, isEqual, zip } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -21,7 +21,7 @@ import {
 import type { Backend } from '../backend/backend';
 import { faaCodeOf, placeReference } from '../briefing/place-store';
 import { flightsIn, readFlight, refuseIfClosed, requireFlight } from '../flights/flight-store';
-import { importsOf } from '../flights/join-imports';
+import { importsAmong, namesakesOf } from '../flights/join-imports';
 import {
   readPlanXml,
   readRevisions,
@@ -100,7 +100,9 @@ export async function publishPlan(
     const changesPlan = !isEqual(applied.flight, existing);
     if (changesPlan && existing) refuseIfClosed(existing);
 
-    const saved = await saveChange(backend, transaction, existing, withCrew(applied.flight, pilotIds));
+    // A scheduled job that publishes with the same crew each time must not undo a crew change.
+    const newIds = difference(pilotIds, applied.flight.everCrewIds);
+    const saved = await saveChange(backend, transaction, existing, withCrew(applied.flight, newIds));
     if (changesPlan) {
       await saveRevision(backend, transaction, applied.revision, xml);
       rememberFaaCodes(db, transaction, applied.revision.airfields);
@@ -108,13 +110,20 @@ export async function publishPlan(
     return { ...applied, flight: saved };
   });
 
-  const copies = await importsOf(db, flight);
+  const namesakes = await namesakesOf(db, flight);
+  const copies = importsAmong(namesakes, flight);
+  const elsewhere = namesakes.filter(
+    ({ depIcao, destIcao, receivedUtc }) =>
+      depIcao === flight.depIcao && destIcao !== flight.destIcao && !receivedUtc,
+  );
   return {
     ...(await receiptFor(auth, flight)),
     outcome,
     addedPlaces,
     revisionId: currentRevision(flight, null).revisionId,
     importedCopies: await Promise.all(copies.map((copy) => receiptFor(auth, copy))),
+    leftOff: zip(crew, pilotIds).flatMap(([email, id]) => (flight.crewIds.includes(id) ? [] : email)),
+    otherDestinations: flight.isCancelled ? [] : elsewhere.map(({ id }) => id),
   };
 }
 

@@ -56,8 +56,10 @@ function OpsNoticeCard({ notice }: { notice: MarkedOpsNotice }): ReactNode {
   const { id: noticeId, version, title, body, publishedUtc, expiresUtc } = notice;
   const { record } = useSync();
   const hasSigned = useOwnSignOff() !== null;
+  const { flight, header, state } = useOpenFlight();
+  const isForThisFlight = flight.opsNotices.some(({ id }) => id === noticeId);
   // A signed briefing is read-only, but a notice that came afterwards can still be marked.
-  const isLocked = useOpenFlight().state === 'closed' || (hasSigned && notice.isRead);
+  const isLocked = state === 'closed' || (hasSigned && notice.isRead);
 
   return (
     <RowsCard>
@@ -67,6 +69,7 @@ function OpsNoticeCard({ notice }: { notice: MarkedOpsNotice }): ReactNode {
         </AppText>
         <AppText>{body}</AppText>
         <AppText variant="small" tone="quiet">
+          {isForThisFlight && `For ${header.flightNumber} only · `}
           {formatDayAndTime(publishedUtc)}
           {expiresUtc && ` · until ${formatDayAndTime(expiresUtc)}`}
         </AppText>

@@ -22,6 +22,19 @@ export type PlanReceipt = FlightReceipt & {
   addedPlaces: string[];
   // The same flight as pilots who are not on its crew imported it, unless cancelled
   importedCopies: FlightReceipt[];
+  // Those of the pilots asked for who had been taken off the flight, and stay off
+  leftOff: string[];
+  // The ids of live flights that differ from this one only in their destination
+  otherDestinations: string[];
+};
+
+export type RosteredPilot = { email: string; role: string | null };
+export type CrewChange = { flightId: string } & Record<'added' | 'removed' | 'newRoles', RosteredPilot[]>;
+export type RosterReceipt = {
+  changes: CrewChange[];
+  unchangedCount: number;
+  warnings: string[];
+  failures: string[];
 };
 
 export type PilotProgress = Pick<User, 'id' | 'email' | 'name'> & {
@@ -58,6 +71,7 @@ export type OpsAnswers = FeedAnswers & {
   listMinima: Minima[];
   assign: FlightReceipt;
   unassign: FlightReceipt;
+  setRoster: RosterReceipt;
   setCancelled: FlightReceipt;
   reopen: FlightReceipt;
   addUser: Account;

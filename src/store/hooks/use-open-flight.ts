@@ -10,7 +10,7 @@ import { revisionsFor } from '@/core/records/flight/revisions';
 import type { FlightStatus } from '@/store/flight-status';
 import { usePilotStores, useProvided, useRow } from '@/store/hooks/contexts';
 import { useFlightStatus } from '@/store/hooks/use-flight-list';
-import { useEntries } from '@/store/hooks/use-pilot';
+import { useEntries } from '@/store/hooks/use-entries';
 
 export type OpenFlight = FlightStatus & {
   // The plan that the pilot is flying

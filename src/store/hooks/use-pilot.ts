@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { weakMapMemoize } from 'reselect';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import type { Instant } from '@/core/aviation/time';
@@ -10,10 +9,12 @@ import type { Minima } from '@/core/aviation/weather/minima';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
 import { minimaInUse, opsNoticesInForce, type MarkedOpsNotice } from '@/core/records/entries/personal';
+import { opsNoticesFor } from '@/core/records/flight/flight-record';
 import { companyItems } from '@/store/company-store';
-import { entriesIn } from '@/store/entries-store';
 import { useAppStores, usePilotStores } from '@/store/hooks/contexts';
 import { useNow } from '@/store/hooks/use-app';
+import { useEntries } from '@/store/hooks/use-entries';
+import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import type { SyncJob } from '@/store/outbox-store';
 import type { Table } from '@/store/saved-stores';
 import { isSessionEnding, sessionEnd } from '@/store/sign-in-store';
@@ -33,16 +34,6 @@ export function useSessionWarning(): SessionWarning | null {
   return { kind: 'ending', endUtc: sessionEnd(current.acceptedUtc) };
 }
 
-// A flight's or the pilot's own entries, sent and unsent
-export function useEntries(...entityIds: string[]): Entry[] {
-  const { entries, outbox } = usePilotStores();
-  const rows = useStore(entries.state);
-  return useStore(
-    outbox.state,
-    useShallow(({ jobs }) => entriesIn(rows, jobs, entityIds)),
-  );
-}
-
 const sharedMinima = weakMapMemoize((company: Minima[], ...overrides: Entry[]) =>
   minimaInUse(company, overrides),
 );
@@ -55,10 +46,12 @@ export function useMinima(): Minima[] {
   return sharedMinima(companyMinima, ...overrides);
 }
 
-// As the ground last sent them, whatever the time and the read marks
+const sharedOpsNotices = weakMapMemoize(opsNoticesFor);
+
+// The company's and the open flight's, as the ground last sent them, whatever the time and the read marks
 export function usePublishedOpsNotices(): OpsNotice[] {
   const { company } = usePilotStores();
-  return useStore(company.parts.opsNotices.state, companyItems);
+  return sharedOpsNotices(useOpenFlight().flight, useStore(company.parts.opsNotices.state, companyItems));
 }
 
 export function useOpsNotices(): MarkedOpsNotice[] {

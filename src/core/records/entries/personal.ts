@@ -6,6 +6,10 @@ import { standingEntries } from '@/core/records/entries/merge';
 
 export type MarkedOpsNotice = OpsNotice & { isRead: boolean };
 
+export function isNoticeInForce({ expiresUtc }: OpsNotice, now: Instant): boolean {
+  return expiresUtc === null || expiresUtc > now;
+}
+
 // A read mark is for one version, so a notice that ops have changed is unread again.
 export function opsNoticesInForce(
   notices: readonly OpsNotice[],
@@ -14,7 +18,7 @@ export function opsNoticesInForce(
 ): MarkedOpsNotice[] {
   const marks = standingEntries(ownEntries, 'readMark');
   return notices
-    .filter(({ expiresUtc }) => expiresUtc === null || expiresUtc > now)
+    .filter((notice) => isNoticeInForce(notice, now))
     .map((notice) => ({ ...notice, isRead: marks.get(`${notice.id}/${notice.version}`)?.isRead ?? false }));
 }
 

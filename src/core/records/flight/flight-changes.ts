@@ -1,4 +1,4 @@
-import { difference, intersection, pick, sortBy, union } from 'es-toolkit';
+import { difference, differenceBy, intersection, pick, sortBy, union } from 'es-toolkit';
 
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
@@ -37,6 +37,11 @@ export function withJoined(flight: Flight, imported: Flight, now: Instant): Flig
   const joined = {
     ...withoutCrew(withCrew(flight, otherIds), otherIds, now),
     joinedIds: union(flight.joinedIds, [imported.id]),
+    crewRoles: { ...imported.crewRoles, ...flight.crewRoles },
+    opsNotices: [
+      ...flight.opsNotices,
+      ...differenceBy(imported.opsNotices, flight.opsNotices, ({ id }) => id),
+    ],
     reopenings: sortBy([...flight.reopenings, ...imported.reopenings], ['reopenedUtc']),
     beganInFormat1: flight.beganInFormat1 || imported.beganInFormat1,
     receivedUtc: flight.receivedUtc ?? imported.receivedUtc,

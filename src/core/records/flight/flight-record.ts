@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { opsNoticeSchema } from '@/core/aviation/briefing/briefing-schema';
+import { opsNoticeSchema, type OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { idSchema } from '@/core/aviation/codes';
 import { flightHeaderSchema, planRevisionSchema, type FlightKey } from '@/core/aviation/plan/plan-schema';
 import { instantSchema } from '@/core/aviation/time';
 import { planFactsSchema } from '@/core/records/entries/entry-schema';
+import { isNoticeInForce } from '@/core/records/entries/personal';
 import { FORMAT, migrate } from '@/core/records/flight/migrations';
 
 const revisionSummarySchema = z.object({
@@ -106,4 +107,14 @@ export function isReservedForOps(id: string): boolean {
 // Every id that one of the flight's entries may carry
 export function flightIdsOf({ id, joinedIds }: Flight): string[] {
   return [id, ...joinedIds];
+}
+
+// The company's notices and the flight's own. Those that had ended when the ground last saved the flight are
+// left out, so that a withdrawal does not wait for a phone's clock.
+export function opsNoticesFor(
+  flight: Pick<Flight, 'opsNotices' | 'lastUpdatedUtc'>,
+  company: OpsNotice[],
+): OpsNotice[] {
+  const own = flight.opsNotices.filter((notice) => isNoticeInForce(notice, flight.lastUpdatedUtc));
+  return own.length > 0 ? [...own, ...company] : company;
 }
