@@ -12,8 +12,7 @@ import { emulatorSettings, onEmulators } from './emulators/app-settings';
 export async function devServices(): Promise<Services> {
   const metro = new URL(`http://${Constants.expoConfig?.hostUri}`);
   const services = phoneServices((tokens) =>
-    onEmulators(openFirebase(emulatorSettings(metro), tokens), metro),
-  );
+    onEmulators(openFirebase(emulatorSettings(metro), tokens), metro), metro.origin);
   runInBackground(() => sendInBackground(services));
   return services;
 }

@@ -11,6 +11,7 @@ export async function bundleFunctions(entryFile: string, packageFolder: string):
     outfile: join(packageFolder, manifest.main),
     bundle: true,
     platform: 'node',
+    // The oldest that the emulators may run on
     target: 'node20',
     external: Object.keys(manifest.dependencies),
   });

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
@@ -56,12 +57,16 @@ export async function devServices(): Promise<Services> {
     now,
     newId: randomUUID,
     openStore,
+    lostStorage: { isLost: () => false, erase: noop },
     freeBytes: () => Infinity,
     log: createLog(openStore, now),
     network,
     onForeground,
     chartFiles: await browserChartFiles(),
     pickPlanFile,
+    openedFile() {
+      throw new Error('No other app opens a file in the preview');
+    },
     printToPdf,
     shareFile,
     PdfView,

@@ -1,7 +1,6 @@
 import { minutesAfter } from '@/core/aviation/time';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import { FUEL_FIELD_AT, type TimeFieldName } from '@/core/records/entries/trip-bodies';
-import { snapshotOf } from '@/core/review/snapshot';
 
 import { DEMO_LOGINS } from './logins';
 import { airMinutesOf, fuelOnBoardAt, takeoffFuelOf, type PlanSpec } from './plan-spec';
@@ -30,22 +29,20 @@ function stepsOf({ revisionId, spec }: Flown): Step[] {
       [minutes, { kind: 'waypointFuel', ...place, value: fuelOnBoardAt(waypoint, spec) + ABOVE_PLAN_KG }],
     ];
   });
-  // Yesterday's weather and notices are not part of the demo.
-  const briefing = {
-    airfields: [],
-    firs: [],
-    weather: [],
-    notices: [],
-    sigmets: [],
-    charts: [],
-    coverage: [],
-  };
-  const itemsJson = snapshotOf({ briefing, opsNotices: [], minima: [] });
+
   const signer = { name: DEMO_LOGINS.captain.name, crewRole: 'Captain' };
   return [
     [
       -50,
-      { kind: 'signOff', revisionId, ...signer, recalcId: null, staleParts: [], missingParts: [], itemsJson },
+      {
+        kind: 'signOff',
+        revisionId,
+        ...signer,
+        recalcId: null,
+        staleParts: [],
+        missingParts: [],
+        partVersions: {},
+      },
     ],
     [-20, { kind: 'fuel', field: 'upliftKg', value: 3850 }],
     ...stamp('offBlockUtc', LATE_MINUTES, takeoffKg + spec.taxiKg),

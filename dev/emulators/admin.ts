@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Instant } from '@/core/aviation/time';
 import type { Role } from '@/core/aviation/user';
 
@@ -35,6 +37,7 @@ export async function clearEmulators(addresses: EmulatorAddresses): Promise<void
   const { host, firestorePort, projectId } = addresses;
   const project = `emulator/v1/projects/${projectId}`;
   await Promise.all([
+rm(join(addresses.folder, 'files'), { recursive: true, force: true, maxRetries: 3 }),
     sendAsOwner('DELETE', `${authUrl(addresses)}/${project}/accounts`),
     sendAsOwner('DELETE', `http://${host}:${firestorePort}/${project}/databases/(default)/documents`),
   ]);

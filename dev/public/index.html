@@ -14,16 +14,15 @@
       body {
         height: 100%;
         overflow: hidden;
-        background: #5a616c;
+        
       }
 
-      /* As wide as a phone. The transform keeps fixed elements inside it. */
+      /* The transform keeps fixed elements inside it. */
       #root,
       [aria-modal='true'] {
         display: flex;
         height: 100%;
-        max-width: 430px;
-        margin: 0 auto !important;
+        
         transform: translateZ(0);
       }
 

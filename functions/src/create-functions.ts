@@ -7,6 +7,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import type { Backend, Clock, FileStore } from './backend/backend';
 import { chartFile } from './calls/chart-file';
 import { fetchCrewUpdates } from './calls/fetch-crew-updates';
+import { fetchPartPage } from './calls/fetch-part-page';
 import { fetchPlan } from './calls/fetch-plan';
 import { fetchTripData } from './calls/fetch-trip-data';
 import { importPlan } from './calls/import-plan';
@@ -18,12 +19,14 @@ import { runOpsAction } from './calls/run-ops-action';
 
 export function createFunctions(files: FileStore, now: Clock): Record<string, HttpsFunction> {
   // The defaults, 80 calls at once in 256 MiB, leave no room for 20 MB charts and 5 MB plans.
-  setGlobalOptions({ memory: '1GiB', concurrency: 20 });
+  // Each function checks its own caller. Naming the invoker makes every deploy set it, and not only the first.
+  setGlobalOptions({ memory: '1GiB', concurrency: 20, invoker: 'public' });
   const app = initializeApp();
   const backend: Backend = { db: getFirestore(app), auth: getAuth(app), files, now };
   return {
     chartFile: chartFile(backend),
     fetchCrewUpdates: fetchCrewUpdates(backend),
+    fetchPartPage: fetchPartPage(backend),
     fetchPlan: fetchPlan(backend),
     fetchTripData: fetchTripData(backend),
     importPlan: importPlan(backend),

@@ -70,7 +70,7 @@ export function ChartPage({ ageMark, notReceived }: PartStates): ReactNode {
     );
   }
   return (
-    <PageFrame isBare title={chart.title} subtitle={describeChartTimes(chart)[0]}>
+    <PageFrame isBare fillsScreen title={chart.title} subtitle={describeChartTimes(chart)[0]}>
       <View className="gap-2 px-gutter pb-2">
         <OtherPlanBanner chart={chart} />
         {fetchedUtc && ageMark}

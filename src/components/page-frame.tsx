@@ -7,14 +7,14 @@ import { ScrollBody } from '@/components/scroll-body';
 import { TitleBar, type TitleBarProps } from '@/components/title-bar';
 
 type PageFrameProps = TitleBarProps & {
-  // For content that scrolls by itself or fills the screen
-  isBare?: boolean;
+  // For content that scrolls by itself or does not scroll
+  isBare?: boolean; fillsScreen?: boolean;
   children: ReactNode;
 };
 
-export function PageFrame({ isBare, children, ...titleBar }: PageFrameProps): ReactNode {
+export function PageFrame({ isBare, fillsScreen, children, ...titleBar }: PageFrameProps): ReactNode {
   return (
-    <Backdrop>
+    <Backdrop fillsScreen={fillsScreen}>
       <TitleBar {...titleBar} />
       <ErrorBoundary>
         {isBare ? <View className="flex-1">{children}</View> : <ScrollBody>{children}</ScrollBody>}

@@ -7,6 +7,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/app-text';
 import { TopLayer } from '@/components/top-layer';
 import { SchemeScope, useScheme } from '@/theme/scheme';
+import { SIZES } from '@/theme/sizes';
 
 // A slide would end where the sheet was first laid out, before the safe area and the keyboard moved it.
 const RISE = FadeInDown.duration(240).easing(Easing.out(Easing.quad));
@@ -29,7 +30,10 @@ export function Sheet({ title, detail, onClose, children }: SheetProps): ReactNo
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <SafeAreaView style={{ flex: 1 }}>
               <Pressable role="button" aria-label="Dismiss" className="min-h-target grow" onPress={onClose} />
-              <Animated.View entering={RISE} style={{ flexShrink: 1 }}>
+              <Animated.View
+                entering={RISE}
+                style={{ flexShrink: 1, width: '100%', maxWidth: SIZES.readable, alignSelf: 'center' }}
+              >
                 <View className="m-2 shrink overflow-hidden rounded-sheet bg-card">
                   <ScrollView
                     bounces={false}

@@ -29,6 +29,7 @@ function linesOf({ attention, entries, revision, parts, now }: BriefingPdfData):
     { label: 'Sign-off', text: signOff ? `Signed ${formatTime(signOff.madeUtc)}` : otherwise },
     { label: 'Flight plan', text: planName(revision.plan) },
     { label: 'Recalculations', text: `${savedRecalcs(entries, revision.revisionId).length || 'None'} saved` },
+    { label: 'Navigation log', text: formatCount(revision.waypoints.length, 'waypoint') },
     ...PRINTED_PARTS.map((name) => {
       const { state, text } = describePartAge(parts[name], now);
       return { label: PART_LABELS[name], text, needsCare: state !== 'fresh' };

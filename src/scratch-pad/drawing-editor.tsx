@@ -61,6 +61,7 @@ export function DrawingEditor({ editor, opened }: { editor: NoteEditor; opened: 
   return (
     <PageFrame
       isBare
+      fillsScreen
       title="Drawing"
       trailing={
         <>

@@ -7,8 +7,10 @@ import {
   crewUpdatesSchema,
   flightAnswerSchema,
   flightListSchema,
+  packXml,
   tripDataSchema,
 } from '@/core/api/crew-calls';
+import { partPageSchema } from '@/core/api/part-pages';
 import { withProtocol } from '@/core/api/protocol';
 import { planRevisionSchema } from '@/core/aviation/plan/plan-schema';
 import type { Entry } from '@/core/records/entries/entry-schema';
@@ -57,10 +59,12 @@ export function createApiClient(firebase: () => FirebaseClients, userId: string)
     listFlights: (request) => call('listFlights', request, flightListSchema),
     getPlan: (flightId, revisionId) => call('fetchPlan', { flightId, revisionId }, planRevisionSchema),
     fetchTripData: (request) => call('fetchTripData', request, tripDataSchema),
+    fetchPartPage: (request) => call('fetchPartPage', request, partPageSchema),
     fetchCrewUpdates: (request) => call('fetchCrewUpdates', request, crewUpdatesSchema),
     downloadChart: (chart) => downloadChart(firebase, userId, chart),
     sendEntry: (entry) => asPilot((clients) => writeEntry(clients, entry)),
-    sendImport: async (entry, xml) => (await call('importPlan', { entry, xml }, flightAnswerSchema)).flight,
+    sendImport: async (entry, xml) =>
+      (await call('importPlan', { entry, packedXml: packXml(xml) }, flightAnswerSchema)).flight,
     sendClose: async (job, entries) =>
       (await call('ingestTripUpload', { job, entries }, flightAnswerSchema)).flight,
   };

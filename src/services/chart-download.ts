@@ -17,7 +17,7 @@ export function downloadChart(
   return timedCall(async ({ signal, renew }) => {
     const { auth, functionsUrl } = firebase();
     const token = await (await signedInAs(auth, userId)).getIdToken();
-    const address = `${functionsUrl}/chartFile?flightId=${chart.flightId}&chartId=${chart.id}`;
+    const address = `${functionsUrl}/chartFile?flightId=${chart.flightId}&version=${chart.version}&format=${chart.format}`;
     const response = await fetch(address, { headers: { Authorization: `Bearer ${token}` }, signal }).catch(
       cutOff,
     );

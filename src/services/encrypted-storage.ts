@@ -1,9 +1,11 @@
+import { attempt, without } from 'es-toolkit';
 import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { createMMKV, existsMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
 
 import { Refusal } from '@/core/aviation/refusal';
-import type { KeyValueStore, StoreName } from '@/services/types';
+import { chartsFolder, removeFolder } from '@/services/folders';
+import { STORE_NAMES, type KeyValueStore, type Services, type StoreName } from '@/services/types';
 
 const KEY_NAME = 'storage-key';
 
@@ -21,7 +23,7 @@ function encryptionKey(): string {
   // Android also answers null for a key that it fails to decrypt, and a new key would ruin the data.
   if (existsMMKV(fileOf('device'))) {
     throw new Refusal(
-      'The key to this phone’s saved flights can’t be read. Restart the phone and try again. If the app came from another phone’s backup, install it again and sign in.',
+      'The key to this phone’s saved flights can’t be read. Restart the phone and try again. If the app came from another phone’s backup, start afresh.',
     );
   }
   const key = btoa(String.fromCharCode(...getRandomBytes(KEY_BYTES)));
@@ -46,3 +48,13 @@ export function openEncryptedStore(name: StoreName): KeyValueStore {
     clear: () => file.clearAll(),
   };
 }
+
+export const lostStorage: Services['lostStorage'] = {
+  // A keychain that throws is only locked.
+  isLost: () => attempt(() => SecureStore.getItem(KEY_NAME, KEY_OPTIONS) === null)[1] === true,
+  erase() {
+    removeFolder(chartsFolder());
+    // `device` goes last, so a kill half way makes no new key beside old files.
+    for (const name of [...without(STORE_NAMES, 'device'), 'device' as const]) deleteMMKV(fileOf(name));
+  },
+};

@@ -9,6 +9,7 @@ import type {
   TripDataRequest,
 } from '@/core/api/crew-calls';
 import type { Diagnostics, Position } from '@/core/api/diagnostics';
+import type { PartPageRequest, PiecesPage } from '@/core/api/part-pages';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
@@ -27,18 +28,21 @@ export type KeyValueStore = {
   clear: () => void;
 };
 
-export type StoreName =
-  | 'device'
-  | 'token'
-  | 'log'
-  | 'outbox'
-  | 'imports'
-  | 'drafts'
-  | 'flights'
-  | 'entries'
-  | 'status'
-  | 'plans'
-  | 'briefings';
+export const STORE_NAMES = [
+  'device',
+  'token',
+  'log',
+  'outbox',
+  'imports',
+  'drafts',
+  'flights',
+  'entries',
+  'status',
+  'plans',
+  'briefings',
+] as const;
+
+export type StoreName = (typeof STORE_NAMES)[number];
 
 // Throws when the storage can't be opened.
 export type OpenStore = (name: StoreName) => KeyValueStore;
@@ -58,6 +62,7 @@ export type ApiClient = {
   getPlan: (flightId: string, revisionId: string) => Promise<PlanRevision>;
 
   fetchTripData: (request: TripDataRequest) => Promise<TripData>;
+  fetchPartPage: (request: PartPageRequest) => Promise<PiecesPage>;
   fetchCrewUpdates: (request: CrewUpdatesRequest) => Promise<CrewUpdates>;
   downloadChart: (chart: ChartDoc) => Promise<Uint8Array>;
   sendEntry: (entry: Entry) => Promise<void>;
@@ -73,6 +78,7 @@ export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array };
 
 export type Network = {
   isOnline: () => boolean;
+  // Going offline or online, or on to another network
   onChange: (listener: () => void) => Unsubscribe;
 };
 
@@ -100,6 +106,8 @@ export type Services = {
   now: () => Instant;
   newId: () => string;
   openStore: OpenStore;
+  // Storage that came from another phone's backup has no key here. Erasing it is the only way on.
+  lostStorage: { isLost: () => boolean; erase: () => void };
   freeBytes: () => number;
   log: Log;
   accounts: Accounts;
@@ -110,6 +118,8 @@ export type Services = {
   chartFiles: ChartFiles;
   // Null when the pilot cancels
   pickPlanFile: () => Promise<PickedFile | null>;
+  // A file that another app has opened in Chocks
+  openedFile: (uri: string) => PickedFile;
   // Lays the HTML out on A4 pages.
   printToPdf: (html: string, orientation: PaperOrientation) => Promise<Uint8Array>;
   shareFile: (file: SharedFile) => Promise<void>;

@@ -16,6 +16,9 @@ import type { Storage } from '@/store/storage';
 const earlierSnapshotSchema = z.object({ itemsJson: z.string(), isSeen: z.boolean() });
 export type EarlierSnapshot = z.infer<typeof earlierSnapshotSchema>;
 
+// The briefing as the pilot signed it
+const signedSnapshotSchema = z.object({ signOffId: z.string(), itemsJson: z.string() });
+
 // Each table is by flight.
 export type BriefingsStore = {
   parts: {
@@ -26,7 +29,8 @@ export type BriefingsStore = {
     charts: PartTable<ChartDoc>;
   };
   earlier: Table<EarlierSnapshot>;
-  updates: Table<UpdateStatus>;
+  signed: Table<z.infer<typeof signedSnapshotSchema>>;
+updates: Table<UpdateStatus>;
   briefingOf: (revision: PlanRevision) => Briefing;
   known: (flightId: string) => KnownParts;
   statusOf: (flightId: string) => UpdateStatus;
@@ -68,8 +72,9 @@ export function createBriefingsStore(storage: Storage): BriefingsStore {
     charts: createPartTable(storage, 'briefings', 'charts', chartDocSchema),
   };
   const earlier = createTable(storage, 'briefings', 'earlier', earlierSnapshotSchema);
-  const updates = createTable(storage, 'status', 'update', updateStatusSchema);
-  const tables = [...Object.values(parts), earlier, updates] as Pick<
+  const signed = createTable(storage, 'briefings', 'signed', signedSnapshotSchema);
+const updates = createTable(storage, 'status', 'update', updateStatusSchema);
+  const tables = [...Object.values(parts), earlier, signed, updates] as Pick<
     Table<unknown>,
     'get' | 'save' | 'remove'
   >[];
@@ -88,9 +93,7 @@ export function createBriefingsStore(storage: Storage): BriefingsStore {
     );
   }
 
-  return {
-    parts,
-    earlier,
+  return { parts, earlier, signed,
     updates,
     briefingOf,
     known: (flightId) => knownVersions(mapValues(parts, (part) => part.get(flightId))),

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PartName } from '@/core/aviation/briefing/parts';
 import type { User } from '@/core/aviation/user';
 import { createBriefingsStore, type BriefingsStore } from '@/store/briefings-store';
 import { createCompanyStore, type CompanyStore } from '@/store/company-store';
 import { createEntriesStore, type EntriesStore } from '@/store/entries-store';
 import { createFlightsStore, type FlightsStore } from '@/store/flights-store';
 import { createOutboxStore, type OutboxStore } from '@/store/outbox-store';
+import { UNFINISHED } from '@/store/part-store';
 import { createPlansStore, type PlansStore } from '@/store/plans-store';
 import { createSavedValue, createTable, type SavedValue, type Table } from '@/store/saved-stores';
 import type { Storage } from '@/store/storage';
@@ -57,4 +59,15 @@ export function createPilotStores(storage: Storage, pilot: User): PilotStores {
     sendsDiagnostics: createSavedValue(storage, 'device', `diagnostics-${pilot.id}`, z.boolean(), false),
     activity: createStore<Activity>(() => ({ isRefreshing: false, refreshFailure: null, updates: {} })),
   };
+}
+
+// Of each part that the phone holds whole
+export function heldVersions(
+  { briefings, company }: PilotStores,
+  flightId: string,
+): Partial<Record<PartName, string>> {
+  const known = Object.entries({ ...briefings.known(flightId), ...company.known() });
+  return Object.fromEntries(
+    known.flatMap(([name, { items }]) => (items === UNFINISHED ? [] : [[name, items]])),
+  );
 }

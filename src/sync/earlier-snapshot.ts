@@ -15,7 +15,7 @@ export function keepEarlierSnapshot(stores: PilotStores, flight: Flight): void {
   if (!revision || isFirstUpdate || briefings.earlier.get(flight.id)?.isSeen === false) return;
   const itemsJson = snapshotOf({
     briefing: briefings.briefingOf(revision),
-    opsNotices: company.opsNotices(),
+    opsNotices: [...flight.opsNotices, ...company.opsNotices()],
     minima: minimaInUse(company.minima(), entries.of(pilot.id)),
   });
   briefings.earlier.save(flight.id, { itemsJson, isSeen: false });

@@ -10,7 +10,7 @@ import { requireConnection, type SyncContext } from '@/sync/sync-context';
 
 // What a new phone gets. Older flights come when asked for.
 const HISTORY_MINUTES = 30 * minutesInDay;
-// A flight is asked about for a week, because another phone's entries can come late. After that, when it is opened.
+// Other phones' entries are asked for from a day before a flight to a week after. Otherwise, when it is opened.
 const RECENT_MINUTES = 7 * minutesInDay;
 // A change is timed a moment before it is stored, so the last list may have missed one.
 const OVERLAP_MINUTES = 2;
@@ -60,12 +60,8 @@ export async function refreshFlights(context: SyncContext): Promise<void> {
   const departing = before ? [] : (await listAll(context, 'etdUtc', historyUtc)).flightIds;
 
   const recentUtc = minutesAfter(changed.readUtc, -RECENT_MINUTES);
-  const recent = flights
-    .all()
-    .filter(
-      ({ id, etdUtc, lastUpdatedUtc }) =>
-        (etdUtc > recentUtc || lastUpdatedUtc > recentUtc) && flights.groundCopy(id),
-    );
+  const soonUtc = minutesAfter(changed.readUtc, minutesInDay);
+const recent = flights.all().filter(({ id, etdUtc, lastUpdatedUtc }) => etdUtc < soonUtc && (etdUtc > recentUtc || lastUpdatedUtc > recentUtc) && flights.groundCopy(id));
 
   await fetchInBatches(context, [...changed.flightIds, ...departing, ...recent.map(({ id }) => id)]);
   cursors.flights.save({

@@ -1,17 +1,20 @@
 import { mapValues } from 'es-toolkit';
 
 import { CallFailure } from '@/core/api/call-failure';
-import type { TripData } from '@/core/api/crew-calls';
+import type { PartAnswer, TripData } from '@/core/api/crew-calls';
+import { pagedPartSchema } from '@/core/api/part-pages';
 import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
 import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
-import { acceptPart } from '@/store/part-store';
-import type { UpdateProgress } from '@/store/pilot-stores';
+import { acceptPart, type PartTable } from '@/store/part-store';
+import { heldVersions, type UpdateProgress } from '@/store/pilot-stores';
 import { ifStorageAllows } from '@/store/storage';
 import { downloadCharts } from '@/sync/download-charts';
 import { keepEarlierSnapshot, receiveCompanyParts } from '@/sync/earlier-snapshot';
+import { fetchItems } from '@/sync/fetch-items';
 import { fetchFlights, receiveEntries, receiveFlight } from '@/sync/receive';
+import { restoreSignedSnapshot } from '@/sync/signed-snapshot';
 import { handleFailure, isRefused, requireConnection, type SyncContext } from '@/sync/sync-context';
 import type { UploadQueue } from '@/sync/upload-queue';
 
@@ -65,25 +68,48 @@ function markParts(
   stores.briefings.changeStatus(flightId, { parts });
 }
 
-function storeParts(context: SyncContext, flightId: string, data: TripData): void {
-  const { weather, notices, area, sigmets } = context.stores.briefings.parts;
+// Each part is stored as soon as it is whole, so weather does not wait for thousands of NOTAMs. Tells whether all came.
+async function storeParts(context: SyncContext, flightId: string, data: TripData): Promise<boolean> {
+  const tableOf = (name: FlightPartName): PartTable<unknown> =>
+    context.stores.briefings.parts[name] as PartTable<unknown>;
+
+  function store(name: FlightPartName, answer: PartAnswer<unknown>): boolean {
+    const isStored = acceptPart(tableOf(name), flightId, answer);
+    markParts(context, flightId, { [name]: isStored });
+    return isStored;
+  }
+
   receiveCompanyParts(context, data);
-  markParts(context, flightId, {
-    weather: acceptPart(weather, flightId, data.weather),
-    notices: acceptPart(notices, flightId, data.notices),
-    area: acceptPart(area, flightId, data.area),
-    sigmets: acceptPart(sigmets, flightId, data.sigmets),
-  });
+  const lacking = new Set(pagedPartSchema.options.filter((name) => !store(name, data[name])));
+  for (const name of lacking) {
+    const answer = data[name];
+    if (!answer || !context.canCall()) continue;
+    const items = await fetchItems(
+      context,
+      flightId,
+      name,
+      answer.versions.items,
+      tableOf(name).get(flightId),
+    ).catch((error: unknown) => void handleFailure(context, 'A part was not fetched', error));
+    if (items && store(name, { ...answer, items })) lacking.delete(name);
+  }
+  return lacking.size === 0;
 }
 
-function storeStatus({ stores, services }: SyncContext, flight: Flight, data: TripData): void {
+function storeStatus(
+  { stores, services }: SyncContext,
+  flight: Flight,
+  data: TripData,
+  hasAllPages: boolean,
+): void {
   const { pilot, briefings } = stores;
   const { revisionId, header } = currentRevision(flight, pilot.id);
   const keyIcaos = [header.depIcao, header.destIcao, ...header.altIcaos];
   const reports = briefings.parts.weather.get(flight.id)?.items ?? [];
   const before = briefings.statusOf(flight.id);
   // The flight may have been revised since the ground gathered this answer.
-  const isBriefed = PART_NAMES.every((name) => data[name]) && flight.lastUpdatedUtc === data.flightUpdatedUtc;
+  const isBriefed =
+    hasAllPages && PART_NAMES.every((name) => data[name]) && flight.lastUpdatedUtc === data.flightUpdatedUtc;
   briefings.changeStatus(flight.id, {
     lastUpdatedUtc: PART_NAMES.some((name) => data[name]) ? services.now() : before.lastUpdatedUtc,
     briefedRevisionId: isBriefed ? revisionId : before.briefedRevisionId,
@@ -106,9 +132,12 @@ export async function updateData(
     const data = await fetchTripData(context, flight);
     // The answer can bring the news that an import has joined a flight of ops'.
     flightId = flights.get(askedId)?.id ?? askedId;
-    if (PART_NAMES.some((name) => data[name]?.items)) keepEarlierSnapshot(context.stores, flight);
-    storeParts(context, flightId, data);
-    storeStatus(context, flights.get(flightId) ?? flight, data);
+    const known = heldVersions(context.stores, flightId);
+    if (PART_NAMES.some((name) => data[name] && data[name].versions.items !== known[name]))
+      keepEarlierSnapshot(context.stores, flight);
+    const hasAllPages = await storeParts(context, flightId, data);
+    storeStatus(context, flights.get(flightId) ?? flight, data, hasAllPages);
+    await restoreSignedSnapshot(context, flights.get(flightId) ?? flight);
     // They count as stale until their files are here.
     if (data.charts?.items?.some((chart) => !context.services.chartFiles.has(chart)))
       markParts(context, flightId, { charts: false });

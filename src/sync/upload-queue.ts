@@ -1,5 +1,6 @@
 import { Mutex } from 'es-toolkit';
 
+import { CallFailure } from '@/core/api/call-failure';
 import type { Instant } from '@/core/aviation/time';
 import type { Unsubscribe } from '@/services/types';
 import { NOT_YET_TRIED, type SyncJob } from '@/store/outbox-store';
@@ -22,7 +23,7 @@ export function msUntilDue({ attempts, lastAttemptUtc }: SyncJob, now: Instant):
 }
 
 export type UploadQueue = {
-  // Tries each job that is due, oldest first. It never rejects.
+  // Tries each job that is due, oldest first, until one gets no answer. It never rejects.
   drain: () => Promise<void>;
   // Gives the jobs ten new attempts, starting now.
   retry: (jobIds: string[]) => Promise<void>;
@@ -37,9 +38,9 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
   const pendingJobs = (): SyncJob[] =>
     context.canCall() ? outbox.jobs().filter(({ status }) => status === 'pending') : [];
 
-  function countFailure(job: SyncJob, error: unknown): void {
+  function countFailure(job: SyncJob, error: unknown): CallFailure {
     const failure = handleFailure(context, `Attempt ${job.attempts + 1} failed: ${job.entry.kind}`, error);
-    if (failure.kind === 'signedOut') return;
+    if (failure.kind === 'signedOut') return failure;
 
     // A job that waits for an update never runs out of attempts.
     const attempts = Math.min(job.attempts + 1, failure.kind === 'mismatch' ? MAX_ATTEMPTS - 1 : Infinity);
@@ -49,6 +50,7 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
     ifStorageAllows(() =>
       outbox.change(job.id, { status, attempts, lastAttemptUtc: now(), failure: failure.message }),
     );
+    return failure;
   }
 
   async function drain(): Promise<void> {
@@ -58,10 +60,12 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
         // The connection and the job may both have changed while the last one was being sent.
         const job = pendingJobs().find((pending) => pending.id === id);
         if (!job || msUntilDue(job, now()) > 0) continue;
-        await deliver(context, job.entry).then(
+        const failure = await deliver(context, job.entry).then(
           () => log.write(`Sent: ${job.entry.kind}`),
           (error: unknown) => countFailure(job, error),
         );
+        // Each of the rest would wait as long, and so would the pilot who pressed Retry.
+        if (failure?.kind === 'unreachable') break;
       }
     } finally {
       oneAtATime.release();
@@ -79,9 +83,16 @@ export function createUploadQueue(context: SyncContext, onFailedAttempt: () => v
       timer = setTimeout(() => void drain().then(schedule), Math.min(...waits));
     }
 
+    // What failed on one network need not wait on the next.
+    function reconnect(): void {
+      for (const job of pendingJobs().filter(({ lastAttemptUtc }) => lastAttemptUtc))
+        ifStorageAllows(() => outbox.change(job.id, { ...job, lastAttemptUtc: null }));
+      schedule();
+    }
+
     schedule();
     const { network, onForeground } = context.services;
-    const stops = [outbox.state.subscribe(schedule), network.onChange(schedule), onForeground(schedule)];
+    const stops = [outbox.state.subscribe(schedule), network.onChange(reconnect), onForeground(schedule)];
     return () => {
       isStopped = true;
       clearTimeout(timer);

@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { redirectSystemPath } from '@/flights/import/waiting-file';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, press, see, type App } from '../support/app';
 import { resetGround, storedDocuments } from '../support/ground';
+import { CAPTAIN } from '../support/people';
 
 async function importFile(app: App, content: string) {
   app.choosePlanFile(content);
@@ -115,5 +118,27 @@ describe('a second plan with the same number and date', () => {
     await press('Keep both');
 
     expect(screen.getAllByText('CK101')).toHaveLength(2);
+  });
+});
+
+describe('a file that another app opens in Chocks', () => {
+  const bytes = Uint8Array.from(Buffer.from(planXml({ flightNumber: 'CK777' })));
+  const services = {
+    openedFile: () => ({ name: 'plan.xml', sizeBytes: bytes.length, read: async () => bytes }),
+  };
+  const openIt = () => act(async () => redirectSystemPath({ path: 'content://mail/7', initial: false }));
+
+  test('is imported, whichever screen is open', async () => {
+    const app = await launchApp({ services });
+    await app.open('/minima');
+    await openIt();
+    await see('CK777');
+  });
+
+  test('waits for the sign-in', async () => {
+    const app = await launchApp({ pilot: null, services });
+    await openIt();
+    await act(() => app.runtime.signIn(CAPTAIN.email, CAPTAIN.password));
+    await see('CK777');
   });
 });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { Refusal } from '@/core/aviation/refusal';
+
 import { launchApp, press, see } from '../support/app';
 import { resetGround } from '../support/ground';
 import { memoryDevice } from '../support/memory-device';
@@ -37,4 +39,21 @@ test('a damaged record is reported until the pilot has checked', async () => {
   await press('I have checked');
 
   expect(screen.queryByText(/could not be read/)).toBeNull();
+});
+
+test('storage from another phone’s backup can be erased, after a question', async () => {
+  const device = memoryDevice();
+  let isLost = true;
+  const openStore = (name) => {
+    if (isLost) throw new Refusal('The key can’t be read.');
+    return device.services.openStore(name);
+  };
+  await launchApp({
+    pilot: null,
+    device,
+    services: { openStore, lostStorage: { isLost: () => isLost, erase: () => (isLost = false) } },
+  });
+  await press('Start afresh');
+  await press('Erase and start afresh');
+  await see('Sign in');
 });

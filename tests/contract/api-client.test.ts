@@ -1,19 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
 import { sortBy } from 'es-toolkit';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
-import { getFunctions } from 'firebase/functions';
+import { deleteApp } from 'firebase/app';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import { newRevision } from '@/core/records/flight/revisions';
 import { createApiClient } from '@/services/api-client';
 
 import { planXml } from '../../dev/demo/plan-xml';
-import { functionsUrl } from '../../dev/emulators/admin';
 import { asOps, emulators, publishPlan, resetGround } from '../support/ground';
 import { closeRequest, entryBy, importRequest, NOW } from '../support/ground-trip';
 import { memoryGround } from '../support/memory-ground';
+import { nodeClients } from '../support/node-clients';
 import { CAPTAIN, FIRST_OFFICER, OTHER_PILOT } from '../support/people';
 import { PLAN } from '../support/test-app';
 import { fuel } from '../support/trip-entries';
@@ -34,22 +31,13 @@ async function inMemory() {
 }
 
 async function onEmulators() {
-  const { projectId, apiKey, host, authPort, firestorePort } = emulators();
   const apps = [];
   await resetGround(NOW);
   await publishPlan(PLAN.xml, [CAPTAIN, FIRST_OFFICER]);
   return {
     async apiOf({ id, email, password }) {
-      const app = initializeApp({ projectId, apiKey }, randomUUID());
-      apps.push(app);
-      const clients = {
-        auth: initializeAuth(app),
-        firestore: getFirestore(app),
-        functions: getFunctions(app),
-        functionsUrl: functionsUrl(emulators()),
-      };
-      connectAuthEmulator(clients.auth, `http://${host}:${authPort}`, { disableWarnings: true });
-      connectFirestoreEmulator(clients.firestore, host, firestorePort);
+      const clients = nodeClients(emulators());
+      apps.push(clients.auth.app);
       await signInWithEmailAndPassword(clients.auth, email, password);
       return createApiClient(() => clients, id);
     },
@@ -169,6 +157,18 @@ describe.each([
     const again = await captain.fetchTripData({ ...request, known: { weather: weather.versions } });
 
     expect(again.weather.items).toBeNull();
+  });
+
+  test('give no pieces for an empty part', async () => {
+    const { sigmets } = await captain.fetchTripData({ flightId: FLIGHT, known: {}, knownEntries: null });
+    const request = {
+      flightId: FLIGHT,
+      name: 'sigmets',
+      version: sigmets.versions.items,
+      baseVersion: null,
+      offset: 0,
+    };
+    expect(await captain.fetchPartPage(request)).toEqual({ pieces: [], baseVersion: null, hasMore: false });
   });
 
   test('store an entry once when it is sent twice', async () => {

@@ -5,7 +5,7 @@ import { opsRequestSchemas } from '@/core/api/ops-requests';
 import { planXml } from '../../dev/demo/plan-xml';
 import { addChart, asOps, callAs, publishPlan, resetGround } from '../support/ground';
 import { callBare, downloadAs, tokenOf } from '../support/ground-direct';
-import { closeRequest, importRequest, NOW, storedFlight } from '../support/ground-trip';
+import { closeRequest, importRequest, NOW, storedFlight, tripData } from '../support/ground-trip';
 import { CAPTAIN, NO_ROLE, OPS, OTHER_PILOT } from '../support/people';
 
 const CALLERS = [
@@ -19,14 +19,16 @@ const CALLERS = [
 const [OK, SIGN_IN, DENIED] = ['an answer', 'unauthenticated', 'permission-denied'];
 
 let flightId: string;
-let chartId: string;
+let chart;
+let weatherVersion;
 let revisionId: string;
 
 async function seed() {
   await resetGround(NOW);
   flightId = await publishPlan(planXml());
   revisionId = (await storedFlight(flightId)).revisions[0].revisionId;
-  chartId = (await addChart(flightId)).id;
+  chart = await addChart(flightId);
+  weatherVersion = (await tripData(flightId)).weather.versions.items;
 }
 
 beforeAll(seed);
@@ -34,6 +36,12 @@ beforeAll(seed);
 // The results are in the order of CALLERS.
 describe.each([
   ['fetchTripData', [SIGN_IN, DENIED, DENIED, OK, DENIED], () => ({ flightId })],
+  [
+    'fetchPartPage',
+    [SIGN_IN, DENIED, DENIED, OK, DENIED],
+    () => ({ flightId, name: 'weather', version: weatherVersion, baseVersion: null, offset: 0 }),
+  ],
+  ['listFlights', [SIGN_IN, DENIED, OK, OK, DENIED], () => ({ by: 'etdUtc', from: null, after: null })],
   ['fetchPlan', [SIGN_IN, DENIED, DENIED, OK, DENIED], () => ({ flightId, revisionId })],
   ['fetchCrewUpdates', [SIGN_IN, DENIED, OK, OK, DENIED], () => ({ known: {}, flights: [] })],
   ['importPlan', [SIGN_IN, DENIED, DENIED, OK, DENIED], (by) => importRequest(by, flightId, planXml())],
@@ -64,11 +72,11 @@ describe('chartFile', () => {
   const cases = CALLERS.map((caller, index) => ({ ...caller, status: [401, 403, 403, 200, 403][index] }));
 
   test.each(cases)('gives $who status $status', async ({ person, status }) => {
-    expect((await downloadAs(person, flightId, chartId)).status).toBe(status);
+    expect((await downloadAs(person, flightId, chart)).status).toBe(status);
   });
 
   test('refuses a token that is not one', async () => {
-    expect((await downloadAs('not-a-token', flightId, chartId)).status).toBe(401);
+    expect((await downloadAs('not-a-token', flightId, chart)).status).toBe(401);
   });
 });
 
@@ -109,7 +117,7 @@ describe('a token from before the change', () => {
   test('downloads no chart when its pilot has another role', async () => {
     const token = await tokenOf(CAPTAIN);
     await asOps('changeUser', { email: CAPTAIN.email, role: 'ops' });
-    expect((await downloadAs(token, flightId, chartId)).status).toBe(401);
+    expect((await downloadAs(token, flightId, chart)).status).toBe(401);
   });
 
   test('stops working when its ops user is demoted', async () => {

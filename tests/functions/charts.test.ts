@@ -12,8 +12,8 @@ function pdfOf(sizeBytes: number) {
 
 let flightId: string;
 
-async function download(chartId: string) {
-  return Buffer.from(await (await downloadAs(CAPTAIN, flightId, chartId)).arrayBuffer());
+async function download(chart) {
+  return Buffer.from(await (await downloadAs(CAPTAIN, flightId, chart)).arrayBuffer());
 }
 
 beforeEach(async () => {
@@ -22,8 +22,8 @@ beforeEach(async () => {
 });
 
 test('a chart reaches its pilot byte for byte', async () => {
-  const { id } = await addChart(flightId);
-  expect(await download(id)).toEqual(Buffer.from(ONE_PIXEL_PNG));
+  const chart = await addChart(flightId);
+  expect(await download(chart)).toEqual(Buffer.from(ONE_PIXEL_PNG));
 });
 
 test('a new file under the same title replaces the old one', async () => {
@@ -33,8 +33,8 @@ test('a new file under the same title replaces the old one', async () => {
 });
 
 test('a document of exactly 20 MB goes through', async () => {
-  const { id } = await addChart(flightId, { bytes: pdfOf(LIMIT) });
-  expect((await download(id)).length).toBe(LIMIT);
+  const chart = await addChart(flightId, { bytes: pdfOf(LIMIT) });
+  expect((await download(chart)).length).toBe(LIMIT);
 });
 
 test.each([
@@ -48,12 +48,12 @@ test.each([
 });
 
 test("a pilot's own flight is no way to another flight's chart", async () => {
-  const { id } = await addChart(await publishPlan(planXml({ flightNumber: 'CK102' }), [OTHER_PILOT]));
-  expect((await downloadAs(CAPTAIN, flightId, id)).status).toBe(404);
+  const chart = await addChart(await publishPlan(planXml({ flightNumber: 'CK102' }), [OTHER_PILOT]));
+  expect((await downloadAs(CAPTAIN, flightId, chart)).status).toBe(404);
 });
 
 test('a pilot taken off the flight gets its charts no longer', async () => {
-  const { id } = await addChart(flightId);
+  const chart = await addChart(flightId);
   await asOps('unassign', { flightId, crew: [CAPTAIN.email] });
-  expect((await downloadAs(CAPTAIN, flightId, id)).status).toBe(403);
+  expect((await downloadAs(CAPTAIN, flightId, chart)).status).toBe(403);
 });

@@ -2,14 +2,13 @@ import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
 import { READER_VERSION } from '@/core/readers/plan/read-plan';
 import { storedPlanSchema } from '@/core/records/flight/flight-record';
 
-import { folderStore } from '../../dev/functions/folder-store';
 import stored from '../fixtures/format-1/ground.json';
-import { emulators, publishContents, resetGround } from '../support/ground';
+import { loadFormat1Ground } from '../support/format-1-ground';
+import { publishContents } from '../support/ground';
 import { ops, opsJson } from '../support/ground-cli';
-import { callAs, downloadAs, storeDocument } from '../support/ground-direct';
+import { callAs, downloadAs } from '../support/ground-direct';
 import { notam, tripData } from '../support/ground-trip';
 import { CAPTAIN } from '../support/people';
-import { at } from '../support/trip-entries';
 
 // Flown, with two pilots disagreeing, a clear, a removed pilot and an entry after the close
 const FLOWN = 'CK101_2027-01-15_EGPH_LPFR';
@@ -22,15 +21,7 @@ const xmlOf = (flightId, position) =>
   stored.files[`plans/${flightId}/${revisionIdsOf(flightId)[position]}.xml`];
 const outcomeOf = async (xml) => (await publishContents([xml])).plans[0].outcome;
 
-// Firestore and the stored files as format 1 wrote them, with what its `ops report` printed
-beforeEach(async () => {
-  await resetGround(at('15:00'));
-  const files = folderStore(() => emulators().folder);
-  await Promise.all(Object.entries(stored.documents).map(([path, data]) => storeDocument(path, data)));
-  await Promise.all(
-    Object.entries(stored.files).map(([path, text]) => files.save(path, Buffer.from(text, 'latin1'))),
-  );
-});
+beforeEach(loadFormat1Ground);
 
 test('the report has the same JSON', async () => {
   expect(await opsJson('report')).toMatchObject(stored.reports.json);
@@ -88,7 +79,7 @@ test('the briefing opens', async () => {
 test('a stored document downloads', async () => {
   const [chart] = (await tripData(SIGNED)).charts.items;
 
-  expect(await (await downloadAs(CAPTAIN, SIGNED, chart.id)).text()).toBe('Stand 4, bus at 15:20');
+  expect(await (await downloadAs(CAPTAIN, SIGNED, chart)).text()).toBe('Stand 4, bus at 15:20');
 });
 
 test('a cancellation still keeps its NOTAM out', async () => {

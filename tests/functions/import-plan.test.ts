@@ -1,3 +1,4 @@
+import { packXml } from '@/core/api/crew-calls';
 import { planAsJson } from '@/core/api/json';
 import { readPlan } from '@/core/readers/plan/read-plan';
 
@@ -36,7 +37,7 @@ describe('importPlan', () => {
   test("believes the XML and not the entry's header", async () => {
     const { flight } = await callAs(CAPTAIN, 'importPlan', {
       ...importRequest(CAPTAIN, 'mine', XML),
-      xml: REVISED,
+      packedXml: packXml(REVISED),
     });
     expect(flight.altIcaos).toEqual(['LPPT']);
   });
@@ -44,7 +45,7 @@ describe('importPlan', () => {
   test('saves nothing of an invalid plan', async () => {
     const call = callAs(CAPTAIN, 'importPlan', {
       ...importRequest(CAPTAIN, 'mine', XML),
-      xml: XML.slice(0, 900),
+      packedXml: packXml(XML.slice(0, 900)),
     });
     await expect(call).rejects.toThrow('Invalid flight plan file');
     expect(await storedDocuments('flights')).toEqual([]);

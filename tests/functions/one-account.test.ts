@@ -1,5 +1,7 @@
 import { omit, range } from 'es-toolkit';
 
+import { packXml } from '@/core/api/crew-calls';
+
 import { planXml } from '../../dev/demo/plan-xml';
 import { asOps, publishPlan, resetGround } from '../support/ground';
 import { callAs, storeDocument } from '../support/ground-direct';
@@ -20,7 +22,7 @@ const importAsCaptain = (flightId, spec) =>
 test('an import with an endless flight number is refused', async () => {
   const request = {
     ...importRequest(CAPTAIN, 'imported', planXml()),
-    xml: planXml({ flightNumber: `CK${'1'.repeat(300_000)}` }),
+    packedXml: packXml(planXml({ flightNumber: `CK${'1'.repeat(300_000)}` })),
   };
   await expect(callAs(CAPTAIN, 'importPlan', request)).rejects.toMatchObject({ code: 'invalid-argument' });
 });

@@ -1,5 +1,5 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { memoize } from 'es-toolkit';
+import { memoize, pickBy } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 
 import { asOps, emulators, resetGround, storeDocument } from '../support/ground';
@@ -30,7 +30,9 @@ let environment: RulesTestEnvironment;
 
 const as = memoize((person: Person) => {
   if (!person) return environment.unauthenticatedContext().firestore();
-  return environment.authenticatedContext(person.id, person.role ? { role: person.role } : {}).firestore();
+  return environment
+    .authenticatedContext(person.id, pickBy({ role: person.role, auth_time: person.signedInAt }, Boolean))
+    .firestore();
 });
 
 function expectRefusal(attempt: Promise<unknown>) {
@@ -209,9 +211,15 @@ describe('a token that has not run out', () => {
     );
   });
 
-  test('reads again once its pilot is enabled', async () => {
+  test('is followed by one that reads again, once its pilot is enabled and has signed in', async () => {
     await asOps('changeUser', { email: CAPTAIN.email, isDisabled: true });
     await asOps('changeUser', { email: CAPTAIN.email, isDisabled: false });
-    expect((await as(CAPTAIN).doc('flights/flight').get()).exists).toBe(true);
+    const signedInAgain = { ...CAPTAIN, signedInAt: Math.ceil(Date.now() / 1000) };
+    expect((await as(signedInAgain).doc('flights/flight').get()).exists).toBe(true);
+  });
+
+  test('reads nothing once its pilot has a new password', async () => {
+    await asOps('changeUser', { email: CAPTAIN.email, password: 'another-password' });
+    await expectRefusal(as(CAPTAIN).doc('flights/flight').get());
   });
 });

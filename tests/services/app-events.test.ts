@@ -18,6 +18,8 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
 }));
 
+const GROUND = 'https://ground.test';
+
 const moveApp = (...states) => states.forEach((state) => AppState.addEventListener.mock.lastCall[1](state));
 const reportNetwork = (state) => NetInfo.addEventListener.mock.lastCall[0](state);
 const runTask = () => defineTask.mock.lastCall[1]();
@@ -34,22 +36,37 @@ test.each([
   expect(listener).toHaveBeenCalledTimes(returns);
 });
 
-test('a link counts as online whether or not it reaches the wider internet', () => {
-  const network = watchNetwork();
-  reportNetwork({ isConnected: true, isInternetReachable: false });
-  expect(network.isOnline()).toBe(true);
+test('Wi-Fi that does not reach the ground counts as offline', () => {
+  const network = watchNetwork(GROUND);
+  reportNetwork({ type: 'wifi', isConnected: true, isInternetReachable: false });
+  expect(network.isOnline()).toBe(false);
+});
+
+test('it is the ground that is tried, and no third party', () => {
+  watchNetwork(GROUND);
+  expect(NetInfo.configure.mock.calls).toMatchObject([
+    [{ reachabilityUrl: GROUND, useNativeReachability: false }],
+  ]);
+});
+
+test('a change from Wi-Fi to mobile data is a reconnect', () => {
+  const listener = jest.fn();
+  watchNetwork(GROUND).onChange(listener);
+  for (const type of ['wifi', 'cellular']) reportNetwork({ type, isConnected: true });
+  expect(listener).toHaveBeenCalledTimes(2);
 });
 
 test('a change of signal strength is not a reconnect', () => {
   const listener = jest.fn();
-  watchNetwork().onChange(listener);
-  for (const strength of [20, 40, 60]) reportNetwork({ isConnected: true, details: { strength } });
+  watchNetwork(GROUND).onChange(listener);
+  for (const strength of [20, 40, 60])
+    reportNetwork({ type: 'wifi', isConnected: true, details: { strength } });
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('the background task learns the state of the network before it works', async () => {
-  const network = watchNetwork();
-  NetInfo.refresh.mockImplementation(async () => reportNetwork({ isConnected: true }));
+  const network = watchNetwork(GROUND);
+  NetInfo.refresh.mockImplementation(async () => reportNetwork({ type: 'wifi', isConnected: true }));
   let wasOnline;
   runInBackground(async () => (wasOnline = network.isOnline()));
   await runTask();

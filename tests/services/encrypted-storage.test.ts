@@ -1,10 +1,16 @@
 import * as SecureStore from 'expo-secure-store';
-import { createMMKV, existsMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
 
-import { openEncryptedStore } from '@/services/encrypted-storage';
+import { lostStorage, openEncryptedStore } from '@/services/encrypted-storage';
+import { STORE_NAMES } from '@/services/types';
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
-jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn(), existsMMKV: jest.fn() }));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: jest.fn(),
+  deleteMMKV: jest.fn(),
+  existsMMKV: jest.fn(),
+}));
+jest.mock('@/services/folders', () => ({ chartsFolder: jest.fn(), removeFolder: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   getItem: jest.fn(),
   setItem: jest.fn(),
@@ -34,4 +40,14 @@ test.each([
   existsMMKV.mockReturnValue(true);
   expect(() => openEncryptedStore('device')).toThrow();
   expect([SecureStore.setItem.mock.calls, createMMKV.mock.calls]).toEqual([[], []]);
+});
+
+test('a keychain that is only locked does not offer to start afresh', () => {
+  SecureStore.getItem.mockImplementation(() => JSON.parse('locked'));
+  expect(lostStorage.isLost()).toBe(false);
+});
+
+test('starting afresh deletes last the file that holds back a new key', () => {
+  lostStorage.erase();
+  expect(deleteMMKV).toHaveBeenNthCalledWith(STORE_NAMES.length, 'chocks.device');
 });

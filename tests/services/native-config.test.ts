@@ -23,3 +23,14 @@ test('the plugins add no Android permission beyond the network, vibration and a 
     'VIBRATE',
   ]);
 });
+
+test('the iOS app has the motion text, without which App Store Connect rejects it', () => {
+  expect(ios.infoPlist.NSMotionUsageDescription).toMatch(/^Chocks/);
+});
+
+test('an iPad turns, and an iPhone stays upright', () => {
+  expect(ios.infoPlist).toMatchObject({
+    UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    'UISupportedInterfaceOrientations~ipad': expect.arrayContaining(['UIInterfaceOrientationLandscapeLeft']),
+  });
+});

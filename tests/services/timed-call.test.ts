@@ -3,6 +3,7 @@ import { FirebaseError } from 'firebase/app';
 import { z } from 'zod';
 
 import { PROTOCOL } from '@/core/api/protocol';
+import { guardedFetch } from '@/services/guarded-fetch';
 import { timedCall } from '@/services/timed-call';
 
 beforeEach(() => jest.useFakeTimers());
@@ -80,4 +81,11 @@ test('a failure keeps its cause', async () => {
   const cause = new FirebaseError('unknown', 'Connection reset');
 
   expect((await failureAfter(cause)).cause).toBe(cause);
+});
+
+test('a request is aborted at its deadline', async () => {
+  const silentFetch = jest.fn(() => new Promise(() => {}));
+  void guardedFetch(silentFetch)('https://ground.test');
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(silentFetch.mock.lastCall[1].signal.aborted).toBe(true);
 });

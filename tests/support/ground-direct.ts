@@ -9,6 +9,7 @@ import {
 } from 'firebase/firestore/lite';
 
 import { withProtocol } from '@/core/api/protocol';
+import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 
 import { addressesFromEnv } from '../../dev/emulators/addresses';
 import { functionsUrl, type Login } from '../../dev/emulators/admin';
@@ -52,8 +53,8 @@ export function callAs(caller: Caller, functionName: string, request: unknown) {
   return callBare(caller, functionName, withProtocol(request));
 }
 
-export async function downloadAs(caller: Caller, flightId: string, chartId: string) {
-  const url = `${functionsUrl(addressesFromEnv())}/chartFile?flightId=${flightId}&chartId=${chartId}`;
+export async function downloadAs(caller: Caller, flightId: string, { version, format }: ChartDoc) {
+  const url = `${functionsUrl(addressesFromEnv())}/chartFile?flightId=${flightId}&version=${version}&format=${format}`;
   return fetch(url, { headers: await headersFor(caller) });
 }
 

@@ -1,4 +1,4 @@
-import { tripDataSchema } from '@/core/api/crew-calls';
+import { packXml, tripDataSchema } from '@/core/api/crew-calls';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 
@@ -34,7 +34,7 @@ export function importRequest(
   madeUtc = NOW,
 ) {
   const body = { kind: 'import', header: readPlan(xml).header, issuedUtc: madeUtc } as const;
-  return { entry: { ...entryBy(pilot, flightId, body), madeUtc }, xml };
+  return { entry: { ...entryBy(pilot, flightId, body), madeUtc }, xml, packedXml: packXml(xml) };
 }
 
 export function closeRequest(pilot: { id: string; name: string }, flightId: string, ...bodies: EntryBody[]) {

@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { ChartKind } from '@/core/aviation/briefing/briefing-schema';
 import type { Instant } from '@/core/aviation/time';
 
@@ -104,7 +106,8 @@ export async function readReport(flightId: string) {
 }
 
 // Makes the weather part fail for any flight through this airfield, until its next METAR is published.
-export function damageWeather(icao: string) {
+export async function damageWeather(icao: string) {
   const damaged = { place: icao, filedKind: 'METAR', item: 'damaged', endsUtc: '9999-01-01T00:00:00.000Z' };
-  return storeDocument(`weather/${icao}_METAR`, damaged);
+  await storeDocument(`weather/${icao}_METAR`, damaged);
+  await rm(join(emulators().folder, 'files/cache/weather'), { recursive: true, force: true });
 }

@@ -2,8 +2,10 @@ import { isEqual, memoize, orderBy, uniq } from 'es-toolkit';
 
 import { CallFailure } from '@/core/api/call-failure';
 import type { KnownParts } from '@/core/api/crew-calls';
+import { pagedPartSchema, piecesOf } from '@/core/api/part-pages';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
 import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
+import { textHash } from '@/core/aviation/message-text';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
@@ -36,6 +38,7 @@ export function memoryGround() {
   const plans = new Map<string, PlanRevision>();
   const uploads = new Map<string, Entry>();
   const files = new Map<string, Uint8Array>();
+  const served = new Map<string, unknown[]>();
   // A part set to null fails.
   const parts = Object.fromEntries(PART_NAMES.map((name) => [name, []])) as Record<
     PartName,
@@ -98,8 +101,10 @@ export function memoryGround() {
 
   function partAnswers(known: KnownParts) {
     const answer = (name: PartName) => {
-      const versions = { items: JSON.stringify(parts[name]), coverage: 'none' };
-      const items = known[name]?.items === versions.items ? null : parts[name];
+      const versions = { items: textHash(JSON.stringify(parts[name])), coverage: 'none' };
+      const isPaged = pagedPartSchema.options.includes(name) && parts[name]?.length > PER_PAGE;
+      const items = known[name]?.items === versions.items || isPaged ? null : parts[name];
+      served.set(versions.items, parts[name]);
       return parts[name] && { versions, items, coverage: [] };
     };
     return Object.fromEntries(PART_NAMES.map((name) => [name, answer(name)]));
@@ -161,6 +166,10 @@ export function memoryGround() {
           ...partAnswers(known),
           crewEntries: crewEntries(flight, knownEntries),
         };
+      },
+      async fetchPartPage({ version, baseVersion, offset }) {
+        const rest = piecesOf(served.get(version), served.get(baseVersion) ?? []).slice(offset);
+        return { pieces: rest.slice(0, PER_PAGE), baseVersion, hasMore: rest.length > PER_PAGE };
       },
       fetchCrewUpdates: async ({ known, own, ...request }) => ({
         ...partAnswers(known),

@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit';
 import { CallFailure } from '@/core/api/call-failure';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import { flightStatusOf } from '@/store/flight-status';
+import { heldVersions } from '@/store/pilot-stores';
 import { runtimeOf } from '@/sync/app-runtime';
 import { entriesOfFlight } from '@/sync/record';
 
@@ -106,7 +107,7 @@ export function testApp(ground: MemoryGround = groundWithFlight()) {
         recalcId: null,
         staleParts: [],
         missingParts: [],
-        itemsJson: '[]',
+        partVersions: heldVersions(app.stores, flightId),
       };
       return app.record(
         { kind: 'signOff', revisionId: app.status(flightId).revisionId, ...signed },

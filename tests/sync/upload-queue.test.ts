@@ -63,6 +63,14 @@ test('Retry sends a failed job', async () => {
   expect(app.ground.uploads.get(entry.id)).toEqual(entry);
 });
 
+test('Retry stops at the first job that gets no answer', async () => {
+  const app = await signedInApp();
+  const entries = [app.recordUplift(), app.recordNote('Stand 12')];
+  app.link = jest.fn(deadLink);
+  await app.sync.retry(entries.map(({ id }) => id));
+  expect(app.link).toHaveBeenCalledTimes(1);
+});
+
 test('a refusal fails the job at once, with the reason', async () => {
   const app = await signedInApp();
   app.link = () => Promise.reject(new CallFailure('refused', 'Not yours'));
@@ -189,6 +197,14 @@ describe('while the app runs', () => {
 
   test('the queue drains on reconnect', async () => {
     const app = await runningWithUnsentEntry(async ({ device }) => device.setOnline(false));
+    app.device.setOnline(true);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(app.jobs()).toEqual([]);
+  });
+
+  test('a job does not sit out its wait after a change of network', async () => {
+    const app = await runningWithUnsentEntry((waiting) => failAttempts(waiting, 8));
+    app.link = workingLink;
     app.device.setOnline(true);
     await jest.advanceTimersByTimeAsync(1);
     expect(app.jobs()).toEqual([]);

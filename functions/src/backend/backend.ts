@@ -4,10 +4,11 @@ import { error as logError } from 'firebase-functions/logger';
 
 import type { Instant } from '@/core/aviation/time';
 
-// Holds plan XML and charts, which are too large for Firestore.
+// Holds plan XML, charts and served briefings, which are too large for Firestore.
 export type FileStore = {
   save: (path: string, bytes: Buffer) => Promise<void>;
   read: (path: string) => Promise<Buffer>;
+has: (path: string) => Promise<boolean>;
 };
 
 export type Clock = () => Instant;

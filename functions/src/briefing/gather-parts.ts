@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { ChartDoc, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import { sigmetSchema, type Notice, type Sigmet } from '@/core/aviation/notices/notice-schema';
@@ -8,18 +8,12 @@ import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
 import { weatherReportSchema, type WeatherReport } from '@/core/aviation/weather/weather-schema';
 
-import { nullOnFailure } from '../backend/backend';
+import { nullOnFailure, type Backend } from '../backend/backend';
 import { chartsOf } from './chart-store';
-import {
-  messageCollection,
-  messagesInForce,
-  type MessageCollection,
-  type StoredMessage,
-} from './message-store';
-import { companyMinima } from './minima-store';
+import { messagesAt, type CachedMessage } from './message-cache';
+import type { MessageCollection } from './message-store';
 import { AIRFIELD_NOTICE_KINDS, AREA_NOTICE_KINDS, noticesFor } from './notice-parts';
-import { currentOpsNotices } from './ops-notice-store';
-import { withoutCoverage, type Part } from './part-answer';
+import { companyParts, withoutCoverage, type Part } from './part-answer';
 import { coverageOf, readPlaces, type PlaceRecord, type RoutePlace } from './place-store';
 import { airfieldPlaces, firPlaces, nationwidePlaces } from './route-places';
 
@@ -34,18 +28,18 @@ type Parts = {
 };
 
 // The airfields or the FIRs of a route, with what has been published for them
-type Survey = { places: RoutePlace[]; codes: string[]; records: Map<string, PlaceRecord> };
+type Survey = { places: RoutePlace[]; records: Map<string, PlaceRecord> };
 
-type Found = Survey & { stored: QueryDocumentSnapshot<StoredMessage>[]; now: Instant };
+type Found = Survey & { stored: CachedMessage[]; now: Instant };
 
 // Read before the messages, so that coverage never vouches for a set that came after they were read.
 async function survey(db: Firestore, places: RoutePlace[]): Promise<Survey> {
   const codes = places.flatMap((place) => place.codes);
-  return { places, codes, records: await readPlaces(db, codes) };
+  return { places, records: await readPlaces(db, codes) };
 }
 
 function weatherPart({ places, records, stored, now }: Found): Part<WeatherReport> {
-  const items = stored.map((report) => weatherReportSchema.parse(report.get('item')));
+  const items = stored.map((report) => weatherReportSchema.parse(report.item));
   return { items, coverage: coverageOf(records, places, ['METAR', 'TAF'], now) };
 }
 
@@ -57,18 +51,19 @@ function airfieldNoticePart({ places, records, stored, now }: Found): Part<Notic
 }
 
 function sigmetPart({ places, records, stored, now }: Found): Part<Sigmet> {
-  const items = stored.map((sigmet) => sigmetSchema.parse(sigmet.get('item')));
+  const items = stored.map((sigmet) => sigmetSchema.parse(sigmet.item));
   return { items, coverage: coverageOf(records, places, ['SIGMET'], now) };
 }
 
-export async function gatherParts(db: Firestore, plan: PlanRevision, now: Instant): Promise<Parts> {
+export async function gatherParts(backend: Backend, plan: PlanRevision, now: Instant): Promise<Parts> {
+  const { db } = backend;
+
   async function find(name: MessageCollection, where: Promise<Survey>): Promise<Found> {
     const surveyed = await where;
-    return {
-      ...surveyed,
-      now,
-      stored: await messagesInForce(messageCollection(db, name), surveyed.codes, now),
-    };
+    const found = await Promise.all(
+      [...surveyed.records].map(([code, record]) => messagesAt(backend, name, code, record, now)),
+    );
+    return { ...surveyed, now, stored: sortBy(found.flat(), ['id']) };
   }
 
   const airfields = survey(db, airfieldPlaces(plan));
@@ -78,11 +73,7 @@ export async function gatherParts(db: Firestore, plan: PlanRevision, now: Instan
 
   async function areaPart(found: Found): Promise<Part<Notice>> {
     const nationwide = nationwidePlaces(plan, found.places);
-    const stored = await messagesInForce(
-      messageCollection(db, 'notices'),
-      nationwide.flatMap(({ codes }) => codes),
-      now,
-    );
+    const { stored } = await find('notices', survey(db, nationwide));
     const places = stored.length > 0 ? [...found.places, ...nationwide] : found.places;
     return {
       items: noticesFor(places, [...found.stored, ...stored], AREA_NOTICE_KINDS),
@@ -96,14 +87,13 @@ export async function gatherParts(db: Firestore, plan: PlanRevision, now: Instan
     };
   }
 
-  const [weather, notices, area, sigmets, charts, opsNotices, minima] = await Promise.all([
+  const [weather, notices, area, sigmets, charts, company] = await Promise.all([
     nullOnFailure(find('weather', airfields).then(weatherPart)),
     nullOnFailure(airfieldNotices.then(airfieldNoticePart)),
     nullOnFailure(find('notices', firs).then(areaPart)),
     nullOnFailure(find('sigmets', firs).then(sigmetPart)),
     nullOnFailure(withoutCoverage(chartsOf(db, plan.flightId))),
-    nullOnFailure(withoutCoverage(currentOpsNotices(db, now))),
-    nullOnFailure(withoutCoverage(companyMinima(db))),
+    companyParts(db, now),
   ]);
-  return { weather, notices, area, sigmets, charts, opsNotices, minima };
+  return { weather, notices, area, sigmets, charts, ...company };
 }

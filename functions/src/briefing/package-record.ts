@@ -4,9 +4,8 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
 
-import { jsonDigest } from '../backend/digest';
 import { flightsIn } from '../flights/flight-store';
-import type { Part } from './part-answer';
+import { versionOf, type Part } from './part-answer';
 
 type PackageHeader = { flightId: string; pilotId: string; revisionId: string; gatheredUtc: Instant };
 type PartRecord = { version: string; count: number; places: string[] };
@@ -24,7 +23,7 @@ export function packageReference(
 
 function partRecord({ items, coverage }: Part<unknown>): PartRecord {
   return {
-    version: jsonDigest(items),
+    version: versionOf(items),
     count: items.length,
     places: uniq(coverage.map(({ place }) => place)),
   };

@@ -14,6 +14,7 @@ import type { Airfield } from '@/core/aviation/plan/plan-schema';
 import { minutesAfter, type Instant } from '@/core/aviation/time';
 
 import { readEach } from '../backend/queries';
+import type { MessageCollection } from './message-store';
 
 // The United States and its territories
 const FAA_AIRFIELD = /^(K|P|T[IJ]|NST)/;
@@ -36,6 +37,8 @@ export type PlaceRecord = {
   // Every FIR that the Q-lines of its NOTAMs have named
   firs?: string[];
   feeds?: Partial<Record<FiledKind, FeedRecord>>;
+  // The latest changes to its messages, oldest first
+  changes?: Partial<Record<MessageCollection, { stamp: string; ids: string[] }[]>>;
 };
 
 // A place on a route, and every code that its messages may be filed under

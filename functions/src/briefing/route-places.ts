@@ -1,9 +1,8 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 
-import type { StoredMessage } from './message-store';
+import type { CachedMessage } from './message-cache';
 import { faaCodeOf, firsNamedIn, type PlaceRecord, type RoutePlace } from './place-store';
 
 export function airfieldPlaces({ airfields }: PlanDocument): RoutePlace[] {
@@ -17,15 +16,12 @@ export function airfieldPlaces({ airfields }: PlanDocument): RoutePlace[] {
 export function firPlaces(
   plan: PlanDocument,
   airfieldRecords: Map<string, PlaceRecord>,
-  airfieldNotices: QueryDocumentSnapshot<StoredMessage>[],
+  airfieldNotices: CachedMessage[],
 ): RoutePlace[] {
   function firsAt(code: string): string[] {
     // Format 1 kept no record of them, so the notices in force are asked too.
-    const notices = airfieldNotices.filter((stored) => stored.get('place') === code);
-    return [
-      ...(airfieldRecords.get(code)?.firs ?? []),
-      ...firsNamedIn(notices.map((stored) => stored.get('item'))),
-    ];
+    const notices = airfieldNotices.filter((stored) => stored.place === code);
+    return [...(airfieldRecords.get(code)?.firs ?? []), ...firsNamedIn(notices.map((stored) => stored.item))];
   }
   const firs = [
     ...firsAt(plan.header.depIcao),

@@ -2,24 +2,24 @@ import { HttpsError, onRequest, type HttpsFunction, type Request } from 'firebas
 import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { chartDocSchema } from '@/core/aviation/briefing/briefing-schema';
 import { idSchema } from '@/core/aviation/codes';
 
 import { admitCaller, readRequest } from '../backend/access';
 import type { Backend } from '../backend/backend';
-import { chartPath, chartReference } from '../briefing/chart-store';
+import { chartPath } from '../briefing/chart-store';
 import { assignedFlight } from '../flights/flight-store';
 
-const querySchema = z.object({ flightId: idSchema, chartId: idSchema });
+const querySchema = z.object({ flightId: idSchema, version: idSchema, format: chartDocSchema.shape.format });
 
 async function readChart(backend: Backend, request: Request): Promise<Buffer> {
   const bearer = request.get('authorization')?.replace(/^Bearer /i, '') ?? '';
   const token = await backend.auth.verifyIdToken(bearer).catch(() => undefined);
   const pilotId = await admitCaller(backend, token, ['crew']);
-  const { flightId, chartId } = readRequest(querySchema, request.query);
-  await assignedFlight(backend.db, flightId, pilotId);
-
-  const chart = (await chartReference(backend.db, flightId, chartId).get()).data();
-  if (!chart) throw new HttpsError('not-found', 'This flight has no such chart.');
+  const chart = readRequest(querySchema, request.query);
+  await assignedFlight(backend.db, chart.flightId, pilotId);
+  if (!(await backend.files.has(chartPath(chart))))
+    throw new HttpsError('not-found', 'This flight has no such chart.');
   return backend.files.read(chartPath(chart));
 }
 

@@ -9,9 +9,7 @@ import {
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import { nullOnFailure, type Backend } from '../backend/backend';
-import { companyMinima } from '../briefing/minima-store';
-import { currentOpsNotices } from '../briefing/ops-notice-store';
-import { answerPart, withoutCoverage } from '../briefing/part-answer';
+import { answerPart, companyParts } from '../briefing/part-answer';
 import { crewEntriesOf, ownEntriesOf } from '../entries/entry-pages';
 import { readFlight, requireSeenBy } from '../flights/flight-store';
 
@@ -32,15 +30,14 @@ export function fetchCrewUpdates(backend: Backend): Callable {
   const { db } = backend;
   return callableFor(backend, { roles: ['crew'] }, async (data, pilotId): Promise<CrewUpdates> => {
     const { known, flights: asked, own } = readRequest(crewUpdatesRequestSchema, data);
-    const [opsNotices, minima, flights, ownEntries] = await Promise.all([
-      nullOnFailure(withoutCoverage(currentOpsNotices(db, backend.now()))),
-      nullOnFailure(withoutCoverage(companyMinima(db))),
+    const [company, flights, ownEntries] = await Promise.all([
+      companyParts(db, backend.now()),
       Promise.all(asked.map((flight) => nullOnFailure(updateOf(db, pilotId, flight)))),
       own && ownEntriesOf(db, pilotId, own.knownEntries),
     ]);
     return {
-      opsNotices: answerPart(opsNotices, known.opsNotices),
-      minima: answerPart(minima, known.minima),
+      opsNotices: await answerPart(backend, { known }, 'opsNotices', company.opsNotices),
+      minima: await answerPart(backend, { known }, 'minima', company.minima),
       flights,
       ownEntries,
     };

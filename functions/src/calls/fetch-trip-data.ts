@@ -1,6 +1,7 @@
 import { union } from 'es-toolkit';
 
 import { tripDataRequestSchema, type TripData, type TripDataRequest } from '@/core/api/crew-calls';
+import { PART_NAMES } from '@/core/aviation/briefing/parts';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
@@ -35,7 +36,7 @@ export async function tripDataFor(
   const { revisionId } = revision;
 
   const [parts, crewEntries] = await Promise.all([
-    gatherParts(db, revision, now),
+    gatherParts(backend, revision, now),
     nullOnFailure(crewEntriesOf(db, flight, pilotId, knownEntries)),
   ]);
   // The pilot needs the briefing more than the ground needs its record.
@@ -43,17 +44,13 @@ export async function tripDataFor(
     recordPackage(db, { flightId: flight.id, pilotId, revisionId, gatheredUtc: now }, parts),
   );
 
-  return {
-    flightUpdatedUtc: flight.lastUpdatedUtc,
-    weather: answerPart(parts.weather, known.weather),
-    notices: answerPart(parts.notices, known.notices),
-    area: answerPart(parts.area, known.area),
-    sigmets: answerPart(parts.sigmets, known.sigmets),
-    charts: answerPart(parts.charts, known.charts),
-    opsNotices: answerPart(parts.opsNotices, known.opsNotices),
-    minima: answerPart(parts.minima, known.minima),
-    crewEntries,
-  };
+  const answers = await Promise.all(
+    PART_NAMES.map(async (name) => [
+      name,
+      await answerPart<unknown>(backend, { flightId: flight.id, known }, name, parts[name]),
+    ]),
+  );
+  return { ...Object.fromEntries(answers), flightUpdatedUtc: flight.lastUpdatedUtc, crewEntries };
 }
 
 export function fetchTripData(backend: Backend): Callable {

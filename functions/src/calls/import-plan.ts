@@ -1,3 +1,6 @@
+import { gunzipSync } from 'node:zlib';
+
+import { attempt } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 
 import { importRequestSchema } from '@/core/api/crew-calls';
@@ -27,6 +30,15 @@ function checkImport(existing: Flight | undefined, { id, flightId, ownerId }: Jo
   if (earlier && earlier.length >= MAX_IMPORTS_PER_PILOT) {
     throw new Refusal(`A flight takes at most ${MAX_IMPORTS_PER_PILOT} plans from one pilot.`);
   }
+}
+
+function unpackXml(packedXml: string): string {
+  // Room for a plan at the reader's own limit, in any script
+  const [, bytes] = attempt(() =>
+    gunzipSync(Buffer.from(packedXml, 'base64'), { maxOutputLength: 16 * 1024 * 1024 }),
+  );
+  if (!bytes) throw new Refusal('The plan is damaged or too large.');
+  return bytes.toString();
 }
 
 function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string): Promise<Flight> {
@@ -60,8 +72,12 @@ function registerImport(backend: Backend, job: JobEntry<'import'>, xml: string):
 
 export function importPlan(backend: Backend): Callable {
   return callableFor(backend, { roles: ['crew'] }, async (data, pilotId) => {
-    const { entry, xml } = readRequest(importRequestSchema, data);
-    const flight = await registerImport(backend, readJobEntry(entry, 'import', pilotId), xml);
+    const { entry, packedXml } = readRequest(importRequestSchema, data);
+    const flight = await registerImport(
+      backend,
+      readJobEntry(entry, 'import', pilotId),
+      unpackXml(packedXml),
+    );
     return { flight: requireSeenBy(flight, pilotId) };
   });
 }

@@ -8,8 +8,7 @@ import { opsRequestSchemas, type OpsAction, type OpsRequest } from '@/core/api/o
 
 import { callableFor, readRequest, type Callable } from '../backend/access';
 import type { Backend } from '../backend/backend';
-import { companyMinima } from '../briefing/minima-store';
-import { currentOpsNotices } from '../briefing/ops-notice-store';
+import { companyMinima, currentOpsNotices } from '../briefing/company-store';
 import { assign, reopen, setCancelled, unassign } from '../ops/crew';
 import { feedHandlers } from '../ops/feed-handlers';
 import { findFlights } from '../ops/find-flights';

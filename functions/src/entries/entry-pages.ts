@@ -29,9 +29,16 @@ async function arrivalsAfter(query: Query, count: number, arrival: string): Prom
 
   const isNew = (upload: QueryDocumentSnapshot): boolean => arrivalOf(upload) > arrival;
   // They are the last that were made, unless a phone has sent some late.
-  const { docs: lastMade } = await query.orderBy('sequence', 'desc').limit(missing).select().get();
+  const latest = query.orderBy('sequence', 'desc').limit(missing);
+const { docs: lastMade } = await (missing > ENTRIES_PER_READ ? latest.select() : latest).get();
   const uploads = lastMade.every(isNew) ? lastMade : (await query.select().get()).docs.filter(isNew);
   return sortBy(uploads, [arrivalOf]);
+}
+
+// Many arrivals are found by name alone, and read only as a page has room.
+async function contentsOf(db: Firestore, arrivals: QueryDocumentSnapshot[]): Promise<DocumentData[]> {
+  const isWhole = arrivals.every((arrival) => arrival.get('id') !== undefined);
+  return dataOf(isWhole ? arrivals : await readEach(db, arrivals.map(({ ref }) => ref)));
 }
 
 type EntrySource = {
@@ -55,12 +62,7 @@ async function pageOf(
   let characters = 0;
   for (const group of chunk(arrivals.slice(0, ENTRIES_PER_PAGE), ENTRIES_PER_READ)) {
     if (characters > PAGE_CHARACTERS) break;
-    for (const upload of dataOf(
-      await readEach(
-        db,
-        group.map(({ ref }) => ref),
-      ),
-    )) {
+    for (const upload of await contentsOf(db, group)) {
       if (characters > PAGE_CHARACTERS) break;
       entries.push(entryFor(upload));
       characters += JSON.stringify(entries.at(-1)).length;

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import {
   Filter,
   type CollectionReference,
@@ -39,9 +39,9 @@ export async function closesOf(db: Firestore, transaction: Transaction, flight: 
   return readableEntries(dataOf(docs));
 }
 
-// What a pilot signed can run to hundreds of kilobytes, and only their own phone compares it.
+// A format-1 sign-off can run to hundreds of kilobytes, and only their own phone compares it.
 export function withoutSignedItems(entry: Entry): Entry {
-  return entry.kind === 'signOff' ? { ...entry, itemsJson: '' } : entry;
+  return entry.kind === 'signOff' ? omit(entry, ['itemsJson']) : entry;
 }
 
 export function holdsOtherEntry(stored: DocumentSnapshot, entry: Entry): boolean {

@@ -8,6 +8,7 @@ import { quotedIdOf } from '@/core/aviation/notices/ids';
 
 import type { Backend } from '../backend/backend';
 import { dataOf, readEach } from '../backend/queries';
+import { noteChanges } from '../briefing/message-cache';
 import {
   COLLECTION_OF,
   messageCollection,
@@ -106,6 +107,12 @@ function completePlace(
     );
     // Deleted and not marked, so a message that one run of a feed dropped can come back with the next.
     for (const { ref } of withdrawn) transaction.delete(ref);
+    noteChanges(
+      db,
+      transaction,
+      records,
+      withdrawn.map((stored) => ({ place: stored.get('place'), reference: stored.ref })),
+    );
 
     const feeds = { [filedKind]: { publishedUtc: backend.now(), isComplete: true, setNumber } };
     for (const code of codes) {

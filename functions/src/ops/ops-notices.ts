@@ -6,8 +6,7 @@ import { Refusal } from '@/core/aviation/refusal';
 
 import type { Backend } from '../backend/backend';
 import { digestOf, jsonDigest } from '../backend/digest';
-import { NEVER } from '../briefing/message-store';
-import { opsNoticesIn } from '../briefing/ops-notice-store';
+import { opsNoticesIn, saveOpsNotice } from '../briefing/company-store';
 
 // With no id the title names the notice, so publishing it twice makes one notice.
 export async function publishOpsNotice(
@@ -16,13 +15,12 @@ export async function publishOpsNotice(
 ): Promise<OpsNotice> {
   const now = backend.now();
   if (expiresUtc !== null && expiresUtc <= now) throw new Refusal('That expiry time has already passed.');
-  const reference = opsNoticesIn(backend.db).doc(id);
-  const existing = (await reference.get()).data();
+  const existing = (await opsNoticesIn(backend.db).doc(id).get()).data();
   const version = jsonDigest([title, body]);
   const publishedUtc = existing?.version === version ? existing.publishedUtc : now;
 
   const notice = { id, title, body, version, publishedUtc, expiresUtc };
-  await reference.set({ ...notice, endsUtc: expiresUtc ?? NEVER });
+  await saveOpsNotice(backend, notice);
   return notice;
 }
 
@@ -31,10 +29,9 @@ export async function expireOpsNotice(
   backend: Backend,
   request: OpsRequest<'expireOpsNotice'>,
 ): Promise<OpsNotice> {
-  const reference = opsNoticesIn(backend.db).doc(request.id);
-  const existing = (await reference.get()).data();
+  const existing = (await opsNoticesIn(backend.db).doc(request.id).get()).data();
   if (!existing) throw new HttpsError('not-found', `There is no ops notice ${request.id}.`);
-  const expiresUtc = request.expiresUtc ?? backend.now();
-  await reference.update({ expiresUtc, endsUtc: expiresUtc });
-  return opsNoticeSchema.parse({ ...existing, expiresUtc });
+  const notice = opsNoticeSchema.parse({ ...existing, expiresUtc: request.expiresUtc ?? backend.now() });
+  await saveOpsNotice(backend, notice);
+  return notice;
 }

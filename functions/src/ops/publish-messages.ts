@@ -9,7 +9,8 @@ import type { Instant } from '@/core/aviation/time';
 
 import type { Backend } from '../backend/backend';
 import { readEach, whereIn } from '../backend/queries';
-import { COLLECTION_OF, messageCollection, setCounter } from '../briefing/message-store';
+import { noteChanges, type ChangedMessage } from '../briefing/message-cache';
+import { COLLECTION_OF, messageCollection, setCounter, type StoredMessage } from '../briefing/message-store';
 import { hasLaterSet, placeReference, readPlaces, updatePlace } from '../briefing/place-store';
 import { decideMessage } from './decide-message';
 
@@ -30,13 +31,15 @@ async function sharingWithdrawnNumbers(
   db: Firestore,
   transaction: Transaction,
   messages: FeedMessage[],
-): Promise<DocumentReference[]> {
+): Promise<ChangedMessage[]> {
   const withdrawals = messages.filter(({ kind }) => kind === 'withdrawal').map(filingOf);
   const searches = (['notices', 'sigmets'] as const).map((name) => {
     const ids = withdrawals.filter(({ filedKind }) => COLLECTION_OF[filedKind] === name).map(({ id }) => id);
     return whereIn(messageCollection(db, name), 'quotedId', ids, transaction);
   });
-  return (await Promise.all(searches)).flat().map(({ ref }) => ref);
+  return (await Promise.all(searches))
+    .flat()
+    .map((stored) => ({ place: stored.get('place'), reference: stored.ref }));
 }
 
 export async function publishMessages(
@@ -71,8 +74,9 @@ export async function publishMessages(
     const places = await readPlaces(db, placesOfSet, transaction);
     const stored = await readEach(transaction, references);
     const existing = new Map(stored.map((document) => [document.ref.path, document.data()]));
-    for (const sharing of await sharingWithdrawnNumbers(db, transaction, messages))
-      transaction.delete(sharing);
+    const deleted = await sharingWithdrawnNumbers(db, transaction, messages);
+    const changed = [...deleted];
+    const writes: [DocumentReference, StoredMessage][] = [];
 
     const heard = filings.map(({ message, own, ...filing }) => ({
       ...filing,
@@ -92,10 +96,25 @@ export async function publishMessages(
       const after = kept && { ...kept, setNumber: Math.max(setNumber, before?.setNumber ?? 0) };
       if (after && !isEqual(after, before)) {
         existing.set(own.path, after);
-        transaction.set(own, after);
+        writes.push([own, after]);
+        if (replacement) changed.push({ place, reference: own });
       }
       return outcome;
     });
+
+    // Firestore takes a transaction's reads before its writes.
+    noteChanges(
+      db,
+      transaction,
+      await readPlaces(
+        db,
+        changed.map(({ place }) => place),
+        transaction,
+      ),
+      changed,
+    );
+    for (const { reference } of deleted) transaction.delete(reference);
+    for (const [reference, message] of writes) transaction.set(reference, message);
     recordHeard(
       db,
       transaction,

@@ -12,7 +12,7 @@ import { opsNoticesInForce } from '@/core/records/entries/personal';
 import { accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';
 import { whereIn } from '../backend/queries';
-import { currentOpsNotices } from '../briefing/ops-notice-store';
+import { currentOpsNotices } from '../briefing/company-store';
 import { uploadsIn } from '../entries/entry-store';
 import { isForCurrentPlan, readFlights, type ReportedFlight } from './read-reports';
 

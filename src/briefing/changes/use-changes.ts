@@ -3,17 +3,25 @@ import { weakMapMemoize } from 'reselect';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { useReview } from '@/briefing/use-review';
 import type { Briefing, OpsNotice } from '@/core/aviation/briefing/briefing-schema';
-import { missingPartsOf, type PartName } from '@/core/aviation/briefing/parts';
+import { missingPartsOf, PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
+import type { BodyOf, Entry, EntryOf } from '@/core/records/entries/entry-schema';
 import { loadChange } from '@/core/review/load-change';
 import type { Changes, Review } from '@/core/review/review-types';
 import { snapshotOf } from '@/core/review/snapshot';
 import { compareSnapshots } from '@/core/review/what-changed';
+import { usePilotStores, useRow } from '@/store/hooks/contexts';
 import { useServices } from '@/store/hooks/use-app';
-import { useBriefing, useBriefingStatus, useEarlierSnapshot } from '@/store/hooks/use-briefing';
+import {
+  useBriefing,
+  useBriefingStatus,
+  useEarlierSnapshot,
+  useHeldVersions,
+} from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useMinima, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
+import { ifStorageAllows } from '@/store/storage';
 
 export type ChangesSince = 'update' | 'signOff';
 
@@ -27,7 +35,7 @@ const sharedChanges = weakMapMemoize(
 );
 
 // Gives a function, so that no snapshot is taken until one is signed or compared.
-export function useSnapshotTaker(): () => string {
+function useSnapshotTaker(): () => string {
   const briefing = useBriefing();
   const opsNotices = usePublishedOpsNotices();
   const minima = useMinima();
@@ -43,11 +51,37 @@ function useChanges(before: string | undefined): Changes | null {
   return sharedChanges(review, before, takeSnapshot(), now, ...missing);
 }
 
+export function useBriefingToSign(): {
+  partVersions: BodyOf<'signOff'>['partVersions'];
+  keepSigned: (signOff: Entry) => void;
+} {
+  const { signed } = usePilotStores().briefings;
+  const { flight } = useOpenFlight();
+  const takeSnapshot = useSnapshotTaker();
+  return {
+    partVersions: useHeldVersions(),
+    // If this fails, the next update brings it from the ground.
+    keepSigned: ({ id }) =>
+      ifStorageAllows(() => signed.save(flight.id, { signOffId: id, itemsJson: takeSnapshot() })),
+  };
+}
+
+function useSignedSnapshot(signOff: EntryOf<'signOff'> | null): string | undefined {
+  const kept = useRow(usePilotStores().briefings.signed, useOpenFlight().flight.id);
+  const held = useHeldVersions();
+  if (!signOff?.partVersions) return signOff?.itemsJson;
+  if (kept?.signOffId === signOff.id) return kept.itemsJson;
+  // Until an update restores it, any other version makes everything show as new.
+  return PART_NAMES.some((name) => held[name] && held[name] !== signOff.partVersions?.[name])
+    ? ''
+    : undefined;
+}
+
 // Null until this pilot has signed.
 export function useChangesSinceSignOff(): Changes | null {
   const { revision, entries } = useOpenFlight();
   const signOff = useOwnSignOff();
-  const changes = useChanges(signOff?.itemsJson);
+  const changes = useChanges(useSignedSnapshot(signOff));
   const load = signOff && loadChange({ signOff, plan: revision.plan, entries });
   return changes && load ? { ...changes, items: [load, ...changes.items], hasChanged: true } : changes;
 }

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useSnapshotTaker } from '@/briefing/changes/use-changes';
+import { useBriefingToSign } from '@/briefing/changes/use-changes';
 import { BasisCard } from '@/briefing/sign-off/basis-card';
 import { LastLookCard } from '@/briefing/sign-off/last-look-card';
 import { CREW_ROLES, signOffFormSchema, type Signature } from '@/briefing/sign-off/signature';
@@ -31,7 +31,7 @@ export function SignOffForm(): ReactNode {
   const { showToast } = useToasts();
   const { flight, header, revisionId, entries } = useOpenFlight();
   const basis = signedBasis(revisionId, entries, useBriefingStatus(flight.id).parts);
-  const takeSnapshot = useSnapshotTaker();
+  const { partVersions, keepSigned } = useBriefingToSign();
   const { record, checkFlight } = useSync();
   const { openPage } = usePageOpener();
   const unread = useOpsNotices().filter(({ isRead }) => !isRead).length;
@@ -47,7 +47,7 @@ export function SignOffForm(): ReactNode {
   // What is signed is what was on screen at the tap. If the ground has news, the record refuses it.
   async function sign({ name, crewRole }: Signature): Promise<void> {
     await checkFlight(flight.id);
-    record(flight.id, { kind: 'signOff', name, crewRole, ...basis, itemsJson: takeSnapshot() });
+    record(flight.id, { kind: 'signOff', name, crewRole, ...basis, partVersions }).forEach(keepSigned);
     showToast('Briefing signed off');
   }
 

@@ -1,3 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import { chartDocSchema, coverageSchema, opsNoticeSchema } from '@/core/aviation/briefing/briefing-schema';
@@ -28,7 +30,8 @@ export type PartVersions = z.infer<typeof partVersionsSchema>;
 const knownPartsSchema = z.partialRecord(partNameSchema, partVersionsSchema);
 export type KnownParts = z.infer<typeof knownPartsSchema>;
 
-// `items` or `coverage` is null when the phone already has that version. A failed part is null as a whole.
+// `items` or `coverage` is null when the phone already has that version, and `items` also when they come in
+// pages. A failed part is null as a whole.
 export type PartAnswer<Item> = {
   versions: PartVersions;
   items: Item[] | null;
@@ -128,7 +131,10 @@ export const crewUpdatesSchema = tripDataSchema.pick({ opsNotices: true, minima:
 export type CrewUpdates = z.infer<typeof crewUpdatesSchema>;
 
 // `entry` is the import entry, whose id is the job's id.
-export const importRequestSchema = z.object({ entry: z.unknown(), xml: z.string() });
+export const importRequestSchema = z.object({ entry: z.unknown(), packedXml: z.base64() });
+
+// A plan shrinks to about a tenth, which brings it within one call's time on a slow link.
+export function packXml(xml: string): string { return toBase64(gzipSync(strToU8(xml), { mtime: 0 })); }
 
 // The answer to an import or a close
 export const flightAnswerSchema = z.object({ flight: flightRecordSchema });

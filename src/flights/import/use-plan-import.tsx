@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import type { ButtonProps } from '@/components/button';
 import { useToasts } from '@/components/toasts';
@@ -6,6 +7,8 @@ import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { checkFileSize, readPlanFile, type PlanFile } from '@/core/readers/plan/read-plan-file';
 import { DuplicateQuestion } from '@/flights/import/duplicate-question';
 import { SumErrorsSheet } from '@/flights/import/sum-errors-sheet';
+import { waitingFile } from '@/flights/import/waiting-file';
+import type { PickedFile } from '@/services/types';
 import { useServices } from '@/store/hooks/use-app';
 import type { Duplicate } from '@/sync/import-plan';
 import { useSync } from '@/sync/use-sync';
@@ -15,7 +18,7 @@ type PlanImport = { importButton: ButtonProps; importQuestion: ReactNode };
 
 export function usePlanImport(onImported: (flightId: string) => void): PlanImport {
   const { showToast, hideToast, runOrToast } = useToasts();
-  const { pickPlanFile } = useServices();
+  const { pickPlanFile, openedFile } = useServices();
   const { findDuplicate, importPlan } = useSync();
   const [isReading, setIsReading] = useState(false);
   const [clash, setClash] = useState<{ plan: PlanFile; duplicate: Duplicate } | null>(null);
@@ -29,8 +32,7 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
     else showToast(`${document.header.flightNumber} ${replacedFlightId ? 'has its new plan' : 'imported'}`);
   }
 
-  async function pickAndRead(): Promise<void> {
-    const file = await pickPlanFile();
+  async function read(file: PickedFile | null): Promise<void> {
     if (!file) return;
     checkFileSize(file.sizeBytes);
     const plan = readPlanFile(await file.read());
@@ -39,15 +41,38 @@ export function usePlanImport(onImported: (flightId: string) => void): PlanImpor
     else save(plan, null);
   }
 
-  async function start(): Promise<void> {
+  async function start(choose: () => Promise<PickedFile | null>): Promise<void> {
     hideToast();
     setIsReading(true);
-    await runOrToast(pickAndRead);
+    await runOrToast(() => choose().then(read));
     setIsReading(false);
   }
 
+  const takeWaitingFile = useEffectEvent(() => {
+    const uri = waitingFile.getState();
+    if (!uri) return;
+    waitingFile.setState(null, true);
+    router.dismissTo('/');
+    void start(async () => openedFile(uri));
+  });
+
+  useEffect(() => {
+    // Once the navigator has mounted
+    const timer = setTimeout(() => takeWaitingFile());
+    const stop = waitingFile.subscribe(() => takeWaitingFile());
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, []);
+
   return {
-    importButton: { label: 'Import plan', icon: 'file-plus', isBusy: isReading, onPress: start },
+    importButton: {
+      label: 'Import plan',
+      icon: 'file-plus',
+      isBusy: isReading,
+      onPress: () => start(pickPlanFile),
+    },
     importQuestion: (
       <>
         {clash && (

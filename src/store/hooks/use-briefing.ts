@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Briefing } from '@/core/aviation/briefing/briefing-schema';
-import { PART_NAMES, type PartStatuses } from '@/core/aviation/briefing/parts';
+import { PART_NAMES, type PartName, type PartStatuses } from '@/core/aviation/briefing/parts';
 import { NEVER_UPDATED, type UpdateStatus } from '@/store/briefing-status';
 import { assembleBriefing, type EarlierSnapshot } from '@/store/briefings-store';
 import { usePilotStores, useRow } from '@/store/hooks/contexts';
 import { useServices } from '@/store/hooks/use-app';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { UNFINISHED } from '@/store/part-store';
+import { heldVersions } from '@/store/pilot-stores';
 
 type BriefingStatus = Omit<UpdateStatus, 'parts'> & { parts: PartStatuses };
 
@@ -36,18 +37,29 @@ export function useBriefingStatus(flightId: string): BriefingStatus {
   return useMemo(() => ({ ...status, parts: { ...status.parts, ...companyParts } }), [status, companyParts]);
 }
 
+export function useHeldVersions(): Partial<Record<PartName, string>> {
+  const stores = usePilotStores();
+  const flightId = useOpenFlight().flight.id;
+  // Whatever stores a part also saves one of these two.
+  useStore(stores.company.status.state);
+  return useStore(
+    stores.briefings.updates.state,
+    useShallow(() => heldVersions(stores, flightId)),
+  );
+}
+
 // Every part for the current plan, and every chart file, is on the phone.
 export function useIsReadyOffline(): boolean {
-  const { briefings, company } = usePilotStores();
+  const { briefings } = usePilotStores();
   const { chartFiles } = useServices();
   const { flight, revisionId } = useOpenFlight();
   const status = useBriefingStatus(flight.id);
   const { charts } = useBriefing();
-  return useStore(briefings.updates.state, () => {
-    const existing = { ...briefings.known(flight.id), ...company.known() };
-    const hasEveryPart = PART_NAMES.every((name) => existing[name] && existing[name].items !== UNFINISHED);
-    return status.briefedRevisionId === revisionId && hasEveryPart && charts.every(chartFiles.has);
-  });
+  const versions = useHeldVersions();
+  const hasEveryFile = useStore(briefings.updates.state, () => charts.every(chartFiles.has));
+  return (
+    status.briefedRevisionId === revisionId && PART_NAMES.every((name) => versions[name]) && hasEveryFile
+  );
 }
 
 // Null until an update has changed a briefing that the phone already held.

@@ -32,7 +32,9 @@ export const briefingBodySchemas = [
     recalcId: idSchema.nullable(),
     staleParts: z.array(partNameSchema).max(PART_NAMES.length),
     missingParts: z.array(partNameSchema).max(PART_NAMES.length),
-    // The version of each item signed. There can be thousands, so they stay text until compared.
-    itemsJson: z.string().max(1_000_000, 'This briefing has too many items to sign. Tell operations.'),
+    // The ground keeps every version that it served.
+partVersions: z.partialRecord(partNameSchema, z.string().max(100)).optional(),
+// Format 1 listed every item signed instead.
+itemsJson: z.string().max(1_000_000).optional(),
   }),
 ] as const;
