@@ -18,6 +18,11 @@ const DATE = `(${MONTHS.join('|')})?(0[1-9]|[12]\\d|3[01])`;
 const DATES = new RegExp(`^${DATE}(?:-${DATE})?$`);
 const MONTH_BEFORE_DAY = new RegExp(`\\b(${MONTHS.join('|')}) (?=\\d\\d\\b)`, 'g');
 
+const SPAN = new RegExp(
+  `(?<!-)\\b(${WEEKDAYS.join('|')}) (\\d{4})-(${WEEKDAYS.join('|')}) (\\d{4})\\b(?!-)`,
+  'g',
+);
+
 // Item D, such as "MON-FRI 2200-0500". A schedule that can't be read counts as in force, and so does
 // one that goes by sunrise, sunset or holidays.
 export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
@@ -40,7 +45,8 @@ export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
       midnight + start * millisecondsInMinute <= to && midnight + end * millisecondsInMinute > from;
     const applies = ({ days, hours }: Rule): boolean =>
       (days.length === 0 || days.some(isToday)) && hours.some(isInWindow);
-    if (!exceptedDays.some(isToday) && rules.some(applies)) return true;
+    // An exception is sure to belong only to the rule that it follows.
+    if ((exceptedDays.some(isToday) ? rules.slice(0, -1) : rules).some(applies)) return true;
   }
   return false;
 }
@@ -84,9 +90,18 @@ function wordsOf(text: string): string[] {
   // After weekdays, a closing DAILY says that the last hours are not theirs alone.
   return (namesWeekday(text) ? text : text.replace(/ (?:DAILY|DLY) ?$/, ''))
     .replace(/ ?- ?| (?:TO|TIL) /g, '-')
+    .replace(SPAN, dayByDay)
     .replace(MONTH_BEFORE_DAY, '$1')
     .split(/[ ,.]/)
     .filter((word) => !['', 'AND', 'EVERY', 'UTC'].includes(word));
+}
+
+// MON 0645-THU 1600 -> MON 0645-2400 TUE H24 WED H24 THU 0000-1600
+function dayByDay(_span: string, firstDay: string, start: string, lastDay: string, end: string): string {
+  if (firstDay === lastDay && start < end) return `${firstDay} ${start}-${end}`;
+  const laterDays = [...WEEKDAYS, ...WEEKDAYS].slice(WEEKDAYS.indexOf(firstDay) + 1);
+  const wholeDays = laterDays.slice(0, laterDays.indexOf(lastDay)).map((day) => `${day} H24`);
+  return [`${firstDay} ${start}-2400`, ...wholeDays, `${lastDay} 0000-${end}`].join(' ');
 }
 
 function readHours(word: string): Hours | null {

@@ -23,7 +23,12 @@ export type Judgement = {
   ownMinima: OwnMinima | null;
 };
 
-export function judgeConditions(report: Conditions & { icao: string }, minima: Minima[]): Judgement {
+export function judgeConditions(
+  report: Conditions & { icao: string; raw?: string },
+  minima: Minima[],
+): Judgement {
+  if (/\bSNOCLO\b/.test(report.raw?.split(' RMK')[0] ?? ''))
+    return { colour: 'red', reason: 'closed by snow', ownMinima: null };
   const applied = minimaFor(report.icao, minima);
   const colour = colourOf(report, applied);
   const companyColour = colourOf(report, companyMinimaFor(report.icao, minima));

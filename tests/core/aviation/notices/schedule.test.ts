@@ -19,6 +19,9 @@ test.each([
   ['DEC 28-JAN 12 0800-1000', '12 09:00', '13 09:00'],
   ['DEC 30 31 01 0800-1000', '01 09:00', '02 09:00'],
   ['DAILY 0800-1000 EXC SAT SUN', '15 09:00', '16 09:00'],
+  ['JAN 16 0600-2359, MON-FRI 0500-1300, SAT-SUN 0500-2259 EXC JAN 16', '16 12:00', '16 05:30'],
+  ['MON 0645 - FRI 1600', '13 03:00', '16 12:00'],
+  ['FRI 1800 - MON 0600', '18 05:00', '18 07:00'],
   ['MON-FRI 0800-1000 EXC HOL', '15 09:00', '15 12:00'],
 ])('"%s" holds at %s and not at %s', (schedule, inside, outside) => {
   expect([inside, outside].map((time) => isScheduledIn(schedule, between(time)))).toEqual([true, false]);
