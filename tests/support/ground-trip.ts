@@ -1,6 +1,8 @@
 import { packXml, tripDataSchema } from '@/core/api/crew-calls';
+import { pagedPartSchema } from '@/core/api/part-pages';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
+import { fetchItems } from '@/sync/fetch-items';
 
 import { callAs, storedDocuments } from './ground-direct';
 import { CAPTAIN } from './people';
@@ -50,9 +52,14 @@ export async function storedFlight(flightId: string) {
   return (await storedDocuments('flights')).find(({ id }) => id === flightId)!;
 }
 
-// Read with the phone's own schema, so a part that it could not read comes out as failed.
-export async function tripData(flightId: string, known = {}) {
-  return tripDataSchema.parse(await callAs(CAPTAIN, 'fetchTripData', { flightId, ...known }));
+// Read as the phone does it, so a part that it could not read comes out as failed, and a long one comes in pages.
+export async function tripData(flightId: string, request = {}) {
+  const data = tripDataSchema.parse(await callAs(CAPTAIN, 'fetchTripData', { flightId, ...request }));
+  const api = { fetchPartPage: (page) => callAs(CAPTAIN, 'fetchPartPage', page) };
+  for (const name of pagedPartSchema.options.filter((part) => data[part] && !request.known)) {
+    data[name].items ??= await fetchItems({ api }, flightId, name, data[name].versions.items, null);
+  }
+  return data;
 }
 
 export function notam({
