@@ -2,6 +2,8 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { ViewportSize } from 'playwright-core';
+
 import { Refusal } from '@/core/aviation/refusal';
 
 import { loadDemoDay } from '../demo/load-demo-day';
@@ -13,7 +15,7 @@ import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';
 import { tourAfterFlight, tourBeforeFlight, tourImportAndSignOut } from './flights';
 import { tourScratchPad } from './scratch-pad';
-import { findChromium, openTour, type Tour } from './tour';
+import { findChromium, openTour, SCREENS, type Tour } from './tour';
 import { tourTrip } from './trip';
 
 // One flight from sign-in to sign-out. Each step starts where the one before it ended.
@@ -29,10 +31,10 @@ const STEPS: ((tour: Tour, emulators: EmulatorAddresses) => Promise<void>)[] = [
   tourImportAndSignOut,
 ];
 
-async function flyTour(address: string, emulators: EmulatorAddresses, isSmall: boolean): Promise<void> {
-  const folder = path.join(__dirname, '../../screenshots', isSmall ? '360x640' : '390x844');
+async function flyTour(address: string, emulators: EmulatorAddresses, screen: ViewportSize): Promise<void> {
+  const folder = path.join(__dirname, '../../screenshots', `${screen.width}x${screen.height}`);
   await rm(folder, { recursive: true, force: true });
-  const tour = await openTour({ address, folder, isSmall });
+  const tour = await openTour({ address, folder, screen });
   try {
     for (const step of STEPS) await step(tour, emulators);
   } catch (error) {
@@ -47,14 +49,15 @@ async function flyTour(address: string, emulators: EmulatorAddresses, isSmall: b
 }
 
 async function takeScreenshots(): Promise<void> {
-  const { values } = parseArgs({ options: { small: { type: 'boolean', default: false } } });
+  const { values } = parseArgs({ options: { small: { type: 'boolean' }, tablet: { type: 'boolean' } } });
+  const phone = values.small ? SCREENS.small : SCREENS.phone;
   findChromium();
   const { addresses, stop } = await startEmulators();
   let metro: Metro | undefined;
   try {
     await loadDemoDay(addresses, new Date().toISOString());
     metro = await startMetro(addresses, { isInteractive: false });
-    await flyTour(metro.address, addresses, values.small);
+    await flyTour(metro.address, addresses, values.tablet ? SCREENS.tablet : phone);
   } finally {
     metro?.process.kill();
     await stop();

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { chromium, type Page } from 'playwright-core';
+import { chromium, type Page, type ViewportSize } from 'playwright-core';
 import which from 'which';
 
 import { Refusal } from '@/core/aviation/refusal';
@@ -9,8 +9,12 @@ import { DOUBLE_TAP_MS } from '@/utils/double-tap';
 import type { Login } from '../emulators/admin';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const USUAL_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 360, height: 640 };
+export const SCREENS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 360, height: 640 },
+  tablet: { width: 1180, height: 820 },
+};
+
 const ENTRANCE_MS = 600;
 const REPAINT_MS = 250;
 
@@ -35,13 +39,13 @@ export function findChromium(): string {
   return found;
 }
 
-type TourOptions = { address: string; folder: string; isSmall?: boolean };
+type TourOptions = { address: string; folder: string; screen?: ViewportSize };
 
-export async function openTour({ address, folder, isSmall }: TourOptions): Promise<Tour> {
+export async function openTour({ address, folder, screen = SCREENS.phone }: TourOptions): Promise<Tour> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({
     baseURL: address,
-    viewport: isSmall ? SMALL_PHONE : USUAL_PHONE,
+    viewport: screen,
     deviceScaleFactor: 2,
     timezoneId: 'Pacific/Chatham',
   });

@@ -1,6 +1,6 @@
 import type { PartAnswer } from '@/core/api/crew-calls';
 import type { ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import { acceptPart, UNFINISHED } from '@/store/part-store';
+import { UNFINISHED } from '@/store/part-store';
 import type { SyncContext } from '@/sync/sync-context';
 
 async function download({ api, services, isSignedIn }: SyncContext, chart: ChartDoc): Promise<void> {
@@ -41,9 +41,9 @@ export async function downloadCharts(
   }
 
   if (missing.every(chartFiles.has)) {
-    const isAccepted = acceptPart(store, flightId, answer);
-    if (isAccepted) chartFiles.keepOnly(flightId, wanted);
-    return isAccepted;
+    store.save(flightId, { versions: answer.versions, items: wanted, coverage: [] });
+    chartFiles.keepOnly(flightId, wanted);
+    return true;
   }
   saveUnfinished();
   return false;

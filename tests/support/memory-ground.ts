@@ -105,7 +105,9 @@ export function memoryGround() {
       const isPaged = pagedPartSchema.options.includes(name) && parts[name]?.length > PER_PAGE;
       const items = known[name]?.items === versions.items || isPaged ? null : parts[name];
       served.set(versions.items, parts[name]);
-      return parts[name] && { versions, items, coverage: [] };
+      return (
+        parts[name] && { versions, items, coverage: known[name]?.coverage === versions.coverage ? null : [] }
+      );
     };
     return Object.fromEntries(PART_NAMES.map((name) => [name, answer(name)]));
   }

@@ -98,6 +98,13 @@ describe('chart files', () => {
     expect(app.link.mock.calls.map(([name]) => name)).toEqual(['fetchTripData']);
   });
 
+  test('a new file replaces the earlier one', async () => {
+    const app = await updatedWithChart();
+    publishCharts(app, { winds: 'a2' });
+    const { failedParts } = await app.sync.updateData(FLIGHT_ID);
+    expect([failedParts, storedFiles(app)]).toEqual([[], ['a2.png']]);
+  });
+
   test('one that does not arrive fails alone', async () => {
     const app = await signedInApp();
     publishCharts(app, { winds: 'a1', weather: 'b1' });
