@@ -19,7 +19,7 @@ async function addFirstUser(
 
 program
   .name('npx tsx ops/first-user.ts')
-  .description("Make a project's first ops user, with the key that GOOGLE_APPLICATION_CREDENTIALS names.")
+  .description("Make a project's first ops user, with Google's application default credentials.")
   .argument('<email>')
   .requiredOption('--name <name>')
   .requiredOption('--project <id>')
