@@ -16,6 +16,8 @@ const UNCOMPILED = [
   '@shopify/flash-list',
   '@exodus/bytes',
   'encoding-sniffer',
+  'd3-',
+  'internmap',
   'metar-taf-parser',
 ];
 
@@ -37,7 +39,7 @@ const inNode = {
   setupFilesAfterEnv: [],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-  transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|encoding-sniffer)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|encoding-sniffer|d3-geo|d3-array|internmap)/)'],
 };
 
 const inReactNative = {

@@ -1,10 +1,12 @@
 import type { Command } from 'commander';
+import { omit } from 'es-toolkit';
 
 import { planAsJson } from '@/core/api/json';
 import type { FeedMessage } from '@/core/api/ops-messages';
 import { formatCount } from '@/core/aviation/figures';
 import { formatMass } from '@/core/aviation/mass';
 import { classifyNotice } from '@/core/aviation/notices/classify-notice';
+import { readSigmetExtent } from '@/core/aviation/notices/sigmet-extent';
 import { describeValidity, hasEnded } from '@/core/aviation/notices/validity';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { describeFlightKey, describeSumErrors } from '@/core/aviation/plan/plan-wording';
@@ -13,6 +15,8 @@ import { formatTime } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
 import { judgeConditions } from '@/core/aviation/weather/judgement';
 import { DEFAULT_MINIMA } from '@/core/aviation/weather/minima';
+import { checkMetar, NO_LIMITS, reportedWind } from '@/core/aviation/weather/weather-check';
+import { describeTimedAlert } from '@/core/aviation/weather/weather-wording';
 import type { FileContent } from '@/core/readers/folder/file-content';
 
 import type { InputContent } from '../downloads/read-download';
@@ -34,9 +38,16 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
     weather: weather.map((report) => ({
       ...report,
       colour: report.type === 'METAR' ? judgeConditions(report, [DEFAULT_MINIMA]).colour : 'none',
+      wind: reportedWind(report),
+      hazards:
+        report.type === 'METAR'
+          ? checkMetar(report, NO_LIMITS)
+              .alerts.filter(({ kind }) => kind === 'hazard')
+              .map(describeTimedAlert)
+          : [],
     })),
     notices: notices.map((notice) => ({ ...notice, rank: classifyNotice(notice).rank })),
-    sigmets,
+    sigmets: sigmets.map((sigmet) => ({ ...sigmet, ...omit(readSigmetExtent(sigmet), ['movement']) })),
     withdrawals,
     charts: charts.map(({ bytes, ...chart }) => ({ ...chart, sizeBytes: bytes.length })),
   };

@@ -10,6 +10,7 @@ export const LEVEL_LOOKS: Record<Level, { tone: Tone; icon: IconName; word: stri
   warning: { tone: 'warning', icon: 'alert-octagon', word: 'Warning' },
   caution: { tone: 'caution', icon: 'alert-triangle', word: 'Caution' },
   unknown: { tone: 'quiet', icon: 'help-circle', word: 'Not known' },
+  note: { tone: 'quiet', icon: 'info', word: 'Note' },
   info: { tone: 'quiet', icon: 'info', word: 'Information' },
 };
 

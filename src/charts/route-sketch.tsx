@@ -8,7 +8,7 @@ import { Measured } from '@/components/measured';
 import { formatCount } from '@/core/aviation/figures';
 import type { Waypoint } from '@/core/aviation/plan/plan-schema';
 import type { Point, Size } from '@/core/aviation/route/geometry';
-import { sketchRoute, withPositions, type PlacedWaypoint } from '@/core/aviation/route/sketch';
+import { sketchRoute, withPositions, type SketchedWaypoint } from '@/core/aviation/route/sketch';
 import { FONT_FAMILIES } from '@/theme/font-families';
 import { useColours } from '@/theme/scheme';
 
@@ -19,7 +19,7 @@ function lineThrough(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 
-function SketchPicture({ waypoints, size }: { waypoints: PlacedWaypoint[]; size: Size }): ReactNode {
+function SketchPicture({ waypoints, size }: { waypoints: SketchedWaypoint[]; size: Size }): ReactNode {
   const colours = useColours();
   const sketch = sketchRoute(waypoints, size);
   if (!sketch) return null;

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { formatFigure, formatSigned } from '@/core/aviation/figures';
-import { minutesBetween, type Instant } from '@/core/aviation/time';
+import { minutesBetween, type Instant, type TimeWindow } from '@/core/aviation/time';
 
 const COUNTED_IN_DAYS_FROM = 2 * minutesInDay;
 
@@ -57,4 +57,10 @@ export function formatLateness(minutes: number): string {
 export function formatAge(then: Instant, now: Instant): string {
   const minutes = minutesBetween(then, now);
   return minutes < 1 ? 'just now' : `${formatSpan(minutes)} ago`;
+}
+
+// 12:43–13:25Z
+export function formatPeriod({ fromUtc, toUtc }: TimeWindow): string {
+  const [from, to] = [formatTime(fromUtc), formatTime(toUtc)];
+  return fromUtc === toUtc ? to : `${from.slice(0, -1)}–${to}`;
 }

@@ -1,8 +1,7 @@
-import { range } from 'es-toolkit';
+import { compact, range, uniq } from 'es-toolkit';
 
-import { foldText } from '@/core/aviation/message-text';
 import { isInForce, type RankedNotice } from '@/core/aviation/notices/rank-notices';
-import { endsOf, runwaysNamedIn } from '@/core/aviation/notices/runway-names';
+import { endsOf } from '@/core/aviation/notices/runway-names';
 import { minutesAfter, minutesBetween } from '@/core/aviation/time';
 import type { AirfieldReview } from '@/core/review/review-types';
 
@@ -10,18 +9,17 @@ const STEP_MINUTES = 5;
 
 // The closures that together leave no runway at some time in our window. Empty when one stays open.
 // There is no list of an airfield's runways, so it goes by those that the plan and the notices name.
-export function closuresOfAllRunways({ airfield, notices, window }: AirfieldReview): RankedNotice[] {
-  const closures = notices.inForce.filter(({ closedRunways }) => closedRunways.length > 0);
+export function closuresOfAllRunways({ limits, notices, window }: AirfieldReview): RankedNotice[] {
+  const all = [...notices.inForce, ...notices.notInForce];
+  const closures = all.filter(
+    ({ closedRunways, notice }) => closedRunways.length > 0 && isInForce(notice, window),
+  );
   if (closures.length === 0) return [];
 
-  const texts = [...notices.inForce, ...notices.notInForce].map(({ notice }) => notice.text);
+  const knownEnds = uniq(compact([limits.runway?.name, ...all.flatMap(({ namedEnds }) => namedEnds)]));
   const closeAll = (some: RankedNotice[]): boolean => {
     const closedEnds = new Set(some.flatMap(({ closedRunways }) => closedRunways.flatMap(endsOf)));
-    return [`RWY ${airfield.plannedRunway ?? ''}`, ...texts].every((text) =>
-      runwaysNamedIn(foldText(text))
-        .flatMap(endsOf)
-        .every((end) => closedEnds.has(end)),
-    );
+    return knownEnds.every((end) => closedEnds.has(end));
   };
   if (!closeAll(closures)) return [];
 

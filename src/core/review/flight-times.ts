@@ -1,5 +1,13 @@
+import { z } from 'zod';
+
 import type { Airfield, PlanDocument } from '@/core/aviation/plan/plan-schema';
-import { minutesAfter, minutesBetween, type Instant, type TimeWindow } from '@/core/aviation/time';
+import {
+  instantSchema,
+  minutesAfter,
+  minutesBetween,
+  type Instant,
+  type TimeWindow,
+} from '@/core/aviation/time';
 import type { FlightTimes, Timing } from '@/core/review/review-types';
 
 const MARGIN_MINUTES = 60;
@@ -10,32 +18,72 @@ const LONGEST_FLIGHT_MINUTES = 18 * 60;
 // So that a late flight's briefing is not judged again every minute
 const OVERDUE_STEP_MINUTES = 5;
 
+export const plannedTimesSchema = z.object({
+  offBlockUtc: instantSchema,
+  takeoffUtc: instantSchema,
+  isReroute: z.boolean(),
+});
+type PlannedTimes = z.infer<typeof plannedTimesSchema>;
+
+export function plannedTimesOf({ plan, header, waypoints }: PlanDocument): PlannedTimes {
+  const offBlockUtc = plan.estimated.offBlockUtc ?? header.etdUtc;
+  const takeoffUtc = plan.estimated.takeoffUtc ?? waypoints[0]?.etoUtc ?? offBlockUtc;
+  return { offBlockUtc, takeoffUtc, isReroute: plan.isReroute };
+}
+
 // How late a flight that is still on its stand must be by now, rounded up
-export function minutesOverdue(revision: PlanDocument, now: Instant): number {
-  const minutes = revision.plan.isReroute ? 0 : Math.max(0, minutesBetween(plannedOffBlock(revision), now));
+export function minutesOverdue(plan: PlanDocument | PlannedTimes, now: Instant): number {
+  const { offBlockUtc, isReroute } = 'header' in plan ? plannedTimesOf(plan) : plan;
+  const minutes = isReroute ? 0 : Math.max(0, minutesBetween(offBlockUtc, now));
   return Math.ceil(minutes / OVERDUE_STEP_MINUTES) * OVERDUE_STEP_MINUTES;
 }
 
-export function flightTimesOf(revision: PlanDocument, timing: Timing): FlightTimes {
-  const { estimated } = revision.plan;
-  const offBlock = plannedOffBlock(revision);
-  const takeoff = estimated.takeoffUtc ?? revision.waypoints[0]?.etoUtc ?? offBlock;
-  const landing = plannedLanding(revision) ?? minutesAfter(takeoff, LONGEST_FLIGHT_MINUTES);
-
-  const { basis, minutes } = shiftOf(timing, offBlock, takeoff);
+export function shiftOf(planned: PlannedTimes, timing: Timing): Pick<FlightTimes, 'basis' | 'shiftMinutes'> {
+  const { basis, minutes } = latenessOf(timing, planned.offBlockUtc, planned.takeoffUtc);
   // A plan made in flight already counts from the actual departure.
-  const shiftMinutes = revision.plan.isReroute && basis !== 'delay' ? 0 : minutes;
+  return { basis, shiftMinutes: planned.isReroute && basis !== 'delay' ? 0 : minutes };
+}
+
+export function flightTimesOf(revision: PlanDocument, timing: Timing): FlightTimes {
+  const planned = plannedTimesOf(revision);
+  const landing = plannedLanding(revision) ?? minutesAfter(planned.takeoffUtc, LONGEST_FLIGHT_MINUTES);
+  const { basis, shiftMinutes } = shiftOf(planned, timing);
   return {
-    offBlockUtc: timing.offBlockUtc ?? minutesAfter(offBlock, shiftMinutes),
-    takeoffUtc: minutesAfter(takeoff, shiftMinutes),
+    offBlockUtc: timing.offBlockUtc ?? minutesAfter(planned.offBlockUtc, shiftMinutes),
+    takeoffUtc: minutesAfter(planned.takeoffUtc, shiftMinutes),
     landingUtc: minutesAfter(landing, shiftMinutes),
     basis,
     shiftMinutes,
+    hasLeft: planned.isReroute || basis === 'offBlock' || basis === 'takeoff',
   };
 }
 
-// From an hour before we would use the airfield to an hour after
+export function shiftWindow({ fromUtc, toUtc }: TimeWindow, minutes: number): TimeWindow {
+  return { fromUtc: minutesAfter(fromUtc, minutes), toUtc: minutesAfter(toUtc, minutes) };
+}
+
+// The plan's own period for the airfield, and never less than an hour either side of our arrival
 export function windowOfUse(airfield: Airfield, revision: PlanDocument, times: FlightTimes): TimeWindow {
+  const usual = usualWindow(airfield, revision, times);
+  if (!airfield.suitablePeriod) return usual;
+  const period = shiftWindow(airfield.suitablePeriod, times.shiftMinutes);
+  if (airfield.role === 'enroute' && period.fromUtc <= period.toUtc) {
+    return periodsHaveMargins(revision) ? period : around(period.fromUtc, period.toUtc);
+  }
+  return {
+    fromUtc: period.fromUtc < usual.fromUtc ? period.fromUtc : usual.fromUtc,
+    toUtc: period.toUtc > usual.toUtc ? period.toUtc : usual.toUtc,
+  };
+}
+
+// Some planners give the bare earliest and latest arrival. The destination has only one, so its period tells.
+function periodsHaveMargins({ airfields }: PlanDocument): boolean {
+  const period = airfields.find(({ role }) => role === 'dest')?.suitablePeriod;
+  return Boolean(period && minutesBetween(period.fromUtc, period.toUtc) >= 2 * MARGIN_MINUTES);
+}
+
+// From an hour before we would use the airfield to an hour after
+function usualWindow(airfield: Airfield, revision: PlanDocument, times: FlightTimes): TimeWindow {
   const { takeoffUtc, landingUtc } = times;
   if (airfield.role === 'dep') return around(takeoffUtc, takeoffUtc);
   if (airfield.isTakeoffAlternate) return afterDiversion(takeoffUtc, airfield);
@@ -48,15 +96,11 @@ export function windowOfFlight({ takeoffUtc, landingUtc }: FlightTimes): TimeWin
   return around(takeoffUtc, landingUtc);
 }
 
-function plannedOffBlock({ plan, header }: PlanDocument): Instant {
-  return plan.estimated.offBlockUtc ?? header.etdUtc;
-}
-
 function plannedLanding({ plan, waypoints, header }: PlanDocument): Instant | null {
   return plan.estimated.landingUtc ?? waypoints[waypoints.length - 1]?.etoUtc ?? header.staUtc;
 }
 
-function shiftOf(
+function latenessOf(
   timing: Timing,
   offBlock: Instant,
   takeoff: Instant,

@@ -22,6 +22,8 @@ export function midSentence(label: string): string {
   return label.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
 }
 
+export const LEVEL_ORDER: Finding['level'][] = ['warning', 'caution', 'unknown', 'note'];
+
 // Orders the findings of one level
 export const CONCERN_ORDER: Finding['concerns'][] = [
   'dest',
@@ -30,5 +32,6 @@ export const CONCERN_ORDER: Finding['concerns'][] = [
   'alt',
   'data',
   'area',
+  'aircraft',
   'enroute',
 ];

@@ -1,14 +1,12 @@
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { Alert } from '@/core/aviation/alert';
 import type { PartStatuses } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
-import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
-import { observedNow, type Judgement } from '@/core/aviation/weather/judgement';
 import { gapFindings } from '@/core/review/gap-findings';
-import { alertOfWeather, CONCERN_ORDER, midSentence } from '@/core/review/levels';
-import type { AirfieldReview, AttentionItem, Finding, Review } from '@/core/review/review-types';
-import { describeReason } from '@/core/review/review-wording';
+import { CONCERN_ORDER, LEVEL_ORDER } from '@/core/review/levels';
+import type { AttentionItem, Finding, Review } from '@/core/review/review-types';
+import { weatherFindings } from '@/core/review/weather-findings';
 
 type AttentionInput = {
   review: Review;
@@ -21,8 +19,6 @@ type AttentionInput = {
 // An empty list is no verdict on the flight.
 export const NOTHING_FLAGGED = 'Nothing flagged. Read the whole briefing before you sign.';
 
-const LEVEL_ORDER: Finding['level'][] = ['warning', 'caution', 'unknown'];
-
 // Worst first. It never walks the notices, so it can follow the clock.
 export function needsAttention({
   review,
@@ -33,7 +29,7 @@ export function needsAttention({
 }: AttentionInput): AttentionItem[] {
   const findings = [
     ...review.findings,
-    ...review.airfields.flatMap((airfield) => weatherFindings(airfield, now)),
+    ...weatherFindings(review.airfields, now),
     ...exceededLimits.map((title) => loadFinding(title, 'warning')),
     ...loadCautions.map((title) => loadFinding(title, 'caution')),
     ...gapFindings(review, parts, now),
@@ -44,38 +40,6 @@ export function needsAttention({
   ]);
   // An airfield with two roles says each thing once.
   return uniqBy(worstFirst, ({ key }) => key);
-}
-
-// A report that is missing or only old is listed with the other gaps.
-function weatherFindings(review: AirfieldReview, now: Instant): Finding[] {
-  const { metar, observed, taf, forecast } = review;
-  const current = observedNow(review, now);
-  return compact([
-    metar &&
-      isNotable(observed) &&
-      weatherFinding(review, `METAR ${midSentence(COLOUR_LABELS[current.colour])}`, current),
-    taf && isNotable(forecast) && weatherFinding(review, `forecast ${midSentence(forecast.label)}`, forecast),
-  ]);
-}
-
-function isNotable({ colour, ownMinima }: Judgement): boolean {
-  return colour !== 'green' || ownMinima !== null;
-}
-
-function weatherFinding(
-  { airfield, roleLabel }: AirfieldReview,
-  words: string,
-  judgement: Judgement,
-): Finding {
-  const title = `${airfield.icao} ${words}`;
-  return {
-    key: title,
-    level: alertOfWeather(judgement) ?? 'unknown',
-    title,
-    detail: `${roleLabel} · ${describeReason(judgement)}`,
-    link: { page: 'weather', place: airfield.icao, itemId: roleLabel },
-    concerns: airfield.role,
-  };
 }
 
 function loadFinding(title: string, level: Alert): Finding {

@@ -3,13 +3,13 @@ import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { foldText } from '@/core/aviation/message-text';
 import type { Loss } from '@/core/aviation/notices/facilities';
 import { alertOfSigmet } from '@/core/aviation/notices/hazard';
-import type { Sigmet } from '@/core/aviation/notices/notice-schema';
 import { volcanoOf } from '@/core/aviation/notices/notice-text';
 import { isInForce, type RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { describeValidity } from '@/core/aviation/notices/validity';
+import { formatPeriod } from '@/core/aviation/time-format';
 import { closuresOfAllRunways } from '@/core/review/closed-runways';
 import { alertOfNotice, CONCERN_ORDER, midSentence } from '@/core/review/levels';
-import type { AirfieldReview, Finding, FirReview } from '@/core/review/review-types';
+import type { AirfieldReview, Finding, FirReview, SigmetReview } from '@/core/review/review-types';
 
 type Concern = Finding['concerns'];
 type Place = { code: string; roleLabel: string; concerns: Concern };
@@ -40,6 +40,7 @@ export function noticeFindings(airfields: AirfieldReview[], firs: FirReview[]): 
       'rank',
       ({ notice }) => Number(notice.type !== 'ASHTAM'),
       ({ concerns }) => CONCERN_ORDER.indexOf(concerns),
+      ({ plannedRunway }) => Number(!plannedRunway),
     ],
   );
   const volcanoes = compact(hits.map(({ notice }) => notice.type === 'ASHTAM' && volcanoOf(notice.text)));
@@ -47,17 +48,18 @@ export function noticeFindings(airfields: AirfieldReview[], firs: FirReview[]): 
   const sigmets = firs.flatMap((fir) => fir.sigmets).filter((reviewed) => reviewed.isInForce);
   return [
     ...Object.entries(byCause).flatMap(([cause, ofCause]) => causeFinding(cause, ofCause)),
-    ...sigmets.map(({ sigmet }) => sigmetFinding(sigmet)),
+    ...sigmets.map(sigmetFinding),
   ];
 }
 
-function mattersAt({ losses }: RankedNotice, concerns: Concern): boolean {
+export function mattersAt({ losses }: RankedNotice, concerns: Concern): boolean {
   return losses.some((loss) => MATTERS_AT[loss].includes(concerns));
 }
 
 function hitsAtAirfield(review: AirfieldReview): Hit[] {
   const {
-    airfield: { icao: code, role: concerns },
+    airfield: { icao: code },
+    ranksAs: concerns,
     roleLabel,
     notices,
     window,
@@ -95,13 +97,14 @@ function causeFinding(cause: string, hits: Hit[]): Finding[] {
     (hit) => hit.concerns !== 'enroute' || hit === hits.find((first) => first.code === hit.code),
   );
   const roles = uniq(keyHits.map(({ roleLabel }) => roleLabel)).join(', ');
+  const runway = hits.find(({ plannedRunway }) => plannedRunway)?.plannedRunway;
   const { heading, details } = describeCause(worst, hits);
   return [
     {
       key: cause,
       level: alertOfNotice(worst) ?? 'caution',
       title: `${places} ${midSentence(heading)}`,
-      detail: [roles, ...details].join(' · '),
+      detail: compact([roles, runway && `planned runway ${runway}`, ...details]).join(' · '),
       link: { page: concerns === 'area' ? 'area' : 'airfield', place: code, itemId: notice.id },
       concerns,
     },
@@ -121,12 +124,12 @@ function describeCause(
   return { heading: 'All known runways closed', details: uniq(hits.map((hit) => midSentence(hit.label))) };
 }
 
-function sigmetFinding(sigmet: Sigmet): Finding {
+function sigmetFinding({ sigmet, isClear, whereabouts }: SigmetReview): Finding {
   return {
     key: sigmet.id,
-    level: alertOfSigmet(sigmet),
+    level: isClear ? 'note' : alertOfSigmet(sigmet),
     title: `${sigmet.fir} SIGMET: ${midSentence(sigmet.hazard)}`,
-    detail: describeValidity(sigmet),
+    detail: `${whereabouts} · valid ${formatPeriod({ fromUtc: sigmet.validFrom, toUtc: sigmet.validTo })}`,
     link: { page: 'area', place: sigmet.fir, itemId: sigmet.id },
     concerns: 'area',
   };

@@ -1,10 +1,13 @@
-import { maxBy, unionBy } from 'es-toolkit';
+import { compact, isNotNil, maxBy, unionBy } from 'es-toolkit';
 
 import { COLOUR_LABELS, SEVERITY } from '@/core/aviation/weather/colour';
 import { forecastFor } from '@/core/aviation/weather/forecast';
 import { splitHeading } from '@/core/aviation/weather/heading';
 import { judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
+import type { WeatherAlert } from '@/core/aviation/weather/weather-check';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+import { summariseAlerts } from '@/core/aviation/weather/weather-wording';
+import { isKeyAirfield } from '@/core/review/airfield-use';
 import { alertOfWeather, midSentence } from '@/core/review/levels';
 import type { Change, Review } from '@/core/review/review-types';
 import { describeReason } from '@/core/review/review-wording';
@@ -26,15 +29,25 @@ export function weatherChanges(
 
     const [was, is] = [old && judge(old, review), judge(report, review)];
     const title = titleOf(report, was && midSentence(was.label), midSentence(is.label));
+    const alerts = alertsIn(report, review);
+    const levels = [alertOfWeather(is), ...alerts.map(({ level }) => level)];
+    const byColour = was?.ownMinima || is.ownMinima ? `${title} by your minima` : title;
     return {
       key: common.key,
       kind: old ? 'changed' : 'new',
-      level: alertOfWeather(is) ?? 'info',
-      title: was?.ownMinima || is.ownMinima ? `${title} by your minima` : title,
+      level: levels.includes('warning') ? 'warning' : (levels.find(isNotNil) ?? 'info'),
+      title: compact([byColour, summariseAlerts(alerts)]).join(' · '),
       detail: `${report.type} · ${describeReason(is)}`,
       link: { ...common.link, itemId: is.roleLabel },
     };
   });
+}
+
+function alertsIn({ icao, type }: WeatherReport, { airfields }: Review): WeatherAlert[] {
+  const roles = airfields.filter(({ airfield }) => airfield.icao === icao);
+  return (roles.some(isKeyAirfield) ? roles.filter(isKeyAirfield) : roles).flatMap(
+    ({ metarCheck, tafCheck }) => (type === 'METAR' ? metarCheck : tafCheck).alerts,
+  );
 }
 
 function keyOf({ icao, type }: WeatherReport): string {

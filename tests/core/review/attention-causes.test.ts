@@ -88,7 +88,7 @@ describe('a volcano', () => {
       ...numbered(...['EGPX', 'LEZL', 'LPFR'].map(eruption)),
       'METAR LPFR 150850Z 9999 OVC004',
     );
-    expect(titles(briefing)).toEqual(['LPFR, LEZL, EGPX volcanic activity', 'LPFR METAR amber']);
+    expect(titles(briefing)).toEqual(['LPFR, LEZL, EGPX volcanic activity', 'LPFR ceiling 400 ft']);
   });
 });
 
@@ -114,7 +114,9 @@ describe("the pilot's own minima are named", () => {
 
 test('a plain TEMPO names the forecast, though a worse PROB follows', () => {
   const taf = 'TAF LPFR 150500Z 1506/1606 CAVOK TEMPO 1512/1514 0700 PROB30 TEMPO 1512/1514 0200';
-  expect(titles(briefingWith(taf))).toEqual(['LPFR forecast green, TEMPO red']);
+  expect(attention(briefingWith(taf))).toMatchObject([
+    { title: 'LPFR visibility 700 m', detail: 'Destination · TEMPO 12:00–14:00Z' },
+  ]);
 });
 
 test('NOTAMs that were not received open at their airfield', () => {

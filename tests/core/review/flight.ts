@@ -1,17 +1,18 @@
-import { uniqBy } from 'es-toolkit';
+import { pick, uniqBy } from 'es-toolkit';
 
 import { PART_NAMES } from '@/core/aviation/briefing/parts';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import { needsAttention } from '@/core/review/needs-attention';
 import { reviewBriefing } from '@/core/review/review-briefing';
 
+import { airportOf } from '../../../dev/demo/airports';
 import { planXml } from '../../../dev/demo/plan-xml';
 import { at, read } from '../readers/messages/messages';
 
 export const NOW = at('15 09:00');
 
 // Off-block 10:00 on 15 January, takeoff 10:15, landing 13:15
-export const revision = readPlan(
+const planned = readPlan(
   planXml({
     dep: 'EGPH',
     dest: { icao: 'LPFR', iata: 'FAO' },
@@ -21,6 +22,14 @@ export const revision = readPlan(
     firs: ['EGPX'],
   }),
 );
+
+export const revision = {
+  ...planned,
+  airfields: planned.airfields.map((airfield) => ({
+    ...airfield,
+    ...pick(airportOf(airfield.icao), ['latitude', 'longitude']),
+  })),
+};
 
 export const ALL_FETCHED = Object.fromEntries(
   PART_NAMES.map((name) => [name, { fetchedUtc: NOW, isStale: false }]),
@@ -65,3 +74,16 @@ export function attention(briefing, rest) {
   });
 }
 export const titles = (briefing, rest) => attention(briefing, rest).map(({ title }) => title);
+
+// The same flight, with other details for one airfield
+export const revisionWith = (icao, details) => ({
+  ...revision,
+  airfields: revision.airfields.map((airfield) =>
+    airfield.icao === icao ? { ...airfield, ...details } : airfield,
+  ),
+});
+
+export function attentionFor(plan, ...messages) {
+  const briefing = briefingWith(...messages);
+  return attention(briefing, { review: reviewOf(briefing, { revision: plan }) });
+}

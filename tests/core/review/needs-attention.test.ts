@@ -8,11 +8,11 @@ import { ALL_FETCHED, attention, briefingWith, reviewOf, revision, sigmet, snowt
 const CLOSURE = notam({ place: 'LPFR', text: 'RWY 10/28 CLSD' });
 
 test.each([
-  ['warning', 'LPFR METAR red', 'METAR LPFR 150850Z 0300 FG NSC'],
-  ['caution', 'LEZL METAR amber', 'METAR LEZL 150850Z 1200 BR NSC'],
-  ['unknown', 'LEZL METAR grey', 'METAR LEZL 150850Z 9999 VV///'],
-  ['warning', 'LPFR forecast green, TEMPO red', 'TAF LPFR 150500Z 1506/1606 CAVOK TEMPO 1512/1514 0300 FG'],
-  ['unknown', 'LPFR forecast grey', 'TAF LPFR 150500Z 1506/1512 CAVOK'],
+  ['warning', 'LPFR visibility 300 m', 'METAR LPFR 150850Z 0300 FG NSC'],
+  ['caution', 'LEZL visibility 1,200 m', 'METAR LEZL 150850Z 1200 BR NSC'],
+  ['unknown', 'LEZL ceiling not known', 'METAR LEZL 150850Z 9999 VV///'],
+  ['warning', 'LPFR visibility 300 m', 'TAF LPFR 150500Z 1506/1606 CAVOK TEMPO 1512/1514 0300 FG'],
+  ['unknown', 'LPFR TAF does not cover our time', 'TAF LPFR 150500Z 1506/1512 CAVOK'],
   ['warning', 'LPFR runway 10/28 closed', CLOSURE],
   ['warning', 'LPFR runway 10 codes 5/1/3', snowtam('5/1/3')],
   ['caution', 'LPFR runway 10 codes 5/3/3', snowtam('5/3/3')],
@@ -48,8 +48,8 @@ test('puts the worst first', () => {
   expect(titles(briefing, { exceededLimits: ['Takeoff weight above maximum'] })).toEqual([
     'LPFR runway 10/28 closed',
     'Takeoff weight above maximum',
-    'LEST METAR red',
-    'LPFR METAR amber',
+    'LEST visibility 300 m',
+    'LPFR visibility 1,200 m',
     'EGPX SIGMET: severe icing',
   ]);
 });
@@ -73,7 +73,7 @@ test('says a thing once for an airfield with two roles', () => {
   const airfields = [...revision.airfields, { ...revision.airfields[0], role: 'alt' }];
   const briefing = briefingWith('METAR EGPH 150850Z 0300 NSC');
   expect(titles(briefing, { review: reviewOf(briefing, { revision: { ...revision, airfields } }) })).toEqual([
-    'EGPH METAR red',
+    'EGPH visibility 300 m',
   ]);
 });
 
@@ -81,7 +81,7 @@ test("lists weather that is green only by the pilot's lower minima", () => {
   const briefing = briefingWith('METAR LPFR 150850Z 1200 NSC');
   const review = reviewOf(briefing, { minima: [{ ...DEFAULT_MINIMA, scope: 'user', amberVisM: 1000 }] });
   expect(attention(briefing, { review })).toMatchObject([
-    { level: 'caution', detail: 'Destination · 1,200 m · by your lower minima, company amber' },
+    { level: 'caution', detail: 'Destination · observed 08:50Z · by your lower minima, company amber' },
   ]);
 });
 

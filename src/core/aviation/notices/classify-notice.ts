@@ -7,7 +7,7 @@ import type { Notice } from '@/core/aviation/notices/notice-schema';
 import { letteredItems } from '@/core/aviation/notices/notice-text';
 import { outagesOf } from '@/core/aviation/notices/outages';
 import { runwayCodeColour, runwayCodesOf, type RunwayCodes } from '@/core/aviation/notices/runway-codes';
-import { runwaysNamedIn } from '@/core/aviation/notices/runway-names';
+import { endsOf, runwaysNamedIn } from '@/core/aviation/notices/runway-names';
 import { subjectOf, SUBJECTS, type Subject } from '@/core/aviation/notices/subjects';
 
 export type Classification = {
@@ -21,6 +21,9 @@ export type Classification = {
   // The lowest runway condition code that it reports
   runwayCode: number | null;
 };
+
+// With every runway end that the notice names
+export type ClassifiedNotice = Classification & { namedEnds: string[] };
 
 const MOST_LABELS = 3;
 const LOSS_ORDER: (Loss | null)[] = [
@@ -37,16 +40,19 @@ const LOSS_ORDER: (Loss | null)[] = [
 const OTHER: Subject = { rank: 3, label: 'Other' };
 
 // This is most of a review's work, and each snapshot and each chosen delay asks for it again.
-const classified = new WeakMap<Notice, Classification>();
+const classified = new WeakMap<Notice, ClassifiedNotice>();
 
 // How much a notice matters and a few words for it, whatever the time.
-export function classifyNotice(notice: Notice): Classification {
-  const classification = classified.get(notice) ?? classify(notice);
+export function classifyNotice(notice: Notice): ClassifiedNotice {
+  const known = classified.get(notice);
+  if (known) return known;
+  const body = notice.type === 'SNOWTAM' ? foldText(notice.text) : bodyOf(foldText(notice.text));
+  const classification = { ...classify(notice, body), namedEnds: runwaysNamedIn(body).flatMap(endsOf) };
   classified.set(notice, classification);
   return classification;
 }
 
-function classify(notice: Notice): Classification {
+function classify(notice: Notice, wholeBody: string): Classification {
   if (notice.type === 'ASHTAM') return plain(1, describeAsh(foldText(notice.text)), 'volcano');
   // A cancellation may repeat the old text, CLSD included.
   if (/^\S+\s+NOTAMC\b/i.test(notice.text) || /(?:CN|AK)$/.test(notice.qCode ?? ''))
@@ -54,7 +60,7 @@ function classify(notice: Notice): Classification {
 
   if (notice.type === 'SNOWTAM') return classifySnowtam(notice);
 
-  const body = withoutPlace(bodyOf(foldText(notice.text)), notice);
+  const body = withoutPlace(wholeBody, notice);
 
   const byCodes = /\d\/\d\/\d/.test(body) ? byRunwayCodes(notice) : null;
   const bySubject = classifySubject(body, notice.qCode);

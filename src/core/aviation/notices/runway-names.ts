@@ -22,3 +22,11 @@ export function withoutRunways(words: string): string {
 export function endsOf(runway: string): string[] {
   return runway.split('/').map((end) => end.replace(/^\d(?!\d)/, '0$&'));
 }
+
+const OTHER_SIDE: Partial<Record<string, string>> = { L: 'R', C: 'C', R: 'L' };
+
+// "01L" -> "19R"
+export function otherEndOf(end: string): string {
+  const number = ((parseInt(end, 10) + 17) % 36) + 1;
+  return String(number).padStart(2, '0') + (OTHER_SIDE[end.slice(2)] ?? '');
+}

@@ -13,8 +13,9 @@ export function pointAlong([from, to]: Segment, share: number): Point {
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
-export function segmentsOf(points: readonly Point[]): Segment[] {
-  return points.flatMap((from, index): Segment[] => {
+// Each point with the next
+export function pairsOf<Item>(points: readonly Item[]): [Item, Item][] {
+  return points.flatMap((from, index): [Item, Item][] => {
     const to = points[index + 1];
     return to ? [[from, to]] : [];
   });

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import {
   holds,
   pointAlong,
-  segmentsOf,
+  pairsOf,
   type Point,
   type Segment,
   type Size,
@@ -70,7 +70,7 @@ export function graticuleOf(projection: Projection, size: Size): GridLine[] {
 
   function visibleSegments(places: Coordinates[]): Segment[] {
     const frame = { x: 0, y: 0, ...size };
-    return segmentsOf(places.map(pointOf)).filter((ends) => ends.some((end) => holds(frame, end)));
+    return pairsOf(places.map(pointOf)).filter((ends) => ends.some((end) => holds(frame, end)));
   }
 
   function parallel(latitude: number): GridLine {

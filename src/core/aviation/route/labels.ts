@@ -4,7 +4,7 @@ import {
   distanceBetween,
   overlap,
   pointAlong,
-  segmentsOf,
+  pairsOf,
   squareAround,
   type Box,
   type Point,
@@ -61,7 +61,7 @@ function labelsAround(fix: Fix, kind: LabelKind, clearance: number): Label[] {
 
 // The track as a chain of small squares, which labels avoid as they do each other.
 function squaresAlong(fixes: readonly Fix[]): Box[] {
-  return segmentsOf(fixes).flatMap((leg) => {
+  return pairsOf(fixes).flatMap((leg) => {
     const count = Math.ceil(distanceBetween(...leg) / TRACK_CLEARANCE);
     return range(count).map((index) => squareAround(pointAlong(leg, index / count), TRACK_CLEARANCE));
   });

@@ -6,16 +6,16 @@ import { fitProjection, type Coordinates } from '@/core/aviation/route/projectio
 
 type Sketch = { fixes: Fix[]; start: Fix; finish: Fix; grid: GridLine[]; labels: Label[] };
 
-export type PlacedWaypoint = Coordinates & { ident: string };
+export type SketchedWaypoint = Coordinates & { ident: string };
 
-export function withPositions(waypoints: readonly Waypoint[]): PlacedWaypoint[] {
+export function withPositions(waypoints: readonly Waypoint[]): SketchedWaypoint[] {
   return waypoints.flatMap(({ ident, latitude, longitude }) =>
     latitude === null || longitude === null ? [] : { ident, latitude, longitude },
   );
 }
 
 // Null when there is no leg to draw
-export function sketchRoute(waypoints: readonly PlacedWaypoint[], size: Size): Sketch | null {
+export function sketchRoute(waypoints: readonly SketchedWaypoint[], size: Size): Sketch | null {
   const projection = fitProjection(waypoints, size);
   const fixes = waypoints.map((waypoint) => ({ ident: waypoint.ident, ...projection.pointOf(waypoint) }));
   const [start, ...rest] = fixes;

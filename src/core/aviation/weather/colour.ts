@@ -13,12 +13,18 @@ function worseColour(first: Colour, second: Colour): Colour {
   return SEVERITY[second] > SEVERITY[first] ? second : first;
 }
 
+export function isVisibilityBelow(
+  { visibilityM, isVisibilityLessThan }: Visibility,
+  limitM: number,
+): boolean {
+  // "Less than 800 m" is below a limit of 800 m.
+  return visibilityM !== null && visibilityM - (isVisibilityLessThan ? 1 : 0) < limitM;
+}
+
 export function visibilityColour(visibility: Visibility, thresholds: Thresholds): Colour {
   if (visibility.visibilityM === null) return 'none';
-  // "Less than 800 m" is below a limit of 800 m.
-  const metres = visibility.visibilityM - (visibility.isVisibilityLessThan ? 1 : 0);
-  if (metres < thresholds.redVisM) return 'red';
-  return metres < thresholds.amberVisM ? 'amber' : 'green';
+  if (isVisibilityBelow(visibility, thresholds.redVisM)) return 'red';
+  return isVisibilityBelow(visibility, thresholds.amberVisM) ? 'amber' : 'green';
 }
 
 export function ceilingColour({ ceilingFt, sky }: Sky, thresholds: Thresholds): Colour {

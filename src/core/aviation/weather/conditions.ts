@@ -7,7 +7,7 @@ export type Conditions = Visibility & Sky;
 export const UNKNOWN_VISIBILITY: Visibility = { visibilityM: null, isVisibilityLessThan: false };
 export const UNKNOWN_SKY: Sky = { ceilingFt: null, sky: 'unknown' };
 
-const METRES_IN_MILE = 1609.344;
+export const METRES_IN_MILE = 1609.344;
 const TEN_KM = 10_000;
 
 // 0800, 0700SW, 0300NDV, 1200M, or one that has run into the group before or after (00000KT0600, 0300FG).

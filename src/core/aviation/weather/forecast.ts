@@ -6,7 +6,13 @@ import { UNKNOWN_SKY, UNKNOWN_VISIBILITY, type Conditions } from '@/core/aviatio
 import { greyJudgement, judgeConditions, type Judgement } from '@/core/aviation/weather/judgement';
 import { companyMinimaFor, minimaFor, type Minima } from '@/core/aviation/weather/minima';
 import { readTaf, type Taf, type TafGroup } from '@/core/aviation/weather/taf-groups';
-import { tafPeriods, type TafPeriod } from '@/core/aviation/weather/taf-periods';
+import {
+  percentChanceOf,
+  periodsIn,
+  spellOf,
+  type Spell,
+  type TafPeriod,
+} from '@/core/aviation/weather/taf-periods';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 
 type TafLine = { text: string; isDeciding: boolean; isUnreadable: boolean };
@@ -17,11 +23,13 @@ export type Forecast = Judgement & {
   label: string;
   // The raw TAF, one change group a line
   lines: TafLine[];
+  // When the deciding weather is forecast. Null when a gap decides.
+  spell: Spell | null;
 };
 
 // One visibility or one sky that the TAF gives for the window, with the other element taken as clear.
-type Element = { group: TafGroup; isPrevailing: boolean; conditions: Conditions };
-type Finding = { judgement: Judgement; isPrevailing: boolean; group?: TafGroup; conditions?: Conditions };
+type Element = { group: TafGroup; spell: Spell; isPrevailing: boolean; conditions: Conditions };
+type Finding = Partial<Element> & { judgement: Judgement; isPrevailing: boolean };
 
 // `severity` sums the findings, and tells which of two sets of minima is the stricter here.
 type Verdict = { worst: Finding; label: string; severity: number };
@@ -30,6 +38,11 @@ type Verdict = { worst: Finding; label: string; severity: number };
 const NO_FORECAST = /(?:Z|\/\d{4}) (?:NIL|CNL|FCST CNCLD)\b/;
 
 const CLEAR: Conditions = { visibilityM: 10_000, isVisibilityLessThan: false, ceilingFt: null, sky: 'none' };
+
+// Null for a TAF that is cancelled, or whose validity can't be read
+export function validityOf(report: WeatherReport): TimeWindow | null {
+  return NO_FORECAST.test(report.raw) ? null : readTaf(report).validity;
+}
 
 export function forecastFor(report: WeatherReport | null, window: TimeWindow, minima: Minima[]): Forecast {
   if (!report) return noForecast('TAF not received', []);
@@ -40,15 +53,15 @@ export function forecastFor(report: WeatherReport | null, window: TimeWindow, mi
   }
 
   const taf = readTaf(report);
-  const elements = tafPeriods(taf.groups, taf.validity ?? window)
-    .filter(({ fromUtc, toUtc }) => fromUtc < toUtc && touches(window, fromUtc, toUtc))
-    .flatMap(elementsOf);
+  const elements = periodsIn(taf, window).flatMap((period) => elementsOf(period, spellOf(period, window)));
   const judgeBy = (applied: Minima): Verdict | null =>
     verdictOf([
       ...gapsIn(taf, window),
       ...elements.map((element) => ({
         ...element,
-        judgement: judgeConditions({ ...element.conditions, icao: report.icao }, [applied]),
+        judgement: judgeConditions({ ...element.conditions, icao: report.icao, raw: element.group.text }, [
+          applied,
+        ]),
       })),
     ]);
   const own = judgeBy(minimaFor(report.icao, minima));
@@ -61,6 +74,7 @@ export function forecastFor(report: WeatherReport | null, window: TimeWindow, mi
     ownMinima: own.label === company.label ? null : { are, companyLabel: company.label },
     label: own.label,
     lines: linesOf(taf, own.worst.group),
+    spell: own.worst.spell ?? null,
   };
 }
 
@@ -76,11 +90,11 @@ function verdictOf(findings: Finding[]): Verdict | null {
 }
 
 function noForecast(reason: string, lines: TafLine[]): Forecast {
-  return { ...greyJudgement(reason), label: COLOUR_LABELS.none, lines };
+  return { ...greyJudgement(reason), label: COLOUR_LABELS.none, lines, spell: null };
 }
 
 // What the prevailing weather leaves out is not known. What a TEMPO leaves out stays as it is.
-function elementsOf({ isPrevailing, visibilityFrom, skyFrom }: TafPeriod): Element[] {
+function elementsOf({ isPrevailing, visibilityFrom, skyFrom }: TafPeriod, spell: Spell): Element[] {
   return [
     { group: visibilityFrom, stated: visibilityFrom.visibility, unknown: UNKNOWN_VISIBILITY },
     { group: skyFrom, stated: skyFrom.sky, unknown: UNKNOWN_SKY },
@@ -88,6 +102,7 @@ function elementsOf({ isPrevailing, visibilityFrom, skyFrom }: TafPeriod): Eleme
     .filter(({ stated }) => stated !== null || isPrevailing)
     .map(({ group, stated, unknown }) => ({
       group,
+      spell,
       isPrevailing,
       conditions: { ...CLEAR, ...(stated ?? unknown) },
     }));
@@ -110,14 +125,10 @@ function worstFirst(findings: Finding[]): Finding[] {
   return sortBy(findings, [
     ({ judgement }) => -SEVERITY[judgement.colour],
     ({ isPrevailing }) => Number(!isPrevailing),
-    ({ group }) => -percentChanceOf(group),
+    ({ group }) => -percentChanceOf(group?.name),
     ({ conditions }) => conditions?.visibilityM ?? 0,
     ({ conditions }) => conditions?.ceilingFt ?? 0,
   ]);
-}
-
-function percentChanceOf(group: TafGroup | undefined): number {
-  return Number(/PROB ?(\d\d)/.exec(group?.name ?? '')?.[1] ?? 100);
 }
 
 function labelOf(worst: Finding, prevailing: Finding): string {

@@ -8,9 +8,10 @@ import {
   SEVERITY,
   visibilityColour,
 } from '@/core/aviation/weather/colour';
-import type { Conditions, Sky, Visibility } from '@/core/aviation/weather/conditions';
+import type { Conditions, Sky } from '@/core/aviation/weather/conditions';
 import { companyMinimaFor, minimaFor, type Minima } from '@/core/aviation/weather/minima';
 import type { Colour, WeatherReport } from '@/core/aviation/weather/weather-schema';
+import { describeVisibility } from '@/core/aviation/weather/weather-wording';
 
 // `companyLabel` is what the company's minima would have given: "Amber", "Green, TEMPO red"
 export type OwnMinima = { are: 'lower' | 'higher'; companyLabel: string };
@@ -19,6 +20,8 @@ export type Judgement = {
   colour: Colour;
   // The deciding value, or what is missing: "1,200 m", "ceiling not known"
   reason: string;
+  // Such a reason is a bare distance.
+  isByVisibility: boolean;
   // Null unless the pilot's own minima changed a colour
   ownMinima: OwnMinima | null;
 };
@@ -27,14 +30,12 @@ export function judgeConditions(
   report: Conditions & { icao: string; raw?: string },
   minima: Minima[],
 ): Judgement {
-  if (/\bSNOCLO\b/.test(report.raw?.split(' RMK')[0] ?? ''))
-    return { colour: 'red', reason: 'closed by snow', ownMinima: null };
   const applied = minimaFor(report.icao, minima);
   const colour = colourOf(report, applied);
   const companyColour = colourOf(report, companyMinimaFor(report.icao, minima));
   return {
     colour,
-    reason: decidingValue(report, applied, colour),
+    ...decidingValue(report, applied, colour),
     ownMinima:
       colour === companyColour
         ? null
@@ -46,20 +47,19 @@ export function judgeConditions(
 }
 
 export function greyJudgement(reason: string): Judgement {
-  return { colour: 'none', reason, ownMinima: null };
+  return { colour: 'none', reason, isByVisibility: false, ownMinima: null };
 }
 
-function decidingValue(conditions: Conditions, applied: Minima, colour: Colour): string {
-  if (visibilityColour(conditions, applied) !== colour) return describeCeiling(conditions, colour);
+function decidingValue(
+  conditions: Conditions & { raw?: string },
+  applied: Minima,
+  colour: Colour,
+): Pick<Judgement, 'reason' | 'isByVisibility'> {
+  if (visibilityColour(conditions, applied) !== colour)
+    return { reason: describeCeiling(conditions, colour), isByVisibility: false };
   if (colour === 'none' && ceilingColour(conditions, applied) === 'none')
-    return 'visibility and ceiling not known';
-  return describeVisibility(conditions);
-}
-
-function describeVisibility({ visibilityM, isVisibilityLessThan }: Visibility): string {
-  if (visibilityM === null) return 'visibility not known';
-  if (visibilityM >= 10_000) return '10 km or more';
-  return `${isVisibilityLessThan ? 'below ' : ''}${formatFigure(visibilityM)} m`;
+    return { reason: 'visibility and ceiling not known', isByVisibility: false };
+  return { reason: describeVisibility(conditions, conditions.raw), isByVisibility: colour !== 'none' };
 }
 
 function describeCeiling({ ceilingFt }: Sky, colour: Colour): string {
@@ -82,10 +82,10 @@ export function observedNow(
   if (!metar || !isOldMetar(metar, now)) return observed;
   const age = formatAge(metar.obsTimeUtc, now);
   const { colour, reason, ownMinima } = observed;
-  if (colour === 'green') return { colour: 'none', reason: `observed ${age}`, ownMinima };
+  if (colour === 'green') return { ...greyJudgement(`observed ${age}`), ownMinima };
   const wasCompanyGreen = ownMinima?.companyLabel === COLOUR_LABELS.green;
   return {
-    colour,
+    ...observed,
     reason: `${reason}, ${age}`,
     ownMinima: wasCompanyGreen ? { ...ownMinima, companyLabel: COLOUR_LABELS.none } : ownMinima,
   };

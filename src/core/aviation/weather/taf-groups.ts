@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { readDayTime } from '@/core/aviation/message-time';
 import { minutesBetween, touches, type Instant, type TimeWindow } from '@/core/aviation/time';
 import {
@@ -7,9 +9,11 @@ import {
   type Sky,
   type Visibility,
 } from '@/core/aviation/weather/conditions';
+import { readHazards, type Hazard } from '@/core/aviation/weather/hazards';
 import { splitHeading } from '@/core/aviation/weather/heading';
 import { isKnownGroup } from '@/core/aviation/weather/known-groups';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
+import { readWinds, type Wind } from '@/core/aviation/weather/wind';
 
 export type TafGroup = {
   change: 'BASE' | 'FM' | 'BECMG' | 'TEMPO' | 'PROB';
@@ -21,6 +25,9 @@ export type TafGroup = {
   // Null when the group does not state it
   visibility: Visibility | null;
   sky: Sky | null;
+  hazards: Hazard[] | null;
+  // A military forecast may add a later wind to the first.
+  winds: Wind[];
   // Some of it is damaged. What could be read is still above.
   isUnreadable: boolean;
 };
@@ -45,7 +52,8 @@ const LATER_WIND =
 // Fog at the airfield itself, and not shallow, in patches or nearby
 const FOG = / (?:FZ)?FG\b/;
 
-export function readTaf({ raw, obsTimeUtc }: WeatherReport): Taf {
+// Each role and each delay asks for the same forecast again.
+export const readTaf = weakMapMemoize(({ raw, obsTimeUtc }: WeatherReport): Taf => {
   const afterHeading = splitHeading(raw)?.groups ?? raw;
   const heading = raw.slice(0, raw.length - afterHeading.length);
   const remarksAt = startOfRemarks(afterHeading);
@@ -62,7 +70,7 @@ export function readTaf({ raw, obsTimeUtc }: WeatherReport): Taf {
   });
   const groups = [base, ...changes.map((text) => readChange(text, obsTimeUtc, validity))];
   return { validity, groups, remarks: afterHeading.slice(remarksAt).trim() };
-}
+});
 
 // A change group behind a remark must not pass for part of it.
 function startOfRemarks(groups: string): number {
@@ -94,7 +102,10 @@ function changeNamed(keywords: string): TafGroup['change'] {
   return /TEMPO|INTER/.test(keywords) ? 'TEMPO' : 'PROB';
 }
 
-function withConditions(rest: string, group: Omit<TafGroup, 'visibility' | 'sky'>): TafGroup {
+function withConditions(
+  rest: string,
+  group: Omit<TafGroup, 'visibility' | 'sky' | 'hazards' | 'winds'>,
+): TafGroup {
   const conditions = ` ${rest.trim()}`.replace(LATER_WIND, '');
   // The whole miles of 1 1/2SM are a word of their own.
   const words = conditions
@@ -106,6 +117,8 @@ function withConditions(rest: string, group: Omit<TafGroup, 'visibility' | 'sky'
     // Fog with no figure can't leave a good visibility as it was.
     visibility: readVisibility(conditions) ?? (FOG.test(conditions) ? UNKNOWN_VISIBILITY : null),
     sky: readSky(conditions),
+    hazards: readHazards(conditions),
+    winds: readWinds(rest),
     isUnreadable: group.isUnreadable || !words.every(isKnownGroup) || statesTwoVisibilities(words),
   };
 }

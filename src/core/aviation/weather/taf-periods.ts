@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
-import type { TimeWindow } from '@/core/aviation/time';
-import type { TafGroup } from '@/core/aviation/weather/taf-groups';
+import { touches, type TimeWindow } from '@/core/aviation/time';
+import type { Taf, TafGroup } from '@/core/aviation/weather/taf-groups';
 
 // A stretch of time in which a group's weather may be met.
 export type TafPeriod = TimeWindow & {
@@ -11,9 +11,34 @@ export type TafPeriod = TimeWindow & {
   // The groups that state each element. A BECMG keeps what it does not name.
   visibilityFrom: TafGroup;
   skyFrom: TafGroup;
+  windsFrom: TafGroup;
+  hazardsFrom: TafGroup;
 };
 
-export function tafPeriods(groups: TafGroup[], validity: TimeWindow): TafPeriod[] {
+// When some weather is forecast. `change` is "TEMPO" or "PROB30", and null for prevailing weather.
+export type Spell = TimeWindow & { change: string | null };
+
+export function periodsIn({ groups, validity }: Taf, window: TimeWindow): TafPeriod[] {
+  return tafPeriods(groups, validity ?? window).filter(
+    ({ fromUtc, toUtc }) => fromUtc < toUtc && touches(window, fromUtc, toUtc),
+  );
+}
+
+// Prevailing weather may last all day, so only our part of it is named.
+export function spellOf({ group, isPrevailing, fromUtc, toUtc }: TafPeriod, window: TimeWindow): Spell {
+  if (!isPrevailing) return { change: group.name, fromUtc, toUtc };
+  return {
+    change: null,
+    fromUtc: fromUtc > window.fromUtc ? fromUtc : window.fromUtc,
+    toUtc: toUtc < window.toUtc ? toUtc : window.toUtc,
+  };
+}
+
+export function percentChanceOf(change: string | null | undefined): number {
+  return Number(/PROB ?(\d\d)/.exec(change ?? '')?.[1] ?? 100);
+}
+
+function tafPeriods(groups: TafGroup[], validity: TimeWindow): TafPeriod[] {
   // A group whose times can't be read may come at any time, and can't be relied on to come at all.
   const periods = groups.map((group): TafPeriod => ({
     ...(group.period ?? validity),
@@ -21,6 +46,8 @@ export function tafPeriods(groups: TafGroup[], validity: TimeWindow): TafPeriod[
     isPrevailing: group.change === 'BASE' || (group.period !== null && /FM|BECMG/.test(group.change)),
     visibilityFrom: group,
     skyFrom: group,
+    windsFrom: group,
+    hazardsFrom: group,
   }));
   // An amended TAF may keep a change that began before its own validity.
   const inOrder = sortBy(periods, [
@@ -49,5 +76,7 @@ function handOver(prevailing: TafPeriod[]): void {
     previous.toUtc = endOfLastChange && endOfLastChange > endOfChange ? endOfLastChange : endOfChange;
     if (!period.group.visibility) period.visibilityFrom = previous.visibilityFrom;
     if (!period.group.sky) period.skyFrom = previous.skyFrom;
+    if (period.group.winds.length === 0) period.windsFrom = previous.windsFrom;
+    if (!period.group.hazards) period.hazardsFrom = previous.hazardsFrom;
   });
 }

@@ -31,7 +31,7 @@ export function flightFacts({
 
 export function attentionSection({ attention, review: { times } }: BriefingPdfData): Markup {
   const rows = attention.map(({ level, title, detail }) => [
-    flag(level),
+    flag(level === 'note' ? 'info' : level),
     markup`<b>${title}</b> &ensp;<small>${detail}</small>`,
   ]);
   const basis = `Judged for takeoff ${formatDayAndTime(times.takeoffUtc)} and landing ${formatDayAndTime(times.landingUtc)}.`;

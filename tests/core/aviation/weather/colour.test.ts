@@ -38,7 +38,7 @@ describe('the deciding value', () => {
   test.each([
     ['1200 BKN030', 'amber', '1,200 m'],
     ['1200 OVC001', 'red', 'ceiling 100 ft'],
-    ['M1/4SM CLR', 'red', 'below 402 m'],
+    ['M1/4SM CLR', 'red', 'below 1/4 SM'],
     ['CAVOK', 'green', '10 km or more'],
     ['//// OVC003', 'amber', 'ceiling 300 ft'],
     ['//// OVC030', 'none', 'visibility not known'],
