@@ -19,8 +19,7 @@ import { runOpsAction } from './calls/run-ops-action';
 
 export function createFunctions(files: FileStore, now: Clock): Record<string, HttpsFunction> {
   // The defaults, 80 calls at once in 256 MiB, leave no room for 20 MB charts and 5 MB plans.
-  // Each function checks its own caller. Naming the invoker makes every deploy set it, and not only the first.
-  setGlobalOptions({ memory: '1GiB', concurrency: 20, invoker: 'public' });
+  setGlobalOptions({ memory: '1GiB', concurrency: 20 });
   const app = initializeApp();
   const backend: Backend = { db: getFirestore(app), auth: getAuth(app), files, now };
   return {

@@ -89,6 +89,16 @@ test('discarding a restored draft brings back the saved note', async () => {
   expect(await screen.findByText('ATIS K')).toBeOnTheScreen();
 });
 
+test('deleting a draft leaves the saved note', async () => {
+  const app = await openScratchPad(ATIS);
+  await press(/ATIS K/);
+  await type('Note', 'ATIS L');
+  await app.reopen();
+  await press(/^Delete/);
+  await see('ATIS K');
+  expect(await sentNotes(app)).toEqual([ATIS]);
+});
+
 test('a note that the phone can’t store stays in the form', async () => {
   const app = await openScratchPad();
   await write('Stand 14');

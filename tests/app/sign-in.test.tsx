@@ -1,8 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
+import { PART_NAMES } from '@/core/aviation/briefing/parts';
+
+import { planXml } from '../../dev/demo/plan-xml';
 import { launchApp, press, see, type } from '../support/app';
-import { asOps, resetGround } from '../support/ground';
-import { CAPTAIN, OPS } from '../support/people';
+import { appServer } from '../support/app-server';
+import { asOps, emulators, publishPlan, resetGround } from '../support/ground';
+import { memoryDevice } from '../support/memory-device';
+import { CAPTAIN, FIRST_OFFICER, OPS } from '../support/people';
 
 async function signIn({ email, password }: { email: string; password: string }) {
   await type('E-mail', email);
@@ -77,4 +83,38 @@ test('a disabled account is asked to sign in, and told why', async () => {
   await press('Sign in again to reach the ground');
 
   expect(await screen.findByText(/Your account was disabled or changed/)).toBeVisible();
+});
+
+test('a sign-in that is answered after the next pilot’s leaves that pilot signed in', async () => {
+  const { services, close } = appServer(emulators(), memoryDevice().services.openStore);
+  const plainFetch = globalThis.fetch;
+  let answerLate;
+  const held = new Promise((resolve) => (answerLate = resolve));
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    if (String(options.body).includes(CAPTAIN.email)) await held;
+    return plainFetch(url, options);
+  });
+  const late = services.accounts.signIn(CAPTAIN.email, CAPTAIN.password).catch(() => {});
+  await services.accounts.signIn(FIRST_OFFICER.email, FIRST_OFFICER.password);
+  answerLate();
+  await late;
+  fetchSpy.mockRestore();
+  expect(await services.accounts.confirm(FIRST_OFFICER.id).finally(close)).toMatchObject({
+    id: FIRST_OFFICER.id,
+  });
+});
+
+test('the failure of one pilot’s update is not shown to the next', async () => {
+  const flightId = await publishPlan(planXml());
+  const app = await launchApp();
+  let fail;
+  jest.spyOn(app.session.sync, 'updateData').mockReturnValue(new Promise((resolve) => (fail = resolve)));
+  await app.open(`/flights/${flightId}/briefing`);
+  await press('Update data');
+  await act(async () => app.runtime.signOut());
+  await signIn(FIRST_OFFICER);
+  await screen.findByRole('heading', { name: 'Flights' });
+  await act(async () => fail({ failedParts: PART_NAMES, failure: 'No answer came.' }));
+  await act(() => delay(100));
+  expect(screen.queryByText(/No answer came/)).toBeNull();
 });

@@ -67,6 +67,13 @@ describe("the crew's entries", () => {
     expect((await crewEntries(cursor)).entries).toEqual([added]);
   });
 
+  test('all come again when one that arrived during an earlier call was passed over', async () => {
+    await upload(entryBy(FIRST_OFFICER, flightId, UPLIFT));
+    await upload(entryBy(FIRST_OFFICER, flightId, UPLIFT));
+    const havingOnlyTheSecond = (await crewEntries()).cursor.replace('/2/', '/1/');
+    expect((await crewEntries(havingOnlyTheSecond)).entries).toHaveLength(2);
+  });
+
   test('are not given to a pilot who is not assigned', async () => {
     await upload(entryBy(CAPTAIN, flightId, UPLIFT));
     expect((await updates(null, OTHER_PILOT)).flights).toEqual([null]);

@@ -3,9 +3,9 @@ import { omit, range } from 'es-toolkit';
 import { packXml } from '@/core/api/crew-calls';
 
 import { planXml } from '../../dev/demo/plan-xml';
-import { asOps, publishPlan, resetGround } from '../support/ground';
+import { asOps, publishPlan, readReport, resetGround } from '../support/ground';
 import { callAs, storeDocument } from '../support/ground-direct';
-import { entryBy, importRequest, NOW, tripData } from '../support/ground-trip';
+import { entryBy, importRequest, NOW, storedFlight, tripData } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { fuel } from '../support/trip-entries';
 
@@ -60,4 +60,20 @@ test('a flight that can’t be read fails alone in ops’ reports', async () => 
     { flightId: 'damaged', failure: expect.any(String) },
     { flightNumber: 'CK101' },
   ]);
+});
+
+test('the report names the account that signed, whatever name its phone gives', async () => {
+  const [{ revisionId }] = (await storedFlight(FLIGHT)).revisions;
+  const signed = {
+    kind: 'signOff',
+    revisionId,
+    name: CAPTAIN.name,
+    crewRole: 'Captain',
+    recalcId: null,
+    staleParts: [],
+    missingParts: [],
+  };
+  const entry = entryBy({ ...FIRST_OFFICER, name: CAPTAIN.name }, FLIGHT, signed);
+  await storeDocument(`uploads/${entry.id}`, entry);
+  expect((await readReport(FLIGHT)).signOffs).toMatchObject([{ accountName: FIRST_OFFICER.name }]);
 });

@@ -65,6 +65,12 @@ describe('publishing a plan', () => {
     expect(await storedDocuments('flights')).toHaveLength(2);
   });
 
+  test('again with one more FIR makes no revision, so sign-offs stay', async () => {
+    const flightId = await publishPlan(planXml());
+    await publishPlan(planXml(), [], ['LECM']);
+    expect((await storedFlight(flightId)).revisions).toHaveLength(1);
+  });
+
   test('keeps the FIRs that ops added to an earlier revision', async () => {
     const flightId = await publishPlan(FIRST, [CAPTAIN], ['LECM']);
     await publishPlan(SECOND);

@@ -132,6 +132,14 @@ test('a flight shows no failed upload once its close has carried the entry', asy
   expect(app.status().upload).toBe('sent');
 });
 
+test('an unsent note does not make a received flight pending', async () => {
+  const app = await signedInApp();
+  app.close();
+  await app.sync.drain();
+  app.recordNote('Hotel bus at 14:00');
+  expect(app.status().upload).toBe('sent');
+});
+
 test('the close carries no note', async () => {
   const app = await signedInApp();
   const note = app.recordNote('Private');

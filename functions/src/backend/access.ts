@@ -1,12 +1,6 @@
 import compression from 'compression';
 import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
-import {
-  HttpsError,
-  type HttpsFunction,
-  type HttpsOptions,
-  onCall,
-  onRequest,
-} from 'firebase-functions/https';
+import { type CallableFunction, type CallableOptions, HttpsError, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { SESSION_ENDED } from '@/core/api/call-failure';
@@ -17,8 +11,8 @@ import type { Role } from '@/core/aviation/user';
 import { accountOf } from './accounts';
 import type { Backend } from './backend';
 
-export type Callable = HttpsFunction;
-type Options = HttpsOptions & { roles: Role[] };
+export type Callable = CallableFunction<unknown, unknown>;
+type Options = CallableOptions & { roles: Role[] };
 type Answer = (data: unknown, callerId: string) => unknown;
 
 // In seconds, as a token has its time of sign-in
@@ -72,7 +66,7 @@ export function unversionedCallableFor(
   { roles, ...options }: Options,
   answer: Answer,
 ): Callable {
-  const callable = onCall(async ({ auth, data }) => {
+  const callable = onCall(options, async ({ auth, data }) => {
     const callerId = await admitCaller(backend, auth?.token, roles);
     try {
       return await answer(data, callerId);
@@ -82,12 +76,11 @@ export function unversionedCallableFor(
       throw error instanceof HttpsError ? new HttpsError(error.code, error.message, details) : error;
     }
   });
-  // Cloud Functions compress nothing by themselves. Behind this it is still a callable to its clients.
+  // Cloud Functions compress nothing by themselves.
   const compress = compression();
-  return onRequest(
-    options,
-    (request, response) => void compress(request, response, () => callable(request, response)),
-  );
+  const compressing = (...[request, response]: Parameters<Callable>): void =>
+    void compress(request, response, () => callable(request, response));
+  return Object.assign(compressing, callable);
 }
 
 // For the app and the command line, which must speak this server's protocol

@@ -7,10 +7,9 @@ import type {
 } from 'firebase-admin/firestore';
 
 import { chartDocSchema, type ChartDoc } from '@/core/aviation/briefing/briefing-schema';
-import type { Flight } from '@/core/records/flight/flight-record';
 import { revisionsFor } from '@/core/records/flight/revisions';
 
-import { flightsIn, requireFlight } from '../flights/flight-store';
+import { readFlight, requireFlight } from '../flights/flight-store';
 
 // A newer flight folder replaces the last folder's charts, and leaves those added one by one.
 export type StoredChart = ChartDoc & { isFromFolder: boolean };
@@ -48,15 +47,11 @@ export async function storedCharts(
 // Format 1 did not record a chart's plan. It is the one that the flight had at the time.
 async function withRevisionIds(db: Firestore, flightId: string, charts: ChartDoc[]): Promise<ChartDoc[]> {
   if (charts.every(({ revisionId }) => revisionId)) return charts;
-  const revisions = revisionsFor(await readFlight(db, flightId), null);
+  const revisions = revisionsFor(requireFlight(await readFlight(db, flightId), flightId), null);
   return charts.map((chart) => {
     const atTheTime = revisions.findLast(({ issuedUtc }) => issuedUtc <= chart.publishedUtc) ?? revisions[0];
     return { revisionId: atTheTime?.revisionId, ...chart };
   });
-}
-
-export async function readFlight(db: Firestore, flightId: string): Promise<Flight> {
-  return requireFlight((await flightsIn(db).doc(flightId).get()).data(), flightId);
 }
 
 export async function chartsOf(db: Firestore, flightId: string): Promise<ChartDoc[]> {

@@ -22,23 +22,34 @@ function arrivalOf({ createTime, id }: QueryDocumentSnapshot): string {
 }
 
 // The uploads that came after the first `count`, the last of which was `arrival`. Entries are only ever added,
-// so one count tells whether there are any.
-async function arrivalsAfter(query: Query, count: number, arrival: string): Promise<QueryDocumentSnapshot[]> {
+// so one count tells whether there are any. Null when the count shows that an earlier one was passed over.
+async function arrivalsAfter(
+  query: Query,
+  count: number,
+  arrival: string,
+): Promise<QueryDocumentSnapshot[] | null> {
   const missing = (await query.count().get()).data().count - count;
-  if (missing <= 0) return [];
+  if (missing <= 0) return missing === 0 ? [] : null;
 
   const isNew = (upload: QueryDocumentSnapshot): boolean => arrivalOf(upload) > arrival;
   // They are the last that were made, unless a phone has sent some late.
   const latest = query.orderBy('sequence', 'desc').limit(missing);
-const { docs: lastMade } = await (missing > ENTRIES_PER_READ ? latest.select() : latest).get();
+  const { docs: lastMade } = await (missing > ENTRIES_PER_READ ? latest.select() : latest).get();
   const uploads = lastMade.every(isNew) ? lastMade : (await query.select().get()).docs.filter(isNew);
-  return sortBy(uploads, [arrivalOf]);
+  return uploads.length < missing ? null : sortBy(uploads, [arrivalOf]);
 }
 
 // Many arrivals are found by name alone, and read only as a page has room.
 async function contentsOf(db: Firestore, arrivals: QueryDocumentSnapshot[]): Promise<DocumentData[]> {
   const isWhole = arrivals.every((arrival) => arrival.get('id') !== undefined);
-  return dataOf(isWhole ? arrivals : await readEach(db, arrivals.map(({ ref }) => ref)));
+  return dataOf(
+    isWhole
+      ? arrivals
+      : await readEach(
+          db,
+          arrivals.map(({ ref }) => ref),
+        ),
+  );
 }
 
 type EntrySource = {
@@ -49,14 +60,13 @@ type EntrySource = {
   entryFor: (upload: DocumentData) => unknown;
 };
 
-async function pageOf(
-  db: Firestore,
-  { query, scope, entryFor }: EntrySource,
-  known: string | null,
-): Promise<EntryPage> {
+async function pageOf(db: Firestore, source: EntrySource, known: string | null): Promise<EntryPage> {
+  const { query, scope, entryFor } = source;
   const version = jsonDigest([PROTOCOL, scope]);
   const [, knownCount = '0', knownArrival = ''] = known?.startsWith(version) ? known.split('/') : [];
   const arrivals = await arrivalsAfter(query, Number(knownCount), knownArrival);
+
+  if (!arrivals) return pageOf(db, source, null);
 
   const entries: unknown[] = [];
   let characters = 0;

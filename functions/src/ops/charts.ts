@@ -10,14 +10,8 @@ import { currentRevision } from '@/core/records/flight/revisions';
 
 import type { Backend } from '../backend/backend';
 import { digestOf } from '../backend/digest';
-import {
-  chartPath,
-  chartReference,
-  readFlight,
-  storedCharts,
-  type StoredChart,
-} from '../briefing/chart-store';
-import { flightsIn, refuseIfClosed, requireFlight } from '../flights/flight-store';
+import { chartPath, chartReference, storedCharts, type StoredChart } from '../briefing/chart-store';
+import { flightsIn, readFlight, refuseIfClosed, requireFlight } from '../flights/flight-store';
 
 // The title is what names a chart, so a new file under the same title replaces the old one.
 function chartIdOf(title: string): string {
@@ -34,7 +28,7 @@ export async function saveChartFile(
   const file = { format: chartFormatOf(bytes), sizeBytes: bytes.length, version: digestOf(bytes) };
   const existing = (await chartReference(db, flightId, chartIdOf(title)).get()).data();
   if (existing?.version === file.version) return file;
-  refuseIfClosed(await readFlight(db, flightId));
+  refuseIfClosed(requireFlight(await readFlight(db, flightId), flightId));
   await files.save(chartPath({ flightId, ...file }), bytes);
   return file;
 }
@@ -51,7 +45,7 @@ export async function publishChart(
 ): Promise<OpsAnswers['publishChart']> {
   const { flightId, kind, title } = request;
   const file = await saveChartFile(backend, request);
-  const flight = await readFlight(backend.db, flightId);
+  const flight = requireFlight(await readFlight(backend.db, flightId), flightId);
   const { revisionId } = currentRevision(flight, null);
   const chart: ChartDoc = {
     id: chartIdOf(title),
