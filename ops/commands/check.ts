@@ -32,9 +32,9 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
     file,
     problems,
     skipped,
-    ...(plan && planAsJson(plan.document)),
     airfields,
     firs,
+    ...(plan && planAsJson({ ...plan.document, airfields, firs })),
     weather: weather.map((report) => ({
       ...report,
       colour: report.type === 'METAR' ? judgeConditions(report, [DEFAULT_MINIMA]).colour : 'none',
@@ -56,8 +56,8 @@ function contentAsJson(file: string, { plan, weather, charts, ...content }: File
 function describePlan({ header, plan, waypoints }: PlanDocument): string {
   return lines(
     `Plan ${describeFlightKey(header)} at ${formatTime(header.etdUtc)}, ${formatCount(waypoints.length, 'waypoint')}`,
-    `ZFW ${formatMass(plan.zfwKg)}, TOW ${formatMass(plan.towKg)}, LW ${formatMass(plan.lwKg)}`,
-    `Block ${formatMass(plan.blockFuelKg)}, trip ${formatMass(plan.tripFuelKg)}, reserve ${formatMass(plan.reserveFuelKg)}`,
+    `ZFW ${formatMass(plan.zfwKg, plan.massUnit)}, TOW ${formatMass(plan.towKg, plan.massUnit)}, LW ${formatMass(plan.lwKg, plan.massUnit)}`,
+    `Block ${formatMass(plan.blockFuelKg, plan.massUnit)}, trip ${formatMass(plan.tripFuelKg, plan.massUnit)}, reserve ${formatMass(plan.reserveFuelKg, plan.massUnit)}`,
     ...describeSumErrors(plan).map((error) => `Warning: ${error}`),
   );
 }

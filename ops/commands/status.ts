@@ -9,6 +9,7 @@ import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
 import { describeState } from '@/core/records/report/report-wording';
 
 import { labelled, lines, stacked, table, type Cell } from '../output/terminal';
+import { waypointAsJson } from '../report/json';
 import { forManyFlights, NO_FLIGHTS, readChosen, type FlightChoice } from './choose-flights';
 import { examples, runSignedIn } from './run';
 
@@ -22,7 +23,7 @@ function briefingCell({ briefing }: PilotProgress): string {
   ]).join(', ');
 }
 
-function latestTimes({ times, lastWaypoint: point }: FlightProgress): string {
+function latestTimes({ times, lastWaypoint: point, massUnit }: FlightProgress): string {
   const logged = TIME_FIELDS.map(
     (field) => times[field] && `${TIME_LABELS[field]} ${formatTime(times[field])}`,
   );
@@ -31,7 +32,7 @@ function latestTimes({ times, lastWaypoint: point }: FlightProgress): string {
     compact([
       point.ident,
       orBlank(point.ataUtc, formatTime),
-      point.fobKg !== null && formatMass(point.fobKg),
+      point.fobKg !== null && formatMass(point.fobKg, massUnit),
     ]);
   return lines(...logged, !times.landingUtc && position && position.join(' '));
 }
@@ -72,6 +73,11 @@ export function addStatusCommand(program: Command): void {
         program,
         (ops) => readChosen(ops, choice, (flightIds) => ops.call('readStatuses', { flightIds })),
         describeStatuses,
+        (statuses) =>
+          statuses.map(({ lastWaypoint, ...status }) => ({
+            ...status,
+            lastWaypoint: lastWaypoint && waypointAsJson(lastWaypoint),
+          })),
       );
     });
 }

@@ -1,7 +1,8 @@
 import { stringify } from 'csv-stringify/sync';
 
-import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
+import { describeShortfalls } from '@/core/aviation/fuel/fuel-wording';
 import { describeDelay } from '@/core/records/entries/entry-wording';
+import { reportInKg } from '@/core/records/report/flight-report';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { describeFlag, describeSignOff } from '@/core/records/report/report-wording';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
@@ -50,7 +51,7 @@ const FLIGHT_COLUMNS: Columns<FlightReport> = {
   remarks: ({ journey }) => journey.remarks,
   isDiverted: ({ journey }) => journey.isDiverted,
   receivedUtc: (report) => report.receivedUtc,
-  flags: (report) => report.flags.map(describeFlag).join(' | '),
+  flags: (report) => report.flags.map((flag) => describeFlag(flag, 'kg')).join(' | '),
 };
 
 const DELAY_COLUMNS: Columns<Delay> = {
@@ -71,7 +72,7 @@ const WAYPOINT_COLUMNS: Columns<ReportedWaypoint> = {
   fobKg: (point) => point.fobKg,
   differenceKg: (point) => point.differenceKg,
   expectedLandingKg: (point) => point.expectedLandingKg,
-  shortfall: ({ shortOf }) => shortOf && describeShortfall(shortOf),
+  shortfall: ({ shortfalls }) => describeShortfalls(shortfalls, 'kg'),
 };
 
 function sheetOf<Row>(columns: Columns<Row>, rowsIn: (report: FlightReport) => Row[]): Sheet {
@@ -98,9 +99,11 @@ function plainText(text: string): string {
 
 export function reportCsv(reports: FlightReport[], sheet: CsvSheet): string {
   const { headings, rowsOf } = CSV_SHEETS[sheet];
-  const rows = reports.flatMap((report) =>
-    rowsOf(report).map((cells) => [...FLIGHT_KEY.map((name) => report[name]), ...cells]),
-  );
+  const rows = reports
+    .map(reportInKg)
+    .flatMap((report) =>
+      rowsOf(report).map((cells) => [...FLIGHT_KEY.map((name) => report[name]), ...cells]),
+    );
   return stringify([[...FLIGHT_KEY, ...headings], ...rows], {
     // Without the byte order mark, Excel misreads names with accents.
     bom: true,

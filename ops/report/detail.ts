@@ -19,13 +19,13 @@ function figuresTable(report: FlightReport): string {
 }
 
 // Only the waypoints with an actual. CSV and JSON have them all.
-function navLogTable({ navLog }: FlightReport): string {
+function navLogTable({ navLog, massUnit }: FlightReport): string {
   const recorded = navLog.filter(({ ataUtc, fobKg }) => ataUtc !== null || fobKg !== null);
   return table(
     ['Waypoint', ...WAYPOINT_HEADINGS],
     recorded.map((point) => [
       point.status === 'unmatched' ? `${point.ident} (not in the plan)` : point.ident,
-      ...waypointCells(point),
+      ...waypointCells(point, massUnit),
     ]),
   );
 }
@@ -50,7 +50,7 @@ export function describeFlightInFull(report: FlightReport): string {
     journey.remarks && `${JOURNEY_LABELS.remarks}: ${journey.remarks}`,
     closed && `Closed: ${closed.pilotName} ${formatDayAndTime(closed.closedUtc)}`,
     receivedUtc && `Received: ${formatDayAndTime(receivedUtc)}`,
-    ...report.flags.map((flag) => `${flagLabel(flag)}: ${describeFlag(flag)}`),
+    ...report.flags.map((flag) => `${flagLabel(flag)}: ${describeFlag(flag, report.massUnit)}`),
   ]);
   return lines(
     oneLine(compact(heading).join(' · ')),

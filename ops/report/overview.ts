@@ -1,5 +1,5 @@
 import { formatCount, orBlank } from '@/core/aviation/figures';
-import { formatMass, formatMassDifference } from '@/core/aviation/mass';
+import { formatLoggedMass, formatMass, formatMassDifference } from '@/core/aviation/mass';
 import { describeFlightKey } from '@/core/aviation/plan/plan-wording';
 import { formatMinutes, formatTime } from '@/core/aviation/time-format';
 import type { FlightReport } from '@/core/records/report/report-types';
@@ -23,11 +23,14 @@ const COLUMNS: Record<string, (report: FlightReport) => Cell> = {
     stacked(orBlank(times.takeoffUtc.actual, formatTime), orBlank(times.landingUtc.actual, formatTime)),
   'Block\nAir': ({ blockMinutes, airMinutes }) =>
     stacked(orBlank(blockMinutes.actual, formatMinutes), orBlank(airMinutes.actual, formatMinutes)),
-  'Off-block fuel\nOn-block fuel': ({ fuel }) =>
-    stacked(orBlank(fuel.offBlockKg.actual, formatMass), orBlank(fuel.onBlockKg.actual, formatMass)),
-  'Used\nPlanned': ({ fuel }) =>
-    stacked(orBlank(fuel.usedKg.actual, formatMass), orBlank(fuel.usedKg.planned, formatMass)),
-  Uplift: ({ fuel }) => orBlank(fuel.upliftKg, formatMass),
+  'Off-block fuel\nOn-block fuel': ({ fuel, massUnit }) =>
+    stacked(
+      formatLoggedMass(fuel.offBlockKg.actual, massUnit),
+      formatLoggedMass(fuel.onBlockKg.actual, massUnit),
+    ),
+  'Used\nPlanned': ({ fuel, massUnit }) =>
+    stacked(formatLoggedMass(fuel.usedKg.actual, massUnit), formatLoggedMass(fuel.usedKg.planned, massUnit)),
+  Uplift: ({ fuel, massUnit }) => formatLoggedMass(fuel.upliftKg, massUnit),
   Delays: ({ delays }) => stacked(...delays.map(({ code, minutes }) => `${code}: ${minutes} min`)),
 };
 
@@ -35,7 +38,7 @@ export function describeFlights(reports: FlightReport[]): string {
   const rows = reports.map((report) => Object.values(COLUMNS).map((cellOf) => cellOf(report)));
   const flags = reports.flatMap((report) =>
     report.flags.map((flag) =>
-      oneLine(`${flagLabel(flag)}: ${describeFlightKey(report)}: ${describeFlag(flag)}`),
+      oneLine(`${flagLabel(flag)}: ${describeFlightKey(report)}: ${describeFlag(flag, report.massUnit)}`),
     ),
   );
   return lines(table(Object.keys(COLUMNS), rows), flags.join('\n'));
@@ -47,8 +50,8 @@ function punctualityCell({ flights, onTime, onTimePercent }: ReportTotals['depar
 
 function fuelCell({ flights, plannedKg, actualKg, differenceKg }: ReportTotals['fuelUsed']): Cell {
   if (flights === 0) return null;
-  const difference = formatMassDifference(differenceKg);
-  return `${formatMass(actualKg)} against ${formatMass(plannedKg)} planned (${difference}), ${formatCount(flights, 'flight')}`;
+  const difference = formatMassDifference(differenceKg, 'kg');
+  return `${formatMass(actualKg, 'kg')} against ${formatMass(plannedKg, 'kg')} planned (${difference}), ${formatCount(flights, 'flight')}`;
 }
 
 export function describeTotals(totals: ReportTotals): string {
@@ -67,7 +70,7 @@ export function describeTotals(totals: ReportTotals): string {
         ['Air time', orBlank(totals.airMinutes, formatMinutes)],
         ['Fuel used', fuelCell(totals.fuelUsed)],
         ['Trip fuel', fuelCell(totals.tripFuel)],
-        ['Uplift', orBlank(totals.upliftKg, formatMass)],
+        ['Uplift', formatLoggedMass(totals.upliftKg, 'kg')],
         ['Late with no delay code', formatMinutes(totals.unexplainedMinutes)],
       ],
     ),

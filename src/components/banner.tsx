@@ -15,7 +15,7 @@ const ICONS: Record<Tone, IconName> = {
   warning: 'alert-octagon',
 };
 
-type BannerProps = { message: string; tone?: Tone; icon?: IconName; onPress?: () => void };
+export type BannerProps = { message: string; tone?: Tone; icon?: IconName; onPress?: () => void };
 
 // Written to fit one line. It wraps when it must, because a warning is never cut short.
 export function Banner({ message, tone = 'action', icon, onPress }: BannerProps): ReactNode {

@@ -62,7 +62,8 @@ export async function makeJourneyLogPdf(
   report: FlightReport,
   { now, printToPdf }: Pick<Services, 'now' | 'printToPdf'>,
 ): Promise<SharedFile> {
-  const naming: Naming = { kind: 'Journey log', flightKey: report, madeUtc: now() };
+  const asFlown = { ...report, destIcao: report.journey.arrivalIcao ?? report.destIcao };
+  const naming: Naming = { kind: 'Journey log', flightKey: asFlown, madeUtc: now() };
   const merger = await loadPdfMerger();
   const printed = await printToPdf(journeyLogHtml(report, naming), 'portrait');
   return {

@@ -31,7 +31,7 @@ export function SettingsPage(): ReactNode {
   const { runOrToast } = useToasts();
   const pilot = usePilot();
   const { location } = useServices();
-  const [{ appearance }, changePreferences] = usePreferences();
+  const [{ appearance, isAlwaysKg }, changePreferences] = usePreferences();
   const consent = usePilotStores().sendsDiagnostics;
   const sendsDiagnostics = useStore(consent.state);
   const shareLog = useShareLog();
@@ -74,6 +74,12 @@ export function SettingsPage(): ReactNode {
           />
         </Card>
         <RowsCard>
+          <Toggle
+            label="Always kg"
+            detail="Shows and takes whole kg on every flight. Otherwise each flight uses its plan’s unit."
+            isOn={isAlwaysKg}
+            onChange={(isOn) => runOrToast(() => changePreferences({ isAlwaysKg: isOn }))}
+          />
           <Toggle
             label="Anonymous diagnostics"
             detail="Sends counts of failed uploads and a position rounded to about 60 NM. Never who you are or what you fly."

@@ -11,7 +11,7 @@ import { formatCount } from '@/core/aviation/figures';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import { describeEntry } from '@/core/records/entries/entry-wording';
 import { useIsOnline } from '@/store/hooks/use-app';
-import { useFlightStatus } from '@/store/hooks/use-flight-list';
+import { useFlightById } from '@/store/hooks/use-open-flight';
 import { useSyncJobs } from '@/store/hooks/use-pilot';
 import type { SyncJob } from '@/store/outbox-store';
 import { useSync } from '@/sync/use-sync';
@@ -79,14 +79,15 @@ function QueueSummary({ failed, pending }: { failed: SyncJob[]; pending: SyncJob
 }
 
 function JobRow({ job: { entry, entityId, status, attempts, failure } }: { job: SyncJob }): ReactNode {
-  const flightNumber = useFlightStatus(entityId)?.header.flightNumber;
+  const flight = useFlightById(entityId);
+  const flightNumber = flight?.header.flightNumber;
   const hasFailed = status === 'failed';
 
   return (
     <View accessible className="flex-row items-start gap-3 py-3">
       <View className="flex-1">
         <AppText variant="label" numberOfLines={2}>
-          {describeEntry(entry)}
+          {describeEntry(entry, flight?.revision.plan.massUnit ?? 'kg')}
         </AppText>
         <AppText variant="small" tone="quiet">
           {flightNumber && `${flightNumber} · `}Saved {formatDayAndTime(entry.madeUtc)}

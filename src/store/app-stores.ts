@@ -10,12 +10,14 @@ import type { Storage } from '@/store/storage';
 
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
+  isAlwaysKg: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export function createPreferencesStore(storage: Storage): SavedValue<Preferences> {
   return createSavedValue<Preferences>(storage, 'device', 'preferences', preferencesSchema, {
     appearance: 'system',
+    isAlwaysKg: false,
   });
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { useToasts } from '@/components/toasts';
+import type { MassUnit } from '@/core/aviation/mass';
 import {
   entryBodySchema,
   type Entry,
@@ -17,15 +18,16 @@ import {
 import { entryWords } from '@/core/records/entries/entry-wording';
 import { disagreementsIn, type Disagreement } from '@/core/records/report/disagreements';
 import { delayBodies, delaysOf, possibleDoubles, type Delay } from '@/core/records/trip/delays';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { useOpenTrip } from '@/trip/use-open-trip';
 
 type Option = { entry: Entry; isInUse: boolean; bodies: EntryBody[] };
 type Difference = { title: string; options: Option[]; keepAll?: EntryBody[] };
 
 // Choosing records the value again, which replaces all that the pilot now sees.
-function fieldDifference(entries: Disagreement): Difference {
+function fieldDifference(entries: Disagreement, unit: MassUnit): Difference {
   return {
-    title: `${entryWords(entries[0]).subject} differs`,
+    title: `${entryWords(entries[0], unit).subject} differs`,
     options: entries.map((entry, position) => ({
       entry,
       isInUse: position === 0,
@@ -47,6 +49,7 @@ function doubleDelay(pair: EntryOf<'delay'>[], shown: Delay[]): Difference {
 function DifferenceCard({ title, options, keepAll }: Difference): ReactNode {
   const { record, isReadOnly } = useOpenTrip();
   const { runOrToast } = useToasts();
+  const unit = useMassUnit();
   const choose = (bodies: EntryBody[]): void => void runOrToast(() => record(...bodies));
 
   return (
@@ -55,7 +58,7 @@ function DifferenceCard({ title, options, keepAll }: Difference): ReactNode {
       {options.map(({ entry, isInUse, bodies }) => (
         <View key={entry.id} className="flex-row items-center gap-3">
           <View className="flex-1">
-            <AppText variant="strong">{upperFirst(entryWords(entry).text ?? '')}</AppText>
+            <AppText variant="strong">{upperFirst(entryWords(entry, unit).text ?? '')}</AppText>
             <AppText variant="caption" tone="quiet">
               {isInUse ? `${entry.ownerName} · in the log now` : entry.ownerName}
             </AppText>
@@ -64,7 +67,7 @@ function DifferenceCard({ title, options, keepAll }: Difference): ReactNode {
             <Button
               variant="soft"
               label="Use this"
-              spokenLabel={`Use ${entryWords(entry).text}`}
+              spokenLabel={`Use ${entryWords(entry, unit).text}`}
               onPress={() => choose(bodies)}
             />
           )}
@@ -77,9 +80,10 @@ function DifferenceCard({ title, options, keepAll }: Difference): ReactNode {
 
 // Where the pilots recorded different things unaware of each other. Without `kinds`, all of them.
 export function DifferenceCards({ kinds }: { kinds?: EntryKind[] }): ReactNode {
+  const unit = useMassUnit();
   const entries = useOpenTrip().entries.filter(({ kind }) => !kinds || kinds.includes(kind));
   const differences = [
-    ...disagreementsIn(entries).map(fieldDifference),
+    ...disagreementsIn(entries).map((disagreement) => fieldDifference(disagreement, unit)),
     ...possibleDoubles(entries).map((pair) => doubleDelay(pair, delaysOf(entries))),
   ];
   return differences.map((one) => (

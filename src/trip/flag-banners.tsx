@@ -5,13 +5,19 @@ import type { Entry } from '@/core/records/entries/entry-schema';
 import type { ReportFlag } from '@/core/records/report/report-types';
 import { describeFlag } from '@/core/records/report/report-wording';
 import { useFlightReport } from '@/store/hooks/use-flight-report';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 
 // Figures that were each accepted, but do not agree with one another
 export const CONTRADICTIONS: ReportFlag['kind'][] = ['timeOrder', 'unlikelyTime', 'typedFuelUsed'];
 
 export function FlagBanners({ flags }: { flags: ReportFlag[] }): ReactNode {
+  const unit = useMassUnit();
   return flags.map((flag, position) => (
-    <Banner key={position} tone={flag.level === 'info' ? 'quiet' : flag.level} message={describeFlag(flag)} />
+    <Banner
+      key={position}
+      tone={flag.level === 'info' ? 'quiet' : flag.level}
+      message={describeFlag(flag, unit)}
+    />
   ));
 }
 

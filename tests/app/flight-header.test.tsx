@@ -134,3 +134,15 @@ test('a link to a flight that the phone lacks says so', async () => {
 
   expect(screen.getByText('This flight is not on this phone')).toBeVisible();
 });
+
+test('banners share one line, and the rest open from it', async () => {
+  await asOps('setCancelled', { flightId, isCancelled: true });
+  const app = await openFlight();
+  await updateData();
+  await app.setTime('2027-01-15T09:01:00.000Z');
+  expect(screen.queryByText(/^Old data/)).toBeNull();
+
+  await press('1 more message');
+
+  expect(screen.getByText('Old data: fetched 1 h 01 ago')).toBeOnTheScreen();
+});

@@ -212,3 +212,14 @@ test('a journey log has the fuel that was typed', async () => {
 
   expect(sections.Fuel).toContain('Fuel at off-block 12,000 kg 11,900 kg −100 kg');
 });
+
+test('a diverted flight’s journey log is named by where it landed', async () => {
+  const { app, stamp, firstOfficerSends } = await openTrip('log');
+  await firstOfficerSends({ kind: 'arrival', value: 'LEZL' });
+  await stamp('on-block', at('13:50'));
+  await closeFlight();
+
+  await share(app, 'Share journey log');
+
+  expect(app.shared[0].name).toContain('EGPH-LEZL');
+});

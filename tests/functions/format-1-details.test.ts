@@ -11,7 +11,7 @@ const [{ revisionId }] = stored.documents[`flights/${flightId}`].revisions;
 
 test('a plan stored in format 1 opens without the details until it is read again', () => {
   const { plan, waypoints } = storedPlanSchema.parse(stored.documents[`plans/${flightId}_${revisionId}`]);
-  expect([plan.massUnit, plan.criticalPoints, waypoints[1].trackMagneticDeg]).toEqual([null, [], null]);
+  expect([plan.massUnit, plan.criticalPoints, waypoints[1].trackMagneticDeg]).toEqual(['kg', [], null]);
 });
 
 test('a plan stored in format 1 gains these fields with its sign-off intact', async () => {

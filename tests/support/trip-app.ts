@@ -9,12 +9,15 @@ import { publishPlan, readReport, resetGround, storeDocument } from './ground';
 import { CAPTAIN, FIRST_OFFICER } from './people';
 import { at, byFirstOfficer, recorded } from './trip-entries';
 
-type TripOptions = { plan?: Partial<PlanSpec>; now?: string };
+type TripOptions = { plan?: Partial<PlanSpec>; xml?: string; now?: string };
 
 // The captain's phone, on one of Trip's five choices in a flight that ops have published for both pilots
-export async function openTrip(choice: string, { plan, now = at('08:00') }: TripOptions = {}) {
+export async function openTrip(
+  choice: string,
+  { plan, xml = planXml(plan), now = at('08:00') }: TripOptions = {},
+) {
   await resetGround(at('08:00'));
-  const flightId = await publishPlan(planXml(plan), [CAPTAIN, FIRST_OFFICER]);
+  const flightId = await publishPlan(xml, [CAPTAIN, FIRST_OFFICER]);
   const app = await launchApp({ now });
   await app.open(`/flights/${flightId}/trip/${choice}`);
 

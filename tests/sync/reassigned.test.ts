@@ -28,7 +28,7 @@ describe('a pilot who was taken off, and flies on unaware,', () => {
 
   test('has each entry listed in the report', async () => {
     const { ground } = await closedByFormerCaptain();
-    expect(ground.report(FLIGHT_ID).flags.map(describeFlag)).toEqual([
+    expect(ground.report(FLIGHT_ID).flags.map((flag) => describeFlag(flag, 'kg'))).toEqual([
       'Not counted: On-block: 15 Jan 13:20Z (Freya Lindqvist, who had been taken off the flight)',
       'Not counted: Flight closed (Freya Lindqvist, who had been taken off the flight)',
     ]);

@@ -7,7 +7,7 @@ import { FLIGHT_ID, signedInApp, twoPilots } from '../support/test-app';
 
 const ON_BLOCK = at('13:20');
 
-const flagsOn = (ground) => ground.report(FLIGHT_ID).flags.map(describeFlag);
+const flagsOn = (ground) => ground.report(FLIGHT_ID).flags.map((flag) => describeFlag(flag, 'kg'));
 
 function saveDelay(app, delayId, value) {
   const full = value && { code: '93', minutes: 25, remark: '', ...value };

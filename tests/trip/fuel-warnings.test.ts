@@ -8,7 +8,7 @@ const plan = ofp(1);
 function warningAt(label, kg, ...earlier) {
   const points = tripPoints(plan, recorded(...earlier));
   const { key } = points.find((point) => point.label === label);
-  return fuelOnBoardWarning(points, key, kg, plan.plan.tankCapacityKg);
+  return fuelOnBoardWarning(points, key, kg, plan.plan);
 }
 
 test('lets a figure near the plan pass', () => {
@@ -46,7 +46,7 @@ test('asks about a dropped digit at on-block, for which the plan has no figure',
 });
 
 test('asks about an uplift that is more than the fuel on board', () => {
-  expect(upliftWarning(12500, 12000)).toBe(
+  expect(upliftWarning(12500, 12000, 'kg')).toBe(
     '12,500 kg is more than the 12,000 kg at off-block. Is it in litres?',
   );
 });

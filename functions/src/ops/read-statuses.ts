@@ -71,7 +71,7 @@ export async function readStatuses(
     const uncounted = report.listedEntries.filter(({ reason }) => reason === 'afterRemoval');
     return {
       ...pick(report, ['flightId', 'flightNumber', 'date', 'depIcao', 'destIcao', 'etdUtc']),
-      ...pick(report, ['ofpNumber', 'state', 'isCancelled']),
+      ...pick(report, ['ofpNumber', 'state', 'isCancelled', 'massUnit']),
       crew: flight.crewIds.map((id) => ({
         id,
         email: accounts.get(id)?.email ?? '',

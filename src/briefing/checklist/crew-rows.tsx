@@ -7,12 +7,13 @@ import { usePageOpener } from '@/briefing/use-page-opener';
 import { ListRow } from '@/components/list-row';
 import { formatMass } from '@/core/aviation/mass';
 import { formatTime } from '@/core/aviation/time-format';
-import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useMassUnit, useOpenFlight } from '@/store/hooks/use-open-flight';
 import { usePilot } from '@/store/hooks/use-pilot';
 
 export function RecalculateRow(): ReactNode {
   const { openPage } = usePageOpener();
   const { figures, warnings, cautions, saved } = useCurrentLoad();
+  const unit = useMassUnit();
   const quietOrCaution = cautions.length > 0 ? 'caution' : 'quiet';
   const link = saved[0] ? `saved ${formatTime(saved[0].madeUtc)}` : 'as planned';
 
@@ -20,7 +21,9 @@ export function RecalculateRow(): ReactNode {
     <ListRow
       icon="bar-chart-2"
       title="Recalculate"
-      detail={[...warnings, ...cautions].join('\n') || `Margin ${formatMass(figures.marginKg)} · ${link}`}
+      detail={
+        [...warnings, ...cautions].join('\n') || `Margin ${formatMass(figures.marginKg, unit)} · ${link}`
+      }
       detailTone={warnings.length > 0 ? 'warning' : quietOrCaution}
       onPress={() => openPage('recalculate')}
     />

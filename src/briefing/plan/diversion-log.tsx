@@ -6,11 +6,9 @@ import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import type { RoutePoint } from '@/core/aviation/plan/detail-schemas';
-import { LOG_COLUMNS, type LogColumn } from '@/core/documents/briefing/log-columns';
+import { fuelColumn, LOG_COLUMNS, type LogColumn } from '@/core/documents/briefing/log-columns';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 
-const COLUMNS: LogColumn<RoutePoint>[] = Object.values(LOG_COLUMNS);
-// On a phone, each point folds into two lines.
-const PAIRS = chunk(COLUMNS, 2);
 const MAX_SCALE = 1.2;
 
 export function DiversionLog({ points }: { points: RoutePoint[] }): ReactNode {
@@ -35,9 +33,10 @@ export function DiversionLog({ points }: { points: RoutePoint[] }): ReactNode {
   );
 }
 
-// With no point, it is the row of titles.
+// Each point folds into two lines. With no point, it is the row of titles.
 function LogRow({ point }: { point: RoutePoint | null }): ReactNode {
-  const spoken = point && COLUMNS.map(({ title, textOf }) => `${title} ${textOf(point)}`).join(', ');
+  const columns: LogColumn<RoutePoint>[] = [...Object.values(LOG_COLUMNS), fuelColumn(useMassUnit())];
+  const spoken = point && columns.map(({ title, textOf }) => `${title} ${textOf(point)}`).join(', ');
   return (
     <View
       accessible
@@ -45,7 +44,7 @@ function LogRow({ point }: { point: RoutePoint | null }): ReactNode {
       aria-label={spoken ?? undefined}
       className={`flex-row py-1 ${point ? 'border-t border-rule' : ''}`}
     >
-      {PAIRS.map((pair, column) => (
+      {chunk(columns, 2).map((pair, column) => (
         <View key={column} className={column > 0 ? 'w-[23%] items-end' : 'flex-1'}>
           {pair.map(({ title, textOf }, line) => (
             <AppText

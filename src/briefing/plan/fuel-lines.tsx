@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { ifGiven } from '@/core/aviation/figures';
 import type { FuelLine } from '@/core/aviation/fuel/breakdown-wording';
 import { formatMass } from '@/core/aviation/mass';
 import { formatMinutes } from '@/core/aviation/time-format';
-import { ifGiven } from '@/core/documents/briefing/plan-parts';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 
 // A part is set in and smaller, so nobody adds it to the column a second time.
 const ROW_CLASSES: Record<FuelLine['kind'], string> = {
@@ -20,8 +21,9 @@ export function FuelLines({ lines }: { lines: FuelLine[] }): ReactNode {
 }
 
 function FuelRow({ line: { label, detail, minutes, kg, kind } }: { line: FuelLine }): ReactNode {
+  const unit = useMassUnit();
   const time = ifGiven(minutes, formatMinutes);
-  const spoken = [detail ? `${label} · ${detail}` : label, time, formatMass(kg)];
+  const spoken = [detail ? `${label} · ${detail}` : label, time, formatMass(kg, unit)];
   return (
     <View accessible aria-label={spoken.filter(Boolean).join(', ')} className={ROW_CLASSES[kind]}>
       <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
@@ -36,7 +38,7 @@ function FuelRow({ line: { label, detail, minutes, kg, kind } }: { line: FuelLin
           tone={kind === 'part' ? 'quiet' : 'plain'}
           className="min-w-[36%] text-right"
         >
-          {formatMass(kg)}
+          {formatMass(kg, unit)}
         </AppText>
       </View>
       {detail ? (

@@ -7,8 +7,9 @@ import { RowsCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { checkLimits, type LimitCheck, type LimitName } from '@/core/aviation/fuel/limits';
 import type { LoadFigures } from '@/core/aviation/fuel/recalculate';
-import { formatMass } from '@/core/aviation/mass';
+import { formatMass, type MassUnit } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 
 // The three results come before the two figures that were typed.
 const ORDER: LimitName[] = ['tow', 'lw', 'margin', 'zfw', 'tanks'];
@@ -27,18 +28,20 @@ export function LimitBars({ figures, plan }: { figures: LoadFigures; plan: Fligh
   );
 }
 
-function captionOf({ name, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): string {
+function captionOf({ name, valueKg, limitLabel, limitKg, spareKg }: LimitCheck, unit: MassUnit): string {
   if (spareKg === null) return `Not checked against ${limitLabel}`;
-  if (name === 'margin') return `${formatMass(valueKg)} at takeoff · ${formatMass(limitKg)} needed`;
-  if (spareKg === 0) return `At ${limitLabel} of ${formatMass(limitKg)}`;
-  return `${formatMass(Math.abs(spareKg))} ${spareKg < 0 ? 'above' : 'below'} ${limitLabel} of ${formatMass(limitKg)}`;
+  if (name === 'margin')
+    return `${formatMass(valueKg, unit)} at takeoff · ${formatMass(limitKg, unit)} needed`;
+  if (spareKg === 0) return `At ${limitLabel} of ${formatMass(limitKg, unit)}`;
+  return `${formatMass(Math.abs(spareKg), unit)} ${spareKg < 0 ? 'above' : 'below'} ${limitLabel} of ${formatMass(limitKg, unit)}`;
 }
 
 function LimitRow({ check }: { check: LimitCheck }): ReactNode {
+  const unit = useMassUnit();
   const isMargin = check.name === 'margin';
   const label = isMargin ? 'Fuel margin' : check.label;
-  const figure = formatMass(isMargin ? check.spareKg : check.valueKg);
-  const caption = captionOf(check);
+  const figure = formatMass(isMargin ? check.spareKg : check.valueKg, unit);
+  const caption = captionOf(check, unit);
 
   return (
     <View accessible aria-label={`${label}, ${figure}, ${caption}`} className="gap-1 py-3">

@@ -13,33 +13,36 @@ import { SectionLabel } from '@/components/section-label';
 import { TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
 import { formatMass } from '@/core/aviation/mass';
 import { planName } from '@/core/aviation/plan/plan-wording';
+import type { FlightStatus } from '@/store/flight-status';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function RecalculatePage(): ReactNode {
-  const { revision, state } = useOpenFlight();
-  const isReadOnly = useOwnSignOff() !== null || state === 'closed';
-  const subtitle = `${planName(revision.plan)} · trip fuel ${formatMass(revision.plan.tripFuelKg)}`;
+  const { revision, isReadOnly } = useOpenFlight();
+  const hasSigned = useOwnSignOff() !== null;
+  const subtitle = `${planName(revision.plan)} · trip fuel ${formatMass(revision.plan.tripFuelKg, revision.plan.massUnit)}`;
 
   return (
     <PageFrame isBare title="Recalculate" subtitle={subtitle}>
-      {isReadOnly ? <ReadOnlyLoad /> : <RecalculationForm />}
+      {isReadOnly || hasSigned ? <ReadOnlyLoad /> : <RecalculationForm />}
     </PageFrame>
   );
 }
 
+function whyReadOnly({ state, isReassigned }: FlightStatus): string {
+  if (state === 'closed') return 'Read-only: this flight is closed.';
+  if (isReassigned) return 'Read-only: you are no longer on this flight’s crew.';
+  return 'Read-only since you signed off. For a late change, use Trip › Summary.';
+}
+
 function ReadOnlyLoad(): ReactNode {
-  const { revision, state } = useOpenFlight();
+  const openFlight = useOpenFlight();
   const { figures, saved } = useCurrentLoad();
-  const why =
-    state === 'closed'
-      ? 'Read-only: this flight is closed.'
-      : 'Read-only since you signed off. For a late change, use Trip › Summary.';
 
   return (
     <ScrollBody>
-      <Banner tone="quiet" icon="lock" message={why} />
+      <Banner tone="quiet" icon="lock" message={whyReadOnly(openFlight)} />
       <SectionLabel>{saved.length > 0 ? 'Latest recalculation' : 'As planned'}</SectionLabel>
-      <LoadResult figures={figures} plan={revision.plan} />
+      <LoadResult figures={figures} plan={openFlight.revision.plan} />
       {saved.length > 0 && <Footnote>{TRIP_FUEL_CAVEAT}</Footnote>}
       <SavedRecalculations />
     </ScrollBody>

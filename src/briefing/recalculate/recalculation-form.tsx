@@ -20,18 +20,21 @@ import {
   type LoadFigures,
   type TypedLoad,
 } from '@/core/aviation/fuel/recalculate';
-import { MASS_UNIT, massAsTyped } from '@/core/aviation/mass';
+import { massAsTyped, type MassUnit } from '@/core/aviation/mass';
 import { recalcBody } from '@/core/records/flight/recalculations';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useSync } from '@/sync/use-sync';
 import { useErrorMessage } from '@/utils/error-message';
 import { haptic } from '@/utils/haptics';
 
-function asTyped({ zfwKg, blockFuelKg, taxiFuelKg }: Pick<LoadFigures, keyof Load>): TypedLoad {
+function asTyped(
+  { zfwKg, blockFuelKg, taxiFuelKg }: Pick<LoadFigures, keyof Load>,
+  unit: MassUnit,
+): TypedLoad {
   return {
-    zfwKg: massAsTyped(zfwKg),
-    blockFuelKg: massAsTyped(blockFuelKg),
-    taxiFuelKg: massAsTyped(taxiFuelKg),
+    zfwKg: massAsTyped(zfwKg, unit),
+    blockFuelKg: massAsTyped(blockFuelKg, unit),
+    taxiFuelKg: massAsTyped(taxiFuelKg, unit),
   };
 }
 
@@ -51,11 +54,13 @@ function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewP
   const { record } = useSync();
   const errorMessage = useErrorMessage();
   const [failure, setFailure] = useState<string | null>(null);
-  const form = useForm({ resolver: zodResolver(loadFormSchema), defaultValues: asTyped(figures) });
+  const unit = revision.plan.massUnit;
+  const schema = loadFormSchema(unit);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: asTyped(figures, unit) });
   const typed = useWatch({ control: form.control });
-  const load = loadFormSchema.safeParse(typed).data;
+  const load = schema.safeParse(typed).data;
 
-  const isChanged = !isEqual(load ? asTyped(load) : typed, asTyped(figures));
+  const isChanged = !isEqual(load ? asTyped(load, unit) : typed, asTyped(figures, unit));
   const isSaved = !isChanged && saved.length > 0;
   const { leave, discardQuestion } = useDiscardGuard(isChanged);
 
@@ -74,7 +79,7 @@ function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewP
   // Every field is checked on each change, because a new block fuel can make or mend the taxi fuel's error.
   const kgInput = {
     control: form.control,
-    unit: MASS_UNIT,
+    unit: unit,
     isFigure: true,
     selectTextOnFocus: true,
     onChangeText: () => void form.trigger(),

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { loadCautions, useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { AppText } from '@/components/app-text';
@@ -54,13 +53,13 @@ function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
           <View
             key={figure}
             accessible
-            aria-label={`${label}, ${formatMass(recalc[figure])}`}
+            aria-label={`${label}, ${formatMass(recalc[figure], plan.massUnit)}`}
             className="w-1/3"
           >
             <AppText variant="caption" tone="quiet">
               {label}
             </AppText>
-            <AppText variant="mono">{formatMass(recalc[figure])}</AppText>
+            <AppText variant="mono">{formatMass(recalc[figure], plan.massUnit)}</AppText>
           </View>
         ))}
       </View>

@@ -29,6 +29,6 @@ export function useCurrentLoad(): CurrentLoad {
 
 // A mistyped weight can be inside every limit, so its caution stays with it once it is saved.
 export function loadCautions({ zfwKg }: LoadFigures, plan: FlightPlan): string[] {
-  const caution = describeFarFromPlan(farFromPlan(zfwKg, plan.zfwKg));
+  const caution = describeFarFromPlan(farFromPlan(zfwKg, plan.zfwKg, plan.massUnit));
   return caution ? [`Zero fuel weight: ${caution}`] : [];
 }

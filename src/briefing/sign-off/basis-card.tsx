@@ -8,7 +8,7 @@ import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
 import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass } from '@/core/aviation/mass';
-import { planHeadline } from '@/core/aviation/plan/plan-wording';
+import { defectName, planHeadline } from '@/core/aviation/plan/plan-wording';
 import { formatTime } from '@/core/aviation/time-format';
 import type { SignedBasis } from '@/core/records/flight/sign-off';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
@@ -39,11 +39,22 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
         title="Flight plan"
         detail={keepUnitsOnLine(planHeadline(plan))}
       />
+      {plan.defects.map((defect, position) => (
+        <ListRow
+          key={position}
+          icon="tool"
+          iconTone="caution"
+          title={defectName(defect)}
+          detail={defect.title ?? undefined}
+        />
+      ))}
       <ListRow
         icon="bar-chart-2"
         iconTone="quiet"
         title={recalc ? `Recalculation of ${formatTime(recalc.madeUtc)}` : 'Load as planned'}
-        detail={keepUnitsOnLine(`TOW ${formatMass(figures.towKg)} · margin ${formatMass(figures.marginKg)}`)}
+        detail={keepUnitsOnLine(
+          `TOW ${formatMass(figures.towKg, plan.massUnit)} · margin ${formatMass(figures.marginKg, plan.massUnit)}`,
+        )}
       >
         {limitWarnings(figures, plan).map((warning) => (
           <AppText key={warning} variant="label" tone="warning">

@@ -1,6 +1,7 @@
 import type { FeedAnswers } from '@/core/api/ops-feed-calls';
 import type { OpsNotice } from '@/core/aviation/briefing/briefing-schema';
 import type { PartName } from '@/core/aviation/briefing/parts';
+import type { MassUnit } from '@/core/aviation/mass';
 import type { Instant } from '@/core/aviation/time';
 import type { Role, User } from '@/core/aviation/user';
 import type { Minima } from '@/core/aviation/weather/minima';
@@ -51,6 +52,7 @@ export type FlightProgress = Pick<FlightReport, 'flightId' | 'etdUtc' | 'state' 
     crew: PilotProgress[];
     times: Record<TimeFieldName, Instant | null>;
     lastWaypoint: ReportedWaypoint | null;
+    massUnit: MassUnit;
     // Pilots who recorded on the flight after they were taken off it, and so may really have flown it
     uncountedPilots: string[];
   };

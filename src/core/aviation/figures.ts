@@ -38,3 +38,7 @@ export function orBlank<Value>(value: Value | null, format: (value: Value) => st
 export function formatCount(count: number, one: string, many: string = `${one}s`): string {
   return `${formatFigure(count)} ${count === 1 ? one : many}`;
 }
+
+export function ifGiven<Value>(value: Value | null, format: (value: Value) => string): string | null {
+  return value === null ? null : format(value);
+}

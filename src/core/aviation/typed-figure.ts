@@ -30,3 +30,11 @@ export function typedFigureSchema(unit: string, max: number): TypedFigureSchema 
       return z.NEVER;
     });
 }
+
+// A blank field is null, never 0.
+export function blankOr<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}

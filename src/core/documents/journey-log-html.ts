@@ -78,8 +78,8 @@ function crewSection({ signOffs, closed, receivedUtc }: FlightReport): Markup {
   );
 }
 
-function flagsSection({ flags }: FlightReport): Content {
-  const rows = flags.map((raised) => [flag(raised.level), describeFlag(raised)]);
+function flagsSection({ flags, massUnit }: FlightReport): Content {
+  const rows = flags.map((raised) => [flag(raised.level), describeFlag(raised, massUnit)]);
   return rows.length > 0 && section('To check', table([{ kind: 'narrow' }, { kind: 'text' }], rows));
 }
 
@@ -93,15 +93,17 @@ function figuresSection(title: string, rows: ReportRow[]): Markup {
   return section(title, table(figureColumns('', 'Planned', 'Actual', 'Difference'), cells));
 }
 
-function navLogSection({ navLog }: FlightReport): Markup {
+function navLogSection({ navLog, massUnit }: FlightReport): Markup {
   const rows = navLog.map((waypoint) => [
     [
       markup`<b>${waypoint.ident}</b>`,
       waypoint.status === 'unmatched' && markup` <small>no longer in the plan</small>`,
-      waypoint.shortOf &&
-        markup`<br />${flag(waypoint.shortOf.level, 'Fuel')} <small>${describeShortfall(waypoint.shortOf)}</small>`,
+      waypoint.shortfalls.map(
+        (limit) =>
+          markup`<br />${flag(limit.level, 'Fuel')} <small>${describeShortfall(limit, massUnit)}</small>`,
+      ),
     ],
-    ...waypointCells(waypoint),
+    ...waypointCells(waypoint, massUnit),
   ]);
   return section('NavLog', table(figureColumns('Waypoint', ...WAYPOINT_HEADINGS), rows));
 }

@@ -1,6 +1,6 @@
 import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
-import { formatMass } from '@/core/aviation/mass';
+import { formatMass, massOver } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 import type { Entry, EntryOf } from '@/core/records/entries/entry-schema';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
@@ -17,10 +17,10 @@ export function loadChange({ signOff, plan, entries }: Signed): Change | null {
   if (!latest) return null;
   const signed = recalcs.find(({ id }) => id === signOff.recalcId) ?? plannedFigures(plan);
   const fromTo = (figure: keyof LoadFigures): string =>
-    `${formatMass(signed[figure])} to ${formatMass(latest[figure])}`;
+    `${formatMass(signed[figure], plan.massUnit)} to ${formatMass(latest[figure], plan.massUnit)}`;
 
   const changed = (['zfwKg', 'blockFuelKg', 'taxiFuelKg'] as const).filter(
-    (figure) => latest[figure] !== signed[figure],
+    (figure) => massOver(latest[figure], signed[figure] ?? NaN) !== 0,
   );
   if (changed.length === 0) return null;
   return {

@@ -2,50 +2,51 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Pill } from '@/components/pill';
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
 import { Pinned } from '@/components/pinned';
-import { TitleBar } from '@/components/title-bar';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { UpdateDataButton } from '@/flights/detail/update-data-button';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
 import { describeRoute } from '@/flights/wording';
 import { useNow } from '@/store/hooks/use-app';
-import { useIsReadyOffline } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { goBack } from '@/utils/go-back';
 
 export function DetailHeader(): ReactNode {
   const openFlight = useOpenFlight();
-  const { header, state, upload } = openFlight;
-  const isClosed = state === 'closed';
-
+  const { header, state } = openFlight;
   return (
-    <Pinned>
-      <TitleBar
-        title={header.flightNumber}
-        subtitle={describeRoute(header)}
-        trailing={isClosed ? <Receipt /> : <UpdateDataButton />}
-      />
-      <View className="flex-row items-center gap-2 px-gutter pb-1">
-        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+    <Pinned className="flex-row items-center gap-2 px-gutter pt-2">
+      <IconButton icon="chevron-left" label="Back" onPress={goBack} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <AppText role="heading" variant="strong">
+            {header.flightNumber}
+          </AppText>
           <StatePill status={openFlight} />
-          {isClosed ? <UploadMark upload={upload} /> : <OfflineReadiness />}
         </View>
-        <UtcClock />
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="caption" tone="quiet">
+            {describeRoute(header)}
+          </AppText>
+          <UtcClock />
+        </View>
       </View>
+      {state === 'closed' ? <Receipt /> : <UpdateDataButton />}
     </Pinned>
   );
 }
 
-function OfflineReadiness(): ReactNode {
-  return useIsReadyOffline() && <Pill icon="download" label="Ready offline" />;
-}
-
 function Receipt(): ReactNode {
-  const { receivedUtc } = useOpenFlight().flight;
-  if (!receivedUtc) return null;
+  const {
+    flight: { receivedUtc },
+    upload,
+  } = useOpenFlight();
+  if (!receivedUtc || upload !== 'sent') return <UploadMark upload={upload} />;
   return (
-    <View accessible className="min-h-control justify-center rounded-button bg-good-wash px-3">
+    <View accessible className="min-h-control justify-center rounded-button bg-good-wash px-2">
       <AppText variant="label" tone="good">
         Ground received
       </AppText>
@@ -59,11 +60,11 @@ function Receipt(): ReactNode {
 function UtcClock(): ReactNode {
   const time = formatTime(useNow());
   return (
-    <AppText variant="figure" aria-label={`Time now ${time}`}>
-      <AppText variant="caption" tone="quiet">
-        Now{' '}
+    <View className="flex-row items-center gap-0.5">
+      <Icon name="clock" tone="quiet" size={12} />
+      <AppText variant="mono" aria-label={`Time now ${time}`}>
+        {time}
       </AppText>
-      {time}
-    </AppText>
+    </View>
   );
 }

@@ -32,7 +32,7 @@ export function SectionsFrame(): ReactNode {
   return (
     <Backdrop>
       <DetailHeader />
-      <Pinned className="gap-1 px-gutter">
+      <Pinned className="px-gutter">
         <Segments
           kind="tabs"
           label="Flight sections"
@@ -43,7 +43,7 @@ export function SectionsFrame(): ReactNode {
         <ErrorBoundary
           frame={() => <Banner tone="caution" message="Data could not be checked for changes" />}
         >
-          <DetailBanners />
+          <DetailBanners showsReadiness={section === 'briefing'} />
         </ErrorBoundary>
       </Pinned>
       <View className="flex-1">

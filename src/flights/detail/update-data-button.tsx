@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { minutesBetween, type Instant } from '@/core/aviation/time';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
@@ -41,24 +40,20 @@ export function UpdateDataButton(): ReactNode {
       aria-valuetext={status}
       aria-busy={progress !== null}
       disabled={progress !== null}
-      className="min-h-control flex-row items-center gap-2 rounded-button bg-action-wash px-3"
+      className="min-h-control items-center justify-center rounded-button bg-action-wash px-2"
       onPress={update}
     >
-      <View className="w-5 items-center">
-        {progress ? (
+      <AppText variant="label" tone="action" className={progress ? 'opacity-0' : ''}>
+        Update data
+      </AppText>
+      {progress && (
+        <View className="absolute top-2">
           <ActivityIndicator color={colours.action} />
-        ) : (
-          <Icon name="refresh-cw" tone="action" size={18} />
-        )}
-      </View>
-      <View>
-        <AppText variant="label" tone="action">
-          Update data
-        </AppText>
-        <AppText variant="caption" tone="quiet">
-          {status}
-        </AppText>
-      </View>
+        </View>
+      )}
+      <AppText variant="caption" tone="quiet">
+        {status}
+      </AppText>
     </Tappable>
   );
 }

@@ -1,21 +1,25 @@
 import { createContext, useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { MassUnit } from '@/core/aviation/mass';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { planInUnit } from '@/core/aviation/plan/rounding';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { countEntries } from '@/core/records/flight/counting';
 import { flightIdsOf } from '@/core/records/flight/flight-record';
 import { revisionsFor } from '@/core/records/flight/revisions';
 import type { FlightStatus } from '@/store/flight-status';
 import { usePilotStores, useProvided, useRow } from '@/store/hooks/contexts';
+import { usePreferences } from '@/store/hooks/use-app';
 import { useFlightStatus } from '@/store/hooks/use-flight-list';
 import { useEntries } from '@/store/hooks/use-entries';
 
 export type OpenFlight = FlightStatus & {
   // The plan that the pilot is flying
   revision: PlanRevision;
-  // Those that are in use
+  // Those that are in use, all in one unit
   revisions: PlanRevision[];
   // The crew's entries that count, and the pilot's own notes
   entries: Entry[];
@@ -25,9 +29,15 @@ export type OpenFlight = FlightStatus & {
 
 export const OpenFlightContext = createContext<OpenFlight | null>(null);
 
+// Shared, since screens keep what they work out for as long as the plan is the same object.
+const shownIn = weakMapMemoize((revision: PlanRevision, unit: MassUnit) =>
+  revision.plan.massUnit === unit ? revision : planInUnit(revision, unit),
+);
+
 // Null when the phone does not hold the flight or its plan.
 export function useFlightById(flightId: string): OpenFlight | null {
   const { plans } = usePilotStores();
+  const [{ isAlwaysKg }] = usePreferences();
   const status = useFlightStatus(flightId);
   const flight = status?.flight;
   const allEntries = useEntries(...(flight ? flightIdsOf(flight) : []));
@@ -36,20 +46,28 @@ export function useFlightById(flightId: string): OpenFlight | null {
     [flight, allEntries],
   );
 
-  const revisions = useStore(
+  const stored = useStore(
     plans.cached.state,
     useShallow(
       () => flight?.revisions.flatMap(({ revisionId }) => plans.get(flight.id, revisionId) ?? []) ?? [],
     ),
   );
   return useMemo(() => {
-    const revision = revisions.find(({ revisionId }) => revisionId === status?.revisionId);
-    return status && revision ? { ...status, revision, revisions, entries, allEntries } : null;
-  }, [status, revisions, entries, allEntries]);
+    const current = stored.find(({ revisionId }) => revisionId === status?.revisionId);
+    if (!status || !current) return null;
+    const unit = isAlwaysKg ? 'kg' : current.plan.massUnit;
+    const revisions = stored.map((revision) => shownIn(revision, unit));
+    return { ...status, revision: shownIn(current, unit), revisions, entries, allEntries };
+  }, [status, stored, isAlwaysKg, entries, allEntries]);
 }
 
 export function useOpenFlight(): OpenFlight {
   return useProvided(OpenFlightContext, 'OpenFlightContext');
+}
+
+// The plan's unit, unless the pilot has chosen kg for every flight
+export function useMassUnit(): MassUnit {
+  return useOpenFlight().revision.plan.massUnit;
 }
 
 // A replaced plan is announced until the pilot opens it or signs for it.

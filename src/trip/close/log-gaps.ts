@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-
 import { formatCount, minus } from '@/core/aviation/figures';
 import { formatMass } from '@/core/aviation/mass';
 import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
@@ -40,7 +39,7 @@ function extraFuelGap(log: TripLog, offBlockPlan: PlanDocument): LogGap | null {
   const plannedKg = plannedLog(offBlockPlan).fobOffBlockKg;
   const extraKg = minus(log.fobOffBlockKg, plannedKg);
   if (log.extraFuelReason || !plannedKg || !extraKg || extraKg <= plannedKg * FUELLING_TOLERANCE) return null;
-  const detail = `None given for ${formatMass(extraKg)} over plan`;
+  const detail = `None given for ${formatMass(extraKg, offBlockPlan.plan.massUnit)} over plan`;
   return { subject: 'extraFuel', title: JOURNEY_LABELS.extraFuelReason, detail };
 }
 

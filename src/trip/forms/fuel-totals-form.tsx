@@ -6,30 +6,35 @@ import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
 import { describeFarFromPlan } from '@/core/aviation/fuel/fuel-wording';
 import { farFromPlan } from '@/core/aviation/fuel/plausibility';
-import { formatMass, MASS_UNIT, massAsTyped } from '@/core/aviation/mass';
+import { formatMass, massAsTyped } from '@/core/aviation/mass';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { logFigures } from '@/core/records/trip/trip-comparison';
 import { plannedLog } from '@/core/records/trip/trip-log';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { tankWarning, upliftWarning } from '@/trip/forms/fuel-warnings';
 import { fuelTotalsChanges, fuelTotalsFormSchema, type FuelTotals } from '@/trip/forms/log-forms';
 import { useTripAsOpened } from '@/trip/use-open-trip';
 
 export function FuelTotalsForm(): ReactNode {
   const { header, log, offBlockPlan, record } = useTripAsOpened();
+  const unit = useMassUnit();
   const form = useForm({
-    resolver: zodResolver(fuelTotalsFormSchema),
-    defaultValues: { upliftKg: massAsTyped(log.upliftKg), fuelUsedKg: massAsTyped(log.fuelUsedKg) },
+    resolver: zodResolver(fuelTotalsFormSchema(log, unit)),
+    defaultValues: {
+      upliftKg: massAsTyped(log.upliftKg, unit),
+      fuelUsedKg: massAsTyped(log.fuelUsedKg, unit),
+    },
   });
   const { gaugeUsedKg } = logFigures(log);
-  const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatMass(gaugeUsedKg)}`;
+  const gaugeFigure = gaugeUsedKg === null ? '' : `, which is ${formatMass(gaugeUsedKg, unit)}`;
 
   function fuelWarning(saved: FuelTotals): string | null {
     const upliftKg = saved.upliftKg === log.upliftKg ? null : saved.upliftKg;
     const usedKg = saved.fuelUsedKg === log.fuelUsedKg ? null : saved.fuelUsedKg;
     return (
-      tankWarning(upliftKg, offBlockPlan.plan.tankCapacityKg) ??
-      upliftWarning(upliftKg, log.fobOffBlockKg) ??
-      describeFarFromPlan(farFromPlan(usedKg, plannedLog(offBlockPlan).fuelUsedKg))
+      tankWarning(upliftKg, offBlockPlan.plan) ??
+      upliftWarning(upliftKg, log.fobOffBlockKg, unit) ??
+      describeFarFromPlan(farFromPlan(usedKg, plannedLog(offBlockPlan).fuelUsedKg, unit))
     );
   }
 
@@ -47,7 +52,7 @@ export function FuelTotalsForm(): ReactNode {
         name="upliftKg"
         label={FUEL_LABELS.upliftKg}
         hint="Enter 0 if no fuel was taken."
-        unit={MASS_UNIT}
+        unit={unit}
         isFigure
         autoFocus={log.upliftKg === null}
       />
@@ -56,7 +61,7 @@ export function FuelTotalsForm(): ReactNode {
         name="fuelUsedKg"
         label={FUEL_LABELS.fuelUsedKg}
         hint={`Leave blank to use off-block less on-block fuel${gaugeFigure}.`}
-        unit={MASS_UNIT}
+        unit={unit}
         isFigure
       />
     </FormFrame>

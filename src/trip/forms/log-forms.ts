@@ -1,19 +1,26 @@
 import { z } from 'zod';
 
 import { icaoSchema } from '@/core/aviation/codes';
-import { optionalTypedMassSchema } from '@/core/aviation/mass';
+import { typedMassSchema, type MassUnit } from '@/core/aviation/mass';
+import { blankOr } from '@/core/aviation/typed-figure';
 import type { EntryBody } from '@/core/records/entries/entry-schema';
 import { delaySchema, remarkSchema } from '@/core/records/entries/trip-bodies';
-import type { JourneyNotes } from '@/core/records/trip/trip-log';
+import type { JourneyNotes, LogFuel } from '@/core/records/trip/trip-log';
 
 const typedText = z.string().trim();
 const optionalRemark = typedText.pipe(remarkSchema).transform((text) => text || null);
 
-export const fuelTotalsFormSchema = z.object({
-  upliftKg: optionalTypedMassSchema,
-  fuelUsedKg: optionalTypedMassSchema,
-});
-export type FuelTotals = z.output<typeof fuelTotalsFormSchema>;
+export type FuelTotals = Pick<LogFuel, 'upliftKg' | 'fuelUsedKg'>;
+
+export function fuelTotalsFormSchema(
+  opened: FuelTotals,
+  unit: MassUnit,
+): z.ZodType<FuelTotals, Record<keyof FuelTotals, string>> {
+  return z.object({
+    upliftKg: blankOr(typedMassSchema(unit, opened.upliftKg)),
+    fuelUsedKg: blankOr(typedMassSchema(unit, opened.fuelUsedKg)),
+  });
+}
 
 export const journeyFormSchema = z.object({
   arrivalIcao: typedText

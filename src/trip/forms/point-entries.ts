@@ -1,9 +1,10 @@
 import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { optionalTypedMassSchema } from '@/core/aviation/mass';
-import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { typedMassSchema, type MassUnit } from '@/core/aviation/mass';
+import type { PlanRevision, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, minutesAfter, type Instant } from '@/core/aviation/time';
+import { blankOr } from '@/core/aviation/typed-figure';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
 import { FUEL_FIELD_AT } from '@/core/records/entries/trip-bodies';
 import { navLogOf } from '@/core/records/trip/nav-log';
@@ -24,6 +25,9 @@ export type OpenedPoint = {
   dayStartUtc: Instant;
   // The plan that the point is recorded on
   revisionId: string;
+  unit: MassUnit;
+  // The plan's figures for the NavLog row that was tapped
+  waypoint: Waypoint | null;
 };
 
 type Trip = {
@@ -50,6 +54,8 @@ export function openPoint(
   const isOverhead = waypoint?.status === 'next' || waypoint?.status === 'ahead';
   return {
     point,
+    unit: revision.plan.massUnit,
+    waypoint: row?.waypoint ?? null,
     revisionId: waypoint?.revisionId ?? revision.revisionId,
     startingUtc: isOverhead ? cutToMinute(now) : point.actualUtc,
     dayStartUtc: likelyDayStart(points, point, document.header.etdUtc),
@@ -68,7 +74,11 @@ function likelyInstant(minutesIntoDay: number, { startingUtc, dayStartUtc }: Ope
 
 export function pointFormSchema(opened: OpenedPoint): z.ZodType<PointActuals, TypedPoint> {
   return z
-    .object({ time: typedClockSchema, dayShift: z.int(), fuel: optionalTypedMassSchema })
+    .object({
+      time: typedClockSchema,
+      dayShift: z.int(),
+      fuel: blankOr(typedMassSchema(opened.unit, opened.point.actualKg)),
+    })
     .transform(({ time, dayShift, fuel }) => ({
       actualUtc: time === null ? null : minutesAfter(likelyInstant(time, opened), dayShift * minutesInDay),
       actualKg: fuel,

@@ -4,10 +4,11 @@ import type { z } from 'zod';
 
 import { FormInput } from '@/components/form-input';
 import { minus } from '@/core/aviation/figures';
-import { formatMass, formatMassDifference, MASS_UNIT } from '@/core/aviation/mass';
+import { formatMass, formatMassDifference } from '@/core/aviation/mass';
 import { minutesLate } from '@/core/aviation/time';
 import { formatLateness, formatTime } from '@/core/aviation/time-format';
 import type { TripPoint } from '@/core/records/trip/trip-points';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { DayStepper } from '@/trip/forms/day-stepper';
 import type { PointActuals, TypedPoint } from '@/trip/forms/point-entries';
 import type { PointField } from '@/trip/use-trip-routes';
@@ -27,6 +28,7 @@ function planHint(planned: string | null, difference: string | null): string | u
 
 export function PointFields({ point, form, schema, focus }: PointFieldsProps): ReactNode {
   const { control, setValue } = form;
+  const unit = useMassUnit();
   const { plannedUtc, plannedKg } = point;
   const [time, dayShift, fuel] = useWatch({ control, name: ['time', 'dayShift', 'fuel'] });
   // Each is read alone, so a half-typed one does not take the other's difference away.
@@ -60,13 +62,13 @@ export function PointFields({ point, form, schema, focus }: PointFieldsProps): R
         control={control}
         name="fuel"
         label="Fuel on board"
-        unit={MASS_UNIT}
+        unit={unit}
         isFigure
         selectTextOnFocus
         autoFocus={focus === 'fuel'}
         hint={planHint(
-          plannedKg === null ? null : formatMass(plannedKg),
-          overPlanKg === null ? null : formatMassDifference(overPlanKg),
+          plannedKg === null ? null : formatMass(plannedKg, unit),
+          overPlanKg === null ? null : formatMassDifference(overPlanKg, unit),
         )}
       />
     </>

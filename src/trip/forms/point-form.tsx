@@ -12,6 +12,7 @@ import { tripPoints } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-app';
 import { DifferenceBanners } from '@/trip/flag-banners';
 import { fuelOnBoardWarning } from '@/trip/forms/fuel-warnings';
+import { LegCard } from '@/trip/forms/leg-card';
 import {
   inTimeOrder,
   openPoint,
@@ -24,7 +25,7 @@ import {
 } from '@/trip/forms/point-entries';
 import { PointFields } from '@/trip/forms/point-fields';
 import { clockAsTyped, describeRedatings, timeWarning } from '@/trip/forms/typed-time';
-import { useOpenTrip, useTripAsOpened } from '@/trip/use-open-trip';
+import { useTripAsOpened } from '@/trip/use-open-trip';
 import type { PointField } from '@/trip/use-trip-routes';
 import { goBack } from '@/utils/go-back';
 
@@ -36,7 +37,11 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
   const schema = pointFormSchema(opened);
   const form = useForm({
     resolver: zodResolver(schema.superRefine(inTimeOrder(point, points, entries))),
-    defaultValues: { time: clockAsTyped(startingUtc), dayShift: 0, fuel: massAsTyped(point.actualKg) },
+    defaultValues: {
+      time: clockAsTyped(startingUtc),
+      dayShift: 0,
+      fuel: massAsTyped(point.actualKg, opened.unit),
+    },
   });
 
   function save(actuals: PointActuals): void {
@@ -49,7 +54,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
     // A plan that was made in flight knows nothing of the departure.
     const isDeparture = point.id === 'offBlockUtc' || point.id === 'takeoffUtc';
     const planned = isDeparture ? tripPoints(offBlockPlan, entries) : points;
-    return fuelOnBoardWarning(planned, point.key, actualKg, revision.plan.tankCapacityKg);
+    return fuelOnBoardWarning(planned, point.key, actualKg, revision.plan);
   }
 
   function warningsAbout(actuals: PointActuals): string | null {
@@ -79,6 +84,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
     >
       <DifferenceBanners about={[point.timeEntry, point.fuelEntry]} />
       <PointFields point={point} form={form} schema={schema} focus={focus} />
+      <LegCard waypoint={opened.waypoint} />
     </FormFrame>
   );
 }
@@ -86,12 +92,18 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
 // Records the time and the fuel at one of the log's four points, or over a waypoint.
 export function PointForm(): ReactNode {
   const { pointKey, focus } = useLocalSearchParams<{ pointKey: string; focus: PointField }>();
-  const trip = useOpenTrip();
+  const trip = useTripAsOpened();
   const services = useServices();
 
   const [opened] = useState(() => openPoint(trip, pointKey, services.now()));
 
-  return opened ? <OpenedPointForm opened={opened} focus={focus} /> : <WaypointGone />;
+  if (!opened) return <WaypointGone />;
+  if (!trip.isReadOnly) return <OpenedPointForm opened={opened} focus={focus} />;
+  return (
+    <PageFrame isModal title={opened.point.label} subtitle={`${trip.header.flightNumber} · read-only`}>
+      <LegCard waypoint={opened.waypoint} />
+    </PageFrame>
+  );
 }
 
 function WaypointGone(): ReactNode {

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
-import { orBlank } from '@/core/aviation/figures';
-import { formatMass } from '@/core/aviation/mass';
+import { formatLoggedMass } from '@/core/aviation/mass';
 import { standingEntries } from '@/core/records/entries/merge';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { logFigures } from '@/core/records/trip/trip-comparison';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { RecordedBy } from '@/trip/recorded-by';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
@@ -15,6 +15,7 @@ import { useTripRoutes } from '@/trip/use-trip-routes';
 export function FuelRows(): ReactNode {
   const { log, entries, isReadOnly } = useOpenTrip();
   const { openForm } = useTripRoutes();
+  const unit = useMassUnit();
   const latest = standingEntries(entries, 'fuel');
   const rows = [
     { field: 'upliftKg', kg: log.upliftKg, detail: undefined },
@@ -32,7 +33,7 @@ export function FuelRows(): ReactNode {
           key={field}
           title={FUEL_LABELS[field]}
           detail={detail}
-          trailing={<AppText variant="figure">{orBlank(kg, formatMass)}</AppText>}
+          trailing={<AppText variant="figure">{formatLoggedMass(kg, unit)}</AppText>}
           onPress={isReadOnly ? undefined : () => openForm('fuel')}
         >
           {log[field] !== null && <RecordedBy entry={latest.get(field)} />}

@@ -4,13 +4,14 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { checkFuelAt, fuelTargets } from '@/core/records/trip/fuel-checks';
-import { logPoints } from '@/core/records/trip/trip-points';
+import { isAirborne, isArrival, logPoints } from '@/core/records/trip/trip-points';
 import { DifferenceCards } from '@/trip/difference-cards';
 import { ContradictionBanners } from '@/trip/flag-banners';
 import { FuelRows } from '@/trip/log/fuel-rows';
 import { JourneyRows } from '@/trip/log/journey-rows';
 import { LogTotals } from '@/trip/log/log-totals';
 import { TimeCard } from '@/trip/log/time-card';
+import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
 import { useOpenTrip } from '@/trip/use-open-trip';
 
 // Enough of the card above stays in view to show that the page scrolls.
@@ -21,7 +22,10 @@ export function LogPage(): ReactNode {
   const padding = useListPadding();
   const scroller = useRef<ScrollView>(null);
   const points = logPoints(offBlockPlan, entries);
-  const fuelChecks = logPoints(revision, entries).map((point) => checkFuelAt(point, fuelTargets(revision)));
+  const fuelChecks = points.map((point) =>
+    checkFuelAt(point, fuelTargets(isArrival(point) ? revision : offBlockPlan)),
+  );
+  const isEnRoute = !isReadOnly && isAirborne(entries);
   const dueIndex = isReadOnly ? null : points.findLastIndex(({ actualUtc }) => actualUtc) + 1;
   // The page moves only as it opens. Moving after a stamp would put the next button under a second tap.
   const indexToShow = useRef(dueIndex);
@@ -38,7 +42,8 @@ export function LogPage(): ReactNode {
   return (
     <ScrollView ref={scroller} className="flex-1" contentContainerStyle={{ ...padding, gap: 12 }}>
       {points.map((point, index) => (
-        <View key={point.key} onLayout={(event) => showIfDue(index, event)}>
+        <View key={point.key} className="gap-3" onLayout={(event) => showIfDue(index, event)}>
+          {isEnRoute && point.id === 'landingUtc' && <FuelCheckCard />}
           <TimeCard
             point={point}
             fuelCheck={fuelChecks[index]}

@@ -11,9 +11,10 @@ import { minutesLate } from '@/core/aviation/time';
 import { formatDayFrom, formatLateness, formatTime } from '@/core/aviation/time-format';
 import type { TripPoint } from '@/core/records/trip/trip-points';
 import { useNow } from '@/store/hooks/use-app';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { LogValue } from '@/trip/log/log-value';
 import { StampButton } from '@/trip/log/stamp-button';
-import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
+import { ShortfallPills } from '@/trip/nav-log/shortfall-pills';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
 type TimeCardProps = { point: TripPoint; fuelCheck?: FuelCheck | null; isDue: boolean; isReadOnly: boolean };
@@ -21,6 +22,7 @@ type TimeCardProps = { point: TripPoint; fuelCheck?: FuelCheck | null; isDue: bo
 export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps): ReactNode {
   const { editPoint } = useTripRoutes();
   const now = useNow();
+  const unit = useMassUnit();
   const { key, label, plannedUtc, plannedKg, actualUtc, actualKg } = point;
   const lateMinutes = minutesLate(plannedUtc, actualUtc);
 
@@ -46,13 +48,13 @@ export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps)
         <LogValue
           name={`${label} fuel`}
           prompt="Add fuel"
-          value={actualKg === null ? null : formatMass(actualKg)}
-          detail={plannedKg === null ? 'On board' : `Plan ${formatMass(plannedKg)}`}
+          value={actualKg === null ? null : formatMass(actualKg, unit)}
+          detail={plannedKg === null ? 'On board' : `Plan ${formatMass(plannedKg, unit)}`}
           entry={point.fuelEntry}
           onPress={isReadOnly ? undefined : () => editPoint(key, 'fuel')}
         />
       </View>
-      {fuelCheck?.shortOf && <ShortfallPill limit={fuelCheck.shortOf} />}
+      <ShortfallPills check={fuelCheck} />
       {!isReadOnly && <StampButton point={point} isDue={isDue} />}
     </Card>
   );

@@ -9,12 +9,15 @@ import { formatMass, formatMassDifference } from '@/core/aviation/mass';
 import type { Instant } from '@/core/aviation/time';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { fuelTargets, latestFuelCheck } from '@/core/records/trip/fuel-checks';
+import { estimatedLanding } from '@/core/records/trip/nav-log';
+import { hasLanded } from '@/core/records/trip/trip-log';
 import { tripPoints, unmatchedPoints } from '@/core/records/trip/trip-points';
 import { useNow } from '@/store/hooks/use-app';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { FuelCheckSheet } from '@/trip/nav-log/fuel-check-sheet';
 import { FuelPlot } from '@/trip/nav-log/fuel-plot';
 import { fuelProfile } from '@/trip/nav-log/fuel-profile';
-import { ShortfallPill } from '@/trip/nav-log/shortfall-pill';
+import { ShortfallPills } from '@/trip/nav-log/shortfall-pills';
 import { useOpenTrip } from '@/trip/use-open-trip';
 
 // A component of its own, so that the clock's tick redraws only these words.
@@ -24,6 +27,7 @@ function CheckAge({ checkedUtc }: { checkedUtc: Instant }): ReactNode {
 
 export function FuelCheckCard(): ReactNode {
   const { revision, entries, log } = useOpenTrip();
+  const unit = useMassUnit();
   const [isOpen, setIsOpen] = useState(false);
   const targets = fuelTargets(revision);
   if (targets.landingKg === null)
@@ -31,8 +35,9 @@ export function FuelCheckCard(): ReactNode {
 
   const points = tripPoints(revision, entries);
   const check = latestFuelCheck(revision, entries);
-  const hasLanded = (log.landingUtc ?? log.onBlockUtc) !== null;
-  const needsNewCheck = !check && !hasLanded && unmatchedPoints(revision, entries).length > 0;
+  const isDown = hasLanded(log);
+  const etaUtc = isDown ? null : estimatedLanding(points);
+  const needsNewCheck = !check && !isDown && unmatchedPoints(revision, entries).length > 0;
   const heading = log.fobLandingKg === null ? `Expected at ${revision.header.destIcao}` : 'Landed with';
 
   return (
@@ -46,17 +51,18 @@ export function FuelCheckCard(): ReactNode {
           <View className="flex-1">
             <AppText variant="caption" tone="quiet">
               {check ? heading : `Planned at ${revision.header.destIcao}`}
+              {etaUtc && ` · ETA ${formatTime(etaUtc)}`}
             </AppText>
             <View className="flex-row flex-wrap items-baseline gap-x-2">
-              <AppText variant="figureTitle" tone={check?.shortOf?.level}>
-                {formatMass(check?.expectedLandingKg ?? targets.landingKg)}
+              <AppText variant="figureTitle" tone={check?.shortfalls[0]?.level}>
+                {formatMass(check?.expectedLandingKg ?? targets.landingKg, unit)}
               </AppText>
-              {check && <AppText variant="mono">{formatMassDifference(check.differenceKg)}</AppText>}
+              {check && <AppText variant="mono">{formatMassDifference(check.differenceKg, unit)}</AppText>}
             </View>
             <AppText variant="caption" tone="quiet">
               {!check && 'No fuel check on this plan yet'}
               {check &&
-                (hasLanded ? (
+                (isDown ? (
                   `Last check ${formatTime(check.checkedUtc)}`
                 ) : (
                   <CheckAge checkedUtc={check.checkedUtc} />
@@ -68,7 +74,7 @@ export function FuelCheckCard(): ReactNode {
             <FuelPlot profile={fuelProfile(points, [])} width={80} height={52} />
           </View>
         </View>
-        {check?.shortOf && <ShortfallPill limit={check.shortOf} />}
+        <ShortfallPills check={check} />
         {needsNewCheck && (
           <Pill tone="caution" icon="alert-triangle" label="Check the fuel against the new plan" />
         )}

@@ -12,6 +12,7 @@ import { formatMass } from '@/core/aviation/mass';
 import { formatTime } from '@/core/aviation/time-format';
 import type { LatestFuelCheck } from '@/core/records/trip/fuel-checks';
 import type { TripPoint } from '@/core/records/trip/trip-points';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { FuelPlot } from '@/trip/nav-log/fuel-plot';
 import { fuelProfile } from '@/trip/nav-log/fuel-profile';
 
@@ -23,6 +24,7 @@ type FuelCheckSheetProps = {
 };
 
 export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckSheetProps): ReactNode {
+  const unit = useMassUnit();
   const lastCheck = check && `Last check: ${check.point.label}, ${formatTime(check.checkedUtc)}`;
 
   return (
@@ -42,15 +44,15 @@ export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckShe
       </View>
       <View className="gap-2">
         {check && (
-          <FigureRow isTotal label="Expected at landing" value={formatMass(check.expectedLandingKg)} />
+          <FigureRow isTotal label="Expected at landing" value={formatMass(check.expectedLandingKg, unit)} />
         )}
-        <FigureRow label="Planned at landing" value={formatMass(targets.landingKg)} />
+        <FigureRow label="Planned at landing" value={formatMass(targets.landingKg, unit)} />
         {[...targets.limits].reverse().map(({ level, name, kg }) => (
           <FigureRow
             key={level}
             label={`${upperFirst(level)} below`}
             detail={upperFirst(name)}
-            value={formatMass(kg)}
+            value={formatMass(kg, unit)}
             tone={level}
           />
         ))}

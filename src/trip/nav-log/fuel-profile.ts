@@ -1,4 +1,4 @@
-import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import type { FuelLimit } from '@/core/aviation/fuel/fuel-check';
 import type { TripPoint } from '@/core/records/trip/trip-points';
 
 // Both run from 0 to 1: along the route, and from empty to the most fuel shown.
@@ -7,11 +7,11 @@ export type PlotPoint = { along: number; level: number };
 export type FuelProfile = {
   planned: PlotPoint[];
   actual: PlotPoint[];
-  limits: { tone: ReserveLimit['level']; level: number }[];
+  limits: { tone: FuelLimit['level']; level: number }[];
 };
 
 // The route is measured in planned burn. The plan is then a straight line, and any drift from it shows.
-export function fuelProfile(points: readonly TripPoint[], limits: readonly ReserveLimit[]): FuelProfile {
+export function fuelProfile(points: readonly TripPoint[], limits: readonly FuelLimit[]): FuelProfile {
   const plannedKgs = points.flatMap(({ plannedKg }) => plannedKg ?? []);
   const readings = points.flatMap(({ plannedKg, actualKg }) =>
     plannedKg === null || actualKg === null ? [] : { plannedKg, actualKg },

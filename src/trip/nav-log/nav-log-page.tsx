@@ -1,25 +1,32 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Pinned } from '@/components/pinned';
 import { useListPadding } from '@/components/scroll-body';
 import { navLogOf, type NavLogRow } from '@/core/records/trip/nav-log';
+import { useMassUnit } from '@/store/hooks/use-open-flight';
 import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
-import { WaypointRow } from '@/trip/nav-log/waypoint-row';
+import { HeadingRow, WaypointRow } from '@/trip/nav-log/waypoint-row';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
 // Low enough to leave the waypoint just recorded in view above it
-const NEXT_ROW_POSITION = 0.8;
+const NEXT_ROW_POSITION = 0.3;
+
+// From this many points, each waypoint fits on one line.
+const WIDE_FROM = 700;
 
 // The list moves once the form has gone, so the pilot sees where it went.
 const FORM_CLOSING_MS = 250;
 
 export function NavLogPage(): ReactNode {
-  const { revision, revisions, entries, isReadOnly } = useOpenTrip();
+  const { revision, revisions, entries } = useOpenTrip();
   const { editPoint } = useTripRoutes();
-  const padding = useListPadding();
+  const { paddingBottom } = useListPadding();
+  const unit = useMassUnit();
+  const [isWide, setIsWide] = useState(false);
   const list = useRef<FlashListRef<NavLogRow>>(null);
   const rows = navLogOf(revision, entries, revisions);
   const nextIndex = rows.findIndex(({ status }) => status === 'next');
@@ -42,25 +49,24 @@ export function NavLogPage(): ReactNode {
     }, [nextIndex]),
   );
 
+  // Columns must stay side by side, so their text grows only a little.
   return (
-    <>
-      <Pinned className="px-gutter py-2">
+    <Pinned
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= WIDE_FROM)}
+    >
+      <View className="px-gutter pb-2">
         <FuelCheckCard />
-      </Pinned>
+      </View>
+      <HeadingRow unit={unit} isWide={isWide} />
       <FlashList
         ref={list}
         data={rows}
         initialScrollIndex={firstShownIndex}
-        contentContainerStyle={{ ...padding, paddingTop: 0 }}
+        contentContainerStyle={{ paddingBottom }}
         keyExtractor={({ key }) => key}
-        renderItem={({ item, index }) => (
-          <WaypointRow
-            row={item}
-            isLast={index === rows.length - 1}
-            onEdit={isReadOnly ? undefined : editPoint}
-          />
-        )}
+        renderItem={({ item }) => <WaypointRow row={item} unit={unit} isWide={isWide} onOpen={editPoint} />}
       />
-    </>
+    </Pinned>
   );
 }

@@ -1,74 +1,146 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual, uniqBy } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Pill } from '@/components/pill';
-import { orBlank } from '@/core/aviation/figures';
-import { formatMass } from '@/core/aviation/mass';
-import { formatTime } from '@/core/aviation/time-format';
-import { revisedEstimate, type NavLogRow } from '@/core/records/trip/nav-log';
-import { hasActual } from '@/core/records/trip/trip-points';
-import { WaypointActuals } from '@/trip/nav-log/waypoint-actuals';
+import { Tappable } from '@/components/tappable';
+import type { MassUnit } from '@/core/aviation/mass';
+import { describeMarks } from '@/core/aviation/plan/leg-wording';
+import type { NavLogRow } from '@/core/records/trip/nav-log';
+import { navLogColumns, type Cell, type CellGroup } from '@/trip/nav-log/columns';
+import { ShortfallPills } from '@/trip/nav-log/shortfall-pills';
+import { RecordedBy } from '@/trip/recorded-by';
 import type { TripRoutes } from '@/trip/use-trip-routes';
 
-const MARKS: Record<NavLogRow['status'], ReactNode> = {
-  recorded: <Icon name="check-circle" tone="good" size={18} />,
-  skipped: <Pill label="Skipped" />,
-  next: <Pill label="Next" tone="action" />,
+const STATUS_WORDS: Record<NavLogRow['status'], string | null> = {
+  recorded: null,
+  skipped: 'Not logged',
+  next: 'Next',
   ahead: null,
-  unmatched: <Pill label="Not in this plan" />,
+  unmatched: 'Not in this plan',
 };
 
-type WaypointRowProps = {
-  row: NavLogRow;
-  isLast: boolean;
-  // Without it the row is read-only.
-  onEdit?: TripRoutes['editPoint'];
-};
+type TableProps = { unit: MassUnit; isWide: boolean };
 
-function TimelineRow({ row, isLast, onEdit }: WaypointRowProps): ReactNode {
-  const isSkipped = row.status === 'skipped';
-  const estimate = orBlank(row.plannedUtc, formatTime);
-  const revisedUtc = revisedEstimate(row);
-
+function Group({
+  group,
+  isWide,
+  children,
+}: {
+  group: CellGroup;
+  isWide: boolean;
+  children: ReactNode;
+}): ReactNode {
+  if (isWide) return <View className="flex-row items-center">{children}</View>;
   return (
-    <View className="flex-row gap-3">
-      <View accessible aria-label={`Estimated ${estimate}`} className="min-w-[52px] items-center pt-2">
-        <AppText variant="caption" tone="quiet">
-          ETO
-        </AppText>
-        <AppText variant="mono">{estimate}</AppText>
-        {!isLast && <View className="mt-1.5 w-px grow bg-outline" />}
-      </View>
-      <View className="flex-1 pb-2">
-        <Card
-          isHighlighted={row.status === 'next'}
-          className="min-h-control gap-0.5 p-3"
-          onPress={onEdit && (() => onEdit(row.key, isSkipped ? 'time' : 'fuel'))}
-        >
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <AppText variant="strong" tone={isSkipped ? 'quiet' : 'plain'} className="shrink">
-              {row.label}
-            </AppText>
-            {MARKS[row.status]}
-          </View>
-          <View className="flex-row flex-wrap justify-between gap-x-2">
-            {revisedUtc && (
-              <AppText variant="small" tone="quiet">{`Revised ${formatTime(revisedUtc)}`}</AppText>
-            )}
-            {row.plannedKg !== null && (
-              <AppText variant="small" tone="quiet">{`Plan ${formatMass(row.plannedKg)}`}</AppText>
-            )}
-          </View>
-          {hasActual(row) && <WaypointActuals row={row} />}
-        </Card>
-      </View>
+    <View className="items-end" style={{ width: group.width }}>
+      {children}
     </View>
   );
 }
 
+export function HeadingRow({ unit, isWide }: TableProps): ReactNode {
+  return (
+    <View aria-hidden className="flex-row border-b border-rule px-gutter pb-1">
+      <AppText variant="caption" tone="quiet" className="flex-1">
+        {isWide ? 'Waypoint, airway' : 'Waypoint\nAirway'}
+      </AppText>
+      {navLogColumns(unit).map((group, column) => (
+        <Group key={column} group={group} isWide={isWide}>
+          {group.cells
+            .filter(({ title }) => isWide || group.titles.includes(title))
+            .map(({ title, width }) => (
+              <AppText
+                key={title}
+                variant="caption"
+                tone="quiet"
+                className="text-right"
+                style={isWide && { width }}
+              >
+                {title}
+              </AppText>
+            ))}
+        </Group>
+      ))}
+    </View>
+  );
+}
+
+function Name({ row, isWide }: { row: NavLogRow; isWide: boolean }): ReactNode {
+  const { label, status, waypoint } = row;
+  const statusWord = STATUS_WORDS[status];
+  return (
+    <View className={isWide ? 'flex-1 flex-row flex-wrap items-center gap-x-2' : 'flex-1'}>
+      <View className="flex-row items-center gap-1">
+        <AppText variant="strong" tone={status === 'skipped' ? 'quiet' : 'plain'} className="shrink">
+          {label}
+        </AppText>
+        {status === 'recorded' && <Icon name="check" tone="good" size={14} />}
+      </View>
+      {waypoint?.airway ? (
+        <AppText variant="caption" tone="quiet">
+          {waypoint.airway}
+        </AppText>
+      ) : null}
+      {waypoint &&
+        describeMarks(waypoint).map((mark) => (
+          <AppText key={mark} variant="caption">
+            {mark}
+          </AppText>
+        ))}
+      {statusWord && (
+        <AppText variant="caption" tone={status === 'next' ? 'action' : 'quiet'}>
+          {statusWord}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function Figure({ cell, row, isWide }: { cell: Cell; row: NavLogRow; isWide: boolean }): ReactNode {
+  const { name, prefix, variant, width } = cell;
+  const text = cell.textOf(row);
+  if (text === null) return isWide && <View style={{ width }} />;
+  return (
+    <AppText
+      aria-label={`${typeof name === 'string' ? name : name(row)} ${text}`}
+      variant={variant}
+      tone={variant === 'caption' || row.status === 'skipped' ? 'quiet' : 'plain'}
+      className={`text-right ${variant === 'mono' ? 'pt-0.5' : ''}`}
+      style={isWide && { width }}
+    >
+      {prefix && !isWide ? `${prefix} ${text}` : text}
+    </AppText>
+  );
+}
+
+type WaypointRowProps = TableProps & { row: NavLogRow; onOpen: TripRoutes['editPoint'] };
+
+function TableRow({ row, unit, isWide, onOpen }: WaypointRowProps): ReactNode {
+  const authors = uniqBy(compact([row.timeEntry, row.fuelEntry]), ({ ownerId }) => ownerId);
+  return (
+    <Tappable
+      className={`min-h-control justify-center gap-1 border-b border-rule px-gutter py-1 ${row.status === 'next' ? 'bg-action-wash' : ''}`}
+      onPress={() => onOpen(row.key, row.status === 'skipped' ? 'time' : 'fuel')}
+    >
+      <View className={`flex-row ${isWide ? 'items-center' : ''}`}>
+        <Name row={row} isWide={isWide} />
+        {navLogColumns(unit).map((group, column) => (
+          <Group key={column} group={group} isWide={isWide}>
+            {group.cells.map((cell) => (
+              <Figure key={cell.title} cell={cell} row={row} isWide={isWide} />
+            ))}
+          </Group>
+        ))}
+      </View>
+      {row.fuelCheck && <ShortfallPills check={row.fuelCheck} />}
+      {authors.map((entry) => (
+        <RecordedBy key={entry.id} entry={entry} />
+      ))}
+    </Tappable>
+  );
+}
+
 // Every entry makes all the rows anew, and changes few of them.
-export const WaypointRow = memo(TimelineRow, isEqual);
+export const WaypointRow = memo(TableRow, isEqual);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { BLANK } from '@/core/aviation/figures';
@@ -29,7 +28,10 @@ const LINES: Line[] = [
 
 function cellOf({ figure, limit }: Line, figures: LoadFigures, plan: FlightPlan): Cell {
   const isExceeded = checkLimits(figures, plan).some((check) => check.name === limit && check.isExceeded);
-  return { text: formatMass({ ...plan, ...figures }[figure]), tone: isExceeded ? 'warning' : 'plain' };
+  return {
+    text: formatMass({ ...plan, ...figures }[figure], plan.massUnit),
+    tone: isExceeded ? 'warning' : 'plain',
+  };
 }
 
 export function LoadTable(): ReactNode {

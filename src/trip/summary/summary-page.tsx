@@ -6,7 +6,6 @@ import { FootBar } from '@/components/foot-bar';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { BLANK } from '@/core/aviation/figures';
-import { MASS_UNIT } from '@/core/aviation/mass';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { fuelRows, timeRows, type ReportRow } from '@/core/records/report/report-rows';
 import { useFlightReport } from '@/store/hooks/use-flight-report';
@@ -48,7 +47,7 @@ export function SummaryPage(): ReactNode {
         <FlagBanners flags={report.flags} />
         <FigureTable title="Times" columns={COLUMNS} rows={timeRows(report, 'narrow').map(tableRow)} />
         <FigureTable
-          title={`Fuel, ${MASS_UNIT}`}
+          title={`Fuel, ${report.massUnit}`}
           columns={COLUMNS}
           rows={fuelRows(report, 'narrow').map(tableRow)}
         />

@@ -145,7 +145,7 @@ describe('after a reroute', () => {
       plan,
       rerouted,
     ]);
-    expect(first.fuelCheck).toMatchObject({ differenceKg: -2800, shortOf: { level: 'caution' } });
+    expect(first.fuelCheck).toMatchObject({ differenceKg: -2800, shortfalls: [{ level: 'caution' }] });
   });
 
   test('drops an unmatched actual once it is cleared', () => {

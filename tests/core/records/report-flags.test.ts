@@ -20,7 +20,7 @@ function flagsOfKind(kind, ...bodies) {
   const entries = recorded(...bodies.map((body) => ({ madeUtc: at('23:00', 16), ...body })));
   return flightReport({ ...published, entries })
     .flags.filter((flag) => flag.kind === kind)
-    .map(describeFlag);
+    .map((flag) => describeFlag(flag, 'kg'));
 }
 
 describe('fuel below the final reserve', () => {
@@ -43,7 +43,7 @@ describe('fuel below the final reserve', () => {
 
 test('alternate fuel is not asked for after landing', () => {
   const report = flightReport({ ...published, entries: recorded(fuel('fobLandingKg', 2000)) });
-  expect([report.flags, report.navLog.at(-1).shortOf]).toEqual([[], null]);
+  expect([report.flags, report.navLog.at(-1).shortfalls]).toEqual([[], []]);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { minus } from '@/core/aviation/figures';
-import { reserveLimits, type ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import { reserveLimits, type FuelLimit } from '@/core/aviation/fuel/fuel-check';
 import { takeoffFuelOf } from '@/core/aviation/fuel/recalculate';
 import { isDestinationAlternate } from '@/core/aviation/plan/alternates';
 import type { Airfield, FlightPlan } from '@/core/aviation/plan/plan-schema';
@@ -9,7 +9,7 @@ export function plannedLandingFuel(plan: FlightPlan): number | null {
 }
 
 // What is left above `limit` on landing at the alternate. Below zero, it is out of reach.
-type AlternateReach = { spareKg: number; limit: ReserveLimit };
+type AlternateReach = { spareKg: number; limit: FuelLimit };
 
 // For a diversion from the destination with the planned fuel. Null when a figure is missing.
 export function alternateReach(alternate: Airfield, plan: FlightPlan): AlternateReach | null {

@@ -1,28 +1,28 @@
 import { compact } from 'es-toolkit';
 
 import { minus } from '@/core/aviation/figures';
-import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import type { FuelLimit } from '@/core/aviation/fuel/fuel-check';
 import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { farFromPlan, type FarFromPlan } from '@/core/aviation/fuel/plausibility';
 import type { Load, LoadFigures } from '@/core/aviation/fuel/recalculate';
-import { formatMass } from '@/core/aviation/mass';
+import { formatMass, type MassUnit } from '@/core/aviation/mass';
 import type { FlightPlan, PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
 
-const MISTAKE_QUESTIONS: Record<FarFromPlan['mistake'], string> = {
-  otherUnit: ' Is it in pounds?',
-  missingDigit: ' Is a digit missing?',
-  extraDigit: ' Is there a digit too many?',
-  unknown: '',
-};
-
 export function describeFarFromPlan(far: FarFromPlan | null): string | null {
   if (!far) return null;
-  return `${formatMass(far.kg)} is far from the planned ${formatMass(far.plannedKg)}.${MISTAKE_QUESTIONS[far.mistake]}`;
+  const { kg, plannedKg, unit, mistake } = far;
+  const questions: Record<FarFromPlan['mistake'], string> = {
+    otherUnit: unit === 'kg' ? ' Is it in pounds?' : ' Is it in kg?',
+    missingDigit: ' Is a digit missing?',
+    extraDigit: ' Is there a digit too many?',
+    unknown: '',
+  };
+  return `${formatMass(kg, unit)} is far from the planned ${formatMass(plannedKg, unit)}.${questions[mistake]}`;
 }
 
-function describeExcess({ name, label, limitLabel, spareKg }: LimitCheck): string {
-  const excess = formatMass(minus(0, spareKg));
+function describeExcess({ name, label, limitLabel, spareKg }: LimitCheck, unit: MassUnit): string {
+  const excess = formatMass(minus(0, spareKg), unit);
   return name === 'margin'
     ? `Fuel is ${excess} short of ${limitLabel}`
     : `${label} is ${excess} above ${limitLabel}`;
@@ -31,12 +31,12 @@ function describeExcess({ name, label, limitLabel, spareKg }: LimitCheck): strin
 export function limitWarnings(figures: LoadFigures, plan: FlightPlan): string[] {
   return checkLimits(figures, plan)
     .filter(({ isExceeded }) => isExceeded)
-    .map(describeExcess);
+    .map((check) => describeExcess(check, plan.massUnit));
 }
 
 // Why a result may be wrong although it is inside every limit
 export function recalcCautions({ zfwKg }: Load, { plan, waypoints }: PlanDocument): string[] {
-  const zfwWarning = describeFarFromPlan(farFromPlan(zfwKg, plan.zfwKg));
+  const zfwWarning = describeFarFromPlan(farFromPlan(zfwKg, plan.zfwKg, plan.massUnit));
   return compact([
     zfwWarning && `Zero fuel weight: ${zfwWarning}`,
     plan.isReroute &&
@@ -46,8 +46,12 @@ export function recalcCautions({ zfwKg }: Load, { plan, waypoints }: PlanDocumen
 }
 
 // "Below final reserve (1,100 kg)"
-export function describeShortfall({ name, kg }: ReserveLimit): string {
-  return `Below ${name} (${formatMass(kg)})`;
+export function describeShortfall({ name, kg }: FuelLimit, unit: MassUnit): string {
+  return `Below ${name} (${formatMass(kg, unit)})`;
+}
+
+export function describeShortfalls(limits: FuelLimit[], unit: MassUnit): string | null {
+  return limits.map((limit) => describeShortfall(limit, unit)).join('. ') || null;
 }
 
 export const TRIP_FUEL_CAVEAT = 'Trip fuel is the plan’s and is not corrected for weight.';

@@ -1,4 +1,5 @@
 import { takeoffFuelOf, type LoadFigures } from '@/core/aviation/fuel/recalculate';
+import { massOver } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
 export type LimitName = 'zfw' | 'tow' | 'lw' | 'tanks' | 'margin';
@@ -33,7 +34,7 @@ function checkMaximum(maximum: (typeof MAXIMA)[number], figures: LoadFigures, li
   const { name, label, limitLabel } = maximum;
   const valueKg = figures[maximum.figure];
   const limitKg = limits[maximum.limit];
-  const spareKg = valueKg === null || limitKg === null ? null : limitKg - valueKg;
+  const spareKg = valueKg === null || limitKg === null ? null : massOver(limitKg, valueKg);
   const isExceeded = spareKg !== null && spareKg < 0;
 
   return { name, label, valueKg, limitLabel, limitKg, spareKg, isExceeded };

@@ -1,17 +1,22 @@
 import { z } from 'zod';
 
 import { minus } from '@/core/aviation/figures';
-import { typedMassSchema } from '@/core/aviation/mass';
+import { typedMassSchema, type MassUnit } from '@/core/aviation/mass';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 
-export const loadFormSchema = z
-  .object({ zfwKg: typedMassSchema, blockFuelKg: typedMassSchema, taxiFuelKg: typedMassSchema })
-  .refine(({ taxiFuelKg, blockFuelKg }) => taxiFuelKg < blockFuelKg, {
-    path: ['taxiFuelKg'],
-    message: 'Taxi fuel must be less than block fuel',
-  });
-export type TypedLoad = z.input<typeof loadFormSchema>;
-export type Load = z.output<typeof loadFormSchema>;
+export type Load = { zfwKg: number; blockFuelKg: number; taxiFuelKg: number };
+
+export type TypedLoad = Record<keyof Load, string>;
+
+export function loadFormSchema(unit: MassUnit): z.ZodType<Load, TypedLoad> {
+  const mass = typedMassSchema(unit);
+  return z
+    .object({ zfwKg: mass, blockFuelKg: mass, taxiFuelKg: mass })
+    .refine(({ taxiFuelKg, blockFuelKg }) => taxiFuelKg < blockFuelKg, {
+      path: ['taxiFuelKg'],
+      message: 'Taxi fuel must be less than block fuel',
+    });
+}
 
 // The landing weight and the margin are null when the plan has no trip or reserve fuel.
 export type Recalculation = Load & { towKg: number; lwKg: number | null; marginKg: number | null };

@@ -5,7 +5,7 @@ import type { CriticalPoint } from '@/core/aviation/plan/detail-schemas';
 import type { FlightPlan, Waypoint } from '@/core/aviation/plan/plan-schema';
 
 // Fuel that should be on board at a point of the route, and what it is for
-type FuelRequirement =
+export type FuelRequirement =
   { kind: 'minimum'; kg: number } | { kind: 'etops'; kg: number; position: CriticalPoint };
 
 type PlannedFuel = Pick<Waypoint, 'plannedFobKg' | 'minimumFobKg'>;

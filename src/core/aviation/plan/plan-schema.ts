@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { icaoSchema, idSchema } from '@/core/aviation/codes';
+import { massUnitSchema } from '@/core/aviation/mass';
 import {
   criticalPointSchema,
   defectSchema,
@@ -79,8 +80,8 @@ const flightPlanSchema = z.object({
     landingUtc: plannedInstant,
     onBlockUtc: plannedInstant,
   }),
-  // The unit that the plan is written in. The fields are in kilograms whichever it is.
-  massUnit: z.enum(['kg', 'lb']).nullable().default(null),
+  // The unit that the plan is shown in. The fields are in kilograms whichever it is.
+  massUnit: massUnitSchema.default('kg'),
   dryOperatingKg: plannedKg,
   payloadKg: plannedKg,
   zfwKg: plannedKg,

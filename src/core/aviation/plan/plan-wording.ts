@@ -24,7 +24,7 @@ export function plannedAirTime({ estimated: { takeoffUtc, landingUtc } }: Flight
 
 // "OFP 2 · 3 h 05 · block 10,220 kg"
 export function planHeadline(plan: FlightPlan): string {
-  const fuel = formatMass(plan.blockFuelKg);
+  const fuel = formatMass(plan.blockFuelKg, plan.massUnit);
   const figures = plan.isReroute ? [`made in flight with ${fuel}`] : [plannedAirTime(plan), `block ${fuel}`];
   return [planName(plan), ...figures, plan.isEtops && 'ETOPS'].filter(Boolean).join(' · ');
 }
@@ -57,9 +57,9 @@ const SUMS: Record<SumError['sum'], { name: string; formula: string }> = {
   landingWeight: { name: 'Landing weight', formula: 'takeoff weight less trip fuel' },
 };
 
-export function describeSumErrors({ sumErrors }: FlightPlan): string[] {
+export function describeSumErrors({ sumErrors, massUnit }: FlightPlan): string[] {
   return sumErrors.map(
     ({ sum, statedKg, workedKg }) =>
-      `${SUMS[sum].name} is ${formatMass(statedKg)}, but ${SUMS[sum].formula} is ${formatMass(workedKg)}.`,
+      `${SUMS[sum].name} is ${formatMass(statedKg, massUnit)}, but ${SUMS[sum].formula} is ${formatMass(workedKg, massUnit)}.`,
   );
 }

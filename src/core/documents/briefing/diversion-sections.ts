@@ -1,19 +1,18 @@
 import { compact, sortBy, uniq, upperFirst } from 'es-toolkit';
 
-import { BLANK, formatFigure, minus, orBlank } from '@/core/aviation/figures';
+import { BLANK, formatFigure, ifGiven, minus, orBlank } from '@/core/aviation/figures';
 import { alternateReach } from '@/core/aviation/fuel/alternate-reach';
-import { formatBareMass, formatMass, MASS_UNIT } from '@/core/aviation/mass';
+import { formatBareMass, formatMass } from '@/core/aviation/mass';
 import { isFuelledAlternate } from '@/core/aviation/plan/alternates';
 import type { CriticalPoint, WaypointMark } from '@/core/aviation/plan/detail-schemas';
 import { formatDistance, formatPosition, MARK_LABELS, threeDigits } from '@/core/aviation/plan/leg-wording';
 import type { Airfield, FlightPlan, PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { etopsRule } from '@/core/aviation/plan/plan-wording';
-import { minutesAfter, type Instant } from '@/core/aviation/time';
+import { minutesAfter } from '@/core/aviation/time';
 import { formatMinutes, formatTime } from '@/core/aviation/time-format';
 import {
   dotted,
   givenFacts,
-  ifGiven,
   textPart,
   type PlanCard,
   type PlanHeading,
@@ -35,7 +34,7 @@ function describeNeeds({ suitablePeriod, requiredVisibilityM, requiredCeilingFt 
 function describeOutOfReach(alternate: Airfield, plan: FlightPlan): string | null {
   const reach = alternateReach(alternate, plan);
   if (!reach || reach.spareKg >= 0) return null;
-  return `The planned fuel is ${formatMass(-reach.spareKg)} short of landing here with ${reach.limit.name}.`;
+  return `The planned fuel is ${formatMass(-reach.spareKg, plan.massUnit)} short of landing here with ${reach.limit.name}.`;
 }
 
 function alternateBadge(alternate: Airfield, plan: FlightPlan): PlanHeading['badge'] {
@@ -47,7 +46,7 @@ function alternateBadge(alternate: Airfield, plan: FlightPlan): PlanHeading['bad
 function alternateCard(alternate: Airfield, plan: FlightPlan): PlanCard {
   const { icao, name, diversionPoints: points } = alternate;
   const facts = {
-    Fuel: ifGiven(alternate.diversionFuelKg, formatMass),
+    Fuel: ifGiven(alternate.diversionFuelKg, (kg) => formatMass(kg, plan.massUnit)),
     Time: ifGiven(alternate.diversionMinutes, formatMinutes),
     Distance: ifGiven(alternate.diversionDistanceNm, formatDistance),
     ...givenFacts({ Runway: alternate.plannedRunway, STAR: alternate.procedure }),
@@ -84,13 +83,17 @@ function ruleCard({ plan, airfields }: PlanDocument): PlanCard {
   return [{ kind: 'facts', facts: { 'Rule time': etopsRule(plan) } }, ...alternates];
 }
 
-function failureParts(point: CriticalPoint, takeoffUtc: Instant | null): PlanPart[] {
+function failureParts(point: CriticalPoint, plan: FlightPlan): PlanPart[] {
+  const { takeoffUtc } = plan.estimated;
   const { name, condition, elapsedMinutes, plannedFobKg, criticalFuelKg, diversions } = point;
   const time =
     takeoffUtc && ifGiven(elapsedMinutes, (minutes) => formatTime(minutesAfter(takeoffUtc, minutes)));
   const spareKg = minus(plannedFobKg, criticalFuelKg);
   const isShort = spareKg !== null && spareKg < 0;
-  const margin = ifGiven(spareKg, (kg) => `${formatMass(Math.abs(kg))} ${isShort ? 'short' : 'spare'}`);
+  const margin = ifGiven(
+    spareKg,
+    (kg) => `${formatMass(Math.abs(kg), plan.massUnit)} ${isShort ? 'short' : 'spare'}`,
+  );
   return [
     {
       kind: 'heading',
@@ -100,16 +103,16 @@ function failureParts(point: CriticalPoint, takeoffUtc: Instant | null): PlanPar
     },
     {
       kind: 'table',
-      titles: ['To', 'FL', 'NM', 'Time', `Critical ${MASS_UNIT}`],
+      titles: ['To', 'FL', 'NM', 'Time', `Critical ${plan.massUnit}`],
       rows: diversions.map((diversion) => [
         diversion.icao ?? BLANK,
         orBlank(diversion.flightLevel, threeDigits),
         orBlank(diversion.distanceNm, formatFigure),
         orBlank(diversion.minutes, formatMinutes),
-        orBlank(diversion.criticalFuelKg, formatBareMass),
+        formatBareMass(diversion.criticalFuelKg, plan.massUnit),
       ]),
     },
-    ...textPart('note', dotted(`Planned ${formatMass(plannedFobKg)}`, margin)),
+    ...textPart('note', dotted(`Planned ${formatMass(plannedFobKg, plan.massUnit)}`, margin)),
   ];
 }
 
@@ -136,7 +139,7 @@ export function etopsSection(document: PlanDocument): PlanSection | null {
     const failures = plan.criticalPoints.filter((point) => point.name === name);
     return {
       elapsedMinutes: failures[0]?.elapsedMinutes ?? null,
-      card: failures.flatMap((point) => failureParts(point, plan.estimated.takeoffUtc)),
+      card: failures.flatMap((point) => failureParts(point, plan)),
     };
   });
   const steps = [

@@ -1,5 +1,5 @@
 import { BLANK, formatFigure, orBlank } from '@/core/aviation/figures';
-import { formatBareMass, MASS_UNIT } from '@/core/aviation/mass';
+import { formatBareMass, type MassUnit } from '@/core/aviation/mass';
 import type { RoutePoint } from '@/core/aviation/plan/detail-schemas';
 import { formatSafeAltitude, threeDigits } from '@/core/aviation/plan/leg-wording';
 import { formatMinutes } from '@/core/aviation/time-format';
@@ -15,5 +15,8 @@ export const LOG_COLUMNS = {
   level: { title: 'FL', textOf: ({ flightLevel }) => orBlank(flightLevel || null, threeDigits) },
   safeAltitude: { title: 'MSA', textOf: ({ safeAltitudeFt }) => orBlank(safeAltitudeFt, formatSafeAltitude) },
   elapsed: { title: 'Elapsed', textOf: ({ elapsedMinutes }) => orBlank(elapsedMinutes, formatMinutes) },
-  fuel: { title: `Fuel ${MASS_UNIT}`, textOf: ({ plannedFobKg }) => orBlank(plannedFobKg, formatBareMass) },
 } satisfies Record<string, LogColumn<RoutePoint>>;
+
+export function fuelColumn(unit: MassUnit): LogColumn<RoutePoint> {
+  return { title: `Fuel ${unit}`, textOf: ({ plannedFobKg }) => formatBareMass(plannedFobKg, unit) };
+}

@@ -2,13 +2,13 @@ import { compact, range } from 'es-toolkit';
 
 import { BLANK, formatFigure, formatSigned, orBlank } from '@/core/aviation/figures';
 import { fuelRequirements } from '@/core/aviation/fuel/required-fuel';
-import { formatBareMass, formatMass } from '@/core/aviation/mass';
+import { formatBareMass, formatLoggedMass, type MassUnit } from '@/core/aviation/mass';
 import type { RoutePoint } from '@/core/aviation/plan/detail-schemas';
 import { describeMarks, formatLegWind, formatPosition, threeDigits } from '@/core/aviation/plan/leg-wording';
 import type { FlightPlan, PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { formatDayAndTime, formatMinutes, formatTime } from '@/core/aviation/time-format';
 import { figureColumns, section, table, type Column } from '@/core/documents/blocks';
-import { LOG_COLUMNS, type LogColumn } from '@/core/documents/briefing/log-columns';
+import { fuelColumn, LOG_COLUMNS, type LogColumn } from '@/core/documents/briefing/log-columns';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import { logPoints } from '@/core/records/trip/trip-points';
 
@@ -52,10 +52,12 @@ function stacked(top: Content, ...below: (string | null)[]): Content {
 function fuelCell(waypoint: Waypoint, plan: FlightPlan): Content {
   const [highest] = fuelRequirements(waypoint, plan);
   const etops =
-    highest?.kind === 'etops' ? `${highest.position.name ?? 'ETOPS'} ${formatBareMass(highest.kg)}` : null;
+    highest?.kind === 'etops'
+      ? `${highest.position.name ?? 'ETOPS'} ${formatBareMass(highest.kg, plan.massUnit)}`
+      : null;
   return stacked(
-    markup`<b>${LOG_COLUMNS.fuel.textOf(waypoint)}</b>`,
-    orBlank(waypoint.minimumFobKg, formatBareMass),
+    markup`<b>${formatBareMass(waypoint.plannedFobKg, plan.massUnit)}</b>`,
+    formatBareMass(waypoint.minimumFobKg, plan.massUnit),
     etops,
   );
 }
@@ -66,7 +68,7 @@ function routeLog({ plan, waypoints }: PlanDocument): Markup {
     { title: stacked(LOG_COLUMNS.waypoint.title, 'Position'), kind: 'text' },
     ...PAIRS.map(([top, below]): Column => ({ title: stacked(top.title, below.title), kind: 'figure' })),
     { title: 'ETO', kind: 'figure' },
-    { title: stacked(LOG_COLUMNS.fuel.title, 'Minimum'), kind: 'figure' },
+    { title: stacked(fuelColumn(plan.massUnit).title, 'Minimum'), kind: 'figure' },
     ...ACTUALS,
   ];
   const rows = waypoints.map((waypoint) => [
@@ -79,9 +81,9 @@ function routeLog({ plan, waypoints }: PlanDocument): Markup {
   return markup`<div class="log">${table(columns, rows)}</div>`;
 }
 
-export function diversionLog(points: RoutePoint[]): Markup {
+export function diversionLog(points: RoutePoint[], unit: MassUnit): Markup {
   const { waypoint, airway, ...others } = LOG_COLUMNS;
-  const figures = Object.values(others);
+  const figures = [...Object.values(others), fuelColumn(unit)];
   const columns: Column[] = [
     { title: airway.title, kind: 'narrow' },
     { title: waypoint.title, kind: 'narrow' },
@@ -102,7 +104,7 @@ function paperJourneyLog(document: PlanDocument): Markup {
   const points = logPoints(document, []).map(({ label, plannedUtc, plannedKg }) => [
     label,
     orBlank(plannedUtc, formatDayAndTime),
-    orBlank(plannedKg, formatMass),
+    formatLoggedMass(plannedKg, document.plan.massUnit),
   ]);
   const blanks = (rowCount: number, ...titles: string[]): Markup =>
     table(

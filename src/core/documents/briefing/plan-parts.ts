@@ -34,10 +34,6 @@ export type PlanSection = {
   footnote?: string;
 };
 
-export function ifGiven<Value>(value: Value | null, format: (value: Value) => string): string | null {
-  return value === null ? null : format(value);
-}
-
 // For facts that many plans lack and no crew would miss
 export function givenFacts(facts: Facts): Facts {
   return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null));

@@ -1,9 +1,9 @@
 import { compact, round } from 'es-toolkit';
 
-import { formatFigure, formatSigned, NOT_AVAILABLE } from '@/core/aviation/figures';
+import { formatFigure, formatSigned, ifGiven, NOT_AVAILABLE } from '@/core/aviation/figures';
 import { plannedLandingFuel } from '@/core/aviation/fuel/alternate-reach';
 import { fuelBreakdown } from '@/core/aviation/fuel/breakdown-wording';
-import { formatMass } from '@/core/aviation/mass';
+import { formatMass, KG_IN_UNIT } from '@/core/aviation/mass';
 import type { LimitKind, PlanRemark } from '@/core/aviation/plan/detail-schemas';
 import { describeWindComponent, formatDistance } from '@/core/aviation/plan/leg-wording';
 import type { FlightPlan, PlanDocument } from '@/core/aviation/plan/plan-schema';
@@ -12,7 +12,6 @@ import { formatTime } from '@/core/aviation/time-format';
 import { alternatesSection, etopsSection } from '@/core/documents/briefing/diversion-sections';
 import {
   givenFacts,
-  ifGiven,
   textPart,
   type PlanCard,
   type PlanPart,
@@ -52,12 +51,15 @@ function defectsSection({ defects, remarksByKind }: FlightPlan): PlanSection | n
 
 function fuelSection(plan: FlightPlan): PlanSection {
   const facts = givenFacts({
-    'At landing': ifGiven(plannedLandingFuel(plan), formatMass),
-    'Hour’s holding': ifGiven(plan.holdingFlowKgPerHour, formatMass),
+    'At landing': ifGiven(plannedLandingFuel(plan), (kg) => formatMass(kg, plan.massUnit)),
+    'Hour’s holding': ifGiven(plan.holdingFlowKgPerHour, (kg) => formatMass(kg, plan.massUnit)),
   });
+  const { massUnit } = plan;
+  const unitKg = KG_IN_UNIT[massUnit];
   const correction = ifGiven(
     plan.extraBurnPerTonneKg,
-    (kg) => `Each ${formatMass(1000)} more at takeoff burns about ${formatMass(Math.round(kg))} more.`,
+    (perThousand) =>
+      `Each ${formatMass(1000 * unitKg, massUnit)} more at takeoff burns about ${formatMass(perThousand * unitKg, massUnit)} more.`,
   );
   const tankering = ifGiven(plan.tankeringAdvice, (advice) => `Tankering: ${advice}`);
   return {
@@ -88,8 +90,8 @@ function describeLimitKinds({ limitKinds }: FlightPlan): string {
 
 function weightsSection(plan: FlightPlan): PlanSection {
   const facts = {
-    'Dry operating': ifGiven(plan.dryOperatingKg, formatMass),
-    Payload: ifGiven(plan.payloadKg, formatMass),
+    'Dry operating': ifGiven(plan.dryOperatingKg, (kg) => formatMass(kg, plan.massUnit)),
+    Payload: ifGiven(plan.payloadKg, (kg) => formatMass(kg, plan.massUnit)),
   };
   return {
     title: 'Weights and limits',

@@ -1,10 +1,11 @@
 import { mapValues } from 'es-toolkit';
 
+import { ifGiven } from '@/core/aviation/figures';
 import type { FuelLine } from '@/core/aviation/fuel/breakdown-wording';
 import { limitWarnings, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
 import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
-import { formatMass, formatMassDifference } from '@/core/aviation/mass';
+import { formatMass, formatMassDifference, type MassUnit } from '@/core/aviation/mass';
 import type { FlightPlan, PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime, formatMinutes } from '@/core/aviation/time-format';
@@ -22,41 +23,44 @@ import {
 } from '@/core/documents/blocks';
 import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { diversionLog } from '@/core/documents/briefing/navigation-log';
-import { dotted, ifGiven, type PlanPart } from '@/core/documents/briefing/plan-parts';
+import { dotted, type PlanPart } from '@/core/documents/briefing/plan-parts';
 import { planSections } from '@/core/documents/briefing/plan-sections';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
 
-function fuelRow({ label, kg, minutes, detail, kind }: FuelLine): Content[] {
+function fuelRow({ label, kg, minutes, detail, kind }: FuelLine, unit: MassUnit): Content[] {
   const cells = [
     kind === 'part' ? markup`&emsp;${label}` : label,
     detail,
     ifGiven(minutes, formatMinutes),
-    formatMass(kg),
+    formatMass(kg, unit),
   ];
   if (kind === 'item') return cells;
   return cells.map((cell) => (kind === 'total' ? markup`<b>${cell}</b>` : markup`<small>${cell}</small>`));
 }
 
-function limitRow({ label, valueKg, limitLabel, limitKg, spareKg }: LimitCheck): Content[] {
+function limitRow({ label, valueKg, limitLabel, limitKg, spareKg }: LimitCheck, unit: MassUnit): Content[] {
   return [
     label,
-    markup`<b>${formatMass(valueKg)}</b>`,
-    markup`<small>${limitLabel}</small>&ensp;${formatMass(limitKg)}`,
-    spareKg === null ? 'not checked' : formatMassDifference(spareKg),
+    markup`<b>${formatMass(valueKg, unit)}</b>`,
+    markup`<small>${limitLabel}</small>&ensp;${formatMass(limitKg, unit)}`,
+    spareKg === null ? 'not checked' : formatMassDifference(spareKg, unit),
   ];
 }
 
 function limitsTable(plan: FlightPlan): Content {
   const figures = plannedFigures(plan);
   return [
-    table(figureColumns('', 'Planned', 'Limit', 'Margin'), checkLimits(figures, plan).map(limitRow)),
+    table(
+      figureColumns('', 'Planned', 'Limit', 'Margin'),
+      checkLimits(figures, plan).map((check) => limitRow(check, plan.massUnit)),
+    ),
     limitWarnings(figures, plan).map(warning),
   ];
 }
 
-function partMarkup(part: PlanPart): Markup {
+function partMarkup(part: PlanPart, unit: MassUnit): Markup {
   switch (part.kind) {
     case 'heading':
       return headline(
@@ -74,9 +78,12 @@ function partMarkup(part: PlanPart): Markup {
     case 'table':
       return table(figureColumns(...part.titles), part.rows);
     case 'fuel':
-      return table([{ kind: 'text' }, ...figureColumns('', '', '')], part.lines.map(fuelRow));
+      return table(
+        [{ kind: 'text' }, ...figureColumns('', '', '')],
+        part.lines.map((line) => fuelRow(line, unit)),
+      );
     case 'log':
-      return diversionLog(part.points);
+      return diversionLog(part.points, unit);
   }
 }
 
@@ -89,7 +96,10 @@ export function planSection(document: PlanDocument): Markup {
     describeSumErrors(plan).map(caution),
     planSections(document).map(({ title, cards, drawing, footnote }) => [
       markup`<h3>${title}</h3>`,
-      cards.map((card) => markup`<div class="card whole">${card.map(partMarkup)}</div>`),
+      cards.map(
+        (card) =>
+          markup`<div class="card whole">${card.map((part) => partMarkup(part, plan.massUnit))}</div>`,
+      ),
       drawing === 'limits' && limitsTable(plan),
       footnote && paragraph(footnote),
     ]),
@@ -107,7 +117,10 @@ function recalculationItem(recalc: EntryOf<'recalc'>, plan: FlightPlan): Markup 
   };
   return markup`<div class="item">
     <p>${formatDayAndTime(recalc.madeUtc)} by ${recalc.ownerName}</p>
-    ${facts(mapValues(figures, formatMass), 6)}
+    ${facts(
+      mapValues(figures, (kg) => formatMass(kg, plan.massUnit)),
+      6,
+    )}
     ${limitWarnings(recalc, plan).map(warning)}
   </div>`;
 }

@@ -1,3 +1,4 @@
+import { POUND_KG } from '@/core/aviation/mass';
 import { Refusal } from '@/core/aviation/refusal';
 import { instantSchema, type Instant } from '@/core/aviation/time';
 import { attribute, type MaybeElement } from '@/core/readers/files/xml-paths';
@@ -9,7 +10,6 @@ const DATE_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:\.\d+)?(Z|[+-
 const DURATION =
   /^(-)?P(?:0+Y)?(?:0+M)?(?:(\d{1,2})D)?(?:T(?:(\d{1,3})H)?(?:(\d{1,5})M)?(?:(\d{1,7}(?:\.\d+)?)S)?)?$/;
 
-const POUND_KG = 0.45359237;
 const KG_IN = new Map(
   Object.entries({ kg: 1, kgs: 1, t: 1000, lb: POUND_KG, lbs: POUND_KG, hlb: 100 * POUND_KG }),
 );
@@ -48,12 +48,8 @@ export function kgOf(value: MaybeElement): number | null {
   throw new Refusal(`The mass unit ${quoted(attribute(value, 'unit') ?? '')} is not known.`);
 }
 
-export function wholeKgOf(value: MaybeElement): number | null {
-  return wholeOrNull(kgOf(value));
-}
-
 export function kgPerHourOf(value: MaybeElement): number | null {
-  return wholeOrNull(convert(value, KG_AN_HOUR_IN, 'kg/h'));
+  return convert(value, KG_AN_HOUR_IN, 'kg/h');
 }
 
 export function feetOf(value: MaybeElement, usualUnit: 'ft' | 'ft/100' = 'ft/100'): number | null {

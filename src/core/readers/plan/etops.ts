@@ -4,7 +4,7 @@ import type { CriticalPoint, EtopsDiversion } from '@/core/aviation/plan/detail-
 import type { FlightPlan, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { all, attribute, first, textAt } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
-import { flightLevelOf, minutesOf, nauticalMilesOf, wholeKgOf } from '@/core/readers/files/xml-values';
+import { flightLevelOf, minutesOf, nauticalMilesOf, kgOf } from '@/core/readers/files/xml-values';
 import { icaoOf } from '@/core/readers/plan/airfields';
 import { readPosition } from '@/core/readers/plan/route-points';
 
@@ -27,7 +27,7 @@ export function criticalAirportsOf(plan: XmlElement): XmlElement[] {
 function readDiversion(diversion: XmlElement): EtopsDiversion {
   return {
     icao: icaoOf(first(diversion, 'Airport')),
-    criticalFuelKg: wholeKgOf(first(diversion, 'CriticalFuel/Value')),
+    criticalFuelKg: kgOf(first(diversion, 'CriticalFuel/Value')),
     minutes: minutesOf(textAt(diversion, 'RemainingFlightTime/Value')),
     distanceNm: nauticalMilesOf(first(diversion, 'RemainingGroundDistance/Value')),
     flightLevel: flightLevelOf(first(diversion, 'Altitude/Value')),
@@ -42,7 +42,7 @@ function readCriticalPoint(position: XmlElement): CriticalPoint {
     condition: textAt(position, 'Condition'),
     ...readPosition(position),
     elapsedMinutes: minutesOf(textAt(position, 'CriticalTime/Value')),
-    plannedFobKg: wholeKgOf(first(position, 'FuelOnBoard/Value')),
+    plannedFobKg: kgOf(first(position, 'FuelOnBoard/Value')),
     criticalFuelKg: criticalFuels.length > 0 ? Math.max(...criticalFuels) : null,
     diversions,
   };

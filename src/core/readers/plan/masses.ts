@@ -1,15 +1,15 @@
 import { mapValues, maxBy, omit } from 'es-toolkit';
 
 import { totalOf } from '@/core/aviation/figures';
+import type { MassUnit } from '@/core/aviation/mass';
 import { isDestinationAlternate } from '@/core/aviation/plan/alternates';
 import type { FuelItem, LimitKind } from '@/core/aviation/plan/detail-schemas';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
-import { isAllFuelExplained, sumErrorsOf, type Mass, type Masses } from '@/core/aviation/plan/sums';
+import { isAllFuelExplained, sumErrorsOf, type Masses } from '@/core/aviation/plan/sums';
 import { all, attribute, first, textAt, type MaybeElement } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
-import { kgOf, minutesOf, wholeOrNull } from '@/core/readers/files/xml-values';
+import { kgOf, minutesOf } from '@/core/readers/files/xml-values';
 import { airfieldOf, icaoOf } from '@/core/readers/plan/airfields';
-import { roundMasses, roundParts } from '@/core/readers/plan/rounding';
 
 type MassField = Exclude<Extract<keyof FlightPlan, `${string}Kg`>, `${string}PerTonneKg`>;
 type PlanMasses = Pick<
@@ -42,9 +42,8 @@ export function lineMinutes(line: MaybeElement): number | null {
 }
 
 // That of the first of these lines that has a figure
-function massUnitOf(lines: MaybeElement[]): FlightPlan['massUnit'] {
+function massUnitOf(lines: MaybeElement[]): MassUnit {
   const line = lines.find((candidate) => estimatedKg(candidate) !== null);
-  if (!line) return null;
   return /lb/i.test(attribute(first(line, 'EstimatedWeight/Value'), 'unit') ?? '') ? 'lb' : 'kg';
 }
 
@@ -53,18 +52,16 @@ function limitOf(weight: MaybeElement): { kg: number | null; kind: LimitKind } {
   const structuralKg = kgOf(first(weight, 'StructuralLimit/Value'));
   const operationalKg = kgOf(first(weight, 'OperationalLimit/Value'));
   if (operationalKg && operationalKg < (structuralKg || Infinity)) {
-    return { kg: Math.round(operationalKg), kind: 'operational' };
+    return { kg: operationalKg, kind: 'operational' };
   }
-  return structuralKg ? { kg: Math.round(structuralKg), kind: 'structural' } : { kg: null, kind: null };
+  return structuralKg ? { kg: structuralKg, kind: 'structural' } : { kg: null, kind: null };
 }
 
 // Plans list every reason that they know, most with no fuel.
-function fuelItemsOf(lines: XmlElement[], totalKg: Mass): FuelItem[] {
-  const carried = lines.filter(estimatedKg);
-  const kgByIndex = roundParts(Object.fromEntries(carried.map(estimatedKg).entries()), totalKg);
-  return carried.map((line, index) => ({
+function fuelItemsOf(lines: XmlElement[]): FuelItem[] {
+  return lines.filter(estimatedKg).map((line) => ({
     reason: attribute(line, 'reason'),
-    kg: kgByIndex[index] ?? null,
+    kg: estimatedKg(line),
     minutes: lineMinutes(line),
   }));
 }
@@ -103,7 +100,7 @@ export function readMasses(plan: XmlElement): PlanMasses {
     etopsKg: fuelAt('ETOPSFuel'),
     additionalKg: fuelAt(...ADDITIONAL_FUEL_PATHS),
   };
-  const exact: Masses = {
+  const masses: Masses = {
     zfwKg: estimatedKg(zeroFuel),
     towKg: estimatedKg(takeoff),
     lwKg: estimatedKg(landing),
@@ -117,23 +114,19 @@ export function readMasses(plan: XmlElement): PlanMasses {
 
   // A reserve with a part missing would give a comfortable, false margin.
   const lacksPart = reserveParts.finalReserveKg === null || (alternate && reserveParts.alternateKg === null);
-  const rounded = roundMasses(exact);
-  const reserveFuelKg = lacksPart && !isAllFuelExplained(exact) ? null : rounded.reserveFuelKg;
-  const roundedParts = roundParts(reserveParts, reserveFuelKg);
   return {
-    ...omit(rounded, ['takeoffFuelKg']),
-    reserveFuelKg,
+    ...omit(masses, ['takeoffFuelKg']),
+    reserveFuelKg: lacksPart && !isAllFuelExplained(masses) ? null : masses.reserveFuelKg,
     massUnit: massUnitOf([first(fuel, 'BlockFuel'), first(fuel, 'TripFuel'), takeoff, zeroFuel]),
-    dryOperatingKg: wholeOrNull(estimatedKg(first(plan, 'WeightHeader/DryOperatingWeight'))),
-    payloadKg: wholeOrNull(estimatedKg(first(plan, 'WeightHeader/Load'))),
+    dryOperatingKg: estimatedKg(first(plan, 'WeightHeader/DryOperatingWeight')),
+    payloadKg: estimatedKg(first(plan, 'WeightHeader/Load')),
     mzfwKg: limits.mzfw.kg,
     mtowKg: limits.mtow.kg,
     mlwKg: limits.mlw.kg,
     limitKinds: mapValues(limits, ({ kind }) => kind),
-    tankCapacityKg:
-      wholeOrNull(kgOf(first(fuel, 'PossibleExtraFuel/MaximumFuelWeight/Weight/Value'))) || null,
+    tankCapacityKg: kgOf(first(fuel, 'PossibleExtraFuel/MaximumFuelWeight/Weight/Value')) || null,
     reserveParts: {
-      ...roundedParts,
+      ...reserveParts,
       contingencyPolicy: attribute(first(fuel, 'ContingencyFuel/ContingencyPolicy'), 'policyName'),
       alternateIcao: icaoOf(first(alternate, 'Airport')),
       finalReserveMinutes: lineMinutes(finalReserve),
@@ -147,9 +140,8 @@ export function readMasses(plan: XmlElement): PlanMasses {
       taxi: minutesAt('TaxiFuel'),
       block: minutesAt('BlockFuel'),
     },
-    additionalFuels: fuelItemsOf(linesAt(ADDITIONAL_FUEL_PATHS), roundedParts.additionalKg),
-    extraFuels: fuelItemsOf(linesAt(EXTRA_FUEL_PATHS), rounded.extraFuelKg),
-    // From whole kilograms, so that the crew get the same sum from the figures on screen
-    sumErrors: sumErrorsOf(rounded),
+    additionalFuels: fuelItemsOf(linesAt(ADDITIONAL_FUEL_PATHS)),
+    extraFuels: fuelItemsOf(linesAt(EXTRA_FUEL_PATHS)),
+    sumErrors: sumErrorsOf(masses),
   };
 }

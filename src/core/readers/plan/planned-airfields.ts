@@ -1,18 +1,10 @@
 import { sortBy } from 'es-toolkit';
 
-import { isFuelledAlternate } from '@/core/aviation/plan/alternates';
 import type { RoutePoint } from '@/core/aviation/plan/detail-schemas';
 import type { Airfield, FlightPlan, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { all, attribute, first, textAt, type MaybeElement } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
-import {
-  feetOf,
-  instantOf,
-  metresOf,
-  nauticalMilesOf,
-  numberOf,
-  wholeOrNull,
-} from '@/core/readers/files/xml-values';
+import { feetOf, instantOf, metresOf, nauticalMilesOf, numberOf } from '@/core/readers/files/xml-values';
 import { airfieldOf, mergeAirfields } from '@/core/readers/plan/airfields';
 import { criticalAirportsOf } from '@/core/readers/plan/etops';
 import { estimatedKg, lineMinutes } from '@/core/readers/plan/masses';
@@ -35,7 +27,7 @@ function mentionOf(
 function fromFuelLine(line: XmlElement): Airfield[] {
   const details = {
     diversionMinutes: lineMinutes(line),
-    diversionFuelKg: wholeOrNull(estimatedKg(line)),
+    diversionFuelKg: estimatedKg(line),
   };
   return mentionOf(first(line, 'Airport'), details, 'alt');
 }
@@ -119,10 +111,5 @@ export function readAirfields(element: XmlElement, plan: FlightPlan, waypoints: 
     ),
   ]);
 
-  // The reserve's parts are rounded to add up, and the fuelled alternate must show the same figure.
-  return withPositions(airfields, waypoints).map((airfield) =>
-    isFuelledAlternate(airfield, plan)
-      ? { ...airfield, diversionFuelKg: plan.reserveParts.alternateKg }
-      : airfield,
-  );
+  return withPositions(airfields, waypoints);
 }

@@ -7,6 +7,7 @@ import {
   type PlanDocument,
   type Waypoint,
 } from '@/core/aviation/plan/plan-schema';
+import { planInUnit } from '@/core/aviation/plan/rounding';
 import { Refusal } from '@/core/aviation/refusal';
 import { cutToMinute } from '@/core/aviation/time';
 import { all, attribute, documentsIn, first, textAt } from '@/core/readers/files/xml-paths';
@@ -121,7 +122,7 @@ function readPlanElement(element: XmlElement): PlanDocument {
     staUtc,
     planSource: sourceOf(element),
   };
-  return validated({ header, plan, waypoints, airfields, firs });
+  return validated(planInUnit({ header, plan, waypoints, airfields, firs }, plan.massUnit));
 }
 
 export function readParsedPlan(root: XmlElement): PlanDocument {

@@ -12,7 +12,7 @@ import {
   minutesOf,
   nauticalMilesOf,
   numberOf,
-  wholeKgOf,
+  kgOf,
 } from '@/core/readers/files/xml-values';
 import { estimatedTime } from '@/core/readers/plan/times';
 
@@ -60,7 +60,7 @@ export function readRoutePoint(point: XmlElement, index: number): RoutePoint {
     distanceNm: nauticalMilesOf(first(leg, 'GroundDistance/Value')),
     safeAltitudeFt: feetOf(first(leg, 'MinimumSafeAltitude/Value')) || null,
     elapsedMinutes: minutesOf(estimatedTime(point, 'CumulatedFlightTime')),
-    plannedFobKg: wholeKgOf(first(point, 'FuelOnBoard/EstimatedWeight/Value')),
+    plannedFobKg: kgOf(first(point, 'FuelOnBoard/EstimatedWeight/Value')),
     ...readPosition(point),
   };
 }

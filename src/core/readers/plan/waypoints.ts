@@ -5,7 +5,7 @@ import type { PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, type Instant } from '@/core/aviation/time';
 import { all, attribute, first } from '@/core/readers/files/xml-paths';
 import type { XmlElement } from '@/core/readers/files/xml-tree';
-import { instantOf, minutesOf, nauticalMilesOf, secondsOf, wholeKgOf } from '@/core/readers/files/xml-values';
+import { instantOf, minutesOf, nauticalMilesOf, secondsOf, kgOf } from '@/core/readers/files/xml-values';
 import { placeCodeOf } from '@/core/readers/plan/airfields';
 import { legEndingAt, readLegConditions, readRoutePoint } from '@/core/readers/plan/route-points';
 import { estimatedTime, secondsAfter } from '@/core/readers/plan/times';
@@ -76,7 +76,7 @@ export function readRoute(
       seq: index + 1,
       occurrence,
       etoUtc: times[index] ?? null,
-      minimumFobKg: wholeKgOf(first(point, 'MinimumFuelOnBoard/Value')) || null,
+      minimumFobKg: kgOf(first(point, 'MinimumFuelOnBoard/Value')) || null,
       distanceToGoNm: nauticalMilesOf(first(point, 'RemainingGroundDistance/Value')),
       minutesToGo: minutesOf(estimatedTime(point, 'RemainingFlightTime')),
       ...routePoint,

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { formatMass } from '@/core/aviation/mass';
+import { formatMass, type MassUnit } from '@/core/aviation/mass';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import { ANY_AIRFIELD } from '@/core/aviation/weather/minima';
 import type { Entry, EntryKind, EntryOf } from '@/core/records/entries/entry-schema';
@@ -24,7 +24,7 @@ export function describeDelay({ code, minutes, remark }: z.infer<typeof delaySch
   return compact([`code ${code}`, `${minutes} min`, remark]).join(', ');
 }
 
-const WORDING: { [Kind in EntryKind]: (entry: EntryOf<Kind>) => EntryWords } = {
+const WORDING: { [Kind in EntryKind]: (entry: EntryOf<Kind>, unit: MassUnit) => EntryWords } = {
   import: () => ({ subject: 'Imported plan' }),
   readMark: ({ isRead }) => ({ subject: `Ops notice marked ${isRead ? 'read' : 'unread'}` }),
   minima: ({ icao, value }) => ({
@@ -33,14 +33,17 @@ const WORDING: { [Kind in EntryKind]: (entry: EntryOf<Kind>) => EntryWords } = {
   recalc: () => ({ subject: 'Recalculation' }),
   signOff: () => ({ subject: 'Briefing sign-off' }),
   time: ({ field, value }) => ({ subject: TIME_LABELS[field], text: orCleared(value, formatDayAndTime) }),
-  fuel: ({ field, value }) => ({ subject: FUEL_LABELS[field], text: orCleared(value, formatMass) }),
+  fuel: ({ field, value }, unit) => ({
+    subject: FUEL_LABELS[field],
+    text: orCleared(value, (kg) => formatMass(kg, unit)),
+  }),
   waypointTime: (entry) => ({
     subject: `Time over ${waypointLabel(entry)}`,
     text: orCleared(entry.value, formatDayAndTime),
   }),
-  waypointFuel: (entry) => ({
+  waypointFuel: (entry, unit) => ({
     subject: `Fuel over ${waypointLabel(entry)}`,
-    text: orCleared(entry.value, formatMass),
+    text: orCleared(entry.value, (kg) => formatMass(kg, unit)),
   }),
   delay: ({ value }) => ({ subject: 'Delay', text: value ? describeDelay(value) : 'deleted' }),
   arrival: ({ value }) => ({ subject: JOURNEY_LABELS.arrivalIcao, text: orCleared(value) }),
@@ -49,12 +52,15 @@ const WORDING: { [Kind in EntryKind]: (entry: EntryOf<Kind>) => EntryWords } = {
   note: ({ value }) => ({ subject: value ? `Scratch Pad ${value.kind}` : 'Scratch Pad note deleted' }),
 };
 
-export function entryWords<Kind extends EntryKind>(entry: EntryOf<Kind> & { kind: Kind }): EntryWords {
-  return WORDING[entry.kind as Kind](entry);
+export function entryWords<Kind extends EntryKind>(
+  entry: EntryOf<Kind> & { kind: Kind },
+  unit: MassUnit,
+): EntryWords {
+  return WORDING[entry.kind as Kind](entry, unit);
 }
 
 // "Takeoff: 7 Jan 10:15Z", "Briefing sign-off"
-export function describeEntry(entry: Entry): string {
-  const { subject, text } = entryWords(entry);
+export function describeEntry(entry: Entry, unit: MassUnit): string {
+  const { subject, text } = entryWords(entry, unit);
   return text === undefined ? subject : `${subject}: ${text}`;
 }

@@ -15,9 +15,11 @@ export function flagsOf(report: ReportFigures): ReportFlag[] {
     flags.push({ level: 'caution', kind: 'typedFuelUsed', gaugeUsedKg: fuel.gaugeUsedKg });
   if (timeOrderError) flags.push({ level: 'caution', kind: 'timeOrder', error: timeOrderError });
   for (const time of report.unlikelyTimes) flags.push({ level: 'caution', kind: 'unlikelyTime', time });
-  for (const { ident, shortOf: limit, isArrival } of report.navLog) {
-    if (limit && !isArrival) flags.push({ level: limit.level, kind: 'lowFuel', ident, limit });
-  }
+  const enRoute = report.navLog
+    .filter(({ isInLog }) => !isInLog)
+    .flatMap(({ ident, shortfalls }) => shortfalls.map((limit) => ({ label: ident, limit })));
+  for (const { label, limit } of [...report.departureShortfalls, ...enRoute])
+    flags.push({ level: limit.level, kind: 'lowFuel', ident: label, limit });
   for (const { pilotName, ofpNumber } of report.ownRevisions) {
     flags.push({ level: 'info', kind: 'ownPlan', pilotName, ofpNumber });
   }

@@ -1,4 +1,6 @@
+import { withWholeMasses } from '@/core/aviation/mass';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { planInUnit } from '@/core/aviation/plan/rounding';
 import { minutesLate } from '@/core/aviation/time';
 import { entriesOfKind } from '@/core/records/entries/merge';
 import { countEntries } from '@/core/records/flight/counting';
@@ -17,11 +19,11 @@ import { reportedWaypoints } from '@/core/records/report/reported-waypoints';
 import { signOffReport } from '@/core/records/report/sign-offs';
 import { readUploads, type SkippedEntry } from '@/core/records/report/uploaded-entries';
 import { delayAccount, delaysOf, possibleDoubles } from '@/core/records/trip/delays';
-import { arrivalShortfall } from '@/core/records/trip/fuel-checks';
+import { arrivalShortfall, departureShortfalls } from '@/core/records/trip/fuel-checks';
 import { navLogOf } from '@/core/records/trip/nav-log';
 import { mergedOrderError } from '@/core/records/trip/time-order';
 import { compareTrip } from '@/core/records/trip/trip-comparison';
-import { isDiverted, tripLogOf } from '@/core/records/trip/trip-log';
+import { isDiverted, tripLogOf, type TripLog } from '@/core/records/trip/trip-log';
 import { tripPoints } from '@/core/records/trip/trip-points';
 import { pointTimes, unlikelyTimes } from '@/core/records/trip/unlikely-times';
 
@@ -46,6 +48,17 @@ function ownRevisionsIn({ flight, revisions, entries }: FlightHistory): OwnRevis
     const pilotName = entries.find(({ ownerId }) => ownerId === pilotId)?.ownerName ?? pilotId;
     return { revisionId, ofpNumber, pilotId, pilotName };
   });
+}
+
+// Rounded before they are compared, so that the differences add up.
+function wholeKgFuel(flown: PlanRevision, log: TripLog): ReportFigures['fuel'] {
+  const plan = flown.plan.massUnit === 'kg' ? flown : planInUnit(flown, 'kg');
+  return compareTrip(plan, withWholeMasses(log, 'kg')).fuel;
+}
+
+// For what other programs read
+export function reportInKg(report: FlightReport): FlightReport {
+  return { ...withWholeMasses(report, 'kg'), fuel: report.wholeKgFuel, massUnit: 'kg' };
 }
 
 // Worked out afresh from the entries, so one made before the close counts whenever it arrives.
@@ -88,12 +101,15 @@ export function flightReport(source: ReportSource): FlightReport {
     laterPlan: newest === flown ? null : { revisionId: newest.revisionId, ofpNumber: newest.plan.ofpNumber },
     ownRevisions: ownRevisionsIn({ ...history, entries: uploaded }),
     ...compareTrip(flown, log),
+    massUnit: newest.plan.massUnit,
+    wholeKgFuel: wholeKgFuel(flown, log),
     departureLateMinutes: lateMinutes,
     arrivalLateMinutes: journey.isDiverted ? null : minutesLate(staUtc, log.onBlockUtc),
     delays,
     unexplainedMinutes,
     excessDelayMinutes: excessMinutes,
     possibleDoubleDelays: possibleDoubles(entries),
+    departureShortfalls: departureShortfalls(flown, entries),
     arrivalShortfall: arrivalShortfall(newest, entries),
     unlikelyTimes: unlikelyTimes(pointTimes(tripPoints(newest, entries))),
     ...signing,

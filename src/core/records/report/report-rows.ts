@@ -2,8 +2,10 @@ import { orBlank } from '@/core/aviation/figures';
 import {
   formatBareMass,
   formatBareMassDifference,
+  formatLoggedMass,
   formatMass,
   formatMassDifference,
+  type MassUnit,
 } from '@/core/aviation/mass';
 import { formatDayAndTime, formatLateness, formatMinutes, formatTime } from '@/core/aviation/time-format';
 import { FUEL_LABELS, TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
@@ -51,11 +53,12 @@ export function timeRows({ times, blockMinutes, airMinutes }: FlightReport, widt
   ];
 }
 
-export function fuelRows({ fuel }: FlightReport, width: Width): ReportRow[] {
-  const mass =
-    width === 'wide'
-      ? { value: formatMass, difference: formatMassDifference }
-      : { value: formatBareMass, difference: formatBareMassDifference };
+export function fuelRows({ fuel, massUnit }: FlightReport, width: Width): ReportRow[] {
+  const isWide = width === 'wide';
+  const mass: Formats<number> = {
+    value: (kg) => (isWide ? formatMass : formatBareMass)(kg, massUnit),
+    difference: (kg) => (isWide ? formatMassDifference : formatBareMassDifference)(kg, massUnit),
+  };
   return [
     rowOf({ planned: null, actual: fuel.upliftKg, difference: null }, mass, FUEL_LABELS.upliftKg),
     rowOf(fuel.offBlockKg, mass, FUEL_LABELS.fobOffBlockKg, TIME_LABELS.offBlockUtc),
@@ -69,13 +72,13 @@ export function fuelRows({ fuel }: FlightReport, width: Width): ReportRow[] {
 
 export const WAYPOINT_HEADINGS = ['ETO', 'ATA', 'Difference', 'Planned FOB', 'FOB', 'Difference'];
 
-export function waypointCells(waypoint: ReportedWaypoint): string[] {
+export function waypointCells(waypoint: ReportedWaypoint, unit: MassUnit): string[] {
   return [
     orBlank(waypoint.etoUtc, formatTime),
     orBlank(waypoint.ataUtc, formatTime),
     orBlank(waypoint.differenceMinutes, formatLateness),
-    orBlank(waypoint.plannedFobKg, formatMass),
-    orBlank(waypoint.fobKg, formatMass),
-    orBlank(waypoint.differenceKg, formatMassDifference),
+    formatLoggedMass(waypoint.plannedFobKg, unit),
+    formatLoggedMass(waypoint.fobKg, unit),
+    orBlank(waypoint.differenceKg, (kg) => formatMassDifference(kg, unit)),
   ];
 }

@@ -1,5 +1,6 @@
 import type { Alert } from '@/core/aviation/alert';
-import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import type { FuelLimit } from '@/core/aviation/fuel/fuel-check';
+import type { MassUnit } from '@/core/aviation/mass';
 import type { Instant } from '@/core/aviation/time';
 import type { ListedEntry } from '@/core/records/flight/counting';
 import type { Reopening } from '@/core/records/flight/flight-record';
@@ -9,7 +10,7 @@ import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints'
 import type { SignOffReport } from '@/core/records/report/sign-offs';
 import type { SkippedEntry } from '@/core/records/report/uploaded-entries';
 import type { Delay } from '@/core/records/trip/delays';
-import type { ArrivalShortfall } from '@/core/records/trip/fuel-checks';
+import type { ArrivalShortfall, FuelShortfall } from '@/core/records/trip/fuel-checks';
 import type { OrderError } from '@/core/records/trip/time-order';
 import type { TripComparison } from '@/core/records/trip/trip-comparison';
 import type { JourneyNotes } from '@/core/records/trip/trip-log';
@@ -34,6 +35,10 @@ export type ReportFigures = TripComparison &
     staUtc: Instant | null;
     registration: string | null;
     aircraftType: string | null;
+    // What its masses are shown in
+    massUnit: MassUnit;
+    // For CSV, JSON and totals
+    wholeKgFuel: TripComparison['fuel'];
     state: FlightState;
     isCancelled: boolean;
     // The plan that the flight is compared with: the one current at off-block
@@ -49,6 +54,7 @@ export type ReportFigures = TripComparison &
     unexplainedMinutes: number;
     excessDelayMinutes: number;
     possibleDoubleDelays: Disagreement[];
+    departureShortfalls: FuelShortfall[];
     arrivalShortfall: ArrivalShortfall | null;
     unlikelyTimes: UnlikelyTime[];
     navLog: ReportedWaypoint[];
@@ -70,7 +76,7 @@ type FlagSubject =
   | { kind: 'unexplainedDelay'; minutes: number }
   | { kind: 'typedFuelUsed'; gaugeUsedKg: number }
   | { kind: 'timeOrder'; error: OrderError }
-  | { kind: 'lowFuel'; ident: string; limit: ReserveLimit }
+  | { kind: 'lowFuel'; ident: string; limit: FuelLimit }
   | { kind: 'ownPlan'; pilotName: string; ofpNumber: string | null }
   | { kind: 'disagreement'; entries: Disagreement }
   | { kind: 'excessDelay'; minutes: number }

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { PART_LABELS } from '@/core/aviation/briefing/parts';
 import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
-import { formatMass } from '@/core/aviation/mass';
+import { formatMass, type MassUnit } from '@/core/aviation/mass';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { Entry } from '@/core/records/entries/entry-schema';
@@ -27,17 +27,17 @@ export function describeSignOff(signOff: ReportedSignOff): string {
   ]).join(', ');
 }
 
-function versionsOf(entries: Entry[]): string[] {
-  return entries.map((entry) => `${entryWords(entry).text} (${entry.ownerName})`);
+function versionsOf(entries: Entry[], unit: MassUnit): string[] {
+  return entries.map((entry) => `${entryWords(entry, unit).text} (${entry.ownerName})`);
 }
 
-function describeDisagreement(entries: Disagreement): string {
-  return `${entryWords(entries[0]).subject} differs: ${versionsOf(entries).join(' against ')}`;
+function describeDisagreement(entries: Disagreement, unit: MassUnit): string {
+  return `${entryWords(entries[0], unit).subject} differs: ${versionsOf(entries, unit).join(' against ')}`;
 }
 
 // "Fuel at landing 900 kg: Below final reserve (1,100 kg)"
-export function describeArrivalShortfall({ label, kg, limit }: ArrivalShortfall): string {
-  return `${label} ${formatMass(kg)}: ${describeShortfall(limit)}`;
+export function describeArrivalShortfall({ label, kg, limit }: ArrivalShortfall, unit: MassUnit): string {
+  return `${label} ${formatMass(kg, unit)}: ${describeShortfall(limit, unit)}`;
 }
 
 const LISTING_REASONS: Record<ListedEntry['reason'], string> = {
@@ -46,11 +46,11 @@ const LISTING_REASONS: Record<ListedEntry['reason'], string> = {
   formerCrew: 'who was later taken off the flight',
 };
 
-function describeListed({ entry, reason, isCounted }: ListedEntry): string {
-  return `${isCounted ? 'Added' : 'Not counted'}: ${describeEntry(entry)} (${entry.ownerName}, ${LISTING_REASONS[reason]})`;
+function describeListed({ entry, reason, isCounted }: ListedEntry, unit: MassUnit): string {
+  return `${isCounted ? 'Added' : 'Not counted'}: ${describeEntry(entry, unit)} (${entry.ownerName}, ${LISTING_REASONS[reason]})`;
 }
 
-export function describeFlag(flag: ReportFlag): string {
+export function describeFlag(flag: ReportFlag, unit: MassUnit): string {
   switch (flag.kind) {
     case 'leftUnsigned':
       return 'Left unsigned';
@@ -59,25 +59,25 @@ export function describeFlag(flag: ReportFlag): string {
     case 'unexplainedDelay':
       return `${flag.minutes} min late with no delay code`;
     case 'typedFuelUsed':
-      return `Fuel used was typed, and the gauges give ${formatMass(flag.gaugeUsedKg)}`;
+      return `Fuel used was typed, and the gauges give ${formatMass(flag.gaugeUsedKg, unit)}`;
     case 'timeOrder':
       return describeOrderError(flag.error);
     case 'lowFuel':
-      return `Fuel check at ${flag.ident}: ${describeShortfall(flag.limit)}`;
+      return `Fuel check at ${flag.ident}: ${describeShortfall(flag.limit, unit)}`;
     case 'ownPlan':
       return `${flag.pilotName} imported their own plan${flag.ofpNumber ? `, ${planName(flag)}` : ''}`;
     case 'disagreement':
-      return describeDisagreement(flag.entries);
+      return describeDisagreement(flag.entries, unit);
     case 'excessDelay':
       return `Delays add up to ${flag.minutes} min more than the flight was late`;
     case 'doubleDelay':
-      return `Both count, and may be one delay: ${versionsOf(flag.entries).join(' and ')}`;
+      return `Both count, and may be one delay: ${versionsOf(flag.entries, unit).join(' and ')}`;
     case 'unlikelyTime':
       return describeUnlikelyTime(flag.time);
     case 'lowArrivalFuel':
-      return describeArrivalShortfall(flag.shortfall);
+      return describeArrivalShortfall(flag.shortfall, unit);
     case 'listedEntry':
-      return describeListed(flag.listed);
+      return describeListed(flag.listed, unit);
     case 'reopened':
       return `Reopened ${formatDayAndTime(flag.reopening.reopenedUtc)} by ${flag.reopening.byEmail}: ${flag.reopening.reason}`;
     case 'separateCopies':

@@ -1,7 +1,7 @@
-import type { ReserveLimit } from '@/core/aviation/fuel/fuel-check';
+import type { FuelLimit } from '@/core/aviation/fuel/fuel-check';
 import type { Instant } from '@/core/aviation/time';
 import type { NavLogRow } from '@/core/records/trip/nav-log';
-import { isArrival } from '@/core/records/trip/trip-points';
+import { isLogPoint } from '@/core/records/trip/trip-points';
 
 export type ReportedWaypoint = {
   // "NILUG", or "NILUG (2)" the second time
@@ -14,9 +14,9 @@ export type ReportedWaypoint = {
   fobKg: number | null;
   differenceKg: number | null;
   expectedLandingKg: number | null;
-  shortOf: ReserveLimit | null;
-  // The row is the Log's landing or on-block.
-  isArrival: boolean;
+  shortfalls: FuelLimit[];
+  // The row is one of the Log's own four points.
+  isInLog: boolean;
 };
 
 export function reportedWaypoints(rows: NavLogRow[]): ReportedWaypoint[] {
@@ -30,7 +30,7 @@ export function reportedWaypoints(rows: NavLogRow[]): ReportedWaypoint[] {
     fobKg: row.actualKg,
     differenceKg: fuelCheck?.differenceKg ?? null,
     expectedLandingKg: fuelCheck?.expectedLandingKg ?? null,
-    shortOf: fuelCheck?.shortOf ?? null,
-    isArrival: isArrival(row),
+    shortfalls: fuelCheck?.shortfalls ?? [],
+    isInLog: isLogPoint(row),
   }));
 }

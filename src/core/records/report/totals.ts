@@ -76,8 +76,8 @@ export function reportTotals(all: readonly FlightReport[]): ReportTotals {
     arrivals: punctuality(reports.map(({ arrivalLateMinutes }) => arrivalLateMinutes)),
     delaysByCode: delaysByCode(reports),
     unexplainedMinutes: sumBy(reports, ({ unexplainedMinutes }) => unexplainedMinutes),
-    fuelUsed: fuelTotal(asPlanned.map(({ fuel }) => fuel.usedKg)),
-    tripFuel: fuelTotal(asPlanned.map(({ fuel }) => fuel.tripKg)),
-    upliftKg: totalOf(reports.map(({ fuel }) => fuel.upliftKg)),
+    fuelUsed: fuelTotal(asPlanned.map(({ wholeKgFuel }) => wholeKgFuel.usedKg)),
+    tripFuel: fuelTotal(asPlanned.map(({ wholeKgFuel }) => wholeKgFuel.tripKg)),
+    upliftKg: totalOf(reports.map(({ wholeKgFuel }) => wholeKgFuel.upliftKg)),
   };
 }

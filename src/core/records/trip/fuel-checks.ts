@@ -2,28 +2,44 @@ import {
   checkFuel,
   reserveLimits,
   type FuelCheck,
+  type FuelLimit,
   type FuelTargets,
-  type ReserveLimit,
 } from '@/core/aviation/fuel/fuel-check';
+import { massOver } from '@/core/aviation/mass';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
 import { plannedLog, tripLogOf } from '@/core/records/trip/trip-log';
-import { isArrival, tripPoints, unmatchedPoints, type TripPoint } from '@/core/records/trip/trip-points';
+import {
+  isArrival,
+  logPoints,
+  nameInSentence,
+  tripPoints,
+  unmatchedPoints,
+  type TripPoint,
+} from '@/core/records/trip/trip-points';
 
 export function fuelTargets(document: PlanDocument): FuelTargets {
-  return { landingKg: plannedLog(document).fobLandingKg, limits: reserveLimits(document.plan) };
+  const { plan } = document;
+  return {
+    landingKg: plannedLog(document).fobLandingKg,
+    limits: reserveLimits(plan),
+    criticalPoints: plan.criticalPoints,
+  };
 }
 
 // Once the flight is down it needs no alternate fuel, wherever it landed.
 export function checkFuelAt(point: TripPoint, targets: FuelTargets): FuelCheck | null {
   if (!isArrival(point)) return checkFuel(point, targets);
   const limits = targets.limits.filter(({ level }) => level === 'warning');
-  return checkFuel({ ...point, plannedKg: targets.landingKg }, { ...targets, limits });
+  return checkFuel(
+    { ...point, plannedKg: targets.landingKg, minimumKg: null },
+    { ...targets, limits, criticalPoints: [] },
+  );
 }
 
-export type ArrivalShortfall = { label: string; kg: number; limit: ReserveLimit };
+export type ArrivalShortfall = { label: string; kg: number; limit: FuelLimit };
 
 // The first of landing and on-block that had less than the final reserve
 export function arrivalShortfall(document: PlanDocument, entries: readonly Entry[]): ArrivalShortfall | null {
@@ -31,7 +47,7 @@ export function arrivalShortfall(document: PlanDocument, entries: readonly Entry
   const log = tripLogOf(entries);
   for (const field of ['fobLandingKg', 'fobOnBlockKg'] as const) {
     const kg = log[field];
-    if (limit && kg !== null && kg < limit.kg) return { label: FUEL_LABELS[field], kg, limit };
+    if (limit && kg !== null && massOver(kg, limit.kg) < 0) return { label: FUEL_LABELS[field], kg, limit };
   }
   return null;
 }
@@ -54,4 +70,17 @@ export function latestFuelCheck(document: PlanDocument, entries: readonly Entry[
   const droppedReadings = unmatchedPoints(document, entries).flatMap((dropped) => readingTime(dropped) ?? []);
   const isOvertaken = point.id !== 'landingUtc' && droppedReadings.some((readUtc) => readUtc > checkedUtc);
   return isOvertaken ? null : { ...check, point, checkedUtc };
+}
+
+export type FuelShortfall = { label: string; limit: FuelLimit };
+
+// Off-block and takeoff are judged by the plan that the flight left on.
+export function departureShortfalls(offBlockPlan: PlanDocument, entries: readonly Entry[]): FuelShortfall[] {
+  const targets = fuelTargets(offBlockPlan);
+  return logPoints(offBlockPlan, entries)
+    .filter((point) => !isArrival(point))
+    .flatMap(
+      (point) =>
+        checkFuel(point, targets)?.shortfalls.map((limit) => ({ label: nameInSentence(point), limit })) ?? [],
+    );
 }

@@ -1,4 +1,4 @@
-import { memoize, pick } from 'es-toolkit';
+import { dropWhile, isNotNil, memoize, pick } from 'es-toolkit';
 
 import type { FuelCheck } from '@/core/aviation/fuel/fuel-check';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
@@ -135,4 +135,13 @@ export function navLogOf(
   return [...unmatchedRows(newest, entries), ...plannedRows(newest, entries)].map((row) =>
     onPlanFlown(row, rowsOf),
   );
+}
+
+// The planned landing, moved by how late the flight was at the last time recorded since takeoff
+export function estimatedLanding(points: readonly TripPoint[]): Instant | null {
+  const landing = points.find(({ id }) => id === 'landingUtc');
+  const lateness = dropWhile(points, ({ id }) => id !== 'takeoffUtc').map(({ plannedUtc, actualUtc }) =>
+    minutesLate(plannedUtc, actualUtc),
+  );
+  return landing?.plannedUtc ? minutesAfter(landing.plannedUtc, lateness.findLast(isNotNil) ?? 0) : null;
 }

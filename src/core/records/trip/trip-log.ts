@@ -39,6 +39,10 @@ export function tripLogOf(entries: readonly Entry[]): TripLog {
   };
 }
 
+export function hasLanded({ landingUtc, onBlockUtc }: LogTimes): boolean {
+  return landingUtc !== null || onBlockUtc !== null;
+}
+
 export function isDiverted({ arrivalIcao }: JourneyNotes, destIcao: string): boolean {
   return arrivalIcao !== null && arrivalIcao !== destIcao;
 }

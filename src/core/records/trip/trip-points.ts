@@ -13,7 +13,7 @@ import {
   type TimeFieldName,
   type WaypointId,
 } from '@/core/records/entries/trip-bodies';
-import { plannedLog } from '@/core/records/trip/trip-log';
+import { hasLanded, plannedLog, tripLogOf } from '@/core/records/trip/trip-log';
 
 // A place where the crew records a time and the fuel on board: one of the log's four, or a waypoint.
 export type TripPoint = {
@@ -22,6 +22,9 @@ export type TripPoint = {
   id: TimeFieldName | WaypointId;
   plannedUtc: Instant | null;
   plannedKg: number | null;
+  minimumKg: number | null;
+  // Null for the log's four, and for a waypoint that the plan no longer has
+  waypoint: Waypoint | null;
   actualUtc: Instant | null;
   actualKg: number | null;
   // The entries that the actuals come from
@@ -33,6 +36,11 @@ type Actuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'timeEntry' | 'fuelEnt
 
 export function isLogPoint({ id }: Pick<TripPoint, 'id'>): boolean {
   return typeof id === 'string';
+}
+
+// "takeoff", "NILUG"
+export function nameInSentence(point: Pick<TripPoint, 'id' | 'label'>): string {
+  return isLogPoint(point) ? point.label.toLowerCase() : point.label;
 }
 
 export function isArrival({ id }: TripPoint): boolean {
@@ -65,24 +73,27 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
     id: field,
     plannedUtc: planned[field],
     plannedKg: planned[FUEL_FIELD_AT[field]],
+    minimumKg: null,
+    waypoint: null,
     ...actualsFrom(times.get(field), fuel.get(FUEL_FIELD_AT[field])),
   }));
 }
 
-type PlannedWaypoint = WaypointId & { etoUtc?: Instant | null; plannedFobKg?: number | null };
-
-function waypointPoints(waypoints: readonly PlannedWaypoint[], entries: readonly Entry[]): TripPoint[] {
+function waypointPoints(places: readonly (Waypoint | WaypointId)[], entries: readonly Entry[]): TripPoint[] {
   const times = standingEntries(entries, 'waypointTime');
   const fuel = standingEntries(entries, 'waypointFuel');
-  return waypoints.map(({ ident, occurrence, etoUtc = null, plannedFobKg = null }) => {
-    const id = { ident, occurrence };
+  return places.map((place) => {
+    const id = { ident: place.ident, occurrence: place.occurrence };
     const key = waypointKey(id);
+    const waypoint = 'etoUtc' in place ? place : null;
     return {
       key,
       label: waypointLabel(id),
       id,
-      plannedUtc: etoUtc,
-      plannedKg: plannedFobKg,
+      plannedUtc: waypoint?.etoUtc ?? null,
+      plannedKg: waypoint?.plannedFobKg ?? null,
+      minimumKg: waypoint?.minimumFobKg ?? null,
+      waypoint,
       ...actualsFrom(times.get(key), fuel.get(key)),
     };
   });
@@ -132,4 +143,13 @@ export function waypointsAsFlown({ plan, waypoints }: PlanDocument, entries: rea
       .map(({ occurrence }) => occurrence);
     return { ...waypoint, occurrence: waypoint.occurrence + Math.max(0, ...passes) };
   });
+}
+
+// A waypoint's actual shows it too, since the takeoff time may be filled in later.
+export function isAirborne(entries: readonly Entry[]): boolean {
+  const log = tripLogOf(entries);
+  return (
+    !hasLanded(log) &&
+    (log.takeoffUtc !== null || waypointPoints(waypointRecords(entries), entries).some(hasActual))
+  );
 }

@@ -1,7 +1,7 @@
 import { minutesLate, type Instant } from '@/core/aviation/time';
 import { formatDayAndTime, formatMinutes, formatSpan } from '@/core/aviation/time-format';
 import type { TimeFieldName } from '@/core/records/entries/trip-bodies';
-import { isLogPoint, type TripPoint } from '@/core/records/trip/trip-points';
+import { isLogPoint, nameInSentence, type TripPoint } from '@/core/records/trip/trip-points';
 
 // More than two clocks differ by
 const MAX_MINUTES_AHEAD = 15;
@@ -32,7 +32,7 @@ function aheadOfClock({ label, actualUtc, recordedUtc }: PointTime): UnlikelyTim
 function backwards(point: PointTime, earlier: PointTime | undefined): UnlikelyTime[] {
   if (!point.actualUtc || !earlier?.actualUtc || point.actualUtc >= earlier.actualUtc) return [];
   if (isLogPoint(point) && isLogPoint(earlier)) return [];
-  const earlierLabel = isLogPoint(earlier) ? earlier.label.toLowerCase() : earlier.label;
+  const earlierLabel = nameInSentence(earlier);
   return [{ why: 'backwards', label: point.label, earlierLabel, earlierUtc: earlier.actualUtc }];
 }
 

@@ -1,5 +1,15 @@
+import { describeShortfall } from '@/core/aviation/fuel/fuel-wording';
+import { readPlan } from '@/core/readers/plan/read-plan';
 import { latestFuelCheck } from '@/core/records/trip/fuel-checks';
 
+import {
+  AT_ALDER,
+  AT_END,
+  criticalPosition,
+  etopsSummary,
+  figure,
+  planWith,
+} from '../../../support/plan-details';
 import { at, fuel, fuelOver, madeAt, ofp, recorded, reroute, timeOver } from '../../../support/trip-entries';
 
 // 7,800 kg over BIRCH and 3,800 kg at landing. Contingency is 400 kg, the alternate 1,100 and final reserve 1,000.
@@ -10,7 +20,7 @@ function latest(revision, ...bodies) {
 }
 
 function levelLandingWith(kg, revision = plan) {
-  return latest(revision, fuelOver('BIRCH', kg + 4000)).shortOf?.level ?? 'nothing';
+  return latest(revision, fuelOver('BIRCH', kg + 4000)).shortfalls[0]?.level ?? 'nothing';
 }
 
 function withReserve(parts) {
@@ -101,5 +111,40 @@ describe('after a new plan drops a waypoint that was checked', () => {
     const check = latest(plan, ...lowOverDropped, timeOver('BIRCH', at('11:45')), fuelOver('BIRCH', 4500));
 
     expect(check.expectedLandingKg).toBe(500);
+  });
+});
+
+describe('the plan’s own figures', () => {
+  // ETP1 is over BIRCH, where 7,800 kg is planned.
+  const etops = readPlan(planWith({ [AT_END]: etopsSummary(criticalPosition(7800, { LEST: 7100 })) }));
+  const withMinimum = readPlan(planWith({ [AT_ALDER]: figure('MinimumFuelOnBoard', 8500, 'kg') }));
+  const shortfalls = (revision, body) =>
+    latest(revision, body).shortfalls.map((limit) => describeShortfall(limit, 'kg'));
+
+  test('caution below the waypoint’s minimum', () => {
+    expect(shortfalls(withMinimum, fuelOver('ALDER', 8499))).toEqual([
+      'Below the minimum fuel here (8,500 kg)',
+    ]);
+  });
+
+  test('name the ETOPS position ahead that needs more', () => {
+    expect(shortfalls(etops, fuelOver('ALDER', 9099))).toEqual(['Below the fuel needed for ETP1 (9,100 kg)']);
+  });
+
+  test('show the critical fuel beside a warning about the reserve', () => {
+    expect(shortfalls(etops, fuelOver('BIRCH', 4900))).toEqual([
+      'Below final reserve (1,000 kg)',
+      'Below the critical fuel at ETP1 (7,100 kg)',
+    ]);
+  });
+
+  test('apply on the stand, while more fuel can still be had', () => {
+    expect(shortfalls(etops, fuel('fobOffBlockKg', 11_200))).toEqual([
+      'Below the fuel needed for ETP1 (11,300 kg)',
+    ]);
+  });
+
+  test('raise nothing at exactly the fuel needed', () => {
+    expect(shortfalls(etops, fuelOver('ALDER', 9100))).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ const LOAD = { zfwKg: 60_000, blockFuelKg: 12_000, taxiFuelKg: 200 };
 
 // LOAD sits exactly on every one of these.
 const PLAN = {
+  massUnit: 'kg',
   tripFuelKg: 8000,
   reserveFuelKg: 3800,
   mzfwKg: 60_000,

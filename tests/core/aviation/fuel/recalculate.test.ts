@@ -29,17 +29,20 @@ describe('the typed load', () => {
   const typed = { zfwKg: '60 000', blockFuelKg: '12,000' };
 
   test('allows taxi fuel 1 kg under block fuel', () => {
-    expect(loadFormSchema.parse({ ...typed, taxiFuelKg: '11999' })).toEqual({ ...LOAD, taxiFuelKg: 11_999 });
+    expect(loadFormSchema('kg').parse({ ...typed, taxiFuelKg: '11999' })).toEqual({
+      ...LOAD,
+      taxiFuelKg: 11_999,
+    });
   });
 
   test('refuses taxi fuel equal to block fuel', () => {
-    expect(loadFormSchema.safeParse({ ...typed, taxiFuelKg: '12000' }).error?.issues).toMatchObject([
+    expect(loadFormSchema('kg').safeParse({ ...typed, taxiFuelKg: '12000' }).error?.issues).toMatchObject([
       { path: ['taxiFuelKg'], message: 'Taxi fuel must be less than block fuel' },
     ]);
   });
 
   test('does not blame taxi fuel for block fuel that cannot be read', () => {
-    const { error } = loadFormSchema.safeParse({ ...typed, blockFuelKg: '12.5', taxiFuelKg: '200' });
+    const { error } = loadFormSchema('kg').safeParse({ ...typed, blockFuelKg: '12.5', taxiFuelKg: '200' });
     expect(error?.issues.map(({ path }) => path)).toEqual([['blockFuelKg']]);
   });
 });

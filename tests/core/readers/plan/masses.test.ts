@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { formatMass } from '@/core/aviation/mass';
 import { describeSumErrors } from '@/core/aviation/plan/plan-wording';
+import { planInUnit } from '@/core/aviation/plan/rounding';
 import { readPlan } from '@/core/readers/plan/read-plan';
 
 import { planXml } from '../../../../dev/demo/plan-xml';
@@ -17,7 +18,7 @@ const partsWith = (...lines: string[]) =>
 
 describe('weights and fuel', () => {
   test.each(['kg', 'lb'] as const)('a plan in %s gives kilograms', (unit) => {
-    expect(readPlan(planXml({ unit })).plan).toMatchObject({
+    expect(planInUnit(readPlan(planXml({ unit })), 'kg').plan).toMatchObject({
       zfwKg: 60_000,
       towKg: 71_800,
       lwKg: 63_800,
@@ -163,46 +164,49 @@ describe("the plan's own sums", () => {
   );
 });
 
-describe('a plan in whole pounds, exactly at its limits with no extra fuel', () => {
-  const pounds = (min: number, max: number) => fc.integer({ min, max });
-  const plans = fc
-    .record({
-      zfwKg: pounds(90_000, 380_000),
-      taxiKg: pounds(200, 1500),
-      tripKg: pounds(2000, 140_000),
-      contingencyKg: pounds(200, 9000),
-      alternateKg: pounds(1000, 14_000),
-      finalReserveKg: pounds(0, 6000),
-    })
-    .map((figures) => {
-      const mlwKg = figures.zfwKg + figures.contingencyKg + figures.alternateKg + figures.finalReserveKg;
-      const xml = planXml({ ...figures, extraKg: 0, mlwKg, mtowKg: mlwKg + figures.tripKg });
-      return readPlan(edited(xml, [/unit="kg"/g, 'unit="lb"'])).plan;
+describe.each(['lb', 'kg'])(
+  'a plan in whole pounds, exactly at its limits with no extra fuel, shown in %s',
+  (unit) => {
+    const pounds = (min: number, max: number) => fc.integer({ min, max });
+    const plans = fc
+      .record({
+        zfwKg: pounds(90_000, 380_000),
+        taxiKg: pounds(200, 1500),
+        tripKg: pounds(2000, 140_000),
+        contingencyKg: pounds(200, 9000),
+        alternateKg: pounds(1000, 14_000),
+        finalReserveKg: pounds(0, 6000),
+      })
+      .map((figures) => {
+        const mlwKg = figures.zfwKg + figures.contingencyKg + figures.alternateKg + figures.finalReserveKg;
+        const xml = planXml({ ...figures, extraKg: 0, mlwKg, mtowKg: mlwKg + figures.tripKg });
+        return planInUnit(readPlan(edited(xml, [/unit="kg"/g, 'unit="lb"'])), unit).plan;
+      });
+    const always = (check) => fc.assert(fc.property(plans, check), { seed: 633, numRuns: 100 });
+
+    test('recalculates to exactly its takeoff limit', () => {
+      always((plan) => expect(plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg).toBe(plan.mtowKg));
     });
-  const always = (check) => fc.assert(fc.property(plans, check), { seed: 633, numRuns: 100 });
 
-  test('recalculates to exactly its takeoff limit', () => {
-    always((plan) => expect(plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg).toBe(plan.mtowKg));
-  });
+    test('recalculates to exactly its landing limit', () => {
+      always((plan) =>
+        expect(plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg - plan.tripFuelKg).toBe(plan.mlwKg),
+      );
+    });
 
-  test('recalculates to exactly its landing limit', () => {
-    always((plan) =>
-      expect(plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg - plan.tripFuelKg).toBe(plan.mlwKg),
-    );
-  });
+    test('has a margin of exactly zero', () => {
+      always((plan) =>
+        expect(plan.blockFuelKg - plan.taxiFuelKg - plan.tripFuelKg - plan.reserveFuelKg).toBe(0),
+      );
+    });
 
-  test('has a margin of exactly zero', () => {
-    always((plan) =>
-      expect(plan.blockFuelKg - plan.taxiFuelKg - plan.tripFuelKg - plan.reserveFuelKg).toBe(0),
-    );
-  });
-
-  test('has reserve parts that add up to the reserve', () => {
-    always(({ reserveParts: parts, reserveFuelKg }) =>
-      expect(parts.contingencyKg + parts.alternateKg + parts.finalReserveKg).toBe(reserveFuelKg),
-    );
-  });
-});
+    test('has reserve parts that add up to the reserve', () => {
+      always(({ reserveParts: parts, reserveFuelKg }) =>
+        expect(parts.contingencyKg + parts.alternateKg + parts.finalReserveKg).toBe(reserveFuelKg),
+      );
+    });
+  },
+);
 
 test('an alternate with a function that we do not know still counts in the reserve', () => {
   expect(partsWith(alternate('LEZL', 'Destination', 1400))).toMatchObject({
@@ -216,10 +220,20 @@ test('pounds may be written LBS', () => {
   expect(readPlan(edited(xml, [/unit="lb"/g, 'unit="LBS"']))).toEqual(readPlan(xml));
 });
 
-test('a sum that fails in pounds is worded from the kilograms that the crew see', () => {
+test('a sum that fails in pounds is worded from the pounds that the crew see', () => {
   const plan = planOf([/unit="kg"/g, 'unit="lb"'], ['>60000<', '>60601<']);
   const workedKg = plan.zfwKg + plan.blockFuelKg - plan.taxiFuelKg;
   expect(describeSumErrors(plan)).toEqual([
-    expect.stringContaining(`takeoff fuel is ${formatMass(workedKg)}`),
+    expect.stringContaining(`takeoff fuel is ${formatMass(workedKg, 'lb')}`),
+  ]);
+});
+
+test('a plan in pounds keeps each figure as stated, even where its own sums are a pound out', () => {
+  const plan = planOf([/unit="kg"/g, 'unit="lb"'], ['>12000<', '>12001<']);
+
+  expect([plan.blockFuelKg, plan.towKg, plan.reserveFuelKg].map((kg) => formatMass(kg, 'lb'))).toEqual([
+    '12,001 lb',
+    '71,800 lb',
+    '2,500 lb',
   ]);
 });
