@@ -54,8 +54,14 @@ async function depart(tour: Tour): Promise<void> {
   await press('Trip');
   await shoot('trip-log-blank');
   await press(/^Uplift/);
-  await type('Uplift', '4900');
+  await press('Litres');
+  await type('Uplift', '6100');
+  await type('Density', '0.803');
   await shoot('trip-uplift');
+  await press('Save');
+  await press('Add to record');
+  await type('Details', 'As filed, FL070 at first, squawk 4421');
+  await shoot('trip-record-form');
   await press('Save');
   await logMoment(tour, 'Off-block', 18, gaugeAt('Off-block', 100));
   await logMoment(tour, 'Takeoff', 15, gaugeAt('Takeoff', 130));
@@ -93,8 +99,8 @@ async function cruise(tour: Tour): Promise<void> {
   await tour.page.waitForTimeout(SCROLL_MS);
   await shoot('trip-navlog-low-fuel');
   await press(/^Expected at/);
-  await shoot('trip-fuel-plot');
-  await press('Done');
+  await shoot('trip-holding');
+  await press('Back');
 
   await press(/^SKUAS/);
   await type('Fuel on board', gaugeAt('SKUAS', 140));
@@ -120,6 +126,7 @@ async function arrive(tour: Tour): Promise<void> {
   await press('Close flight');
   await shoot('trip-close-review');
   await press('Close flight');
+  await shoot('trip-close-question');
   await press('Close and send');
   await see('Upload pending');
   await shoot('trip-closed-offline');

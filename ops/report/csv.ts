@@ -6,6 +6,7 @@ import { reportInKg } from '@/core/records/report/flight-report';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { describeFlag, describeSignOff } from '@/core/records/report/report-wording';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
+import { describeCrew, describeEvent, journeyTexts } from '@/core/records/report/trip-wording';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 import type { Delay } from '@/core/records/trip/delays';
 
@@ -52,6 +53,23 @@ const FLIGHT_COLUMNS: Columns<FlightReport> = {
   isDiverted: ({ journey }) => journey.isDiverted,
   receivedUtc: (report) => report.receivedUtc,
   flags: (report) => report.flags.map((flag) => describeFlag(flag, 'kg')).join(' | '),
+  orderedBlockFuelKg: ({ fuelOrder }) => fuelOrder?.blockFuelKg ?? null,
+  orderedExtraKg: ({ fuelOrder }) => fuelOrder?.extraKg ?? null,
+  orderedExtraReason: ({ fuelOrder }) => fuelOrder?.extraReason ?? null,
+  fobBeforeUpliftKg: ({ refuelling }) => refuelling.beforeKg,
+  upliftVolume: ({ refuelling }) => refuelling.volume?.amount ?? null,
+  upliftVolumeUnit: ({ refuelling }) => refuelling.volume?.unit ?? null,
+  upliftDensity: ({ refuelling }) => refuelling.volume?.density ?? null,
+  upliftReceipt: ({ refuelling }) => refuelling.receipt,
+  crew: ({ crew }) => describeCrew(crew).join(' | '),
+  otherCrew: ({ journey }) => journey.otherCrew,
+  takeoffBy: (report) => journeyTexts(report).takeoffBy,
+  landingBy: (report) => journeyTexts(report).landingBy,
+  personsOnBoard: ({ journey }) => journey.personsOnBoard,
+  nature: ({ journey }) => journey.nature,
+  record: ({ events }) => events.map(describeEvent).join(' | '),
+  logSignedBy: ({ logSignature }) => logSignature?.pilotName ?? null,
+  logSignedUtc: ({ logSignature }) => logSignature?.signedUtc ?? null,
 };
 
 const DELAY_COLUMNS: Columns<Delay> = {
@@ -73,6 +91,9 @@ const WAYPOINT_COLUMNS: Columns<ReportedWaypoint> = {
   differenceKg: (point) => point.differenceKg,
   expectedLandingKg: (point) => point.expectedLandingKg,
   shortfall: ({ shortfalls }) => describeShortfalls(shortfalls, 'kg'),
+  flightLevel: (point) => point.flightLevel,
+  leftBy: (point) => point.leftBy,
+  burnOverPlanKg: ({ burns }) => burns[0]?.overPlanKg ?? null,
 };
 
 function sheetOf<Row>(columns: Columns<Row>, rowsIn: (report: FlightReport) => Row[]): Sheet {

@@ -7,8 +7,18 @@ import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
 import { fuelRows, timeRows, WAYPOINT_HEADINGS, waypointCells } from '@/core/records/report/report-rows';
 import type { FlightReport, ReportFlag } from '@/core/records/report/report-types';
 import { describeFlag, describeSignOff, describeState } from '@/core/records/report/report-wording';
+import {
+  describeCrew,
+  describeEvent,
+  describeFuelOrder,
+  describeLogSignature,
+  describeUplift,
+  describeWaypoint,
+  journeyTexts,
+} from '@/core/records/report/trip-wording';
+import { JOURNEY_FIELDS } from '@/core/records/trip/trip-log';
 
-import { lines, oneLine, table } from '../output/terminal';
+import { lines, oneLine, stacked, table } from '../output/terminal';
 
 function figuresTable(report: FlightReport): string {
   const rows = [...timeRows(report, 'wide'), ...fuelRows(report, 'wide')];
@@ -18,13 +28,13 @@ function figuresTable(report: FlightReport): string {
   );
 }
 
-// Only the waypoints with an actual. CSV and JSON have them all.
+// Only the waypoints that the crew recorded something of. CSV and JSON have them all.
 function navLogTable({ navLog, massUnit }: FlightReport): string {
-  const recorded = navLog.filter(({ ataUtc, fobKg }) => ataUtc !== null || fobKg !== null);
+  const recorded = navLog.filter((point) => point.status === 'recorded' || describeWaypoint(point));
   return table(
     ['Waypoint', ...WAYPOINT_HEADINGS],
     recorded.map((point) => [
-      point.status === 'unmatched' ? `${point.ident} (not in the plan)` : point.ident,
+      stacked(...compact([point.ident, describeWaypoint(point)])),
       ...waypointCells(point, massUnit),
     ]),
   );
@@ -35,7 +45,9 @@ export function flagLabel({ level }: ReportFlag): string {
 }
 
 export function describeFlightInFull(report: FlightReport): string {
-  const { registration, ofpNumber, journey, closed, receivedUtc } = report;
+  const { registration, ofpNumber, fuelOrder, logSignature, closed, receivedUtc } = report;
+  const journey = journeyTexts(report);
+  const receipt = describeUplift(report.refuelling);
   const heading = [
     describeFlightKey(report),
     registration,
@@ -43,11 +55,17 @@ export function describeFlightInFull(report: FlightReport): string {
     describeState(report),
   ];
   const notes = compact([
+    fuelOrder && `Fuel order: ${describeFuelOrder(fuelOrder, report.massUnit)}`,
+    receipt && `Uplift: ${receipt}`,
     ...report.delays.map((delay) => `Delay: ${describeDelay(delay)}`),
     ...report.signOffs.map((signOff) => `Signed: ${describeSignOff(signOff)}`),
     report.laterPlan && `Plan after off-block: ${planName(report.laterPlan)}`,
-    journey.extraFuelReason && `${JOURNEY_LABELS.extraFuelReason}: ${journey.extraFuelReason}`,
-    journey.remarks && `${JOURNEY_LABELS.remarks}: ${journey.remarks}`,
+    `Crew: ${describeCrew(report.crew).join(', ') || 'none'}`,
+    ...JOURNEY_FIELDS.map(
+      (field) => report.journey[field] !== null && `${JOURNEY_LABELS[field]}: ${journey[field]}`,
+    ),
+    ...report.events.map((event) => `Record: ${describeEvent(event)} (${event.ownerName})`),
+    logSignature && `Commander’s signature: ${describeLogSignature(logSignature)}`,
     closed && `Closed: ${closed.pilotName} ${formatDayAndTime(closed.closedUtc)}`,
     receivedUtc && `Received: ${formatDayAndTime(receivedUtc)}`,
     ...report.flags.map((flag) => `${flagLabel(flag)}: ${describeFlag(flag, report.massUnit)}`),

@@ -32,7 +32,7 @@ export function NoteForm(): ReactNode {
         control={form.control}
         name="text"
         label="Note"
-        placeholder="ATIS, clearance, stand…"
+        placeholder="Frequency, stand, reminder…"
         multiline
         autoFocus={!openingBody}
         autoCorrect={false}

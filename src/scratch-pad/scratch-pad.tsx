@@ -34,7 +34,7 @@ export function ScratchPad(): ReactNode {
           <BlankState
             icon="edit-3"
             title="No notes yet"
-            detail="Type or sketch the ATIS, a clearance or a taxi route. Only you see them."
+            detail="Jot a frequency or sketch a taxi route. Only you see them. What the crew must keep goes in Trip › Log."
           />
         }
       />

@@ -11,6 +11,8 @@ import type { Storage } from '@/store/storage';
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   isAlwaysKg: z.boolean().default(false),
+  // By pilot, the role that they last signed in
+  lastRoles: z.record(z.string(), z.string()).default({}),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -18,6 +20,7 @@ export function createPreferencesStore(storage: Storage): SavedValue<Preferences
   return createSavedValue<Preferences>(storage, 'device', 'preferences', preferencesSchema, {
     appearance: 'system',
     isAlwaysKg: false,
+    lastRoles: {},
   });
 }
 

@@ -10,6 +10,8 @@ import { useMassUnit } from '@/store/hooks/use-open-flight';
 // Figures that were each accepted, but do not agree with one another
 export const CONTRADICTIONS: ReportFlag['kind'][] = ['timeOrder', 'unlikelyTime', 'typedFuelUsed'];
 
+export const FUELLING: ReportFlag['kind'][] = ['oldFuelOrder', 'belowOrder', 'upliftGap'];
+
 export function FlagBanners({ flags }: { flags: ReportFlag[] }): ReactNode {
   const unit = useMassUnit();
   return flags.map((flag, position) => (
@@ -21,9 +23,9 @@ export function FlagBanners({ flags }: { flags: ReportFlag[] }): ReactNode {
   ));
 }
 
-export function ContradictionBanners(): ReactNode {
+export function BannersOf({ kinds }: { kinds: ReportFlag['kind'][] }): ReactNode {
   const { flags } = useFlightReport();
-  return <FlagBanners flags={flags.filter(({ kind }) => CONTRADICTIONS.includes(kind))} />;
+  return <FlagBanners flags={flags.filter(({ kind }) => kinds.includes(kind))} />;
 }
 
 // For a form, so that a pilot who saves it has seen every value that it replaces

@@ -14,9 +14,11 @@ export type PointField = 'time' | 'fuel';
 
 export type TripRoutes = {
   show: (choice: (typeof TRIP_CHOICES)[number]['value']) => void;
-  openForm: (form: 'fuel' | 'journey' | 'delay' | 'recalculate') => void;
+  openForm: (form: 'fuel' | 'journey' | 'delay' | 'event' | 'recalculate') => void;
   editPoint: (pointKey: string, focus: PointField) => void;
   editDelay: (delayId: string) => void;
+  editEvent: (eventId: string) => void;
+  openHolding: () => void;
 };
 
 // The choices replace each other, so Back leaves the flight. A form is navigated to, so a double tap opens one.
@@ -30,5 +32,8 @@ export function useTripRoutes(): TripRoutes {
       router.navigate({ pathname: '/flights/[flightId]/forms/point', params: { flightId, pointKey, focus } }),
     editDelay: (delayId) =>
       router.navigate({ pathname: '/flights/[flightId]/forms/delay', params: { flightId, delayId } }),
+    editEvent: (eventId) =>
+      router.navigate({ pathname: '/flights/[flightId]/forms/event', params: { flightId, eventId } }),
+    openHolding: () => router.navigate(`/flights/${flightId}/holding`),
   };
 }

@@ -2,12 +2,13 @@ import { differenceBy } from 'es-toolkit';
 
 import { Refusal } from '@/core/aviation/refusal';
 import { flightIdsOf, opsFlightId } from '@/core/records/flight/flight-record';
+import { recalcBody } from '@/core/records/flight/recalculations';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
-import { at } from '../support/trip-entries';
 import { memoryGround } from '../support/memory-ground';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { flushPromises, planFile } from '../support/test-app';
+import { at, time } from '../support/trip-entries';
 import { faultyPhone } from './faulty-phone';
 
 // The captain has two phones.
@@ -52,6 +53,14 @@ const DEEDS = {
   record: ({ app }, { body }, flightId) => app.record(body, flightId),
   setMinima: ({ app }, { value }) => app.record({ kind: 'minima', icao: 'LPFR', value }, null),
   signOff: ({ app }, _, flightId) => app.signOff(flightId),
+  orderFuel({ app }, { blockFuelKg }, flightId) {
+    const revision = { ...PLANS[0].document, revisionId: app.status(flightId).revisionId };
+    app.record(recalcBody({ zfwKg: 60_000, blockFuelKg, taxiFuelKg: 200 }, revision, 'Weather'), flightId);
+  },
+  signLog: ({ app }, _, flightId) =>
+    app.sync.record(flightId, time('onBlockUtc', at('13:20'), app.status(flightId).revisionId), {
+      kind: 'logSignature',
+    }),
   close: ({ app }, _, flightId) => app.close(flightId),
   import: ({ app }, { ofp, isReplacing }, flightId) =>
     app.sync.importPlan(PLANS[ofp], isReplacing ? flightId : null),

@@ -52,8 +52,35 @@ function recordIn(report) {
 }
 
 // Written apart from the app's own merging, which it is here to judge
-const subjectOf = ({ kind, field, ident, delayId, noteId, icao }) =>
-  [kind, field ?? ident ?? delayId ?? noteId ?? icao].join();
+const subjectOf = ({ kind, field, ident, delayId, eventId, noteId, icao }) =>
+  [kind, field ?? ident ?? delayId ?? eventId ?? noteId ?? icao].join();
+
+function fuelIn({ fuel, refuelling }) {
+  return {
+    fobOffBlockKg: fuel.offBlockKg.actual,
+    fobTakeoffKg: fuel.takeoffKg.actual,
+    fobBeforeUpliftKg: refuelling.beforeKg,
+  };
+}
+
+// A part that the pilot left as they found it may have been edited by the other.
+function keepsParts(entry, shown, seen) {
+  const found = seen.get(entry.id).filter((other) => subjectOf(other) === subjectOf(entry));
+  const versions = [shown, ...found.map(({ value }) => value)];
+  return (
+    shown &&
+    Object.entries(entry.value).every(([part, value]) =>
+      versions.some((version) => version?.[part] === value),
+    )
+  );
+}
+
+// Off-block ends ordering, and an order on another plan can take its place.
+function isOrderOrOvertaken(recalc, { fuelOrder, times }, ground) {
+  if (times.offBlockUtc.actual) return true;
+  const ordered = ground.uploads.get(fuelOrder?.recalcId);
+  return ordered && (ordered.blockFuelKg === recalc.blockFuelKg || ordered.revisionId !== recalc.revisionId);
+}
 
 function stands(entry, report, { ground, seen }) {
   const waypoint = report.navLog.find(({ ident }) => ident === entry.ident);
@@ -61,11 +88,29 @@ function stands(entry, report, { ground, seen }) {
     case 'time':
       return report.times[entry.field].actual === entry.value;
     case 'fuel':
-      return report.fuel[entry.field === 'fobOffBlockKg' ? 'offBlockKg' : 'takeoffKg'].actual === entry.value;
+      return fuelIn(report)[entry.field] === entry.value;
     case 'waypointTime':
       return waypoint.ataUtc === entry.value;
     case 'waypointFuel':
       return waypoint.fobKg === entry.value;
+    case 'waypointLevel':
+      return waypoint.flightLevel === entry.value;
+    case 'directTo':
+      return waypoint.isDirectTo;
+    case 'persons':
+      return report.journey.personsOnBoard === entry.value;
+    case 'remark':
+      return report.journey[entry.field] === entry.value;
+    case 'logSignature':
+      return report.logSignature !== null;
+    case 'recalc':
+      return isOrderOrOvertaken(entry, report, ground);
+    case 'event':
+      return keepsParts(
+        entry,
+        report.events.find(({ id }) => id === entry.eventId),
+        seen,
+      );
     case 'signOff':
       return report.signOffs.some(
         ({ pilotId, signedUtc }) => pilotId === entry.ownerId && signedUtc === entry.madeUtc,
@@ -76,18 +121,12 @@ function stands(entry, report, { ground, seen }) {
       );
       return notesOf(own).some(({ text }) => text === entry.value.text);
     }
-    case 'delay': {
-      // A part that the pilot left as they found it may have been edited by the other.
-      const shown = report.delays.find(({ id }) => id === entry.delayId);
-      const found = seen.get(entry.id).filter((other) => subjectOf(other) === subjectOf(entry));
-      const versions = [shown, ...found.map(({ value }) => value)];
-      return (
-        shown &&
-        ['minutes', 'remark'].every((part) =>
-          versions.some((version) => version?.[part] === entry.value[part]),
-        )
+    case 'delay':
+      return keepsParts(
+        entry,
+        report.delays.find(({ id }) => id === entry.delayId),
+        seen,
       );
-    }
   }
 }
 
@@ -106,14 +145,20 @@ function isListed({ id, ...entry }, report) {
   const listed = [...report.disagreements.flat(), ...report.listedEntries.map((one) => one.entry)];
   return listed.some(
     (other) =>
-      other.id === id || (subjectOf(other) === subjectOf(entry) && isEqual(other.value, entry.value)),
+      other.id === id ||
+      (subjectOf(other) === subjectOf(entry) &&
+        isEqual(other.value, entry.value) &&
+        other.blockFuelKg === entry.blockFuelKg),
   );
 }
 
 function lostEntries(outcome) {
   const reportOf = memoize((flightId) => outcome.ground.report(flightId));
   return outcome.saved
-    .filter(({ flightId, kind, value }) => flightId && (kind === 'signOff' || isNotNil(value)))
+    .filter(
+      ({ flightId, kind, value }) =>
+        flightId && (['signOff', 'logSignature', 'recalc'].includes(kind) || isNotNil(value)),
+    )
     .filter((entry) => {
       const report = reportOf(entry.flightId);
       return (

@@ -19,6 +19,11 @@ const delay = fc.record({
   minutes: fc.constantFrom(10, 25, 40),
   remark: fc.constantFrom('', 'Late inbound'),
 });
+const event = fc.record({
+  type: fc.constantFrom('clearance', 'defect'),
+  atUtc: time,
+  text: fc.constantFrom('Squawk 4421', 'Left pack'),
+});
 const minima = fc
   .integer({ min: 100, max: 1400 })
   .map((redVisM) => ({ ...omit(DEFAULT_MINIMA, ['icao', 'scope']), redVisM }));
@@ -30,9 +35,21 @@ const entryBody = fc.oneof(
     value: fc.option(time),
     revisionId: fc.constant('revision-1'),
   }),
-  body('fuel', { field: fc.constantFrom('fobOffBlockKg', 'fobTakeoffKg'), value: kg }),
+  body('fuel', { field: fc.constantFrom('fobOffBlockKg', 'fobTakeoffKg', 'fobBeforeUpliftKg'), value: kg }),
   body('waypointTime', { ...waypoint, value: fc.option(time) }),
   body('waypointFuel', { ...waypoint, value: kg }),
+  body('waypointLevel', { ...waypoint, value: fc.option(fc.constantFrom(330, 350, 370)) }),
+  body('directTo', {
+    ident: fc.constant('BIRCH'),
+    occurrence: fc.constant(1),
+    value: fc.option(fc.constant({ ident: 'ALDER', occurrence: 1 })),
+  }),
+  body('event', { eventId: fc.constantFrom('first', 'second'), value: fc.option(event) }),
+  body('persons', { value: fc.option(fc.nat(180)) }),
+  body('remark', {
+    field: fc.constant('landingBy'),
+    value: fc.option(fc.constantFrom('Captain', 'First officer')),
+  }),
   body('delay', { delayId: fc.constantFrom('first', 'second'), value: fc.option(delay) }),
   body('note', { noteId: fc.constantFrom('first', 'second'), value: fc.option(note) }),
 );
@@ -42,9 +59,11 @@ const flight = fc.nat(3);
 const ofp = fc.nat(2);
 
 const WEIGHTED_STEPS = [
-  [12, step('record', { flight, body: entryBody })],
+  [16, step('record', { flight, body: entryBody })],
   [2, step('setMinima', { value: fc.option(minima) })],
   [1, step('signOff', { flight })],
+  [2, step('orderFuel', { flight, blockFuelKg: fc.constantFrom(12_000, 12_600, 13_000) })],
+  [1, step('signLog', { flight })],
   [1, step('close', { flight })],
   [1, step('import', { flight, ofp, isReplacing: fc.boolean() })],
   [1, step('revise', { ofp })],

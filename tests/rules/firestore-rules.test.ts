@@ -2,10 +2,12 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { memoize, pickBy } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 
+import { recalcBody } from '@/core/records/flight/recalculations';
+
 import { asOps, emulators, resetGround, storeDocument } from '../support/ground';
 import { entryBy, NOW } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER, NO_ROLE, OPS, OTHER_PILOT } from '../support/people';
-import { fuel } from '../support/trip-entries';
+import { fuel, line, ofp } from '../support/trip-entries';
 
 type Person = { id: string; role: string | null } | null;
 
@@ -121,6 +123,19 @@ describe('uploads', () => {
     ['no flight', null],
   ])('a pilot uploads an entry for %s', async (_, flightId) => {
     await expect(upload(CAPTAIN, entryBy(CAPTAIN, flightId, fuel('upliftKg', 1)))).resolves.toBeUndefined();
+  });
+
+  describe.each([
+    ['a fuel order', recalcBody({ zfwKg: 60_000, blockFuelKg: 12_600, taxiFuelKg: 200 }, ofp(1), 'Weather')],
+    ['a line of the flight’s record', line('first', 'clearance', NOW, 'Squawk 4421')],
+    ['the commander’s signature', { kind: 'logSignature' }],
+  ])('%s', (_, body) => {
+    test('is written by its owner', async () => {
+      await expect(upload(CAPTAIN, entryBy(CAPTAIN, 'flight', body))).resolves.toBeUndefined();
+    });
+
+    test('cannot be written in their name by the other pilot', () =>
+      expectRefusal(upload(FIRST_OFFICER, entryBy(CAPTAIN, 'flight', body))));
   });
 
   test('the owner can send the same entry again', async () => {

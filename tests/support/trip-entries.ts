@@ -1,7 +1,7 @@
-import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { FlightPlan, PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
-import type { FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
+import type { EventType, FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
 import { withCrew } from '@/core/records/flight/flight-changes';
 import { newFlight } from '@/core/records/flight/flight-record';
 
@@ -93,4 +93,14 @@ export function flightWith(...issues: Issue[]) {
   );
   const flight = withCrew(newFlight(FLIGHT_ID, null, summaries[0]), [CAPTAIN.id, FIRST_OFFICER.id]);
   return { flight: { ...flight, revisions: summaries }, revisions: issues.map(({ revision }) => revision) };
+}
+
+export function line(eventId: string, type: EventType, atUtc: string, text = ''): EntryBody {
+  return { kind: 'event', eventId, value: { type, atUtc, text } };
+}
+
+// The default plan with some of its figures changed
+export function ofpWith(figures: Partial<FlightPlan>, overrides: Partial<PlanSpec> = {}): PlanRevision {
+  const revision = ofp(1, overrides);
+  return { ...revision, plan: { ...revision.plan, ...figures } };
 }

@@ -1,5 +1,5 @@
 import { tripPoints } from '@/core/records/trip/trip-points';
-import { fuelProfile } from '@/trip/nav-log/fuel-profile';
+import { fuelProfile } from '@/trip/fuel/fuel-profile';
 
 import { fuel, fuelOver, ofp, recorded } from '../support/trip-entries';
 

@@ -98,21 +98,21 @@ describe('saving a point', () => {
   const alder = points.find(({ label }) => label === 'ALDER');
 
   test('records only the field that changed', () => {
-    expect(pointChanges(alder, { actualUtc: at('11:00'), actualKg: 9700 }, 'ofp-1')).toMatchObject([
-      fuelOver('ALDER', 9700),
-    ]);
+    expect(
+      pointChanges(alder, { actualUtc: at('11:00'), actualKg: 9700, actualLevel: null }, 'ofp-1'),
+    ).toMatchObject([fuelOver('ALDER', 9700)]);
   });
 
   test('records nothing for a field that was left blank', () => {
-    expect(pointChanges(alder, { actualUtc: at('11:01'), actualKg: null }, 'ofp-1')).toMatchObject([
-      timeOver('ALDER', at('11:01')),
-    ]);
+    expect(
+      pointChanges(alder, { actualUtc: at('11:01'), actualKg: null, actualLevel: null }, 'ofp-1'),
+    ).toMatchObject([timeOver('ALDER', at('11:01'))]);
   });
 
   test('clears a field that was emptied', () => {
-    expect(pointChanges(alder, { actualUtc: null, actualKg: null }, 'ofp-1')).toMatchObject([
-      timeOver('ALDER', null),
-    ]);
+    expect(
+      pointChanges(alder, { actualUtc: null, actualKg: null, actualLevel: null }, 'ofp-1'),
+    ).toMatchObject([timeOver('ALDER', null)]);
   });
 });
 

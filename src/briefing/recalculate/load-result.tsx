@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { LimitBars } from '@/briefing/recalculate/limit-bars';
-import { loadCautions } from '@/briefing/recalculate/use-current-load';
 import { Banner } from '@/components/banner';
-import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { limitWarnings, loadCautions } from '@/core/aviation/fuel/fuel-wording';
 import type { LoadFigures } from '@/core/aviation/fuel/recalculate';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
 

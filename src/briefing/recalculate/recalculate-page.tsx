@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { EstimatesCard } from '@/briefing/recalculate/estimates-card';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { RecalculationForm } from '@/briefing/recalculate/recalculation-form';
 import { SavedRecalculations } from '@/briefing/recalculate/saved-recalculations';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { Banner } from '@/components/banner';
-import { Footnote } from '@/components/footnote';
 import { PageFrame } from '@/components/page-frame';
 import { ScrollBody } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
-import { TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
 import { formatMass } from '@/core/aviation/mass';
 import { planName } from '@/core/aviation/plan/plan-wording';
 import type { FlightStatus } from '@/store/flight-status';
@@ -43,7 +42,7 @@ function ReadOnlyLoad(): ReactNode {
       <Banner tone="quiet" icon="lock" message={whyReadOnly(openFlight)} />
       <SectionLabel>{saved.length > 0 ? 'Latest recalculation' : 'As planned'}</SectionLabel>
       <LoadResult figures={figures} plan={openFlight.revision.plan} />
-      {saved.length > 0 && <Footnote>{TRIP_FUEL_CAVEAT}</Footnote>}
+      <EstimatesCard figures={figures} plan={openFlight.revision.plan} />
       <SavedRecalculations />
     </ScrollBody>
   );

@@ -4,23 +4,25 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
+import { EstimatesCard } from '@/briefing/recalculate/estimates-card';
+import { ExtraFuel } from '@/briefing/recalculate/extra-fuel';
 import { LoadResult } from '@/briefing/recalculate/load-result';
 import { SavedRecalculations } from '@/briefing/recalculate/saved-recalculations';
-import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { useCurrentLoad, useOldOrderCaution } from '@/briefing/recalculate/use-current-load';
 import { Banner } from '@/components/banner';
 import { Footnote } from '@/components/footnote';
 import { FormBody } from '@/components/form-body';
 import { FormInput } from '@/components/form-input';
 import { useDiscardGuard } from '@/components/use-discard-guard';
-import { recalcCautions, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import { recalcCautions } from '@/core/aviation/fuel/fuel-wording';
 import {
   loadFormSchema,
-  recalculate,
   type Load,
   type LoadFigures,
   type TypedLoad,
 } from '@/core/aviation/fuel/recalculate';
 import { massAsTyped, type MassUnit } from '@/core/aviation/mass';
+import { hasLeft } from '@/core/records/flight/flight-state';
 import { recalcBody } from '@/core/records/flight/recalculations';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useSync } from '@/sync/use-sync';
@@ -49,7 +51,8 @@ export function RecalculationForm(props: RecalculationFormProps): ReactNode {
 
 // The result is worked out from the fields on every keystroke, so it can never belong to other inputs.
 function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewPlan: boolean }): ReactNode {
-  const { flight, revision } = useOpenFlight();
+  const { flight, revision, entries } = useOpenFlight();
+  const oldOrder = useOldOrderCaution();
   const { figures, saved } = useCurrentLoad();
   const { record } = useSync();
   const errorMessage = useErrorMessage();
@@ -60,13 +63,18 @@ function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewP
   const typed = useWatch({ control: form.control });
   const load = schema.safeParse(typed).data;
 
-  const isChanged = !isEqual(load ? asTyped(load, unit) : typed, asTyped(figures, unit));
+  const savedReason = saved[0]?.extra?.reason ?? null;
+  const [reason, setReason] = useState(savedReason);
+  const result = load && recalcBody(load, revision, reason);
+  const isChanged =
+    !isEqual(load ? asTyped(load, unit) : typed, asTyped(figures, unit)) ||
+    (result?.extra?.reason ?? null) !== savedReason;
   const isSaved = !isChanged && saved.length > 0;
   const { leave, discardQuestion } = useDiscardGuard(isChanged);
 
   function save(checked: Load): void {
     try {
-      record(flight.id, recalcBody(checked, revision));
+      record(flight.id, recalcBody(checked, revision, reason));
     } catch (error) {
       return setFailure(errorMessage(error));
     }
@@ -98,6 +106,7 @@ function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewP
       {isNewPlan && !isSaved && (
         <Banner tone="caution" message="A new plan came, so the form started again from its figures." />
       )}
+      {oldOrder && <Banner tone="caution" message={oldOrder} />}
       <FormInput {...kgInput} name="zfwKg" label="Zero fuel weight" />
       <View className="flex-row gap-3">
         <View className="flex-1">
@@ -107,17 +116,29 @@ function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewP
           <FormInput {...kgInput} name="taxiFuelKg" label="Taxi fuel" />
         </View>
       </View>
+      {load && (
+        <ExtraFuel
+          blockFuelKg={load.blockFuelKg}
+          plan={revision.plan}
+          reason={reason}
+          onChangeBlock={(kg) =>
+            form.setValue('blockFuelKg', massAsTyped(kg, unit), { shouldValidate: true })
+          }
+          onChangeReason={setReason}
+        />
+      )}
       <View className="gap-2">
-        {load ? (
-          <LoadResult
-            figures={recalculate(load, revision.plan)}
-            plan={revision.plan}
-            cautions={recalcCautions(load, revision)}
-          />
+        {result ? (
+          <>
+            <LoadResult figures={result} plan={revision.plan} cautions={recalcCautions(result, revision)} />
+            <EstimatesCard figures={result} plan={revision.plan} />
+          </>
         ) : (
           <Banner tone="quiet" message="Enter all three to see the result." />
         )}
-        <Footnote>{TRIP_FUEL_CAVEAT}</Footnote>
+        {!hasLeft(entries) && (
+          <Footnote>The last result saved before off-block is the crew’s fuel order.</Footnote>
+        )}
       </View>
       <SavedRecalculations />
       {discardQuestion}

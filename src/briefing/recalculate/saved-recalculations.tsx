@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { loadCautions, useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+
+import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
-import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { limitWarnings, loadCautions } from '@/core/aviation/fuel/fuel-wording';
 import { formatMass } from '@/core/aviation/mass';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
-import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { useFuelOrder, useOpenFlight } from '@/store/hooks/use-open-flight';
 
 const COLUMNS = [
   { label: 'ZFW', figure: 'zfwKg' },
@@ -39,6 +40,7 @@ export function SavedRecalculations(): ReactNode {
 function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
   const { plan } = useOpenFlight().revision;
   const isSigned = useOwnSignOff()?.recalcId === recalc.id;
+  const isOrder = useFuelOrder()?.recalcId === recalc.id;
 
   return (
     <Card>
@@ -46,6 +48,7 @@ function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
         <AppText variant="label" className="flex-1">
           {formatDayAndTime(recalc.madeUtc)} · {recalc.ownerName}
         </AppText>
+        {isOrder && <Pill label="Order" tone="action" icon="droplet" />}
         {isSigned && <Pill label="Signed" tone="action" icon="edit-3" />}
       </View>
       <View className="flex-row flex-wrap gap-y-2">
@@ -63,6 +66,9 @@ function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
           </View>
         ))}
       </View>
+      {recalc.extra?.reason && (
+        <AppText variant="small" tone="quiet">{`Reason for extra fuel: ${recalc.extra.reason}`}</AppText>
+      )}
       {limitWarnings(recalc, plan).map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
+import { useCurrentLoad, useOldOrderCaution } from '@/briefing/recalculate/use-current-load';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -8,10 +8,11 @@ import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
 import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass } from '@/core/aviation/mass';
-import { defectName, planHeadline } from '@/core/aviation/plan/plan-wording';
+import { defectName, planHeadline, planName } from '@/core/aviation/plan/plan-wording';
 import { formatTime } from '@/core/aviation/time-format';
 import type { SignedBasis } from '@/core/records/flight/sign-off';
-import { useOpenFlight } from '@/store/hooks/use-open-flight';
+import { describeExtra } from '@/core/records/report/trip-wording';
+import { useFuelOrder, useOpenFlight } from '@/store/hooks/use-open-flight';
 import { keepUnitsOnLine } from '@/utils/line-breaks';
 
 function listOf(parts: PartName[]): string {
@@ -24,6 +25,8 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
   const { plan } = useOpenFlight().revision;
   const recalc = useCurrentLoad().saved.find(({ id }) => id === recalcId);
   const figures = recalc ?? plannedFigures(plan);
+  const order = useFuelOrder();
+  const oldOrder = useOldOrderCaution();
 
   return (
     <RowsCard>
@@ -37,7 +40,8 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
         icon="navigation"
         iconTone="quiet"
         title="Flight plan"
-        detail={keepUnitsOnLine(planHeadline(plan))}
+        // Beside the crew's own block fuel, the plan's could be taken for it.
+        detail={keepUnitsOnLine(recalc ? planName(plan) : planHeadline(plan))}
       />
       {plan.defects.map((defect, position) => (
         <ListRow
@@ -48,6 +52,15 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
           detail={defect.title ?? undefined}
         />
       ))}
+      {oldOrder && <ListRow icon="droplet" iconTone="caution" title="No fuel order" detail={oldOrder} />}
+      {recalc && (
+        <ListRow
+          icon="droplet"
+          iconTone="quiet"
+          title={`${order?.recalcId === recalc.id ? 'Fuel order' : 'Block fuel'} ${formatMass(recalc.blockFuelKg, plan.massUnit)}`}
+          detail={describeExtra(recalc.extra?.kg, recalc.extra?.reason, plan.massUnit)}
+        />
+      )}
       <ListRow
         icon="bar-chart-2"
         iconTone="quiet"

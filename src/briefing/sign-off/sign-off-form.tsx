@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { compact, union } from 'es-toolkit';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -6,7 +7,8 @@ import { View } from 'react-native';
 import { useBriefingToSign } from '@/briefing/changes/use-changes';
 import { BasisCard } from '@/briefing/sign-off/basis-card';
 import { LastLookCard } from '@/briefing/sign-off/last-look-card';
-import { CREW_ROLES, signOffFormSchema, type Signature } from '@/briefing/sign-off/signature';
+import { signOffFormSchema, type Signature } from '@/briefing/sign-off/signature';
+import { useOwnRole } from '@/briefing/sign-off/use-sign-off';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
@@ -19,13 +21,12 @@ import { SectionLabel } from '@/components/section-label';
 import { Segments } from '@/components/segments';
 import { useToasts } from '@/components/toasts';
 import { formatCount } from '@/core/aviation/figures';
+import { CREW_ROLES } from '@/core/records/flight/crew';
 import { signedBasis } from '@/core/records/flight/sign-off';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 import { useOpsNotices, usePilot } from '@/store/hooks/use-pilot';
 import { useSync } from '@/sync/use-sync';
-
-const ROLE_OPTIONS = CREW_ROLES.map((role) => ({ value: role, label: role }));
 
 export function SignOffForm(): ReactNode {
   const { showToast } = useToasts();
@@ -35,9 +36,11 @@ export function SignOffForm(): ReactNode {
   const { record, checkFlight } = useSync();
   const { openPage } = usePageOpener();
   const unread = useOpsNotices().filter(({ isRead }) => !isRead).length;
+  const own = useOwnRole();
+  const roleOptions = union(CREW_ROLES, compact([own.role])).map((value) => ({ value, label: value }));
   const form = useForm({
     resolver: zodResolver(signOffFormSchema),
-    defaultValues: { name: usePilot().name, crewRole: '', isReviewed: false },
+    defaultValues: { name: usePilot().name, crewRole: own.role ?? '', isReviewed: false },
   });
   const role = useController({ control: form.control, name: 'crewRole' });
   const reviewed = useController({ control: form.control, name: 'isReviewed' });
@@ -46,6 +49,7 @@ export function SignOffForm(): ReactNode {
 
   // What is signed is what was on screen at the tap. If the ground has news, the record refuses it.
   async function sign({ name, crewRole }: Signature): Promise<void> {
+    own.remember(crewRole);
     await checkFlight(flight.id);
     record(flight.id, { kind: 'signOff', name, crewRole, ...basis, partVersions }).forEach(keepSigned);
     showToast('Briefing signed off');
@@ -77,7 +81,7 @@ export function SignOffForm(): ReactNode {
         <AppText variant="label">Crew role</AppText>
         <Segments
           label="Crew role"
-          options={ROLE_OPTIONS}
+          options={roleOptions}
           value={role.field.value}
           onChange={role.field.onChange}
         />

@@ -6,8 +6,6 @@ import type { Entry } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
 import { crewSignOffs, signOffBy } from '@/core/records/flight/sign-off';
 
-export const CREW_ROLES = ['Captain', 'First officer'];
-
 export const signOffFormSchema = z.object({
   name: z.string().trim().pipe(signatureFields.name),
   crewRole: signatureFields.crewRole,

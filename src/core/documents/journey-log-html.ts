@@ -15,7 +15,8 @@ import {
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import { mastheadOf, titleOf, type Naming } from '@/core/documents/naming';
 import { pageHtml } from '@/core/documents/page';
-import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
+import { EVENT_LABELS } from '@/core/records/entries/entry-wording';
+import { FUEL_LABELS, JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
 import {
   fuelRows,
   timeRows,
@@ -25,6 +26,14 @@ import {
 } from '@/core/records/report/report-rows';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { describeFlag, describeSignOff } from '@/core/records/report/report-wording';
+import {
+  describeCrew,
+  describeFuelOrder,
+  describeLogSignature,
+  describeUplift,
+  describeWaypoint,
+  journeyTexts,
+} from '@/core/records/report/trip-wording';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 
 const DELAY_COLUMNS: Column[] = [
@@ -34,17 +43,24 @@ const DELAY_COLUMNS: Column[] = [
   { title: 'Delay', kind: 'figure' },
 ];
 
+const RECORD_COLUMNS: Column[] = [
+  { title: 'Time', kind: 'narrow' },
+  { title: 'Kind', kind: 'narrow' },
+  { title: 'Details', kind: 'text' },
+  { title: 'By', kind: 'narrow' },
+];
+
+const NOT_RECORDED = 'not recorded';
+
 function flightFacts(report: FlightReport): Markup {
-  const { journey, destIcao } = report;
+  const journey = journeyTexts(report);
   return facts({
     'Scheduled departure': formatFullInstant(report.etdUtc),
     'Scheduled arrival': report.staUtc && formatFullInstant(report.staUtc),
     Registration: report.registration,
     'Aircraft type': report.aircraftType,
     'Departure airport': report.depIcao,
-    [JOURNEY_LABELS.arrivalIcao]: journey.isDiverted
-      ? `${journey.arrivalIcao}, diverted from ${destIcao}`
-      : destIcao,
+    [JOURNEY_LABELS.arrivalIcao]: journey.arrivalIcao,
     'Flight plan': planName(report),
     ...(report.laterPlan && { 'Plan after off-block': planName(report.laterPlan) }),
   });
@@ -69,10 +85,43 @@ function remarksSection({ journey: { extraFuelReason, remarks } }: FlightReport)
   );
 }
 
-function crewSection({ signOffs, closed, receivedUtc }: FlightReport): Markup {
+function crewSection(report: FlightReport): Markup {
+  const journey = journeyTexts(report);
+  return section(
+    'Crew and flight',
+    labelled('Flight crew', describeCrew(report.crew).join(', ')),
+    (['otherCrew', 'takeoffBy', 'landingBy', 'personsOnBoard', 'nature'] as const).map((field) =>
+      labelled(JOURNEY_LABELS[field], journey[field] ?? NOT_RECORDED),
+    ),
+  );
+}
+
+function fuellingLines({ fuelOrder, refuelling, massUnit }: FlightReport): Content {
+  const receipt = describeUplift(refuelling);
+  return [
+    fuelOrder && labelled('Fuel order', describeFuelOrder(fuelOrder, massUnit)),
+    receipt && labelled(FUEL_LABELS.upliftKg, receipt),
+  ];
+}
+
+function recordSection({ events }: FlightReport): Markup {
+  const rows = events.map(({ atUtc, type, text, ownerName }) => [
+    formatDayAndTime(atUtc),
+    markup`<b>${EVENT_LABELS[type]}</b>`,
+    paragraph(text),
+    ownerName,
+  ]);
+  return section(
+    'Flight record',
+    rows.length > 0 ? table(RECORD_COLUMNS, rows) : paragraph('None recorded.'),
+  );
+}
+
+function signingSection({ signOffs, logSignature, closed, receivedUtc }: FlightReport): Markup {
   return section(
     'Sign-off and close',
     signOffs.map((signOff) => labelled(`Briefing signed, ${planName(signOff)}`, describeSignOff(signOff))),
+    labelled('Commander’s signature', logSignature ? describeLogSignature(logSignature) : 'not signed'),
     labelled('Flight closed', closed && `${closed.pilotName} · ${formatDayAndTime(closed.closedUtc)}`),
     labelled('Received by the ground', receivedUtc ? formatDayAndTime(receivedUtc) : 'not yet'),
   );
@@ -83,21 +132,21 @@ function flagsSection({ flags, massUnit }: FlightReport): Content {
   return rows.length > 0 && section('To check', table([{ kind: 'narrow' }, { kind: 'text' }], rows));
 }
 
-function figuresSection(title: string, rows: ReportRow[]): Markup {
+function figuresSection(title: string, rows: ReportRow[], ...notes: Content[]): Markup {
   const cells = rows.map(({ label, planned, actual, difference }) => [
     label,
     planned ?? BLANK,
-    actual === null ? 'not recorded' : markup`<b>${actual}</b>`,
+    actual === null ? NOT_RECORDED : markup`<b>${actual}</b>`,
     difference ?? BLANK,
   ]);
-  return section(title, table(figureColumns('', 'Planned', 'Actual', 'Difference'), cells));
+  return section(title, table(figureColumns('', 'Planned', 'Actual', 'Difference'), cells), notes);
 }
 
 function navLogSection({ navLog, massUnit }: FlightReport): Markup {
   const rows = navLog.map((waypoint) => [
     [
       markup`<b>${waypoint.ident}</b>`,
-      waypoint.status === 'unmatched' && markup` <small>no longer in the plan</small>`,
+      markup` <small>${describeWaypoint(waypoint)}</small>`,
       waypoint.shortfalls.map(
         (limit) =>
           markup`<br />${flag(limit.level, 'Fuel')} <small>${describeShortfall(limit, massUnit)}</small>`,
@@ -113,11 +162,13 @@ export function journeyLogHtml(report: FlightReport, naming: Naming): string {
     mastheadOf(naming),
     flightFacts(report),
     flagsSection(report),
-    figuresSection('Times', timeRows(report, 'wide')),
-    figuresSection('Fuel', fuelRows(report, 'wide')),
-    delaysSection(report),
-    remarksSection(report),
     crewSection(report),
+    figuresSection('Times', timeRows(report, 'wide')),
+    figuresSection('Fuel', fuelRows(report, 'wide'), fuellingLines(report)),
+    delaysSection(report),
+    recordSection(report),
+    remarksSection(report),
+    signingSection(report),
 
     navLogSection(report),
   ]);

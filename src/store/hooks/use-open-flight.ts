@@ -9,12 +9,13 @@ import { planInUnit } from '@/core/aviation/plan/rounding';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { countEntries } from '@/core/records/flight/counting';
 import { flightIdsOf } from '@/core/records/flight/flight-record';
+import { fuelOrderOf, type FuelOrder } from '@/core/records/flight/recalculations';
 import { revisionsFor } from '@/core/records/flight/revisions';
 import type { FlightStatus } from '@/store/flight-status';
 import { usePilotStores, useProvided, useRow } from '@/store/hooks/contexts';
 import { usePreferences } from '@/store/hooks/use-app';
-import { useFlightStatus } from '@/store/hooks/use-flight-list';
 import { useEntries } from '@/store/hooks/use-entries';
+import { useFlightStatus } from '@/store/hooks/use-flight-list';
 
 export type OpenFlight = FlightStatus & {
   // The plan that the pilot is flying
@@ -68,6 +69,10 @@ export function useOpenFlight(): OpenFlight {
 // The plan's unit, unless the pilot has chosen kg for every flight
 export function useMassUnit(): MassUnit {
   return useOpenFlight().revision.plan.massUnit;
+}
+
+export function useFuelOrder(): FuelOrder | null {
+  return fuelOrderOf(useOpenFlight(), usePilotStores().pilot.id);
 }
 
 // A replaced plan is announced until the pilot opens it or signs for it.

@@ -9,6 +9,7 @@ import { entriesOfKind } from '@/core/records/entries/merge';
 import { ShareJourneyLogButton } from '@/pdf/share-journey-log-button';
 import { useFlightReport } from '@/store/hooks/use-flight-report';
 import { CloseReview } from '@/trip/close/close-review';
+import { SignatureRow } from '@/trip/close/signature-row';
 import { UploadRow } from '@/trip/close/upload-row';
 import { DifferenceCards } from '@/trip/difference-cards';
 import { FlagBanners } from '@/trip/flag-banners';
@@ -43,6 +44,7 @@ export function ClosePage(): ReactNode {
           title="Flight closed"
           detail={close && `${formatDayAndTime(close.madeUtc)} by ${close.ownerName}`}
         />
+        <SignatureRow />
         <UploadRow />
       </RowsCard>
       <LogTotals log={log} />

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+
 import { formatCount, minus } from '@/core/aviation/figures';
 import { formatMass } from '@/core/aviation/mass';
 import type { PlanDocument, PlanRevision } from '@/core/aviation/plan/plan-schema';
@@ -11,6 +12,7 @@ import {
   TIME_LABELS,
   type TimeFieldName,
 } from '@/core/records/entries/trip-bodies';
+import type { FuelOrder } from '@/core/records/flight/recalculations';
 import { delayAccount, delaysOf } from '@/core/records/trip/delays';
 import { navLogOf } from '@/core/records/trip/nav-log';
 import { plannedLog, tripLogOf, type TripLog } from '@/core/records/trip/trip-log';
@@ -31,7 +33,7 @@ function pointGap(log: TripLog, field: TimeFieldName): LogGap | null {
   return { subject: field, title: TIME_LABELS[field], detail: `No ${missing.join(' or ')}` };
 }
 
-function upliftGap({ upliftKg }: TripLog): LogGap | null {
+function blankUplift({ upliftKg }: TripLog): LogGap | null {
   return upliftKg === null ? { subject: 'uplift', title: FUEL_LABELS.upliftKg, detail: 'No figure' } : null;
 }
 
@@ -50,7 +52,9 @@ function delaysGap(log: TripLog, offBlockPlan: PlanDocument, entries: readonly E
 }
 
 function navLogGap(newestPlan: PlanRevision, entries: readonly Entry[]): LogGap | null {
-  const blank = navLogOf(newestPlan, entries).filter((row) => !hasActual(row));
+  const blank = navLogOf(newestPlan, entries).filter(
+    (row) => !hasActual(row) && !row.leftBy && !row.isOnDiversion,
+  );
   if (blank.length === 0) return null;
   return {
     subject: 'navLog',
@@ -64,12 +68,13 @@ export function gapsAtClose(
   offBlockPlan: PlanDocument,
   newestPlan: PlanRevision,
   entries: readonly Entry[],
+  order: FuelOrder | null,
 ): LogGap[] {
   const log = tripLogOf(entries);
   return compact([
     ...TIME_FIELDS.map((field) => pointGap(log, field)),
-    upliftGap(log),
-    extraFuelGap(log, offBlockPlan),
+    blankUplift(log),
+    !order?.extraReason && extraFuelGap(log, offBlockPlan),
     delaysGap(log, offBlockPlan, entries),
     navLogGap(newestPlan, entries),
   ]);

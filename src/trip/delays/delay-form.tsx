@@ -92,6 +92,23 @@ export function DelayForm(): ReactNode {
         hint={unexplainedMinutes > 0 ? `${unexplainedMinutes} min still to explain.` : undefined}
         unit="min"
         isFigure
+        trailing={
+          !opened &&
+          unexplainedMinutes > 0 && (
+            <Button
+              isCompact
+              variant="text"
+              label={`Use ${unexplainedMinutes}`}
+              spokenLabel={`Use ${unexplainedMinutes} minutes`}
+              onPress={() =>
+                form.setValue('minutes', String(unexplainedMinutes), {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          )
+        }
       />
       <FormInput control={control} name="remark" label="Remark" multiline />
       {isSearching && <DelayCodeSheet onChoose={chooseCode} onClose={() => setIsSearching(false)} />}

@@ -1,19 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormChips } from '@/components/chips';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
 import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
+import { CREW_ROLES } from '@/core/records/flight/crew';
 import { journeyChanges, journeyFormSchema } from '@/trip/forms/log-forms';
 import { useTripAsOpened } from '@/trip/use-open-trip';
 
+const NATURES = ['Scheduled', 'Charter', 'Cargo', 'Positioning', 'Training', 'Test', 'Private'];
+
 export function JourneyForm(): ReactNode {
-  const { header, offBlockPlan, log, record } = useTripAsOpened();
+  const { flight, header, offBlockPlan, log, record } = useTripAsOpened();
+  const roles = union(CREW_ROLES, Object.values(flight.crewRoles));
   const form = useForm({
     resolver: zodResolver(journeyFormSchema),
     defaultValues: {
       arrivalIcao: log.arrivalIcao ?? '',
+      takeoffBy: log.takeoffBy,
+      landingBy: log.landingBy,
+      nature: log.nature,
+      personsOnBoard: String(log.personsOnBoard ?? ''),
+      otherCrew: log.otherCrew ?? '',
       extraFuelReason: log.extraFuelReason ?? '',
       remarks: log.remarks ?? '',
     },
@@ -34,6 +45,23 @@ export function JourneyForm(): ReactNode {
         hint={`Its ICAO code, if you did not land at ${offBlockPlan.header.destIcao}.`}
         autoCapitalize="characters"
         autoCorrect={false}
+      />
+      <FormChips control={form.control} name="takeoffBy" label={JOURNEY_LABELS.takeoffBy} options={roles} />
+      <FormChips control={form.control} name="landingBy" label={JOURNEY_LABELS.landingBy} options={roles} />
+      <FormInput
+        control={form.control}
+        name="personsOnBoard"
+        label={JOURNEY_LABELS.personsOnBoard}
+        hint="Passengers, infants and crew."
+        isFigure
+      />
+      <FormChips control={form.control} name="nature" label={JOURNEY_LABELS.nature} options={NATURES} />
+      <FormInput
+        control={form.control}
+        name="otherCrew"
+        label={JOURNEY_LABELS.otherCrew}
+        hint="Cabin crew, and any pilot who does not use Chocks."
+        autoCapitalize="words"
       />
       <FormInput control={form.control} name="extraFuelReason" label={JOURNEY_LABELS.extraFuelReason} />
       <FormInput

@@ -13,6 +13,7 @@ import {
   threeDigits,
 } from '@/core/aviation/plan/leg-wording';
 import type { Waypoint } from '@/core/aviation/plan/plan-schema';
+import { positionName } from '@/core/aviation/plan/plan-wording';
 import { formatMinutes } from '@/core/aviation/time-format';
 import { dotted, givenFacts, textPart, type Facts } from '@/core/documents/briefing/plan-parts';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
@@ -49,8 +50,7 @@ export function LegCard({ waypoint }: { waypoint: Waypoint | null }): ReactNode 
   const facts = legFacts(waypoint, plan.massUnit);
   const etops = fuelRequirements(waypoint, plan).find((requirement) => requirement.kind === 'etops');
   const etopsNote =
-    etops &&
-    `${etops.position.name ?? 'A critical point'} needs ${formatMass(etops.kg, plan.massUnit)} on board here.`;
+    etops && `${formatMass(etops.kg, plan.massUnit)} is needed here for ${positionName(etops.position)}.`;
   return (
     <PartsCard
       parts={[

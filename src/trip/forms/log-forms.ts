@@ -1,32 +1,24 @@
 import { z } from 'zod';
 
 import { icaoSchema } from '@/core/aviation/codes';
-import { typedMassSchema, type MassUnit } from '@/core/aviation/mass';
-import { blankOr } from '@/core/aviation/typed-figure';
+import { blankOr, typedFigureSchema } from '@/core/aviation/typed-figure';
 import type { EntryBody } from '@/core/records/entries/entry-schema';
-import { delaySchema, remarkSchema } from '@/core/records/entries/trip-bodies';
-import type { JourneyNotes, LogFuel } from '@/core/records/trip/trip-log';
+import { delaySchema, MAX_PERSONS, remarkSchema } from '@/core/records/entries/trip-bodies';
+import { JOURNEY_FIELDS, type JourneyNotes } from '@/core/records/trip/trip-log';
 
 const typedText = z.string().trim();
-const optionalRemark = typedText.pipe(remarkSchema).transform((text) => text || null);
-
-export type FuelTotals = Pick<LogFuel, 'upliftKg' | 'fuelUsedKg'>;
-
-export function fuelTotalsFormSchema(
-  opened: FuelTotals,
-  unit: MassUnit,
-): z.ZodType<FuelTotals, Record<keyof FuelTotals, string>> {
-  return z.object({
-    upliftKg: blankOr(typedMassSchema(unit, opened.upliftKg)),
-    fuelUsedKg: blankOr(typedMassSchema(unit, opened.fuelUsedKg)),
-  });
-}
+export const optionalRemark = typedText.pipe(remarkSchema).transform((text) => text || null);
 
 export const journeyFormSchema = z.object({
   arrivalIcao: typedText
     .toUpperCase()
     .refine((text) => text === '' || icaoSchema.safeParse(text).success, 'Enter the four-letter ICAO code')
     .transform((text) => text || null),
+  takeoffBy: z.string().nullable(),
+  landingBy: z.string().nullable(),
+  personsOnBoard: blankOr(typedFigureSchema('persons', MAX_PERSONS)),
+  nature: z.string().nullable(),
+  otherCrew: optionalRemark,
   extraFuelReason: optionalRemark,
   remarks: optionalRemark,
 });
@@ -40,16 +32,10 @@ export const delayFormSchema = z.object({
   remark: typedText.pipe(remarkSchema),
 });
 
-export function fuelTotalsChanges(opened: FuelTotals, saved: FuelTotals): EntryBody[] {
-  return (['upliftKg', 'fuelUsedKg'] as const)
-    .filter((field) => saved[field] !== opened[field])
-    .map((field) => ({ kind: 'fuel', field, value: saved[field] }));
-}
-
 export function journeyChanges(opened: JourneyNotes, saved: JourneyNotes): EntryBody[] {
-  const remarks = (['extraFuelReason', 'remarks'] as const)
-    .filter((field) => saved[field] !== opened[field])
-    .map((field): EntryBody => ({ kind: 'remark', field, value: saved[field] }));
-  if (saved.arrivalIcao === opened.arrivalIcao) return remarks;
-  return [{ kind: 'arrival', value: saved.arrivalIcao }, ...remarks];
+  return JOURNEY_FIELDS.filter((field) => saved[field] !== opened[field]).map((field) => {
+    if (field === 'arrivalIcao') return { kind: 'arrival', value: saved[field] };
+    if (field === 'personsOnBoard') return { kind: 'persons', value: saved[field] };
+    return { kind: 'remark', field, value: saved[field] };
+  });
 }

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { typedMassSchema, type MassUnit } from '@/core/aviation/mass';
 import type { PlanRevision, Waypoint } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, minutesAfter, type Instant } from '@/core/aviation/time';
-import { blankOr } from '@/core/aviation/typed-figure';
+import { blankOr, typedFigureSchema } from '@/core/aviation/typed-figure';
 import type { Entry, EntryBody } from '@/core/records/entries/entry-schema';
-import { FUEL_FIELD_AT } from '@/core/records/entries/trip-bodies';
+import { FUEL_FIELD_AT, MAX_FLIGHT_LEVEL } from '@/core/records/entries/trip-bodies';
 import { navLogOf } from '@/core/records/trip/nav-log';
 import { describeOrderError, timeOrderError } from '@/core/records/trip/time-order';
 import { isLogPoint, tripPoints, type TripPoint } from '@/core/records/trip/trip-points';
@@ -63,8 +63,8 @@ export function openPoint(
 }
 
 // `dayShift` is how many days the pilot has moved the date from the likely one.
-export type TypedPoint = { time: string; dayShift: number; fuel: string };
-export type PointActuals = Pick<TripPoint, 'actualUtc' | 'actualKg'>;
+export type TypedPoint = { time: string; dayShift: number; fuel: string; level?: string };
+export type PointActuals = Pick<TripPoint, 'actualUtc' | 'actualKg' | 'actualLevel'>;
 
 // The time that the field started with keeps its own date.
 function likelyInstant(minutesIntoDay: number, { startingUtc, dayStartUtc }: OpenedPoint): Instant {
@@ -78,10 +78,12 @@ export function pointFormSchema(opened: OpenedPoint): z.ZodType<PointActuals, Ty
       time: typedClockSchema,
       dayShift: z.int(),
       fuel: blankOr(typedMassSchema(opened.unit, opened.point.actualKg)),
+      level: blankOr(typedFigureSchema('levels', MAX_FLIGHT_LEVEL)).prefault(''),
     })
-    .transform(({ time, dayShift, fuel }) => ({
+    .transform(({ time, dayShift, fuel, level }) => ({
       actualUtc: time === null ? null : minutesAfter(likelyInstant(time, opened), dayShift * minutesInDay),
       actualKg: fuel,
+      actualLevel: level,
     }));
 }
 
@@ -128,8 +130,12 @@ function fuelBody({ id }: TripPoint, value: number | null, revisionId: string): 
 
 // Only what the pilot changed is recorded, so a field left blank never hides the other pilot's figure.
 export function pointChanges(opened: TripPoint, saved: PointActuals, revisionId: string): EntryBody[] {
+  const { id } = opened;
   return [
     ...(saved.actualUtc === opened.actualUtc ? [] : [timeBody(opened, saved.actualUtc, revisionId)]),
     ...(saved.actualKg === opened.actualKg ? [] : [fuelBody(opened, saved.actualKg, revisionId)]),
+    ...(saved.actualLevel === opened.actualLevel || typeof id === 'string'
+      ? []
+      : [{ kind: 'waypointLevel' as const, ...id, value: saved.actualLevel }]),
   ];
 }

@@ -3,12 +3,14 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { FormInput } from '@/components/form-input';
-import { minus } from '@/core/aviation/figures';
+import { ifGiven, minus } from '@/core/aviation/figures';
 import { formatMass, formatMassDifference } from '@/core/aviation/mass';
+import { formatLevel } from '@/core/aviation/plan/leg-wording';
 import { minutesLate } from '@/core/aviation/time';
 import { formatLateness, formatTime } from '@/core/aviation/time-format';
-import type { TripPoint } from '@/core/records/trip/trip-points';
-import { useMassUnit } from '@/store/hooks/use-open-flight';
+import { orderedFuelAt } from '@/core/records/flight/recalculations';
+import { isLogPoint, type TripPoint } from '@/core/records/trip/trip-points';
+import { useFuelOrder, useMassUnit } from '@/store/hooks/use-open-flight';
 import { DayStepper } from '@/trip/forms/day-stepper';
 import type { PointActuals, TypedPoint } from '@/trip/forms/point-entries';
 import type { PointField } from '@/trip/use-trip-routes';
@@ -21,15 +23,21 @@ type PointFieldsProps = {
 };
 
 // "Plan 11:00Z · −4 min"
-function planHint(planned: string | null, difference: string | null): string | undefined {
+function planHint(
+  planned: string | null,
+  difference: string | null,
+  source: string = 'Plan',
+): string | undefined {
   if (planned === null) return undefined;
-  return difference === null ? `Plan ${planned}` : `Plan ${planned} · ${difference}`;
+  return difference === null ? `${source} ${planned}` : `${source} ${planned} · ${difference}`;
 }
 
 export function PointFields({ point, form, schema, focus }: PointFieldsProps): ReactNode {
   const { control, setValue } = form;
   const unit = useMassUnit();
-  const { plannedUtc, plannedKg } = point;
+  const { plannedUtc, waypoint } = point;
+  const orderedKg = orderedFuelAt(point, useFuelOrder());
+  const plannedKg = orderedKg ?? point.plannedKg;
   const [time, dayShift, fuel] = useWatch({ control, name: ['time', 'dayShift', 'fuel'] });
   // Each is read alone, so a half-typed one does not take the other's difference away.
   const typedUtc = schema.safeParse({ time, dayShift, fuel: '' }).data?.actualUtc ?? null;
@@ -69,8 +77,20 @@ export function PointFields({ point, form, schema, focus }: PointFieldsProps): R
         hint={planHint(
           plannedKg === null ? null : formatMass(plannedKg, unit),
           overPlanKg === null ? null : formatMassDifference(overPlanKg, unit),
+          orderedKg === null ? 'Plan' : 'Order',
         )}
       />
+      {!isLogPoint(point) && (
+        <FormInput
+          control={control}
+          name="level"
+          label="Level flown"
+          unit="FL"
+          isFigure
+          selectTextOnFocus
+          hint={planHint(ifGiven(waypoint?.flightLevel ?? null, formatLevel), null)}
+        />
+      )}
     </>
   );
 }

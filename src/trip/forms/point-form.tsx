@@ -8,9 +8,12 @@ import { FormFrame } from '@/components/form-frame';
 import { PageFrame } from '@/components/page-frame';
 import { BlankState } from '@/components/states';
 import { massAsTyped } from '@/core/aviation/mass';
-import { tripPoints } from '@/core/records/trip/trip-points';
+import { orderedFuelAt } from '@/core/records/flight/recalculations';
+import { hasActual, tripPoints } from '@/core/records/trip/trip-points';
 import { useServices } from '@/store/hooks/use-app';
+import { useFuelOrder } from '@/store/hooks/use-open-flight';
 import { DifferenceBanners } from '@/trip/flag-banners';
+import { DirectButton } from '@/trip/forms/direct-button';
 import { fuelOnBoardWarning } from '@/trip/forms/fuel-warnings';
 import { LegCard } from '@/trip/forms/leg-card';
 import {
@@ -25,13 +28,14 @@ import {
 } from '@/trip/forms/point-entries';
 import { PointFields } from '@/trip/forms/point-fields';
 import { clockAsTyped, describeRedatings, timeWarning } from '@/trip/forms/typed-time';
-import { useTripAsOpened } from '@/trip/use-open-trip';
+import { useOpenTrip, useTripAsOpened } from '@/trip/use-open-trip';
 import type { PointField } from '@/trip/use-trip-routes';
 import { goBack } from '@/utils/go-back';
 
 function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointField }): ReactNode {
   const { header, offBlockPlan, revision, entries, record } = useTripAsOpened();
   const { now } = useServices();
+  const order = useFuelOrder();
   const { point, startingUtc, revisionId } = opened;
   const points = tripPoints(revision, entries);
   const schema = pointFormSchema(opened);
@@ -41,6 +45,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
       time: clockAsTyped(startingUtc),
       dayShift: 0,
       fuel: massAsTyped(point.actualKg, opened.unit),
+      level: String(point.actualLevel ?? ''),
     },
   });
 
@@ -53,7 +58,12 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
     if (actualKg === null || actualKg === point.actualKg) return null;
     // A plan that was made in flight knows nothing of the departure.
     const isDeparture = point.id === 'offBlockUtc' || point.id === 'takeoffUtc';
-    const planned = isDeparture ? tripPoints(offBlockPlan, entries) : points;
+    const planned = isDeparture
+      ? tripPoints(offBlockPlan, entries).map((one) => ({
+          ...one,
+          plannedKg: orderedFuelAt(one, order) ?? one.plannedKg,
+        }))
+      : points;
     return fuelOnBoardWarning(planned, point.key, actualKg, revision.plan);
   }
 
@@ -69,7 +79,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
     label: 'Clear time and fuel',
     question: 'Clear what was recorded here?',
     confirmLabel: 'Clear',
-    onDelete: () => save({ actualUtc: null, actualKg: null }),
+    onDelete: () => save({ actualUtc: null, actualKg: null, actualLevel: null }),
   };
 
   return (
@@ -80,10 +90,11 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
       saveLabel="Save"
       plausibilityWarning={warningsAbout}
       onSave={save}
-      deletion={point.timeEntry || point.fuelEntry ? clearing : undefined}
+      deletion={hasActual(point) ? clearing : undefined}
     >
       <DifferenceBanners about={[point.timeEntry, point.fuelEntry]} />
-      <PointFields point={point} form={form} schema={schema} focus={focus} />
+      <DirectButton point={point} />
+      <PointFields point={point} form={form} schema={schema} focus={focus} />{' '}
       <LegCard waypoint={opened.waypoint} />
     </FormFrame>
   );
@@ -92,18 +103,12 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
 // Records the time and the fuel at one of the log's four points, or over a waypoint.
 export function PointForm(): ReactNode {
   const { pointKey, focus } = useLocalSearchParams<{ pointKey: string; focus: PointField }>();
-  const trip = useTripAsOpened();
+  const trip = useOpenTrip();
   const services = useServices();
 
   const [opened] = useState(() => openPoint(trip, pointKey, services.now()));
 
-  if (!opened) return <WaypointGone />;
-  if (!trip.isReadOnly) return <OpenedPointForm opened={opened} focus={focus} />;
-  return (
-    <PageFrame isModal title={opened.point.label} subtitle={`${trip.header.flightNumber} · read-only`}>
-      <LegCard waypoint={opened.waypoint} />
-    </PageFrame>
-  );
+  return opened ? <OpenedPointForm opened={opened} focus={focus} /> : <WaypointGone />;
 }
 
 function WaypointGone(): ReactNode {

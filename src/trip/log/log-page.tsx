@@ -1,27 +1,32 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
+import { Button } from '@/components/button';
+import { FootBar } from '@/components/foot-bar';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
 import { checkFuelAt, fuelTargets } from '@/core/records/trip/fuel-checks';
-import { isAirborne, isArrival, logPoints } from '@/core/records/trip/trip-points';
+import { isAirborne, isArrival, isLogPoint, tripPoints } from '@/core/records/trip/trip-points';
 import { DifferenceCards } from '@/trip/difference-cards';
-import { ContradictionBanners } from '@/trip/flag-banners';
+import { BannersOf, CONTRADICTIONS, FUELLING } from '@/trip/flag-banners';
+import { FuelCheckCard } from '@/trip/fuel/fuel-check-card';
 import { FuelRows } from '@/trip/log/fuel-rows';
 import { JourneyRows } from '@/trip/log/journey-rows';
 import { LogTotals } from '@/trip/log/log-totals';
 import { TimeCard } from '@/trip/log/time-card';
-import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
+import { RecordRows } from '@/trip/record/record-rows';
 import { useOpenTrip } from '@/trip/use-open-trip';
+import { useTripRoutes } from '@/trip/use-trip-routes';
 
 // Enough of the card above stays in view to show that the page scrolls.
 const ROOM_ABOVE_DUE_CARD = 40;
 
 export function LogPage(): ReactNode {
   const { offBlockPlan, revision, entries, log, isReadOnly } = useOpenTrip();
+  const { openForm } = useTripRoutes();
   const padding = useListPadding();
   const scroller = useRef<ScrollView>(null);
-  const points = logPoints(offBlockPlan, entries);
+  const points = tripPoints(offBlockPlan, entries).filter(isLogPoint);
   const fuelChecks = points.map((point) =>
     checkFuelAt(point, fuelTargets(isArrival(point) ? revision : offBlockPlan)),
   );
@@ -40,24 +45,33 @@ export function LogPage(): ReactNode {
   }
 
   return (
-    <ScrollView ref={scroller} className="flex-1" contentContainerStyle={{ ...padding, gap: 12 }}>
-      {points.map((point, index) => (
-        <View key={point.key} className="gap-3" onLayout={(event) => showIfDue(index, event)}>
-          {isEnRoute && point.id === 'landingUtc' && <FuelCheckCard />}
-          <TimeCard
-            point={point}
-            fuelCheck={fuelChecks[index]}
-            isDue={index === dueIndex}
-            isReadOnly={isReadOnly}
-          />
-        </View>
-      ))}
-      <LogTotals log={log} />
-      <ContradictionBanners />
-      <DifferenceCards kinds={['time', 'fuel', 'arrival', 'remark']} />
-      <SectionLabel>Fuel</SectionLabel>
-      <FuelRows />
-      <JourneyRows />
-    </ScrollView>
+    <>
+      <ScrollView ref={scroller} className="flex-1" contentContainerStyle={{ ...padding, gap: 12 }}>
+        {points.map((point, index) => (
+          <View key={point.key} className="gap-3" onLayout={(event) => showIfDue(index, event)}>
+            {point.id === 'takeoffUtc' && <BannersOf kinds={FUELLING} />}
+            {isEnRoute && point.id === 'landingUtc' && <FuelCheckCard />}
+            <TimeCard
+              point={point}
+              fuelCheck={fuelChecks[index]}
+              isDue={index === dueIndex}
+              isReadOnly={isReadOnly}
+            />
+          </View>
+        ))}
+        <LogTotals log={log} />
+        <BannersOf kinds={CONTRADICTIONS} />
+        <DifferenceCards kinds={['time', 'fuel', 'recalc', 'event', 'arrival', 'persons', 'remark']} />
+        <RecordRows />
+        <SectionLabel>Fuel</SectionLabel>
+        <FuelRows />
+        <JourneyRows />
+      </ScrollView>
+      {!isReadOnly && (
+        <FootBar>
+          <Button variant="soft" icon="plus" label="Add to record" onPress={() => openForm('event')} />
+        </FootBar>
+      )}
+    </>
   );
 }

@@ -5,16 +5,18 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import { ifGiven } from '@/core/aviation/figures';
 import type { FuelCheck } from '@/core/aviation/fuel/fuel-check';
 import { formatMass } from '@/core/aviation/mass';
 import { minutesLate } from '@/core/aviation/time';
 import { formatDayFrom, formatLateness, formatTime } from '@/core/aviation/time-format';
+import { orderedFuelAt } from '@/core/records/flight/recalculations';
 import type { TripPoint } from '@/core/records/trip/trip-points';
 import { useNow } from '@/store/hooks/use-app';
-import { useMassUnit } from '@/store/hooks/use-open-flight';
+import { useFuelOrder, useMassUnit } from '@/store/hooks/use-open-flight';
+import { ShortfallPills } from '@/trip/fuel/shortfall-pills';
 import { LogValue } from '@/trip/log/log-value';
 import { StampButton } from '@/trip/log/stamp-button';
-import { ShortfallPills } from '@/trip/nav-log/shortfall-pills';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
 type TimeCardProps = { point: TripPoint; fuelCheck?: FuelCheck | null; isDue: boolean; isReadOnly: boolean };
@@ -24,6 +26,10 @@ export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps)
   const now = useNow();
   const unit = useMassUnit();
   const { key, label, plannedUtc, plannedKg, actualUtc, actualKg } = point;
+  const orderedKg = orderedFuelAt(point, useFuelOrder());
+  const expectedFuel =
+    ifGiven(orderedKg, (kg) => `Order ${formatMass(kg, unit)}`) ??
+    ifGiven(plannedKg, (kg) => `Plan ${formatMass(kg, unit)}`);
   const lateMinutes = minutesLate(plannedUtc, actualUtc);
 
   return (
@@ -49,7 +55,7 @@ export function TimeCard({ point, fuelCheck, isDue, isReadOnly }: TimeCardProps)
           name={`${label} fuel`}
           prompt="Add fuel"
           value={actualKg === null ? null : formatMass(actualKg, unit)}
-          detail={plannedKg === null ? 'On board' : `Plan ${formatMass(plannedKg, unit)}`}
+          detail={expectedFuel ?? 'On board'}
           entry={point.fuelEntry}
           onPress={isReadOnly ? undefined : () => editPoint(key, 'fuel')}
         />

@@ -1,6 +1,7 @@
 import { ifGiven, orBlank } from '@/core/aviation/figures';
 import { formatBareMass, formatBareMassDifference, type MassUnit } from '@/core/aviation/mass';
 import type { RoutePoint } from '@/core/aviation/plan/detail-schemas';
+import { threeDigits } from '@/core/aviation/plan/leg-wording';
 import { formatLateness, formatTime } from '@/core/aviation/time-format';
 import { LOG_COLUMNS, type LogColumn } from '@/core/documents/briefing/log-columns';
 import { revisedEstimate, type NavLogRow } from '@/core/records/trip/nav-log';
@@ -99,7 +100,14 @@ export function navLogColumns(unit: MassUnit): CellGroup[] {
   const { track, distance, level, safeAltitude } = LOG_COLUMNS;
   return [
     legGroup(legCell('TRK', 'Magnetic track', track), legCell('NM', 'Distance', distance)),
-    legGroup(legCell('FL', 'Level', level), legCell('MSA', 'Safe altitude', safeAltitude)),
+    legGroup(
+      {
+        ...legCell('FL', 'Level', level),
+        textOf: ({ waypoint, actualLevel }) =>
+          ifGiven(actualLevel, threeDigits) ?? (waypoint && level.textOf(waypoint)),
+      },
+      legCell('MSA', 'Safe altitude', safeAltitude),
+    ),
     TIMES,
     fuelGroup(unit),
   ];

@@ -7,7 +7,7 @@ import { Pinned } from '@/components/pinned';
 import { useListPadding } from '@/components/scroll-body';
 import { navLogOf, type NavLogRow } from '@/core/records/trip/nav-log';
 import { useMassUnit } from '@/store/hooks/use-open-flight';
-import { FuelCheckCard } from '@/trip/nav-log/fuel-check-card';
+import { FuelCheckCard } from '@/trip/fuel/fuel-check-card';
 import { HeadingRow, WaypointRow } from '@/trip/nav-log/waypoint-row';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
@@ -22,13 +22,15 @@ const WIDE_FROM = 700;
 const FORM_CLOSING_MS = 250;
 
 export function NavLogPage(): ReactNode {
-  const { revision, revisions, entries } = useOpenTrip();
+  const { revision, revisions, entries, isReadOnly } = useOpenTrip();
   const { editPoint } = useTripRoutes();
   const { paddingBottom } = useListPadding();
   const unit = useMassUnit();
   const [isWide, setIsWide] = useState(false);
   const list = useRef<FlashListRef<NavLogRow>>(null);
-  const rows = navLogOf(revision, entries, revisions);
+  const rows = navLogOf(revision, entries, revisions).filter(
+    ({ leftBy, waypoint }) => leftBy !== 'diversion' || waypoint?.ident !== revision.header.destIcao,
+  );
   const nextIndex = rows.findIndex(({ status }) => status === 'next');
   const [firstShownIndex] = useState(Math.max(nextIndex, 0));
   const followedIndex = useRef(nextIndex);
@@ -65,7 +67,9 @@ export function NavLogPage(): ReactNode {
         initialScrollIndex={firstShownIndex}
         contentContainerStyle={{ paddingBottom }}
         keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <WaypointRow row={item} unit={unit} isWide={isWide} onOpen={editPoint} />}
+        renderItem={({ item }) => (
+          <WaypointRow row={item} unit={unit} isWide={isWide} onOpen={isReadOnly ? undefined : editPoint} />
+        )}
       />
     </Pinned>
   );

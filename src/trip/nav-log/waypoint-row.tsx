@@ -9,7 +9,7 @@ import type { MassUnit } from '@/core/aviation/mass';
 import { describeMarks } from '@/core/aviation/plan/leg-wording';
 import type { NavLogRow } from '@/core/records/trip/nav-log';
 import { navLogColumns, type Cell, type CellGroup } from '@/trip/nav-log/columns';
-import { ShortfallPills } from '@/trip/nav-log/shortfall-pills';
+import { ShortfallPills } from '@/trip/fuel/shortfall-pills';
 import { RecordedBy } from '@/trip/recorded-by';
 import type { TripRoutes } from '@/trip/use-trip-routes';
 
@@ -20,6 +20,8 @@ const STATUS_WORDS: Record<NavLogRow['status'], string | null> = {
   ahead: null,
   unmatched: 'Not in this plan',
 };
+
+const LEFT_WORDS = { direct: 'Bypassed', diversion: 'Old route' };
 
 type TableProps = { unit: MassUnit; isWide: boolean };
 
@@ -68,8 +70,9 @@ export function HeadingRow({ unit, isWide }: TableProps): ReactNode {
 }
 
 function Name({ row, isWide }: { row: NavLogRow; isWide: boolean }): ReactNode {
-  const { label, status, waypoint } = row;
-  const statusWord = STATUS_WORDS[status];
+  const { label, status, leftBy, directFrom, waypoint } = row;
+  const statusWord = leftBy ? LEFT_WORDS[leftBy] : STATUS_WORDS[status];
+  const airway = directFrom ? 'Direct' : waypoint?.airway;
   return (
     <View className={isWide ? 'flex-1 flex-row flex-wrap items-center gap-x-2' : 'flex-1'}>
       <View className="flex-row items-center gap-1">
@@ -78,9 +81,9 @@ function Name({ row, isWide }: { row: NavLogRow; isWide: boolean }): ReactNode {
         </AppText>
         {status === 'recorded' && <Icon name="check" tone="good" size={14} />}
       </View>
-      {waypoint?.airway ? (
+      {airway ? (
         <AppText variant="caption" tone="quiet">
-          {waypoint.airway}
+          {airway}
         </AppText>
       ) : null}
       {waypoint &&
@@ -115,15 +118,17 @@ function Figure({ cell, row, isWide }: { cell: Cell; row: NavLogRow; isWide: boo
   );
 }
 
-type WaypointRowProps = TableProps & { row: NavLogRow; onOpen: TripRoutes['editPoint'] };
+type WaypointRowProps = TableProps & {
+  row: NavLogRow;
+  // Without it the row is read-only.
+  onOpen?: TripRoutes['editPoint'];
+};
 
 function TableRow({ row, unit, isWide, onOpen }: WaypointRowProps): ReactNode {
   const authors = uniqBy(compact([row.timeEntry, row.fuelEntry]), ({ ownerId }) => ownerId);
-  return (
-    <Tappable
-      className={`min-h-control justify-center gap-1 border-b border-rule px-gutter py-1 ${row.status === 'next' ? 'bg-action-wash' : ''}`}
-      onPress={() => onOpen(row.key, row.status === 'skipped' ? 'time' : 'fuel')}
-    >
+  const classes = `min-h-control justify-center gap-1 border-b border-rule px-gutter py-1 ${row.status === 'next' ? 'bg-action-wash' : ''}`;
+  const content = (
+    <>
       <View className={`flex-row ${isWide ? 'items-center' : ''}`}>
         <Name row={row} isWide={isWide} />
         {navLogColumns(unit).map((group, column) => (
@@ -138,6 +143,17 @@ function TableRow({ row, unit, isWide, onOpen }: WaypointRowProps): ReactNode {
       {authors.map((entry) => (
         <RecordedBy key={entry.id} entry={entry} />
       ))}
+    </>
+  );
+  if (!onOpen)
+    return (
+      <View accessible className={classes}>
+        {content}
+      </View>
+    );
+  return (
+    <Tappable className={classes} onPress={() => onOpen(row.key, row.status === 'skipped' ? 'time' : 'fuel')}>
+      {content}
     </Tappable>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { BLANK } from '@/core/aviation/figures';
-import { limitWarnings, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import { describeCorrection, limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { checkLimits, type LimitName } from '@/core/aviation/fuel/limits';
 import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass } from '@/core/aviation/mass';
@@ -55,7 +56,7 @@ export function LoadTable(): ReactNode {
       >
         {recalc && (
           <AppText variant="caption" tone="quiet">
-            Recalculated {formatTime(recalc.madeUtc)}. {TRIP_FUEL_CAVEAT}
+            Recalculated {formatTime(recalc.madeUtc)}. {describeCorrection(recalc, plan)}
           </AppText>
         )}
         <RecordedBy entry={recalc} />

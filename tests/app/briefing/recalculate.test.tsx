@@ -1,10 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { opsFlightId } from '@/core/records/flight/flight-record';
+
 import { planXml } from '../../../dev/demo/plan-xml';
 import { press, see, type, updateData } from '../../support/app';
 import { openBriefing, publishFineDay } from '../../support/briefed-flight';
-import { at } from '../../support/trip-entries';
-import { publishPlan } from '../../support/ground';
+import { asOps, publishPlan } from '../../support/ground';
+import { CAPTAIN } from '../../support/people';
+import { at, ofp } from '../../support/trip-entries';
 
 let app;
 
@@ -105,7 +108,9 @@ test('a new plan starts without the old plan’s recalculation', async () => {
 
   await updateData();
 
-  await see('Margin 1,300 kg · as planned');
+  await see('The fuel order of 10,650 kg was for another plan, and needs redoing');
+  await press('Recalculate');
+  expect(screen.getByLabelText(/^Fuel margin, 1,300 kg/)).toBeOnTheScreen();
 });
 
 test('a mistyped zero fuel weight keeps its caution once saved', async () => {
@@ -120,4 +125,13 @@ test('a plan that arrives while the form is open brings its own figures', async 
   const flightId = await publishPlan(planXml({ ofpNumber: '2', computedUtc: at('08:20'), zfwKg: 57_000 }));
   await act(() => app.session.sync.updateData(flightId));
   expect(screen.getByDisplayValue('57000')).toBeOnTheScreen();
+});
+
+test('it is read-only for a pilot who was taken off the flight', async () => {
+  await app.passTimeTo('08:30');
+  await asOps('unassign', { flightId: opsFlightId(ofp(1).header), crew: [CAPTAIN.email] });
+
+  await act(() => app.session.sync.refreshFlights());
+
+  await see('Read-only: you are no longer on this flight’s crew.');
 });

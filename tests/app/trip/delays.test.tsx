@@ -69,3 +69,14 @@ test('lets a screen reader delete a delay without the swipe', async () => {
 
   expect(screen.getByText('No delays recorded')).toBeOnTheScreen();
 });
+
+test('a new delay offers the minutes still unexplained', async () => {
+  const { stamp } = await openTrip('log');
+  await stamp('off-block', at('10:18'));
+  await press('Delays');
+  await press('Add delay');
+
+  await press('Use 18 minutes');
+
+  expect(screen.getByDisplayValue('18')).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import {
   delay,
   flightWith,
   fuel,
+  line,
   ofp,
   recorded,
   time,
@@ -76,4 +77,30 @@ test('typed text stays text', () => {
   );
 
   expect(printedText(html)).toMatch(/<i>late .* RVR <550/);
+});
+
+test('the flight’s record is in the order that it happened', () => {
+  const record = sectionsOf(
+    line('b', 'clearance', at('09:50'), 'GOSAM1D squawk 4421'),
+    line('a', 'deIcing', at('09:40'), 'Type IV 100/0'),
+  )['Flight record'];
+
+  expect(record).toMatch(/09:40Z De-icing Type IV 100\/0.*09:50Z Clearance GOSAM1D squawk 4421/);
+});
+
+test('the pilot who landed is named by their role on this flight', () => {
+  const sections = sectionsOf(
+    { kind: 'remark', field: 'landingBy', value: 'Captain' },
+    { kind: 'logSignature' },
+  );
+
+  expect(sections['Crew and flight']).toContain(`Landing flown by: ${CAPTAIN.name} (Captain)`);
+});
+
+test('a signature says when the other pilot changed the log after it', () => {
+  const sections = sectionsOf({ kind: 'logSignature' }, byFirstOfficer(fuel('upliftKg', 900)));
+
+  expect(sections['Sign-off and close']).toContain(
+    `Commander’s signature: ${CAPTAIN.name} · 15 Jan 10:00Z · the log has changed since`,
+  );
 });

@@ -8,13 +8,19 @@ export function plannedLandingFuel(plan: FlightPlan): number | null {
   return minus(takeoffFuelOf(plan), plan.tripFuelKg);
 }
 
-// What is left above `limit` on landing at the alternate. Below zero, it is out of reach.
-type AlternateReach = { spareKg: number; limit: FuelLimit };
+// `spareKg` is what is left above `limit` on landing. Below zero, the airfield is out of reach.
+export type Reach = { neededKg: number; spareKg: number; limit: FuelLimit };
 
-// For a diversion from the destination with the planned fuel. Null when a figure is missing.
-export function alternateReach(alternate: Airfield, plan: FlightPlan): AlternateReach | null {
+// Null when a figure is missing.
+export function reachWith(onBoardKg: number | null, burnKg: number | null, plan: FlightPlan): Reach | null {
   const [limit] = reserveLimits(plan);
-  const arrivalKg = minus(plannedLandingFuel(plan), alternate.diversionFuelKg);
-  if (!isDestinationAlternate(alternate) || !limit || arrivalKg === null) return null;
-  return { spareKg: arrivalKg - limit.kg, limit };
+  if (!limit || onBoardKg === null || burnKg === null) return null;
+  const neededKg = burnKg + limit.kg;
+  return { neededKg, spareKg: onBoardKg - neededKg, limit };
+}
+
+// For a diversion from the destination with the planned fuel
+export function alternateReach(alternate: Airfield, plan: FlightPlan): Reach | null {
+  if (!isDestinationAlternate(alternate)) return null;
+  return reachWith(plannedLandingFuel(plan), alternate.diversionFuelKg, plan);
 }

@@ -6,6 +6,7 @@ import { fuelRequirements, type FuelRequirement } from '@/core/aviation/fuel/req
 import { massOver } from '@/core/aviation/mass';
 import type { CriticalPoint } from '@/core/aviation/plan/detail-schemas';
 import type { FlightPlan } from '@/core/aviation/plan/plan-schema';
+import { positionName } from '@/core/aviation/plan/plan-wording';
 
 const SHORTEST_FINAL_RESERVE_MINUTES = 30;
 
@@ -51,9 +52,9 @@ type FuelReading = { plannedKg: number | null; minimumKg: number | null; actualK
 function requirementLimit(requirement: FuelRequirement, plannedKg: number): FuelLimit {
   const { kg } = requirement;
   if (requirement.kind === 'minimum') return { level: 'caution', name: 'the minimum fuel here', kg };
-  const { name, plannedFobKg } = requirement.position;
-  const need = plannedFobKg === plannedKg ? 'the critical fuel at' : 'the fuel needed for';
-  return { level: 'caution', name: `${need} ${name ?? 'a critical point'}`, kg };
+  const { position } = requirement;
+  const need = position.plannedFobKg === plannedKg ? 'the critical fuel at' : 'the fuel needed for';
+  return { level: 'caution', name: `${need} ${positionName(position)}`, kg };
 }
 
 // Null without both a reading and a planned figure to hold it against.

@@ -9,6 +9,10 @@ export function threeDigits(figure: number): string {
   return String(figure).padStart(3, '0');
 }
 
+export function formatLevel(level: number): string {
+  return `FL${threeDigits(level)}`;
+}
+
 // "1,222 NM"
 export function formatDistance(nm: number): string {
   return `${formatFigure(Math.round(nm))} NM`;

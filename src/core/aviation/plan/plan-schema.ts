@@ -120,7 +120,7 @@ const flightPlanSchema = z.object({
 });
 export type FlightPlan = z.infer<typeof flightPlanSchema>;
 
-const waypointSchema = z.object({
+export const waypointSchema = z.object({
   // Counted from 1
   seq: z.int(),
   ...routePointSchema.shape,

@@ -1,8 +1,8 @@
 import { lowerCase, upperFirst } from 'es-toolkit';
 
 import { formatMass } from '@/core/aviation/mass';
-import type { Defect } from '@/core/aviation/plan/detail-schemas';
-import { threeDigits } from '@/core/aviation/plan/leg-wording';
+import type { CriticalPoint, Defect } from '@/core/aviation/plan/detail-schemas';
+import { formatLevel } from '@/core/aviation/plan/leg-wording';
 import type { FlightKey, FlightPlan, SumError } from '@/core/aviation/plan/plan-schema';
 import { minutesBetween } from '@/core/aviation/time';
 import { formatMinutes } from '@/core/aviation/time-format';
@@ -14,7 +14,7 @@ export function planName({ ofpNumber }: Pick<FlightPlan, 'ofpNumber'>): string {
 
 // "FL090 FL350"
 export function plannedLevels({ cruiseLevels }: FlightPlan): string | null {
-  return cruiseLevels.map((level) => `FL${threeDigits(level)}`).join(' ') || null;
+  return cruiseLevels.map(formatLevel).join(' ') || null;
 }
 
 // "3 h 05"
@@ -38,6 +38,10 @@ export function describeFlightKey({ flightNumber, depIcao, destIcao, date }: Fli
 export function etopsRule({ isEtops, etopsRuleMinutes }: FlightPlan): string | null {
   if (!isEtops) return null;
   return etopsRuleMinutes === null ? 'No rule time' : `${etopsRuleMinutes} min`;
+}
+
+export function positionName({ name }: CriticalPoint): string {
+  return name ?? 'the critical point';
 }
 
 // "MEL 32-42-1"

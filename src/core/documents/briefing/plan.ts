@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import { ifGiven } from '@/core/aviation/figures';
 import type { FuelLine } from '@/core/aviation/fuel/breakdown-wording';
-import { limitWarnings, TRIP_FUEL_CAVEAT } from '@/core/aviation/fuel/fuel-wording';
+import { describeCorrection, limitWarnings } from '@/core/aviation/fuel/fuel-wording';
 import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass, formatMassDifference, type MassUnit } from '@/core/aviation/mass';
@@ -116,11 +116,12 @@ function recalculationItem(recalc: EntryOf<'recalc'>, plan: FlightPlan): Markup 
     'Fuel margin': recalc.marginKg,
   };
   return markup`<div class="item">
-    <p>${formatDayAndTime(recalc.madeUtc)} by ${recalc.ownerName}</p>
+    <p>${formatDayAndTime(recalc.madeUtc)} by ${recalc.ownerName}${recalc.extra?.reason && ` · Extra fuel: ${recalc.extra.reason}`}</p>
     ${facts(
       mapValues(figures, (kg) => formatMass(kg, plan.massUnit)),
       6,
     )}
+    <p><small>${describeCorrection(recalc, plan)}</small></p>
     ${limitWarnings(recalc, plan).map(warning)}
   </div>`;
 }
@@ -129,9 +130,7 @@ export function recalculationsSection({ entries, revision }: BriefingPdfData): M
   const recalcs = savedRecalcs(entries, revision.revisionId);
   return section(
     'Recalculations',
-    paragraph(
-      recalcs.length > 0 ? `Newest first. ${TRIP_FUEL_CAVEAT}` : notAvailable('none saved for this plan'),
-    ),
+    paragraph(recalcs.length > 0 ? 'Newest first.' : notAvailable('none saved for this plan')),
     recalcs.map((recalc) => recalculationItem(recalc, revision.plan)),
   );
 }

@@ -10,6 +10,18 @@ export const signatureFields = {
   crewRole: z.string().min(1, 'Choose your role').max(50),
 };
 
+export const EXTRA_REASONS = [
+  'Weather',
+  'Traffic',
+  'Ground delay',
+  'Load',
+  'Technical',
+  'Tankering',
+  'Other',
+] as const;
+
+export type ExtraReason = (typeof EXTRA_REASONS)[number];
+
 export const briefingBodySchemas = [
   z.object({ kind: z.literal('readMark'), noticeId: idSchema, version: idSchema, isRead: z.boolean() }),
   // A null value removes the pilot's override.
@@ -20,10 +32,12 @@ export const briefingBodySchemas = [
     zfwKg: kgSchema,
     blockFuelKg: kgSchema,
     taxiFuelKg: kgSchema,
-    towKg: z.int(),
+    towKg: z.number(),
     // Null when the plan has no trip or reserve fuel
-    lwKg: z.int().nullable(),
-    marginKg: z.int().nullable(),
+    lwKg: z.number().nullable(),
+    marginKg: z.number().nullable(),
+    // Block fuel over the plan's. Format 1 lacks it, and its recalculations ordered no fuel.
+    extra: z.object({ kg: z.number().nullable(), reason: z.enum(EXTRA_REASONS).nullable() }).optional(),
   }),
   z.object({
     kind: z.literal('signOff'),
@@ -33,8 +47,8 @@ export const briefingBodySchemas = [
     staleParts: z.array(partNameSchema).max(PART_NAMES.length),
     missingParts: z.array(partNameSchema).max(PART_NAMES.length),
     // The ground keeps every version that it served.
-partVersions: z.partialRecord(partNameSchema, z.string().max(100)).optional(),
-// Format 1 listed every item signed instead.
-itemsJson: z.string().max(1_000_000).optional(),
+    partVersions: z.partialRecord(partNameSchema, z.string().max(100)).optional(),
+    // Format 1 listed every item signed instead.
+    itemsJson: z.string().max(1_000_000).optional(),
   }),
 ] as const;

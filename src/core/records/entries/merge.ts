@@ -1,4 +1,4 @@
-import { difference, isEqual, partition, pickBy, uniq, uniqBy } from 'es-toolkit';
+import { difference, isEqual, partition, pick, pickBy, uniq, uniqBy } from 'es-toolkit';
 
 import { mergeKeyOf, whenUnaware } from '@/core/records/entries/entry-kinds';
 import {
@@ -28,6 +28,7 @@ export function isClear(body: EntryBody): boolean {
 }
 
 export function entryValue(body: EntryBody): unknown {
+  if (body.kind === 'recalc') return body.extra && pick(body, ['zfwKg', 'blockFuelKg', 'taxiFuelKg']);
   return 'value' in body ? body.value : undefined;
 }
 

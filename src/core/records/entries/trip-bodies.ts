@@ -15,11 +15,12 @@ export const TIME_LABELS: Record<TimeFieldName, string> = {
   onBlockUtc: 'On-block',
 };
 
-const FUEL_FIELDS = [
+export const FUEL_FIELDS = [
   'fobOffBlockKg',
   'fobTakeoffKg',
   'fobLandingKg',
   'fobOnBlockKg',
+  'fobBeforeUpliftKg',
   'upliftKg',
   'fuelUsedKg',
 ] as const;
@@ -30,6 +31,7 @@ export const FUEL_LABELS: Record<FuelFieldName, string> = {
   fobTakeoffKg: 'Fuel at takeoff',
   fobLandingKg: 'Fuel at landing',
   fobOnBlockKg: 'Fuel at on-block',
+  fobBeforeUpliftKg: 'Fuel before refuelling',
   upliftKg: 'Uplift',
   fuelUsedKg: 'Fuel used',
 };
@@ -41,7 +43,36 @@ export const FUEL_FIELD_AT: Record<TimeFieldName, FuelFieldName> = {
   onBlockUtc: 'fobOnBlockKg',
 };
 
+export const MAX_VOLUME = 300_000;
+
+const volumeSchema = z.object({
+  amount: z.int().min(0).max(MAX_VOLUME),
+  unit: z.enum(['litres', 'usGallons']),
+  // In kg a litre, or lb a US gallon
+  density: z.number().positive().max(10),
+});
+
+export type Volume = z.infer<typeof volumeSchema>;
+
+export const TEXT_FIELDS = [
+  'takeoffBy',
+  'landingBy',
+  'nature',
+  'otherCrew',
+  'upliftReceipt',
+  'extraFuelReason',
+  'remarks',
+] as const;
+
+export type TextFieldName = (typeof TEXT_FIELDS)[number];
+
 export const JOURNEY_LABELS = {
+  takeoffBy: 'Takeoff flown by',
+  landingBy: 'Landing flown by',
+  personsOnBoard: 'Persons on board',
+  nature: 'Nature of flight',
+  otherCrew: 'Other crew and duties',
+  upliftReceipt: 'Receipt number',
   arrivalIcao: 'Arrival airport',
   extraFuelReason: 'Reason for extra fuel',
   remarks: 'Remarks',
@@ -57,10 +88,36 @@ export const delaySchema = z.object({
   remark: remarkSchema,
 });
 
-const overWaypoint = {
-  // Named by ident and occurrence, so an actual stays with its waypoint when the plan is replaced.
+// Named by ident and occurrence, so an actual stays with its waypoint when the plan is replaced.
+const waypointIdSchema = z.object({
   ident: z.string().min(1).max(200),
   occurrence: z.int().min(1).max(10_000),
+});
+
+export const MAX_FLIGHT_LEVEL = 600;
+export const MAX_PERSONS = 999;
+
+export const EVENT_TYPES = [
+  'clearance',
+  'reroute',
+  'atis',
+  'altimeters',
+  'deIcing',
+  'minimumFuel',
+  'mayday',
+  'incident',
+  'defect',
+] as const;
+
+export type EventType = (typeof EVENT_TYPES)[number];
+
+// One line of the flight's record
+const eventSchema = z.object({ type: z.enum(EVENT_TYPES), atUtc: instantSchema, text: remarkSchema });
+
+export type EventValue = z.infer<typeof eventSchema>;
+
+const overWaypoint = {
+  ...waypointIdSchema.shape,
   // The plan that it was flown on
   revisionId: idSchema.optional(),
 };
@@ -77,9 +134,23 @@ export const tripBodySchemas = [
     // The plan that the pilot had when they recorded it
     revisionId: idSchema,
   }),
-  z.object({ kind: z.literal('fuel'), field: z.enum(FUEL_FIELDS), value: kgSchema.nullable() }),
+  z.object({
+    kind: z.literal('fuel'),
+    field: z.enum(FUEL_FIELDS),
+    value: kgSchema.nullable(),
+    // What an uplift was worked out from
+    volume: volumeSchema.optional(),
+  }),
   z.object({ kind: z.literal('waypointTime'), ...overWaypoint, value: instantSchema.nullable() }),
   z.object({ kind: z.literal('waypointFuel'), ...overWaypoint, value: kgSchema.nullable() }),
+  z.object({
+    kind: z.literal('waypointLevel'),
+    ...waypointIdSchema.shape,
+    value: z.int().min(0).max(MAX_FLIGHT_LEVEL).nullable(),
+  }),
+  // The value is the first waypoint that it bypasses.
+  z.object({ kind: z.literal('directTo'), ...waypointIdSchema.shape, value: waypointIdSchema.nullable() }),
+  z.object({ kind: z.literal('event'), eventId: idSchema, value: eventSchema.nullable() }),
   z.object({
     kind: z.literal('delay'),
     delayId: idSchema,
@@ -90,9 +161,11 @@ export const tripBodySchemas = [
   z.object({ kind: z.literal('arrival'), value: icaoSchema.nullable() }),
   z.object({
     kind: z.literal('remark'),
-    field: z.enum(['extraFuelReason', 'remarks']),
+    field: z.enum(TEXT_FIELDS),
     value: remarkSchema.nullable(),
   }),
+  z.object({ kind: z.literal('persons'), value: z.int().min(0).max(MAX_PERSONS).nullable() }),
+  z.object({ kind: z.literal('logSignature') }),
   z.object({
     kind: z.literal('close'),
     // The last reopening that the phone knew of
@@ -102,7 +175,7 @@ export const tripBodySchemas = [
   }),
 ] as const;
 
-export type WaypointId = { ident: string; occurrence: number };
+export type WaypointId = z.infer<typeof waypointIdSchema>;
 
 export function waypointKey({ ident, occurrence }: WaypointId): string {
   return `${occurrence}-${ident}`;

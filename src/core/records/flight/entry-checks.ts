@@ -5,6 +5,7 @@ import {
   type Entry,
   type EntryKind,
 } from '@/core/records/entries/entry-schema';
+import { COMMANDER_ROLE, roleOn } from '@/core/records/flight/crew';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
 import { currentRevision } from '@/core/records/flight/revisions';
@@ -41,6 +42,15 @@ function timeError({ field, value }: BodyOf<'time'>, { entries }: Circumstances)
   return error && describeOrderError(error);
 }
 
+function signatureError(
+  _: BodyOf<'logSignature'>,
+  { flight, entries, pilotId }: Circumstances,
+): string | null {
+  const role = flight && roleOn(flight, entries, pilotId);
+  if (role && role !== COMMANDER_ROLE) return 'Only the captain signs the journey log.';
+  return tripLogOf(entries).onBlockUtc ? null : 'Record the on-block time before you sign the journey log.';
+}
+
 function closeError(_: BodyOf<'close'>, { entries }: Circumstances): string | null {
   return tripLogOf(entries).onBlockUtc ? null : 'Record the on-block time before you close the flight.';
 }
@@ -58,9 +68,14 @@ const CHECKS: { [Kind in EntryKind]: Check<Kind> | null } = {
   fuel: null,
   waypointTime: null,
   waypointFuel: null,
+  waypointLevel: null,
+  directTo: null,
+  event: null,
   delay: null,
   arrival: null,
   remark: null,
+  persons: null,
+  logSignature: signatureError,
   close: closeError,
   note: null,
 };

@@ -1,9 +1,13 @@
+import { pick } from 'es-toolkit';
+
 import { withWholeMasses } from '@/core/aviation/mass';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { planInUnit } from '@/core/aviation/plan/rounding';
 import { minutesLate } from '@/core/aviation/time';
+import { isFormat1 } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
 import { countEntries } from '@/core/records/flight/counting';
+import { crewOf, logSignatureOf } from '@/core/records/flight/crew';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { flightState } from '@/core/records/flight/flight-state';
 import {
@@ -11,6 +15,7 @@ import {
   offBlockRevision,
   type FlightHistory,
 } from '@/core/records/flight/off-block-revision';
+import { fuelOrderOf } from '@/core/records/flight/recalculations';
 import { currentRevision, distinctRevisions } from '@/core/records/flight/revisions';
 import { disagreementsIn } from '@/core/records/report/disagreements';
 import { flagsOf } from '@/core/records/report/flags';
@@ -19,13 +24,15 @@ import { reportedWaypoints } from '@/core/records/report/reported-waypoints';
 import { signOffReport } from '@/core/records/report/sign-offs';
 import { readUploads, type SkippedEntry } from '@/core/records/report/uploaded-entries';
 import { delayAccount, delaysOf, possibleDoubles } from '@/core/records/trip/delays';
+import { eventsOf } from '@/core/records/trip/events';
 import { arrivalShortfall, departureShortfalls } from '@/core/records/trip/fuel-checks';
 import { navLogOf } from '@/core/records/trip/nav-log';
 import { mergedOrderError } from '@/core/records/trip/time-order';
 import { compareTrip } from '@/core/records/trip/trip-comparison';
-import { isDiverted, tripLogOf, type TripLog } from '@/core/records/trip/trip-log';
+import { isDiverted, JOURNEY_FIELDS, tripLogOf, type TripLog } from '@/core/records/trip/trip-log';
 import { tripPoints } from '@/core/records/trip/trip-points';
 import { pointTimes, unlikelyTimes } from '@/core/records/trip/unlikely-times';
+import { upliftGap } from '@/core/records/trip/uplift';
 
 type ReportSource = {
   flight: Flight;
@@ -75,13 +82,13 @@ export function flightReport(source: ReportSource): FlightReport {
 
   const { flightNumber, date, depIcao, destIcao, etdUtc, staUtc } = flown.header;
   const log = tripLogOf(entries);
-  const { arrivalIcao, extraFuelReason, remarks } = log;
-  const journey = { arrivalIcao, extraFuelReason, remarks, isDiverted: isDiverted(log, destIcao) };
+  const journey = { ...pick(log, JOURNEY_FIELDS), isDiverted: isDiverted(log, destIcao) };
   const delays = delaysOf(entries);
   const { lateMinutes, unexplainedMinutes, excessMinutes } = delayAccount(delays, etdUtc, log.offBlockUtc);
   const signing = signOffReport(history);
   const [close] = entriesOfKind(entries, 'close');
 
+  const logSignature = logSignatureOf(entries);
   const isSigned = signing.signOffs.some(({ isForFlownPlan }) => isForFlownPlan);
 
   const figures: ReportFigures = {
@@ -109,12 +116,23 @@ export function flightReport(source: ReportSource): FlightReport {
     unexplainedMinutes,
     excessDelayMinutes: excessMinutes,
     possibleDoubleDelays: possibleDoubles(entries),
+    fuelOrder: fuelOrderOf(history, pilotId),
+    refuelling: {
+      beforeKg: log.fobBeforeUpliftKg,
+      volume: log.upliftVolume,
+      receipt: log.upliftReceipt,
+      gapKg: upliftGap(log),
+    },
     departureShortfalls: departureShortfalls(flown, entries),
     arrivalShortfall: arrivalShortfall(newest, entries),
     unlikelyTimes: unlikelyTimes(pointTimes(tripPoints(newest, entries))),
     ...signing,
     navLog: reportedWaypoints(navLogOf(newest, entries, revisions)),
     journey,
+    crew: crewOf(flight, entries),
+    events: eventsOf(entries),
+    logSignature,
+    closedUnsigned: close !== undefined && !isFormat1(close) && !logSignature,
     closed: close ? { pilotName: close.ownerName, closedUtc: close.madeUtc } : null,
     receivedUtc: flight.receivedUtc,
     reopenings: flight.reopenings,

@@ -53,13 +53,19 @@ export function timeRows({ times, blockMinutes, airMinutes }: FlightReport, widt
   ];
 }
 
-export function fuelRows({ fuel, massUnit }: FlightReport, width: Width): ReportRow[] {
+export function fuelRows({ fuel, refuelling, massUnit }: FlightReport, width: Width): ReportRow[] {
   const isWide = width === 'wide';
   const mass: Formats<number> = {
     value: (kg) => (isWide ? formatMass : formatBareMass)(kg, massUnit),
     difference: (kg) => (isWide ? formatMassDifference : formatBareMassDifference)(kg, massUnit),
   };
   return [
+    rowOf(
+      { planned: null, actual: refuelling.beforeKg, difference: null },
+      mass,
+      FUEL_LABELS.fobBeforeUpliftKg,
+      'Before',
+    ),
     rowOf({ planned: null, actual: fuel.upliftKg, difference: null }, mass, FUEL_LABELS.upliftKg),
     rowOf(fuel.offBlockKg, mass, FUEL_LABELS.fobOffBlockKg, TIME_LABELS.offBlockUtc),
     rowOf(fuel.takeoffKg, mass, FUEL_LABELS.fobTakeoffKg, TIME_LABELS.takeoffUtc),

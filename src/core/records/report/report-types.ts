@@ -2,14 +2,19 @@ import type { Alert } from '@/core/aviation/alert';
 import type { FuelLimit } from '@/core/aviation/fuel/fuel-check';
 import type { MassUnit } from '@/core/aviation/mass';
 import type { Instant } from '@/core/aviation/time';
+import type { Volume } from '@/core/records/entries/trip-bodies';
 import type { ListedEntry } from '@/core/records/flight/counting';
+import type { CrewMember, LogSignature } from '@/core/records/flight/crew';
 import type { Reopening } from '@/core/records/flight/flight-record';
 import type { FlightState } from '@/core/records/flight/flight-state';
+import type { FuelOrder } from '@/core/records/flight/recalculations';
 import type { Disagreement } from '@/core/records/report/disagreements';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
 import type { SignOffReport } from '@/core/records/report/sign-offs';
 import type { SkippedEntry } from '@/core/records/report/uploaded-entries';
+import type { Burn } from '@/core/records/trip/burn';
 import type { Delay } from '@/core/records/trip/delays';
+import type { FlightEvent } from '@/core/records/trip/events';
 import type { ArrivalShortfall, FuelShortfall } from '@/core/records/trip/fuel-checks';
 import type { OrderError } from '@/core/records/trip/time-order';
 import type { TripComparison } from '@/core/records/trip/trip-comparison';
@@ -54,11 +59,24 @@ export type ReportFigures = TripComparison &
     unexplainedMinutes: number;
     excessDelayMinutes: number;
     possibleDoubleDelays: Disagreement[];
+    fuelOrder: FuelOrder | null;
+    // `gapKg` is set when off-block fuel is well away from the fuel before plus the uplift.
+    refuelling: {
+      beforeKg: number | null;
+      volume: Volume | null;
+      receipt: string | null;
+      gapKg: number | null;
+    };
     departureShortfalls: FuelShortfall[];
     arrivalShortfall: ArrivalShortfall | null;
     unlikelyTimes: UnlikelyTime[];
     navLog: ReportedWaypoint[];
     journey: JourneyNotes & { isDiverted: boolean };
+    crew: CrewMember[];
+    events: FlightEvent[];
+    logSignature: LogSignature | null;
+    // A format-1 close is never unsigned, since there was no signature to give.
+    closedUnsigned: boolean;
     // The first close, when both pilots closed
     closed: { pilotName: string; closedUtc: Instant } | null;
     receivedUtc: Instant | null;
@@ -72,6 +90,12 @@ export type ReportFigures = TripComparison &
 
 type FlagSubject =
   | { kind: 'leftUnsigned' }
+  | { kind: 'closedUnsigned' }
+  | { kind: 'oldFuelOrder'; blockFuelKg: number }
+  | { kind: 'belowOrder'; shortKg: number }
+  | { kind: 'upliftGap'; gapKg: number }
+  | { kind: 'highBurn'; ident: string; burn: Burn }
+  | { kind: 'event'; event: FlightEvent }
   | { kind: 'diverted'; arrivalIcao: string | null }
   | { kind: 'unexplainedDelay'; minutes: number }
   | { kind: 'typedFuelUsed'; gaugeUsedKg: number }

@@ -12,6 +12,12 @@ import { STATE_LABELS } from '@/core/records/flight/flight-state';
 import type { Disagreement } from '@/core/records/report/disagreements';
 import type { FlightReport, ReportFlag } from '@/core/records/report/report-types';
 import type { ReportedSignOff } from '@/core/records/report/sign-offs';
+import {
+  describeBurn,
+  describeEvent,
+  describeOldOrder,
+  describeUpliftGap,
+} from '@/core/records/report/trip-wording';
 import type { ArrivalShortfall } from '@/core/records/trip/fuel-checks';
 import { describeOrderError } from '@/core/records/trip/time-order';
 import { describeUnlikelyTime } from '@/core/records/trip/unlikely-times';
@@ -54,6 +60,18 @@ export function describeFlag(flag: ReportFlag, unit: MassUnit): string {
   switch (flag.kind) {
     case 'leftUnsigned':
       return 'Left unsigned';
+    case 'closedUnsigned':
+      return 'Closed without the commander’s signature';
+    case 'oldFuelOrder':
+      return describeOldOrder(flag.blockFuelKg, unit);
+    case 'belowOrder':
+      return `Off-block fuel is ${formatMass(flag.shortKg, unit)} less than was ordered`;
+    case 'upliftGap':
+      return describeUpliftGap(flag.gapKg, unit);
+    case 'highBurn':
+      return `Fuel check at ${flag.ident}: Burn against plan is ${describeBurn(flag.burn, unit)}`;
+    case 'event':
+      return describeEvent(flag.event);
     case 'diverted':
       return `Diverted to ${flag.arrivalIcao}`;
     case 'unexplainedDelay':

@@ -10,6 +10,7 @@ import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { FUEL_LABELS } from '@/core/records/entries/trip-bodies';
+import { diversionOf } from '@/core/records/trip/diversion';
 import { plannedLog, tripLogOf } from '@/core/records/trip/trip-log';
 import {
   isArrival,
@@ -29,14 +30,21 @@ export function fuelTargets(document: PlanDocument): FuelTargets {
   };
 }
 
-// Once the flight is down it needs no alternate fuel, wherever it landed.
+// Once the flight has landed or diverted, it needs no fuel for an alternate.
+function finalTargets({ limits }: FuelTargets, landingKg: number | null): FuelTargets {
+  return { landingKg, limits: limits.filter(({ level }) => level === 'warning'), criticalPoints: [] };
+}
+
+// For wherever the flight is now bound
+export function currentTargets(document: PlanDocument, entries: readonly Entry[]): FuelTargets {
+  const diversion = diversionOf(document, entries);
+  return diversion ? finalTargets(fuelTargets(document), diversion.landingKg) : fuelTargets(document);
+}
+
 export function checkFuelAt(point: TripPoint, targets: FuelTargets): FuelCheck | null {
   if (!isArrival(point)) return checkFuel(point, targets);
-  const limits = targets.limits.filter(({ level }) => level === 'warning');
-  return checkFuel(
-    { ...point, plannedKg: targets.landingKg, minimumKg: null },
-    { ...targets, limits, criticalPoints: [] },
-  );
+  const { landingKg } = targets;
+  return checkFuel({ ...point, plannedKg: landingKg, minimumKg: null }, finalTargets(targets, landingKg));
 }
 
 export type ArrivalShortfall = { label: string; kg: number; limit: FuelLimit };
@@ -60,9 +68,11 @@ function readingTime({ actualUtc, fuelEntry }: TripPoint): Instant | null {
 
 // The check that is furthest along the route, so correcting an earlier one does not make it look fresh.
 export function latestFuelCheck(document: PlanDocument, entries: readonly Entry[]): LatestFuelCheck | null {
-  const targets = fuelTargets(document);
+  const targets = currentTargets(document, entries);
   const point = tripPoints(document, entries).findLast((candidate) => checkFuel(candidate, targets));
-  const check = point && checkFuelAt(point, targets);
+  // A waypoint's minimum is for going on to the destination.
+  const minimumKg = diversionOf(document, entries) ? null : (point?.minimumKg ?? null);
+  const check = point && checkFuelAt({ ...point, minimumKg }, targets);
   const checkedUtc = point && readingTime(point);
   if (!check || !checkedUtc) return null;
 

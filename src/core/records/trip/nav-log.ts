@@ -1,11 +1,13 @@
-import { dropWhile, isNotNil, memoize, pick } from 'es-toolkit';
+import { dropWhile, memoize, pick } from 'es-toolkit';
 
 import type { FuelCheck } from '@/core/aviation/fuel/fuel-check';
-import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import type { FlightHeader, PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { minutesAfter, minutesLate, type Instant } from '@/core/aviation/time';
 import { isFormat1, type Entry } from '@/core/records/entries/entry-schema';
-import { checkFuelAt, fuelTargets } from '@/core/records/trip/fuel-checks';
-import { isDiverted, tripLogOf } from '@/core/records/trip/trip-log';
+import { waypointKey } from '@/core/records/entries/trip-bodies';
+import { burnsAlong, type Burn } from '@/core/records/trip/burn';
+import { checkFuelAt, currentTargets, fuelTargets } from '@/core/records/trip/fuel-checks';
+import { isDiverted, tripLogOf, type TripLog } from '@/core/records/trip/trip-log';
 import {
   hasActual,
   isArrival,
@@ -18,11 +20,14 @@ import {
 export type NavLogRow = TripPoint & {
   // An unmatched row is an actual for a waypoint that the plan no longer has.
   status: 'recorded' | 'skipped' | 'next' | 'ahead' | 'unmatched';
+  // Why the flight left a skipped waypoint out, where that is known
+  leftBy: 'direct' | 'diversion' | null;
   // Actual less estimated time
   differenceMinutes: number | null;
   // How late the flight was at the last time recorded before this row. Null until takeoff.
   runningLateMinutes: number | null;
   fuelCheck: FuelCheck | null;
+  burns: Burn[];
   // The plan that the row is compared with
   revisionId: string;
 };
@@ -58,38 +63,65 @@ function asLogPoint(
   };
 }
 
-function plannedRows(document: PlanRevision, entries: readonly Entry[]): NavLogRow[] {
-  const { depIcao, destIcao } = document.header;
-  const landedElsewhere = isDiverted(tripLogOf(entries), destIcao);
-  const recorded = tripPoints(document, entries);
-  const isRow = recorded.map((point) => !isLogPoint(point));
-  const points = recorded.map((point, index) => {
-    if (!isRow[index]) return point;
+function withLogTwins(points: TripPoint[], { depIcao, destIcao }: FlightHeader, log: TripLog): TripPoint[] {
+  return points.map((point, index) => {
+    if (isLogPoint(point)) return point;
     const twin =
-      asLogPoint(point, recorded[index - 1], depIcao) ?? asLogPoint(point, recorded[index + 1], destIcao);
-    return twin && !(landedElsewhere && isArrival(twin)) ? twin : point;
+      asLogPoint(point, points[index - 1], depIcao) ??
+      asLogPoint(point, points[index + 1], log.arrivalIcao ?? destIcao);
+    const isOldArrival = twin && isArrival(twin) && isDiverted(log, destIcao) && !point.isOnDiversion;
+    return twin && !isOldArrival ? twin : point;
   });
-  const targets = fuelTargets(document);
+}
+
+// For each point, what took the flight past it
+function waysLeft(points: TripPoint[], hasDiverted: boolean): NavLogRow['leftBy'][] {
+  const bypassed = points.flatMap(({ directFrom }, target) => {
+    const first = directFrom ? points.findIndex(({ key }) => key === waypointKey(directFrom)) : -1;
+    return first < 0 ? [] : points.slice(first, target);
+  });
+  const lastOnRoute = points.findLastIndex(
+    (point) => hasActual(point) && !point.isOnDiversion && !isArrival(point),
+  );
+  return points.map((point, index) => {
+    if (hasActual(point) || !point.waypoint) return null;
+    if (bypassed.includes(point)) return 'direct';
+    return hasDiverted && !point.isOnDiversion && index > lastOnRoute ? 'diversion' : null;
+  });
+}
+
+function plannedRows(document: PlanRevision, entries: readonly Entry[]): NavLogRow[] {
+  const log = tripLogOf(entries);
+  const recorded = tripPoints(document, entries);
+  const points = withLogTwins(recorded, document.header, log);
+  const leftBy = waysLeft(points, isDiverted(log, document.header.destIcao));
+  const burns = burnsAlong(recorded);
+  const [routeTargets, onwardTargets] = [fuelTargets(document), currentTargets(document, entries)];
+
   const takeoffIndex = points.findIndex(({ id }) => id === 'takeoffUtc');
-  const reachedIndex = points.findLastIndex(hasActual);
-  const nextIndex = points.findIndex((_, index) => index > reachedIndex && isRow[index]);
+  const reachedIndex = Math.max(points.findLastIndex(hasActual), leftBy.lastIndexOf('direct'));
+  const nextIndex = points.findIndex(
+    ({ waypoint }, index) => index > reachedIndex && waypoint && !leftBy[index],
+  );
 
   function statusOf(point: TripPoint, index: number): NavLogRow['status'] {
     if (hasActual(point)) return 'recorded';
-    if (index < reachedIndex) return 'skipped';
+    if (index < reachedIndex || leftBy[index]) return 'skipped';
     return index === nextIndex ? 'next' : 'ahead';
   }
 
   const rows: NavLogRow[] = [];
   let runningLateMinutes: number | null = null;
   for (const [index, point] of points.entries()) {
-    if (isRow[index]) {
+    if (point.waypoint) {
       rows.push({
         ...point,
         status: statusOf(point, index),
+        leftBy: leftBy[index] ?? null,
         differenceMinutes: minutesLate(point.plannedUtc, point.actualUtc),
         runningLateMinutes,
-        fuelCheck: checkFuelAt(point, targets),
+        fuelCheck: checkFuelAt(point, point.isOnDiversion ? onwardTargets : routeTargets),
+        burns: burns.get(point.key) ?? [],
         revisionId: document.revisionId,
       });
     }
@@ -105,9 +137,11 @@ function unmatchedRows(document: PlanRevision, entries: readonly Entry[]): NavLo
   return unmatchedPoints(document, entries).map((point) => ({
     ...point,
     status: 'unmatched',
+    leftBy: null,
     differenceMinutes: null,
     runningLateMinutes: null,
     fuelCheck: null,
+    burns: [],
     revisionId: document.revisionId,
   }));
 }
@@ -137,11 +171,16 @@ export function navLogOf(
   );
 }
 
-// The planned landing, moved by how late the flight was at the last time recorded since takeoff
-export function estimatedLanding(points: readonly TripPoint[]): Instant | null {
-  const landing = points.find(({ id }) => id === 'landingUtc');
-  const lateness = dropWhile(points, ({ id }) => id !== 'takeoffUtc').map(({ plannedUtc, actualUtc }) =>
-    minutesLate(plannedUtc, actualUtc),
+// What a direct to this row would bypass now. Those that the clock says are behind were only not logged.
+export function rowsBypassed(rows: readonly NavLogRow[], targetKey: string, now: Instant): NavLogRow[] {
+  const toCome = rows.filter((row) => (row.status === 'next' || row.status === 'ahead') && !isLogPoint(row));
+  const before = toCome.slice(
+    0,
+    Math.max(
+      toCome.findIndex(({ key }) => key === targetKey),
+      0,
+    ),
   );
-  return landing?.plannedUtc ? minutesAfter(landing.plannedUtc, lateness.findLast(isNotNil) ?? 0) : null;
+  const notPassed = dropWhile(before, (row) => (revisedEstimate(row) ?? now) < now);
+  return notPassed.length > 0 ? notPassed : before;
 }

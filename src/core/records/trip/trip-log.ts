@@ -1,41 +1,65 @@
+import { zipObject } from 'es-toolkit';
+
 import { minus } from '@/core/aviation/figures';
 import type { PlanDocument } from '@/core/aviation/plan/plan-schema';
 import { cutToMinute, type Instant } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { standingEntries } from '@/core/records/entries/merge';
-import type { FuelFieldName, TimeFieldName } from '@/core/records/entries/trip-bodies';
+import {
+  FUEL_FIELDS,
+  TEXT_FIELDS,
+  TIME_FIELDS,
+  type FuelFieldName,
+  type TextFieldName,
+  type TimeFieldName,
+  type Volume,
+} from '@/core/records/entries/trip-bodies';
 
 export type LogTimes = Record<TimeFieldName, Instant | null>;
 export type LogFuel = Record<FuelFieldName, number | null>;
 
-export type JourneyNotes = {
-  // Where the flight landed, when a pilot has said so
+export type JourneyNotes = Record<Exclude<TextFieldName, 'upliftReceipt'>, string | null> & {
+  // Where the flight landed or is diverting to, when a pilot has said so
   arrivalIcao: string | null;
-  extraFuelReason: string | null;
-  remarks: string | null;
+  personsOnBoard: number | null;
 };
 
-export type TripLog = LogTimes & LogFuel & JourneyNotes;
+// In the order that they are shown
+export const JOURNEY_FIELDS = [
+  'arrivalIcao',
+  'takeoffBy',
+  'landingBy',
+  'personsOnBoard',
+  'nature',
+  'otherCrew',
+  'extraFuelReason',
+  'remarks',
+] as const;
+
+export type UpliftDetails = { upliftVolume: Volume | null; upliftReceipt: string | null };
+
+export type TripLog = LogTimes & LogFuel & UpliftDetails & JourneyNotes;
+
+function valuesOf<Name extends string, Value>(
+  names: readonly Name[],
+  standing: Map<string, { value: Value | null }>,
+): Record<Name, Value | null> {
+  return zipObject(
+    [...names],
+    names.map((name) => standing.get(name)?.value ?? null),
+  );
+}
 
 // What the crew has recorded so far. A field that is blank or cleared is null.
 export function tripLogOf(entries: readonly Entry[]): TripLog {
-  const times = standingEntries(entries, 'time');
   const fuel = standingEntries(entries, 'fuel');
-  const remarks = standingEntries(entries, 'remark');
   return {
-    offBlockUtc: times.get('offBlockUtc')?.value ?? null,
-    takeoffUtc: times.get('takeoffUtc')?.value ?? null,
-    landingUtc: times.get('landingUtc')?.value ?? null,
-    onBlockUtc: times.get('onBlockUtc')?.value ?? null,
-    fobOffBlockKg: fuel.get('fobOffBlockKg')?.value ?? null,
-    fobTakeoffKg: fuel.get('fobTakeoffKg')?.value ?? null,
-    fobLandingKg: fuel.get('fobLandingKg')?.value ?? null,
-    fobOnBlockKg: fuel.get('fobOnBlockKg')?.value ?? null,
-    upliftKg: fuel.get('upliftKg')?.value ?? null,
-    fuelUsedKg: fuel.get('fuelUsedKg')?.value ?? null,
-    arrivalIcao: standingEntries(entries, 'arrival').get('arrivalIcao')?.value ?? null,
-    extraFuelReason: remarks.get('extraFuelReason')?.value ?? null,
-    remarks: remarks.get('remarks')?.value ?? null,
+    ...valuesOf(TIME_FIELDS, standingEntries(entries, 'time')),
+    ...valuesOf(FUEL_FIELDS, fuel),
+    ...valuesOf(TEXT_FIELDS, standingEntries(entries, 'remark')),
+    ...valuesOf(['arrivalIcao'], standingEntries(entries, 'arrival')),
+    ...valuesOf(['personsOnBoard'], standingEntries(entries, 'persons')),
+    upliftVolume: fuel.get('upliftKg')?.volume ?? null,
   };
 }
 
@@ -73,6 +97,7 @@ export function plannedLog({ header, plan, waypoints }: PlanDocument): LogTimes 
     fobTakeoffKg,
     fobLandingKg,
     fobOnBlockKg: null,
+    fobBeforeUpliftKg: null,
     upliftKg: null,
     fuelUsedKg: minus(plan.blockFuelKg, fobLandingKg),
   };

@@ -1,4 +1,4 @@
-import { differenceBy, uniqBy } from 'es-toolkit';
+import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import type { PlanDocument, Waypoint } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
@@ -13,6 +13,7 @@ import {
   type TimeFieldName,
   type WaypointId,
 } from '@/core/records/entries/trip-bodies';
+import { diversionOf } from '@/core/records/trip/diversion';
 import { hasLanded, plannedLog, tripLogOf } from '@/core/records/trip/trip-log';
 
 // A place where the crew records a time and the fuel on board: one of the log's four, or a waypoint.
@@ -25,8 +26,13 @@ export type TripPoint = {
   minimumKg: number | null;
   // Null for the log's four, and for a waypoint that the plan no longer has
   waypoint: Waypoint | null;
+  // On the way from the destination to the alternate
+  isOnDiversion: boolean;
   actualUtc: Instant | null;
   actualKg: number | null;
+  actualLevel: number | null;
+  // The first waypoint that a direct to this one bypassed
+  directFrom: WaypointId | null;
   // The entries that the actuals come from
   timeEntry: EntryOf<'time' | 'waypointTime'> | null;
   fuelEntry: EntryOf<'fuel' | 'waypointFuel'> | null;
@@ -47,8 +53,8 @@ export function isArrival({ id }: TripPoint): boolean {
   return id === 'landingUtc' || id === 'onBlockUtc';
 }
 
-export function hasActual({ actualUtc, actualKg }: TripPoint): boolean {
-  return actualUtc !== null || actualKg !== null;
+export function hasActual({ actualUtc, actualKg, actualLevel }: TripPoint): boolean {
+  return actualUtc !== null || actualKg !== null || actualLevel !== null;
 }
 
 function actualsFrom(time: Actuals['timeEntry'] = null, fuel: Actuals['fuelEntry'] = null): Actuals {
@@ -75,6 +81,9 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
     plannedKg: planned[FUEL_FIELD_AT[field]],
     minimumKg: null,
     waypoint: null,
+    isOnDiversion: false,
+    actualLevel: null,
+    directFrom: null,
     ...actualsFrom(times.get(field), fuel.get(FUEL_FIELD_AT[field])),
   }));
 }
@@ -82,6 +91,8 @@ export function logPoints(document: PlanDocument, entries: readonly Entry[]): Tr
 function waypointPoints(places: readonly (Waypoint | WaypointId)[], entries: readonly Entry[]): TripPoint[] {
   const times = standingEntries(entries, 'waypointTime');
   const fuel = standingEntries(entries, 'waypointFuel');
+  const levels = standingEntries(entries, 'waypointLevel');
+  const directs = standingEntries(entries, 'directTo');
   return places.map((place) => {
     const id = { ident: place.ident, occurrence: place.occurrence };
     const key = waypointKey(id);
@@ -94,6 +105,9 @@ function waypointPoints(places: readonly (Waypoint | WaypointId)[], entries: rea
       plannedKg: waypoint?.plannedFobKg ?? null,
       minimumKg: waypoint?.minimumFobKg ?? null,
       waypoint,
+      isOnDiversion: false,
+      actualLevel: levels.get(key)?.value ?? null,
+      directFrom: directs.get(key)?.value ?? null,
       ...actualsFrom(times.get(key), fuel.get(key)),
     };
   });
@@ -106,20 +120,31 @@ function isPlannedBefore(first: TripPoint | undefined, second: TripPoint | undef
 // Every point in flying order. Some plans start and end at the gate, outside takeoff and landing.
 export function tripPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
   const [offBlock, takeoff, landing, onBlock] = logPoints(document, entries);
-  const route = waypointPoints(waypointsAsFlown(document, entries), entries);
+  const waypoints = waypointsAsFlown(document, entries);
+  const route = waypointPoints(waypoints, entries);
   const taxiOut = route.slice(0, 1).filter((point) => isPlannedBefore(point, takeoff));
   const taxiIn = route.slice(-1).filter((point) => isPlannedBefore(landing, point));
   const airborne = route.slice(taxiOut.length, route.length - taxiIn.length);
-  return [offBlock, ...taxiOut, takeoff, ...airborne, landing, ...taxiIn, onBlock].filter(
-    (point) => point !== undefined,
-  );
+
+  const diversion = diversionOf({ ...document, waypoints }, entries);
+  const onward = waypointPoints(diversion?.waypoints ?? [], entries).map((point) => ({
+    ...point,
+    isOnDiversion: true,
+  }));
+  const arrival =
+    landing && diversion
+      ? { ...landing, plannedUtc: diversion.landingUtc, plannedKg: diversion.landingKg }
+      : landing;
+  return compact([offBlock, ...taxiOut, takeoff, ...airborne, ...onward, arrival, ...taxiIn, onBlock]);
 }
 
 // Waypoints with an actual that the plan no longer has, in the order that they were recorded
 export function unmatchedPoints(document: PlanDocument, entries: readonly Entry[]): TripPoint[] {
-  const route = waypointsAsFlown(document, entries);
-  const unmatched = differenceBy(waypointRecords(entries), route, waypointKey).sort(compareEntries);
-  return waypointPoints(uniqBy(unmatched, waypointKey), entries).filter(hasActual);
+  const records = [...waypointRecords(entries), ...entriesOfKind(entries, 'waypointLevel')].sort(
+    compareEntries,
+  );
+  const recorded = waypointPoints(uniqBy(records, waypointKey), entries).filter(hasActual);
+  return differenceBy(recorded, tripPoints(document, entries), ({ key }) => key);
 }
 
 export function waypointRecords(entries: readonly Entry[]): EntryOf<'waypointTime' | 'waypointFuel'>[] {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { useColours } from '@/theme/scheme';
-import type { FuelProfile, PlotPoint } from '@/trip/nav-log/fuel-profile';
+import type { FuelProfile, PlotPoint } from '@/trip/fuel/fuel-profile';
 
 // Keeps a dot at the edge whole
 const INSET = 4;

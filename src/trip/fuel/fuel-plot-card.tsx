@@ -3,32 +3,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
 import { Icon } from '@/components/icon';
-import { Sheet } from '@/components/sheet';
-import type { FuelTargets } from '@/core/aviation/fuel/fuel-check';
-import { formatMass } from '@/core/aviation/mass';
-import { formatTime } from '@/core/aviation/time-format';
-import type { LatestFuelCheck } from '@/core/records/trip/fuel-checks';
-import type { TripPoint } from '@/core/records/trip/trip-points';
+import { formatMass, formatMassDifference } from '@/core/aviation/mass';
+import type { FuelOutlook } from '@/core/records/trip/fuel-outlook';
 import { useMassUnit } from '@/store/hooks/use-open-flight';
-import { FuelPlot } from '@/trip/nav-log/fuel-plot';
-import { fuelProfile } from '@/trip/nav-log/fuel-profile';
+import { FuelPlot } from '@/trip/fuel/fuel-plot';
+import { fuelProfile } from '@/trip/fuel/fuel-profile';
 
-type FuelCheckSheetProps = {
-  points: TripPoint[];
-  targets: FuelTargets;
-  check: LatestFuelCheck | null;
-  onClose: () => void;
-};
-
-export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckSheetProps): ReactNode {
+export function FuelPlotCard({ outlook }: { outlook: FuelOutlook }): ReactNode {
+  const { points, targets, check, burns } = outlook;
   const unit = useMassUnit();
-  const lastCheck = check && `Last check: ${check.point.label}, ${formatTime(check.checkedUtc)}`;
-
   return (
-    <Sheet title="Fuel against plan" detail={lastCheck ?? undefined} onClose={onClose}>
+    <Card>
       <View className="gap-1">
         <FuelPlot profile={fuelProfile(points, targets.limits)} width={320} height={140} />
         <View aria-hidden className="flex-row items-center gap-1">
@@ -43,6 +31,15 @@ export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckShe
         </View>
       </View>
       <View className="gap-2">
+        {burns.map(({ since, overPlanKg, isHigh }) => (
+          <FigureRow
+            key={since}
+            label={`Burn since ${since}`}
+            detail={isHigh ? 'Well above plan' : undefined}
+            value={formatMassDifference(overPlanKg, unit)}
+            tone={isHigh ? 'caution' : 'plain'}
+          />
+        ))}
         {check && (
           <FigureRow isTotal label="Expected at landing" value={formatMass(check.expectedLandingKg, unit)} />
         )}
@@ -58,7 +55,6 @@ export function FuelCheckSheet({ points, targets, check, onClose }: FuelCheckShe
         ))}
         {targets.limits.length === 0 && <FigureRow label="Reserve" value="not checked" />}
       </View>
-      <Button variant="outlined" label="Done" onPress={onClose} />
-    </Sheet>
+    </Card>
   );
 }

@@ -1,0 +1,1 @@
+export { EventForm as default } from '@/trip/record/event-form';

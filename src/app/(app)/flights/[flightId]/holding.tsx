@@ -1,0 +1,1 @@
+export { HoldingPage as default } from '@/trip/fuel/holding-page';
