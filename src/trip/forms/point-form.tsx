@@ -94,7 +94,7 @@ function OpenedPointForm({ opened, focus }: { opened: OpenedPoint; focus: PointF
     >
       <DifferenceBanners about={[point.timeEntry, point.fuelEntry]} />
       <DirectButton point={point} />
-      <PointFields point={point} form={form} schema={schema} focus={focus} />{' '}
+      <PointFields point={point} form={form} schema={schema} focus={focus} />
       <LegCard waypoint={opened.waypoint} />
     </FormFrame>
   );
