@@ -76,6 +76,7 @@ const OSLO: Partial<PlanSpec> = {
 const HOMEWARD: Partial<PlanSpec> = {
   ...FROM_OSLO,
   flightNumber: 'CK212',
+  ofpNumber: '2',
   taxiOutMinutes: 25,
   alternates: [
     { icao: 'EGNT', minutes: 24 },
@@ -153,5 +154,18 @@ export function demoFlights(now: Instant): DemoFlights {
       stdUtc: minutesAfter(next, 6 * HOUR),
       computedUtc,
     }),
+  };
+}
+
+// The first plan for a flight, on another aircraft with no defect
+export function beforeAircraftSwap(spec: PlanSpec): PlanSpec {
+  return {
+    ...spec,
+    ofpNumber: '1',
+    computedUtc: minutesAfter(spec.computedUtc, -2 * HOUR),
+    registration: 'G-CHKB',
+    zfwKg: spec.zfwKg - 380,
+    tripKg: spec.tripKg - 60,
+    details: spec.details && { ...spec.details, defects: [] },
   };
 }

@@ -14,7 +14,7 @@ import type { EmulatorAddresses } from '../emulators/addresses';
 import { addAccount, opsEnv, setServerTime } from '../emulators/admin';
 import { chartsFor } from './charts/flight-charts';
 import { closeFlight } from './close-flight';
-import { demoFlights, type DemoFlights } from './flights';
+import { beforeAircraftSwap, demoFlights, type DemoFlights } from './flights';
 import { flownEntries } from './flown-entries';
 import { DEMO_LOGINS } from './logins';
 import { noticesText } from './notices';
@@ -98,6 +98,7 @@ export async function loadDemoDay(addresses: EmulatorAddresses, now: Instant): P
   try {
     const flown = await publishPlan(ops, flights.flown, now);
     await flyYesterday(addresses, flown, flights.flown);
+    await publishPlan(ops, beforeAircraftSwap(flights.homeward), now);
     const flightIds = {
       flown: flown.flightId,
       next: await publishWithCharts(ops, flights.next, now),

@@ -29,6 +29,10 @@ async function readBriefing(tour: Tour): Promise<void> {
   await press(/^Area/);
   await shoot('area');
   await press('Back');
+
+  await press(/^Route map/);
+  await shoot('route-map');
+  await press('Back');
 }
 
 async function supposeDelay({ shoot, press }: Tour): Promise<void> {

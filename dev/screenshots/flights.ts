@@ -20,10 +20,21 @@ export async function tourBeforeFlight({ shoot, press, see, signIn }: Tour): Pro
   await see('Ready offline');
 }
 
-// From the closed flight to Settings › Minima.
+// From the closed flight, by the second sector, to Settings › Minima.
 export async function tourAfterFlight({ shoot, press }: Tour): Promise<void> {
   await press('Back');
   await shoot('flights-after-close');
+
+  await press('Update data');
+  await press('Review and sign');
+  await press(/^What changed/);
+  await shoot('new-plan');
+  await press('Back');
+  await press(/^Airfield NOTAMs/);
+  await shoot('notams-second-sector');
+  await press('Back');
+  await press('Back');
+
   await press('Settings');
   await press(/^Minima/);
 }

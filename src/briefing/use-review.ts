@@ -5,8 +5,7 @@ import type { Briefing } from '@/core/aviation/briefing/briefing-schema';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
-import { tripLogOf } from '@/core/records/trip/trip-log';
-import { minutesOverdue } from '@/core/review/flight-times';
+import { plannedTimesOf, timingOf } from '@/core/review/flight-times';
 import { reviewBriefing } from '@/core/review/review-briefing';
 import type { Review } from '@/core/review/review-types';
 import { useNow } from '@/store/hooks/use-app';
@@ -38,9 +37,8 @@ function useReviewWith(delayMinutes: number): Review {
   const briefing = useBriefing();
   const minima = useMinima();
   const now = useNow();
-  const { offBlockUtc, takeoffUtc, landingUtc, onBlockUtc } = tripLogOf(entries);
-  const hasLeft = state === 'closed' || [offBlockUtc, takeoffUtc, landingUtc, onBlockUtc].some(Boolean);
-  const overdueMinutes = hasLeft ? 0 : minutesOverdue(revision, now);
+  const { offBlockUtc, takeoffUtc, ...timing } = timingOf(plannedTimesOf(revision), entries, now);
+  const overdueMinutes = state === 'closed' ? 0 : timing.overdueMinutes;
   return sharedReview(revision, briefing, minima, delayMinutes, overdueMinutes, offBlockUtc, takeoffUtc);
 }
 

@@ -1,12 +1,7 @@
-import type { Point, Size } from '@/core/aviation/route/geometry';
-
-// How large the picture is drawn, and where its middle is from the middle of the frame
-type Zoom = Point & { scale: number };
+import { WHOLE_PICTURE, type Point, type Size, type Zoom } from '@/core/aviation/route/geometry';
 
 // The picture's size is the one it has at a scale of 1.
 export type Stage = { frame: Size; picture: Size };
-
-export const WHOLE_PICTURE: Zoom = { scale: 1, x: 0, y: 0 };
 
 const MAX_SCALE = 10;
 const DOUBLE_TAP_SCALE = 3;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { partStatusSchema, type PartStatus } from '@/core/aviation/briefing/parts';
 import { instantSchema, type Instant } from '@/core/aviation/time';
 import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
+import { cardPlanSchema } from '@/core/review/flight-card';
 
 // Small enough for the flight list to read, which never opens a briefing.
 export const updateStatusSchema = z.object({
@@ -19,6 +20,8 @@ export const updateStatusSchema = z.object({
   briefedRevisionId: z.string().nullable(),
   // For the departure, the destination and the alternates
   keyMetars: z.array(weatherReportSchema),
+  keyTafs: z.array(weatherReportSchema).default([]),
+  cardPlan: cardPlanSchema.nullable().default(null),
 });
 export type UpdateStatus = z.infer<typeof updateStatusSchema>;
 
@@ -35,6 +38,8 @@ export const NEVER_UPDATED: UpdateStatus = {
   lastUpdatedUtc: null,
   briefedRevisionId: null,
   keyMetars: [],
+  keyTafs: [],
+  cardPlan: null,
 };
 
 // A part's age counts from its last successful fetch.

@@ -3,13 +3,17 @@ import { mapValues } from 'es-toolkit';
 import type { PartItem } from '@/core/api/part-pages';
 import type { PartName } from '@/core/aviation/briefing/parts';
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
+import { entriesOfKind } from '@/core/records/entries/merge';
 import { minimaInUse } from '@/core/records/entries/personal';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
 import { signOffBy } from '@/core/records/flight/sign-off';
+import { REMEMBERED_MINUTES, type SignedBriefing } from '@/core/review/signed-notices';
 import { snapshotOf } from '@/core/review/snapshot';
 import type { StoredPart } from '@/store/part-store';
+import type { PilotStores } from '@/store/pilot-stores';
 import { fetchItems } from '@/sync/fetch-items';
 import { entriesOfFlight } from '@/sync/record';
 import { handleFailure, type SyncContext } from '@/sync/sync-context';
@@ -65,4 +69,23 @@ export async function restoreSignedSnapshot(context: SyncContext, flight: Flight
   } catch (error) {
     handleFailure(context, 'The signed briefing was not fetched', error);
   }
+}
+
+// What this pilot signed, of the flights that are open or were closed within a day
+export function recentlySigned(stores: PilotStores, now: Instant): SignedBriefing[] {
+  const { pilot, flights, plans, briefings } = stores;
+  const since = minutesAfter(now, -REMEMBERED_MINUTES);
+  return flights
+    .all()
+    .filter(({ receivedUtc }) => receivedUtc === null || receivedUtc > since)
+    .flatMap((flight) =>
+      entriesOfKind(entriesOfFlight(stores, flight), 'signOff')
+        .filter(({ ownerId, madeUtc }) => ownerId === pilot.id && madeUtc > since)
+        .flatMap((signOff) => {
+          const kept = briefings.signed.get(flight.id);
+          const itemsJson = kept?.signOffId === signOff.id ? kept.itemsJson : signOff.itemsJson;
+          const revision = plans.get(flight.id, signOff.revisionId);
+          return revision && itemsJson ? { revision, signedUtc: signOff.madeUtc, itemsJson } : [];
+        }),
+    );
 }

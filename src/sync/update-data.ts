@@ -6,6 +6,7 @@ import { pagedPartSchema } from '@/core/api/part-pages';
 import { PART_NAMES, type PartName } from '@/core/aviation/briefing/parts';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
+import { cardPlanOf } from '@/core/review/flight-card';
 import { statusAfter, type UpdateStatus } from '@/store/briefing-status';
 import { acceptPart, type PartTable } from '@/store/part-store';
 import { heldVersions, type UpdateProgress } from '@/store/pilot-stores';
@@ -102,10 +103,18 @@ function storeStatus(
   data: TripData,
   hasAllPages: boolean,
 ): void {
-  const { pilot, briefings } = stores;
+  const { pilot, plans, briefings } = stores;
   const { revisionId, header } = currentRevision(flight, pilot.id);
-  const keyIcaos = [header.depIcao, header.destIcao, ...header.altIcaos];
-  const reports = briefings.parts.weather.get(flight.id)?.items ?? [];
+  const revision = plans.get(flight.id, revisionId);
+  const cardPlan = revision && cardPlanOf(revision);
+  const keyIcaos = cardPlan?.uses.map(({ icao }) => icao) ?? [
+    header.depIcao,
+    header.destIcao,
+    ...header.altIcaos,
+  ];
+  const reports = (briefings.parts.weather.get(flight.id)?.items ?? []).filter(({ icao }) =>
+    keyIcaos.includes(icao),
+  );
   const before = briefings.statusOf(flight.id);
   // The flight may have been revised since the ground gathered this answer.
   const isBriefed =
@@ -113,7 +122,9 @@ function storeStatus(
   briefings.changeStatus(flight.id, {
     lastUpdatedUtc: PART_NAMES.some((name) => data[name]) ? services.now() : before.lastUpdatedUtc,
     briefedRevisionId: isBriefed ? revisionId : before.briefedRevisionId,
-    keyMetars: reports.filter(({ type, icao }) => type === 'METAR' && keyIcaos.includes(icao)),
+    keyMetars: reports.filter(({ type }) => type === 'METAR'),
+    keyTafs: reports.filter(({ type }) => type === 'TAF'),
+    cardPlan,
   });
 }
 

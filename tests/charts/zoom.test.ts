@@ -1,4 +1,5 @@
-import { afterDoubleTap, panBy, WHOLE_PICTURE, zoomBy } from '@/charts/zoom';
+import { afterDoubleTap, panBy, zoomBy } from '@/charts/zoom';
+import { WHOLE_PICTURE } from '@/core/aviation/route/geometry';
 
 const STAGE = { frame: { width: 400, height: 600 }, picture: { width: 400, height: 300 } };
 const MIDDLE = { x: 200, y: 300 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HoldsUntilCard } from '@/briefing/attention/holds-until-card';
 import { useAttention } from '@/briefing/attention/use-attention';
 import { FindingRow } from '@/briefing/finding-row';
 import { WhatIfButton } from '@/briefing/late/what-if-button';
@@ -46,6 +47,7 @@ export function AttentionCard(): ReactNode {
           />
         )}
       </RowsCard>
+      <HoldsUntilCard />
     </View>
   );
 }

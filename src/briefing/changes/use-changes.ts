@@ -7,8 +7,11 @@ import { missingPartsOf, PART_NAMES, type PartName } from '@/core/aviation/brief
 import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
 import type { BodyOf, Entry, EntryOf } from '@/core/records/entries/entry-schema';
+import { revisionsFor } from '@/core/records/flight/revisions';
+import { signOffBy } from '@/core/records/flight/sign-off';
 import { loadChange } from '@/core/review/load-change';
-import type { Changes, Review } from '@/core/review/review-types';
+import { planChanges, worstChangeFirst } from '@/core/review/plan-changes';
+import type { Change, Changes, Review } from '@/core/review/review-types';
 import { snapshotOf } from '@/core/review/snapshot';
 import { compareSnapshots } from '@/core/review/what-changed';
 import { usePilotStores, useRow } from '@/store/hooks/contexts';
@@ -20,7 +23,7 @@ import {
   useHeldVersions,
 } from '@/store/hooks/use-briefing';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
-import { useMinima, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
+import { useMinima, usePilot, usePublishedOpsNotices } from '@/store/hooks/use-pilot';
 import { ifStorageAllows } from '@/store/storage';
 
 export type ChangesSince = 'update' | 'signOff';
@@ -86,7 +89,28 @@ export function useChangesSinceSignOff(): Changes | null {
   return changes && load ? { ...changes, items: [load, ...changes.items], hasChanged: true } : changes;
 }
 
-// Null until an update has changed a briefing that the phone already held.
+// Against the last plan that this pilot signed before, or else through each earlier plan on the phone
+export function usePlanChanges(): Change[] {
+  const { flight, revision, revisions, entries } = useOpenFlight();
+  const pilot = usePilot();
+  const held = revisionsFor(flight, pilot.id).flatMap(
+    ({ revisionId }) => revisions.find((plan) => plan.revisionId === revisionId) ?? [],
+  );
+  const signed = held.findLast((plan) => plan !== revision && signOffBy(entries, pilot.id, plan.revisionId));
+  return planChanges(signed ? [signed, revision] : held);
+}
+
+// Null until an update has changed a briefing that the phone already held, or a plan has come that is yet to be signed.
 export function useChangesFromLastUpdate(): Changes | null {
-  return useChanges(useEarlierSnapshot().snapshot?.itemsJson);
+  const changes = useChanges(useEarlierSnapshot().snapshot?.itemsJson);
+  const ofPlan = usePlanChanges();
+  const isSigned = useOwnSignOff() !== null;
+  if (isSigned || ofPlan.length === 0) return changes;
+  // A new plan has a banner of its own, so it leaves `hasChanged` alone.
+  return {
+    unchangedCount: 0,
+    hasChanged: false,
+    ...changes,
+    items: worstChangeFirst([...ofPlan, ...(changes?.items ?? [])]),
+  };
 }

@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { AttentionCard } from '@/briefing/attention/attention-card';
 import { ChangesLink } from '@/briefing/changes/changes-link';
 import { RecalculateRow, SignOffRow } from '@/briefing/checklist/crew-rows';
-import { AreaRow, ChartsRow, OpsNoticesRow, WeatherRow } from '@/briefing/checklist/published-rows';
+import {
+  AreaRow,
+  ChartsRow,
+  NotamsRow,
+  OpsNoticesRow,
+  WeatherRow,
+} from '@/briefing/checklist/published-rows';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
 import { PageHead } from '@/briefing/page-head';
 import { usePageOpener } from '@/briefing/use-page-opener';
@@ -44,7 +50,14 @@ export function BriefingChecklist(): ReactNode {
             onPress={() => openPage('plan')}
           />
           <WeatherRow />
+          <NotamsRow />
           <AreaRow />
+          <ListRow
+            icon="map"
+            title="Route map"
+            detail="With alternates and SIGMETs"
+            onPress={() => openPage('map')}
+          />
           <ChartsRow />
           <OpsNoticesRow />
           <RecalculateRow />

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { PartRow } from '@/briefing/checklist/part-row';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useReview } from '@/briefing/use-review';
+import { AirfieldAlertLines } from '@/briefing/weather/alert-lines';
 import { useChartsOnPhone } from '@/charts/use-charts-on-phone';
 import { OwnMinimaNote } from '@/components/own-minima-note';
 import { WeatherChip } from '@/components/weather-chip';
 import { observedNow } from '@/core/aviation/weather/judgement';
+import { isKeyAirfield } from '@/core/review/airfield-use';
 import { countCoverage } from '@/core/review/coverage';
 import { useNow } from '@/store/hooks/use-app';
 import { useBriefing } from '@/store/hooks/use-briefing';
@@ -18,21 +20,42 @@ import { keepUnitsOnLine } from '@/utils/line-breaks';
 export function WeatherRow(): ReactNode {
   const { openPage } = usePageOpener();
   const now = useNow();
-  const keyAirfields = useReview().airfields.filter(({ airfield }) => airfield.role !== 'enroute');
+  const keyAirfields = useReview().airfields.filter(isKeyAirfield);
   const chips = uniqBy(keyAirfields, ({ airfield }) => airfield.icao).map((review) => ({
     icao: review.airfield.icao,
     ...observedNow(review, now),
   }));
 
   return (
-    <PartRow icon="cloud" title="Weather" names={['weather', 'notices']} onPress={() => openPage('weather')}>
+    <PartRow icon="cloud" title="Weather" names={['weather']} onPress={() => openPage('weather')}>
       <View className="flex-row flex-wrap gap-1 py-1">
         {chips.map(({ icao, colour }) => (
           <WeatherChip key={icao} colour={colour} label={icao} />
         ))}
       </View>
+      <AirfieldAlertLines
+        roles={keyAirfields.map(({ airfield: { icao }, metarCheck, tafCheck }) => ({
+          icao,
+          alerts: [...metarCheck.alerts, ...tafCheck.alerts],
+        }))}
+      />
       <OwnMinimaNote chips={chips} />
     </PartRow>
+  );
+}
+
+export function NotamsRow(): ReactNode {
+  const { openPage } = usePageOpener();
+  const airfields = uniqBy(useReview().airfields, ({ airfield }) => airfield.icao);
+  const counts = countCoverage(airfields.flatMap(({ coverage }) => [coverage.NOTAM, coverage.SNOWTAM]));
+  return (
+    <PartRow
+      icon="list"
+      title="Airfield NOTAMs"
+      names={['notices']}
+      detail={keepUnitsOnLine(counts)}
+      onPress={() => openPage('notams')}
+    />
   );
 }
 
@@ -61,7 +84,7 @@ export function ChartsRow(): ReactNode {
 
   return (
     <PartRow
-      icon="map"
+      icon="file-text"
       title="Charts and docs"
       names={['charts']}
       detail={total === 0 ? 'None published' : text}

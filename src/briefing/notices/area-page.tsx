@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { WhatIfBar } from '@/briefing/late/what-if-bar';
-import { FirFilter } from '@/briefing/notices/fir-filter';
-import { NoticeList } from '@/briefing/notices/notice-list';
 import type { NoticePlace } from '@/briefing/notices/notice-rows';
-import { SearchBox } from '@/briefing/notices/search-box';
-import { PageHead } from '@/briefing/page-head';
-import { PartBanners } from '@/briefing/parts/part-banners';
+import { PlacesList } from '@/briefing/notices/places-list';
 import { PartPage } from '@/briefing/parts/part-page';
 import type { Spotlight } from '@/briefing/use-page-opener';
 import { useShownReview } from '@/briefing/use-review';
@@ -29,7 +24,12 @@ export function AreaPage(): ReactNode {
   return (
     <PartPage title="Area" names={PARTS}>
       {firs.length > 0 ? (
-        <FirNotices firs={firs} spotlitId={spotlight.itemId ?? spotlight.place} />
+        <PlacesList
+          places={firs.map(asPlace)}
+          allLabel="All FIRs"
+          names={PARTS}
+          spotlitId={spotlight.itemId ?? spotlight.place}
+        />
       ) : (
         <ScrollBody>
           <BlankState
@@ -41,25 +41,5 @@ export function AreaPage(): ReactNode {
         </ScrollBody>
       )}
     </PartPage>
-  );
-}
-
-function FirNotices({ firs, spotlitId }: { firs: FirReview[]; spotlitId?: string }): ReactNode {
-  const [query, setQuery] = useState('');
-  const [chosen, setChosen] = useState<string | null>(null);
-  const places = firs.filter(({ fir }) => chosen === null || fir === chosen).map(asPlace);
-
-  return (
-    <>
-      <PageHead>
-        <WhatIfBar />
-        <PartBanners names={PARTS} />
-        <SearchBox value={query} onChange={setQuery} />
-        {firs.length > 1 && (
-          <FirFilter firs={firs.map(({ fir }) => fir)} chosen={chosen} onChange={setChosen} />
-        )}
-      </PageHead>
-      <NoticeList key={chosen} places={places} typedQuery={query} spotlitId={spotlitId} />
-    </>
   );
 }

@@ -17,9 +17,13 @@ import { describeValidity } from '@/core/aviation/notices/validity';
 type NoticeCardProps = { listed: ListedNotice; isHighlighted: boolean };
 
 export function NoticeCard({ listed, isHighlighted }: NoticeCardProps): ReactNode {
-  const { message, label, name, alert, whyNotInForce } = listed;
+  const { message, label, name, alert, whyNotInForce, relevance, mark } = listed;
+  const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [message.id]);
   const [isWhole, setIsWhole] = useRecyclingState(false, [message.id]);
   const notice = 'location' in message ? message : null;
+  if (mark === 'folded' && !isUnfolded)
+    return <FoldedCard listed={listed} onPress={() => setIsUnfolded(true)} />;
+
   return (
     <Card isHighlighted={isHighlighted} className="gap-2 px-4 pb-1 pt-4">
       <View className="flex-row items-center gap-2">
@@ -27,7 +31,9 @@ export function NoticeCard({ listed, isHighlighted }: NoticeCardProps): ReactNod
         <AppText role="heading" variant="strong" tone={alert ?? 'plain'} className="flex-1">
           {label}
         </AppText>
+        {mark && (mark === 'new' ? <Pill tone="action" label="New" /> : <Pill label="Signed for" />)}
       </View>
+      {relevance !== null && <AppText variant="label">{relevance}</AppText>}
       <NoticeText text={notice?.type.endsWith('NOTAM') ? bodyOf(notice.text) : message.text} />
       {notice && <RunwayThirds notice={notice} />}
       {whyNotInForce !== null && <Pill icon="clock" label={whyNotInForce} />}
@@ -55,6 +61,31 @@ export function NoticeCard({ listed, isHighlighted }: NoticeCardProps): ReactNod
           </AppText>
         )}
       </View>
+    </Card>
+  );
+}
+
+function FoldedCard({
+  listed: { label, name },
+  onPress,
+}: {
+  listed: ListedNotice;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Card
+      aria-label={`${label}, ${name}, signed for`}
+      aria-expanded={false}
+      className="min-h-target flex-row items-center gap-2 px-4 py-2"
+      onPress={onPress}
+    >
+      <AppText variant="small" className="flex-1">
+        {label}
+      </AppText>
+      <AppText variant="caption" tone="quiet">
+        Signed for
+      </AppText>
+      <Icon name="chevron-down" tone="quiet" size={16} />
     </Card>
   );
 }

@@ -1,12 +1,12 @@
 import { sortBy } from 'es-toolkit';
 
 import { matchesQuery, searchNotices } from '@/briefing/notices/search';
-import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { NoticeGroups, RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { feedName } from '@/core/review/coverage';
-import { alertOfNotice } from '@/core/review/levels';
-import type { FirReview, PlaceCoverage } from '@/core/review/review-types';
+import { alertOfNotice, alertOfReviewedSigmet } from '@/core/review/levels';
+import type { PlaceCoverage, SigmetReview } from '@/core/review/review-types';
+import type { NoticeMark } from '@/core/review/signed-notices';
 
 const WORST_FIRST = ['warning', 'caution', null] as const;
 
@@ -17,7 +17,9 @@ export type NoticePlace = {
   title?: string;
   coverage: PlaceCoverage[];
   notices: NoticeGroups;
-  sigmets: FirReview['sigmets'];
+  sigmets: SigmetReview[];
+  // Only where what the pilot has signed for is folded
+  marks?: Map<string, NoticeMark>;
 };
 
 export type ListedNotice = {
@@ -28,6 +30,9 @@ export type ListedNotice = {
   name: string;
   alert: (typeof WORST_FIRST)[number];
   whyNotInForce: string | null;
+  // What it has to do with this flight: "Planned runway 19", "Clear: 412 NM from our route"
+  relevance: string | null;
+  mark?: NoticeMark;
 };
 
 export type NoticeRow = { key: string } & (
@@ -36,20 +41,29 @@ export type NoticeRow = { key: string } & (
   | { type: 'message'; listed: ListedNotice }
 );
 
-function listNotice(ranked: RankedNotice): ListedNotice {
-  const { notice, label, whyNotInForce } = ranked;
+function listNotice(ranked: RankedNotice, { marks }: NoticePlace): ListedNotice {
+  const { notice, label, whyNotInForce, plannedRunway } = ranked;
   const name = [notice.location, feedName(notice.type), notice.number].filter(Boolean).join(' ');
-  return { message: notice, label, name, alert: whyNotInForce ? null : alertOfNotice(ranked), whyNotInForce };
+  return {
+    message: notice,
+    label,
+    name,
+    alert: whyNotInForce ? null : alertOfNotice(ranked),
+    whyNotInForce,
+    relevance: plannedRunway && `Planned runway ${plannedRunway}`,
+    mark: marks?.get(notice.id),
+  };
 }
 
-function listSigmet({ sigmet, isInForce }: FirReview['sigmets'][number]): ListedNotice {
-  const alert = alertOfSigmet(sigmet);
+function listSigmet(reviewed: SigmetReview): ListedNotice {
+  const { sigmet, whereabouts } = reviewed;
   return {
     message: sigmet,
     label: sigmet.hazard,
     name: `${sigmet.fir} SIGMET`,
-    alert: isInForce ? alert : null,
+    alert: alertOfReviewedSigmet(reviewed),
     whyNotInForce: null,
+    relevance: whereabouts,
   };
 }
 
@@ -58,7 +72,7 @@ function groupRows(place: NoticePlace, isInForce: boolean, query: string): Notic
     .filter((reviewed) => reviewed.isInForce === isInForce)
     .filter(({ sigmet }) => matchesQuery(`${sigmet.hazard} ${sigmet.text}`, query));
   const notices = searchNotices(isInForce ? place.notices.inForce : place.notices.notInForce, query);
-  const messages = [...sigmets.map(listSigmet), ...notices.map(listNotice)];
+  const messages = [...sigmets.map(listSigmet), ...notices.map((ranked) => listNotice(ranked, place))];
   if (messages.length === 0) return [];
 
   const text = isInForce ? 'In force around our time' : 'Not in force around our time';

@@ -1,8 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 
+import { PlanChangesCard } from '@/briefing/changes/plan-changes-card';
+import { MapCard } from '@/briefing/map/map-card';
 import { PartsCard } from '@/briefing/plan/parts-card';
+import { useFiledPlan } from '@/briefing/plan/use-filed-plan';
 import { LoadResult } from '@/briefing/recalculate/load-result';
-import { RouteSketch } from '@/charts/route-sketch';
 import { Banner } from '@/components/banner';
 import { Footnote } from '@/components/footnote';
 import { PageFrame } from '@/components/page-frame';
@@ -15,7 +17,7 @@ import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export function PlanPage(): ReactNode {
   const { revision } = useOpenFlight();
-  const { plan, waypoints } = revision;
+  const plan = { ...revision.plan, filedAtcPlan: useFiledPlan() };
   const made = plan.computedUtc ? ` · ${formatDayAndTime(plan.computedUtc)}` : '';
 
   return (
@@ -26,14 +28,15 @@ export function PlanPage(): ReactNode {
       {plan.isReroute && (
         <Banner message="Made in flight: it starts en route, with the fuel on board there." />
       )}
-      {planSections(revision).map(({ title, cards, drawing, footnote }) => (
+      <PlanChangesCard />
+      {planSections({ ...revision, plan }).map(({ title, cards, drawing, footnote }) => (
         <Fragment key={title}>
           <SectionLabel>{title}</SectionLabel>
           {cards.map((card, position) => (
             <PartsCard key={position} parts={card} />
           ))}
           {drawing === 'limits' && <LoadResult figures={plannedFigures(plan)} plan={plan} />}
-          {drawing === 'route' && <RouteSketch waypoints={waypoints} />}
+          {drawing === 'route' && <MapCard />}
           {footnote ? <Footnote>{footnote}</Footnote> : null}
         </Fragment>
       ))}

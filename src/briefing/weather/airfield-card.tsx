@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { usePageOpener } from '@/briefing/use-page-opener';
+import { CheckLines } from '@/briefing/weather/alert-lines';
 import { TafLines } from '@/briefing/weather/taf-lines';
 import { WeatherBlock } from '@/briefing/weather/weather-block';
 import { AppText } from '@/components/app-text';
@@ -22,7 +23,7 @@ import { keepSignsOnLine } from '@/utils/line-breaks';
 type AirfieldCardProps = { review: AirfieldReview; isHighlighted: boolean };
 
 export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): ReactNode {
-  const { airfield, metar, taf, forecast, window, coverage } = review;
+  const { airfield, metar, taf, forecast, window, coverage, limits } = review;
   const { openLink } = usePageOpener();
   const now = useNow();
   const observed = observedNow(review, now);
@@ -41,14 +42,24 @@ export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): Reac
             describeCoverage(coverage.METAR, now).age,
           ]}
         >
-          {metar && <AppText variant="mono">{keepSignsOnLine(metar.raw)}</AppText>}
+          {metar && (
+            <>
+              <CheckLines check={review.metarCheck} runway={limits.runway} />
+              <AppText variant="mono">{keepSignsOnLine(metar.raw)}</AppText>
+            </>
+          )}
         </WeatherBlock>
         <WeatherBlock
           title={`Forecast for ${describeWindow(window, now)}`}
           judgement={forecast}
           ages={[taf && `Issued ${formatAge(taf.obsTimeUtc, now)}`, describeCoverage(coverage.TAF, now).age]}
         >
-          {taf && <TafLines forecast={forecast} />}
+          {taf && (
+            <>
+              <CheckLines check={review.tafCheck} runway={limits.runway} />
+              <TafLines forecast={forecast} />
+            </>
+          )}
         </WeatherBlock>
       </Pressable>
     </Card>

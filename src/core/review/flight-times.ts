@@ -8,6 +8,8 @@ import {
   type Instant,
   type TimeWindow,
 } from '@/core/aviation/time';
+import type { Entry } from '@/core/records/entries/entry-schema';
+import { tripLogOf } from '@/core/records/trip/trip-log';
 import type { FlightTimes, Timing } from '@/core/review/review-types';
 
 const MARGIN_MINUTES = 60;
@@ -32,10 +34,23 @@ export function plannedTimesOf({ plan, header, waypoints }: PlanDocument): Plann
 }
 
 // How late a flight that is still on its stand must be by now, rounded up
-export function minutesOverdue(plan: PlanDocument | PlannedTimes, now: Instant): number {
-  const { offBlockUtc, isReroute } = 'header' in plan ? plannedTimesOf(plan) : plan;
+export function minutesOverdue(revision: PlanDocument, now: Instant): number {
+  return overdueBy(plannedTimesOf(revision), now);
+}
+
+function overdueBy({ offBlockUtc, isReroute }: PlannedTimes, now: Instant): number {
   const minutes = isReroute ? 0 : Math.max(0, minutesBetween(offBlockUtc, now));
   return Math.ceil(minutes / OVERDUE_STEP_MINUTES) * OVERDUE_STEP_MINUTES;
+}
+
+export function timingOf(
+  planned: PlannedTimes,
+  entries: readonly Entry[],
+  now: Instant,
+): Required<Omit<Timing, 'delayMinutes'>> {
+  const { offBlockUtc, takeoffUtc, landingUtc, onBlockUtc } = tripLogOf(entries);
+  const hasLeft = [offBlockUtc, takeoffUtc, landingUtc, onBlockUtc].some(Boolean);
+  return { offBlockUtc, takeoffUtc, overdueMinutes: hasLeft ? 0 : overdueBy(planned, now) };
 }
 
 export function shiftOf(planned: PlannedTimes, timing: Timing): Pick<FlightTimes, 'basis' | 'shiftMinutes'> {

@@ -2,13 +2,12 @@ import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { foldText } from '@/core/aviation/message-text';
 import type { Loss } from '@/core/aviation/notices/facilities';
-import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import { volcanoOf } from '@/core/aviation/notices/notice-text';
 import { isInForce, type RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { describeValidity } from '@/core/aviation/notices/validity';
 import { formatPeriod } from '@/core/aviation/time-format';
 import { closuresOfAllRunways } from '@/core/review/closed-runways';
-import { alertOfNotice, CONCERN_ORDER, midSentence } from '@/core/review/levels';
+import { alertOfNotice, alertOfReviewedSigmet, CONCERN_ORDER, midSentence } from '@/core/review/levels';
 import type { AirfieldReview, Finding, FirReview, SigmetReview } from '@/core/review/review-types';
 
 type Concern = Finding['concerns'];
@@ -124,10 +123,11 @@ function describeCause(
   return { heading: 'All known runways closed', details: uniq(hits.map((hit) => midSentence(hit.label))) };
 }
 
-function sigmetFinding({ sigmet, isClear, whereabouts }: SigmetReview): Finding {
+function sigmetFinding(reviewed: SigmetReview): Finding {
+  const { sigmet, whereabouts } = reviewed;
   return {
     key: sigmet.id,
-    level: isClear ? 'note' : alertOfSigmet(sigmet),
+    level: alertOfReviewedSigmet(reviewed) ?? 'note',
     title: `${sigmet.fir} SIGMET: ${midSentence(sigmet.hazard)}`,
     detail: `${whereabouts} · valid ${formatPeriod({ fromUtc: sigmet.validFrom, toUtc: sigmet.validTo })}`,
     link: { page: 'area', place: sigmet.fir, itemId: sigmet.id },

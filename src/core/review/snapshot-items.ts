@@ -56,16 +56,20 @@ export function snapshotItems({ briefing, opsNotices, minima }: Published): Snap
   ];
 }
 
+// A notice from a flight folder has its times outside its text.
+export function noticeVersion({ text, validFrom, validTo, schedule }: Notice): string {
+  return textHash([text, validFrom, validTo, schedule].join());
+}
+
 function noticeItem(notice: Notice): SnapshotItem {
-  const { id, type, location, text, validFrom, validTo, schedule } = notice;
+  const { id, type, location, text } = notice;
   const classification = classifyNotice(notice);
   const replaced = /^\S+\sNOTAMR\s(\w+\/\d+)/i.exec(text)?.[1];
   return {
     kind: type,
     place: location,
     id,
-    // A notice from a flight folder has its times outside its text.
-    version: textHash([text, validFrom, validTo, schedule].join()),
+    version: noticeVersion(notice),
     level: alertOfNotice(classification) ?? 'info',
     label: midSentence(classification.label),
     endUtc: firmEndOf(notice),

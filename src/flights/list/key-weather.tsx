@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AirfieldAlertLines } from '@/briefing/weather/alert-lines';
 import { AppText } from '@/components/app-text';
 import { OwnMinimaNote } from '@/components/own-minima-note';
 import { WeatherChip } from '@/components/weather-chip';
@@ -11,13 +12,19 @@ import {
   observedNow,
   type Judgement,
 } from '@/core/aviation/weather/judgement';
+import { checkMetar, NO_LIMITS } from '@/core/aviation/weather/weather-check';
+import { countEntries } from '@/core/records/flight/counting';
+import { flightIdsOf } from '@/core/records/flight/flight-record';
+import { cardAlerts } from '@/core/review/flight-card';
 import type { FlightStatus } from '@/store/flight-status';
 import { useNow } from '@/store/hooks/use-app';
 import { useBriefingStatus } from '@/store/hooks/use-briefing';
+import { useEntries } from '@/store/hooks/use-entries';
 import { useMinima } from '@/store/hooks/use-pilot';
 
 // The METAR colours of the departure, the destination and the alternates.
-export function KeyWeather({ status: { flight, header } }: { status: FlightStatus }): ReactNode {
+export function KeyWeather({ status }: { status: FlightStatus }): ReactNode {
+  const { flight, header } = status;
   const { keyMetars, parts } = useBriefingStatus(flight.id);
   const minima = useMinima();
   const now = useNow();
@@ -52,10 +59,23 @@ export function KeyWeather({ status: { flight, header } }: { status: FlightStatu
           </View>
         ))}
       </View>
+      <KeyAlerts status={status} />
       <AppText variant="caption" tone={age.state === 'old' || age.state === 'stale' ? 'caution' : 'quiet'}>
         METAR · {age.text}
       </AppText>
       <OwnMinimaNote chips={chips} />
     </View>
   );
+}
+
+function KeyAlerts({ status: { flight, revisionId } }: { status: FlightStatus }): ReactNode {
+  const { keyMetars, keyTafs, cardPlan } = useBriefingStatus(flight.id);
+  const { counted } = countEntries(flight, useEntries(...flightIdsOf(flight)));
+  const now = useNow();
+  // Until a new plan has had an update, its runways, minima and times are not known here.
+  const roles =
+    cardPlan?.revisionId === revisionId
+      ? cardAlerts(cardPlan, [...keyMetars, ...keyTafs], counted, now)
+      : keyMetars.map((metar) => ({ icao: metar.icao, alerts: checkMetar(metar, NO_LIMITS).alerts }));
+  return <AirfieldAlertLines roles={roles} />;
 }

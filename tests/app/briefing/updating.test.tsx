@@ -58,7 +58,7 @@ test('an update with no network marks every part of the checklist stale', async 
 
   await updateData();
 
-  expect(screen.getAllByText('Stale · updated 25 min ago')).toHaveLength(4);
+  expect(screen.getAllByText('Stale · updated 25 min ago')).toHaveLength(5);
 });
 
 test('data that is exactly 60 minutes old has no banner', async () => {

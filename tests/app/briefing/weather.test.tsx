@@ -74,7 +74,7 @@ describe('fog forecast at arrival', () => {
   test('is one tap from Needs attention', async () => {
     await openUpdatedBriefing(flightId);
 
-    await press(/^Warning, LPFR forecast/);
+    await press(/^Warning, LPFR visibility/);
 
     await see(/^TEMPO 1512\/1515 0400 FG/);
   });

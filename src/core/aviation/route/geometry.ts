@@ -1,8 +1,12 @@
-// On the sketch, x runs right and y runs down.
+// On the screen, x runs right and y runs down.
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
 export type Box = Point & Size;
-export type Segment = [Point, Point];
+type Segment = [Point, Point];
+
+// How large a picture is drawn, and where its middle is from the middle of the frame
+export type Zoom = Point & { scale: number };
+export const WHOLE_PICTURE: Zoom = { scale: 1, x: 0, y: 0 };
 
 export function distanceBetween(a: Point, b: Point): number {
   return Math.hypot(b.x - a.x, b.y - a.y);

@@ -1,32 +1,34 @@
-import { range, uniqBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import {
   distanceBetween,
+  holds,
   overlap,
-  pointAlong,
   pairsOf,
+  pointAlong,
   squareAround,
   type Box,
   type Point,
   type Size,
 } from '@/core/aviation/route/geometry';
-import type { GridLine } from '@/core/aviation/route/graticule';
 
-export type Fix = Point & { ident: string };
+type LabelKind = 'airfield' | 'mark' | 'waypoint';
+export type NamedPoint = Point & { kind: LabelKind; text: string };
+// The text is centred on `anchor`, which is on its baseline.
+export type Label = Box & { kind: LabelKind; text: string; fontSize: number; anchor: Point };
 
-type LabelKind = 'end' | 'waypoint' | 'grid';
-export type Label = Box & { kind: LabelKind; text: string; fontSize: number };
-
-const FONT_SIZES: Record<LabelKind, number> = { end: 14, waypoint: 11, grid: 10 };
+const FONT_SIZES: Record<LabelKind, number> = { airfield: 13, mark: 11, waypoint: 11 };
+const CLEARANCES: Record<LabelKind, number> = { airfield: 8, mark: 8, waypoint: 5 };
+// Centres a line of capitals on its box. Baseline alignment differs between systems.
+const BASELINE_DROP = 0.35;
 
 // Labels are set in a monospaced face, so their width is known without measuring.
 const CHARACTER_WIDTH = 0.6;
 const PADDING = 2;
 
-const END_CLEARANCE = 8;
-const WAYPOINT_CLEARANCE = 5;
 const TRACK_CLEARANCE = 2;
-const MIN_WAYPOINT_SPACING = 52;
+const MIN_WAYPOINT_SPACING = 40;
+export const SYMBOL_RADIUS = 5;
 
 // Above, below, beside, then the corners
 const SIDES = [
@@ -40,63 +42,57 @@ const SIDES = [
   [-1, 1],
 ] as const;
 
-function labelOn({ x, y }: Point, text: string, kind: LabelKind): Label {
+function labelsAround({ x, y, kind, text }: NamedPoint): Label[] {
   const fontSize = FONT_SIZES[kind];
   const width = text.length * fontSize * CHARACTER_WIDTH + 2 * PADDING;
   const height = fontSize + 2 * PADDING;
-  return { kind, text, fontSize, width, height, x: x - width / 2, y: y - height / 2 };
-}
-
-function labelsAround(fix: Fix, kind: LabelKind, clearance: number): Label[] {
-  const label = labelOn(fix, fix.ident, kind);
   return SIDES.map(([right, down]) => {
-    const gap = clearance / Math.hypot(right, down);
-    return {
-      ...label,
-      x: label.x + right * (label.width / 2 + gap),
-      y: label.y + down * (label.height / 2 + gap),
-    };
+    const gap = CLEARANCES[kind] / Math.hypot(right, down);
+    const middle = { x: x + right * (width / 2 + gap), y: y + down * (height / 2 + gap) };
+    const anchor = { x: middle.x, y: middle.y + fontSize * BASELINE_DROP };
+    return { kind, text, fontSize, anchor, width, height, x: middle.x - width / 2, y: middle.y - height / 2 };
   });
 }
 
 // The track as a chain of small squares, which labels avoid as they do each other.
-function squaresAlong(fixes: readonly Fix[]): Box[] {
+function squaresAlong(fixes: readonly Point[]): Box[] {
   return pairsOf(fixes).flatMap((leg) => {
     const count = Math.ceil(distanceBetween(...leg) / TRACK_CLEARANCE);
     return range(count).map((index) => squareAround(pointAlong(leg, index / count), TRACK_CLEARANCE));
   });
 }
 
-// The ends are named first, then the grid, then as many waypoints as have room.
-export function placeLabels(fixes: readonly Fix[], ends: Fix[], grid: GridLine[], size: Size): Label[] {
-  const track = squaresAlong(fixes);
+// The `places` are named first, in their order, and then as many waypoints as have room.
+export function placeLabels(places: NamedPoint[], waypoints: NamedPoint[], size: Size): Label[] {
+  const frame = { x: 0, y: 0, ...size };
+  const isInSight = (point: Point): boolean => holds(frame, point);
+  const named = places.filter(isInSight);
+  const drawn = [
+    ...squaresAlong(waypoints).filter(isInSight),
+    ...named.map((place) => squareAround(place, SYMBOL_RADIUS)),
+  ];
   const placed: Label[] = [];
-
-  function isInFrame({ x, y, width, height }: Box): boolean {
-    return x >= 0 && y >= 0 && x + width <= size.width && y + height <= size.height;
-  }
 
   function placeOneOf(choices: Label[], obstacles: Box[]): boolean {
     const taken = [...placed, ...obstacles];
-    const label = choices.find((choice) => isInFrame(choice) && !taken.some((box) => overlap(box, choice)));
+    const label = choices.find(
+      (choice) =>
+        isInSight(choice) &&
+        isInSight({ x: choice.x + choice.width, y: choice.y + choice.height }) &&
+        !taken.some((box) => overlap(box, choice)),
+    );
     if (label) placed.push(label);
     return label !== undefined;
   }
 
-  for (const end of uniqBy(ends, ({ ident }) => ident)) {
-    const choices = labelsAround(end, 'end', END_CLEARANCE);
-    // An end is named even where the track winds all round it.
-    if (!placeOneOf(choices, track)) placeOneOf(choices, []);
+  for (const place of named) {
+    const choices = labelsAround(place);
+    // A place is named even where the track winds all round it.
+    if (!placeOneOf(choices, drawn)) placeOneOf(choices, []);
   }
-
-  for (const { name, namePoint } of grid) {
-    if (namePoint) placeOneOf([labelOn(namePoint, name, 'grid')], track);
-  }
-
-  const named = [...ends];
-  for (const fix of fixes) {
-    const hasRoom = named.every((other) => distanceBetween(fix, other) >= MIN_WAYPOINT_SPACING);
-    if (hasRoom && placeOneOf(labelsAround(fix, 'waypoint', WAYPOINT_CLEARANCE), track)) named.push(fix);
+  for (const waypoint of waypoints.filter(isInSight)) {
+    const hasRoom = named.every((other) => distanceBetween(waypoint, other) >= MIN_WAYPOINT_SPACING);
+    if (hasRoom && placeOneOf(labelsAround(waypoint), drawn)) named.push(waypoint);
   }
   return placed;
 }

@@ -10,6 +10,7 @@ import { attentionSection, flightFacts, signOffSection } from '@/core/documents/
 import { navigationLogSection } from '@/core/documents/briefing/navigation-log';
 import { airfieldNoticesSection, firNoticesSection, sigmetSection } from '@/core/documents/briefing/notices';
 import { planSection, recalculationsSection } from '@/core/documents/briefing/plan';
+import { routeMapSection } from '@/core/documents/briefing/route-map';
 import { weatherSection } from '@/core/documents/briefing/weather';
 import type { Content, Markup } from '@/core/documents/markup';
 import { mastheadOf, titleOf, type Naming } from '@/core/documents/naming';
@@ -30,7 +31,12 @@ export function briefingChapters(data: BriefingPdfData, attached: AttachedChart[
   const bodies: Record<string, Content> = {
     'Flight plan and recalculations': [planSection(data.revision), recalculationsSection(data)],
     'Navigation log': navigationLogSection(data.revision),
-    'Ops notices, weather and SIGMET': [opsNoticesSection(data), weatherSection(data), sigmetSection(data)],
+    'Ops notices, weather and SIGMET': [
+      opsNoticesSection(data),
+      weatherSection(data),
+      sigmetSection(data),
+      routeMapSection(data),
+    ],
     [PART_LABELS.notices]: airfieldNoticesSection(data),
     [PART_LABELS.area]: firNoticesSection(data),
     [PART_LABELS.charts]: chartsSection(data, attached),

@@ -7,6 +7,7 @@ import { markup, type Content, type Markup } from '@/core/documents/markup';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
 import { crewSignOffs } from '@/core/records/flight/sign-off';
+import { holdsUntil } from '@/core/review/holds-until';
 import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
 
 export function flightFacts({
@@ -29,7 +30,9 @@ export function flightFacts({
   ];
 }
 
-export function attentionSection({ attention, review: { times } }: BriefingPdfData): Markup {
+export function attentionSection({ attention, review }: BriefingPdfData): Markup {
+  const { times } = review;
+  const holds = holdsUntil(review);
   const rows = attention.map(({ level, title, detail }) => [
     flag(level === 'note' ? 'info' : level),
     markup`<b>${title}</b> &ensp;<small>${detail}</small>`,
@@ -38,6 +41,7 @@ export function attentionSection({ attention, review: { times } }: BriefingPdfDa
   return section(
     'Needs attention',
     rows.length > 0 ? table([{ kind: 'narrow' }, { kind: 'text' }], rows) : paragraph(NOTHING_FLAGGED),
+    holds && paragraph(markup`<b>${holds.title}</b> &ensp;<small>${holds.detail}</small>`),
     markup`<small>${basis}</small>`,
   );
 }

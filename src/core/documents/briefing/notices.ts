@@ -1,6 +1,5 @@
 import { uniqBy } from 'es-toolkit';
 
-import { alertOfSigmet } from '@/core/aviation/notices/hazard';
 import type { NoticeGroups, RankedNotice } from '@/core/aviation/notices/rank-notices';
 import { BRAKING_WORDS, runwayCodesOf, type RunwayCodes } from '@/core/aviation/notices/runway-codes';
 import { describeValidity } from '@/core/aviation/notices/validity';
@@ -11,8 +10,8 @@ import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { airfieldHeading } from '@/core/documents/briefing/weather';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
 import { describeCoverage } from '@/core/review/coverage';
-import { alertOfNotice } from '@/core/review/levels';
-import type { FirReview, PlaceCoverage } from '@/core/review/review-types';
+import { alertOfNotice, alertOfReviewedSigmet } from '@/core/review/levels';
+import type { FirReview, PlaceCoverage, SigmetReview } from '@/core/review/review-types';
 
 const NOT_IN_FORCE = 'Not in force around our time';
 
@@ -37,7 +36,12 @@ function noticeItem(ranked: RankedNotice): Markup {
   const alert = alertOfNotice(ranked);
   return item(
     whyNotInForce ? markup`${label} <small>(${whyNotInForce})</small>` : [alert && flag(alert), ' ', label],
-    [notice.location, notice.number, describeValidity(notice)],
+    [
+      ranked.plannedRunway && `Planned runway ${ranked.plannedRunway}`,
+      notice.location,
+      notice.number,
+      describeValidity(notice),
+    ],
     runwayCodesOf(notice).map(runwayCodesLine),
     markup`<pre>${notice.text}</pre>`,
   );
@@ -76,18 +80,23 @@ export function firNoticesSection(data: BriefingPdfData): Markup {
   return partSection('area', data, firs);
 }
 
+function sigmetItem(reviewed: SigmetReview): Markup {
+  const { sigmet, isInForce, whereabouts } = reviewed;
+  const alert = alertOfReviewedSigmet(reviewed);
+  return item(
+    isInForce
+      ? [alert && flag(alert), ' ', sigmet.hazard]
+      : markup`${sigmet.hazard} <small>(${NOT_IN_FORCE})</small>`,
+    [sigmet.fir, describeValidity(sigmet)],
+    paragraph(whereabouts),
+    markup`<pre>${sigmet.text}</pre>`,
+  );
+}
+
 export function sigmetSection(data: BriefingPdfData): Markup {
   const firs = forEachFir(data, ({ coverage, sigmets }) => [
     coverageLine('SIGMET', coverage.SIGMET, data.now),
-    sigmets.map(({ sigmet, isInForce }) =>
-      item(
-        isInForce
-          ? [flag(alertOfSigmet(sigmet)), ' ', sigmet.hazard]
-          : markup`${sigmet.hazard} <small>(${NOT_IN_FORCE})</small>`,
-        [sigmet.fir, describeValidity(sigmet)],
-        markup`<pre>${sigmet.text}</pre>`,
-      ),
-    ),
+    sigmets.map(sigmetItem),
   ]);
   return partSection('sigmets', data, firs);
 }

@@ -1,11 +1,15 @@
+import { upperFirst } from 'es-toolkit';
+
 import { formatFigure, NOT_AVAILABLE } from '@/core/aviation/figures';
 import { formatAge } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
 import type { Forecast } from '@/core/aviation/weather/forecast';
 import { observedNow, type Judgement } from '@/core/aviation/weather/judgement';
 import { minimaFor, type Minima } from '@/core/aviation/weather/minima';
+import type { AirfieldLimits, WeatherCheck } from '@/core/aviation/weather/weather-check';
 import type { Colour } from '@/core/aviation/weather/weather-schema';
-import { flag, type FlagLevel } from '@/core/documents/blocks';
+import { describeRunwayWind, describeTimedAlert } from '@/core/aviation/weather/weather-wording';
+import { flag, paragraph, type FlagLevel } from '@/core/documents/blocks';
 import { partSection } from '@/core/documents/briefing/ages';
 import type { BriefingPdfData } from '@/core/documents/briefing/briefing-data';
 import { markup, type Content, type Markup } from '@/core/documents/markup';
@@ -29,6 +33,13 @@ function tafLine({ text, isDeciding, isUnreadable }: Forecast['lines'][number], 
   return isDeciding ? markup`<b>${line}</b> <small>« decides</small>` : line;
 }
 
+function checkLines({ alerts, runwayWind }: WeatherCheck, { runway }: AirfieldLimits): Content {
+  return [
+    alerts.map((alert) => paragraph([flag(alert.level), ' ', upperFirst(describeTimedAlert(alert))])),
+    runway && paragraph(describeRunwayWind(runway, runwayWind)),
+  ];
+}
+
 function describeMinima({ scope, redVisM, redCeilFt, amberVisM, amberCeilFt }: Minima): string {
   const red = `red below ${formatFigure(redVisM)} m or ${formatFigure(redCeilFt)} ft`;
   const amber = `amber below ${formatFigure(amberVisM)} m or ${formatFigure(amberCeilFt)} ft`;
@@ -40,7 +51,7 @@ export function airfieldHeading({ airfield, roleLabel }: AirfieldReview): Markup
 }
 
 function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPdfData): Markup {
-  const { airfield, metar, taf, forecast, window } = reviewed;
+  const { airfield, metar, taf, forecast, window, limits } = reviewed;
   const observed = observedNow(reviewed, now);
   return markup`<div class="whole">
     ${airfieldHeading(reviewed)}
@@ -49,11 +60,13 @@ function airfieldWeather(reviewed: AirfieldReview, { review, now }: BriefingPdfD
       <small>${metar && `observed ${formatAge(metar.obsTimeUtc, now)}`}</small>
     </p>
     <pre>${metar?.raw}</pre>
+    ${metar && checkLines(reviewed.metarCheck, limits)}
     <p class="spread">
       <span>TAF: ${taf ? colourLine(forecast, forecast.label) : NOT_AVAILABLE}</span>
       <small>${taf && `judged for ${describeWindow(window, now)}`}</small>
     </p>
     <pre>${forecast.lines.map(tafLine)}</pre>
+    ${taf && checkLines(reviewed.tafCheck, limits)}
     <p><small>${describeMinima(minimaFor(airfield.icao, review.minima))}</small></p>
   </div>`;
 }

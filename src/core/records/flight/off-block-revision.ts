@@ -67,7 +67,11 @@ export function revisionsInUse(flight: Flight, entries: readonly Entry[]): Revis
       ...summary,
       isReroute: summary.facts?.isReroute ?? false,
     }));
-    return [candidates.at(-1), currentAtOffBlock(flight, entries, candidates)];
+    // The plan before the newest shows a crew what changed.
+    return [
+      ...candidates.slice(flight.receivedUtc ? -1 : -2),
+      currentAtOffBlock(flight, entries, candidates),
+    ];
   });
   const usedIds = new Set(
     [...compact(flown), ...entries].map((user) => 'revisionId' in user && user.revisionId),

@@ -5,10 +5,15 @@ import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
 import { haptic } from '@/utils/haptics';
 
-// Null stands for every FIR.
-type FirFilterProps = { firs: string[]; chosen: string | null; onChange: (fir: string | null) => void };
+// Null stands for every place.
+type PlaceFilterProps = {
+  allLabel: string;
+  codes: string[];
+  chosen: string | null;
+  onChange: (code: string | null) => void;
+};
 
-export function FirFilter({ firs, chosen, onChange }: FirFilterProps): ReactNode {
+export function PlaceFilter({ allLabel, codes, chosen, onChange }: PlaceFilterProps): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -18,19 +23,19 @@ export function FirFilter({ firs, chosen, onChange }: FirFilterProps): ReactNode
       className="-mx-gutter"
       contentContainerClassName="gap-1 px-gutter"
     >
-      {[null, ...firs].map((fir) => (
+      {[null, ...codes].map((code) => (
         <Tappable
-          key={fir ?? 'all'}
+          key={code ?? 'all'}
           role="tab"
-          aria-selected={fir === chosen}
-          className={`min-h-target justify-center rounded-button px-3 ${fir === chosen ? 'bg-action-wash' : ''}`}
+          aria-selected={code === chosen}
+          className={`min-h-target justify-center rounded-button px-3 ${code === chosen ? 'bg-action-wash' : ''}`}
           onPress={() => {
             haptic('choice');
-            onChange(fir);
+            onChange(code);
           }}
         >
-          <AppText variant="label" tone={fir === chosen ? 'action' : 'quiet'}>
-            {fir ?? 'All FIRs'}
+          <AppText variant="label" tone={code === chosen ? 'action' : 'quiet'}>
+            {code ?? allLabel}
           </AppText>
         </Tappable>
       ))}

@@ -1,0 +1,1 @@
+export { AllNotamsPage as default } from '@/briefing/notices/all-notams-page';
