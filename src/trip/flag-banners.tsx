@@ -10,22 +10,24 @@ import { useMassUnit } from '@/store/hooks/use-open-flight';
 // Figures that were each accepted, but do not agree with one another
 export const CONTRADICTIONS: ReportFlag['kind'][] = ['timeOrder', 'unlikelyTime', 'typedFuelUsed'];
 
-export const FUELLING: ReportFlag['kind'][] = ['oldFuelOrder', 'belowOrder', 'upliftGap'];
-
-export function FlagBanners({ flags }: { flags: ReportFlag[] }): ReactNode {
+// Without `kinds`, all of them
+export function FlagBanners({
+  flags,
+  kinds,
+}: {
+  flags: ReportFlag[];
+  kinds?: ReportFlag['kind'][];
+}): ReactNode {
   const unit = useMassUnit();
-  return flags.map((flag, position) => (
-    <Banner
-      key={position}
-      tone={flag.level === 'info' ? 'quiet' : flag.level}
-      message={describeFlag(flag, unit)}
-    />
-  ));
-}
-
-export function BannersOf({ kinds }: { kinds: ReportFlag['kind'][] }): ReactNode {
-  const { flags } = useFlightReport();
-  return <FlagBanners flags={flags.filter(({ kind }) => kinds.includes(kind))} />;
+  return flags
+    .filter(({ kind }) => !kinds || kinds.includes(kind))
+    .map((flag, position) => (
+      <Banner
+        key={position}
+        tone={flag.level === 'info' ? 'quiet' : flag.level}
+        message={describeFlag(flag, unit)}
+      />
+    ));
 }
 
 // For a form, so that a pilot who saves it has seen every value that it replaces

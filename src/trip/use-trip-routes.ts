@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
+import type { TripLog } from '@/core/records/trip/trip-log';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
 export const TRIP_CHOICES = [
@@ -14,7 +15,7 @@ export type PointField = 'time' | 'fuel';
 
 export type TripRoutes = {
   show: (choice: (typeof TRIP_CHOICES)[number]['value']) => void;
-  openForm: (form: 'fuel' | 'journey' | 'delay' | 'event' | 'recalculate') => void;
+  openForm: (form: 'fuel' | 'journey' | 'delay' | 'event' | 'recalculate', focus?: keyof TripLog) => void;
   editPoint: (pointKey: string, focus: PointField) => void;
   editDelay: (delayId: string) => void;
   editEvent: (eventId: string) => void;
@@ -27,7 +28,8 @@ export function useTripRoutes(): TripRoutes {
 
   return {
     show: (choice) => router.replace(`/flights/${flightId}/trip/${choice}`),
-    openForm: (form) => router.navigate(`/flights/${flightId}/forms/${form}`),
+    openForm: (form, focus) =>
+      router.navigate({ pathname: `/flights/[flightId]/forms/${form}`, params: { flightId, focus } }),
     editPoint: (pointKey, focus) =>
       router.navigate({ pathname: '/flights/[flightId]/forms/point', params: { flightId, pointKey, focus } }),
     editDelay: (delayId) =>
@@ -36,4 +38,9 @@ export function useTripRoutes(): TripRoutes {
       router.navigate({ pathname: '/flights/[flightId]/forms/event', params: { flightId, eventId } }),
     openHolding: () => router.navigate(`/flights/${flightId}/holding`),
   };
+}
+
+// The field whose row opened the form
+export function useFocusedField(): keyof TripLog | undefined {
+  return useLocalSearchParams<{ focus?: keyof TripLog }>().focus;
 }

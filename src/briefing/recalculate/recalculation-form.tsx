@@ -69,7 +69,8 @@ function LoadForm({ closesOnSave, isNewPlan }: RecalculationFormProps & { isNewP
   const isChanged =
     !isEqual(load ? asTyped(load, unit) : typed, asTyped(figures, unit)) ||
     (result?.extra?.reason ?? null) !== savedReason;
-  const isSaved = !isChanged && saved.length > 0;
+  // A format-1 recalculation can be saved again, to make it the order.
+  const isSaved = !isChanged && saved[0]?.extra !== undefined;
   const { leave, discardQuestion } = useDiscardGuard(isChanged);
 
   function save(checked: Load): void {

@@ -58,7 +58,7 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
           icon="droplet"
           iconTone="quiet"
           title={`${order?.recalcId === recalc.id ? 'Fuel order' : 'Block fuel'} ${formatMass(recalc.blockFuelKg, plan.massUnit)}`}
-          detail={describeExtra(recalc.extra?.kg, recalc.extra?.reason, plan.massUnit)}
+          detail={(recalc.extra && describeExtra(recalc.extra, plan.massUnit)) ?? undefined}
         />
       )}
       <ListRow

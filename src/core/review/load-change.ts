@@ -20,7 +20,7 @@ export function loadChange({ signOff, plan, entries }: Signed): Change | null {
     `${formatMass(signed[figure], plan.massUnit)} to ${formatMass(latest[figure], plan.massUnit)}`;
 
   const changed = (['zfwKg', 'blockFuelKg', 'taxiFuelKg'] as const).filter(
-    (figure) => massOver(latest[figure], signed[figure] ?? NaN) !== 0,
+    (figure) => signed[figure] === null || massOver(latest[figure], signed[figure]) !== 0,
   );
   if (changed.length === 0) return null;
   return {

@@ -6,6 +6,7 @@ import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Pinned } from '@/components/pinned';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
+import { tripLogOf } from '@/core/records/trip/trip-log';
 import { UpdateDataButton } from '@/flights/detail/update-data-button';
 import { StatePill } from '@/flights/state-pill';
 import { UploadMark } from '@/flights/upload-mark';
@@ -16,7 +17,8 @@ import { goBack } from '@/utils/go-back';
 
 export function DetailHeader(): ReactNode {
   const openFlight = useOpenFlight();
-  const { header, state } = openFlight;
+  const { header, state, entries } = openFlight;
+  const destIcao = tripLogOf(entries).arrivalIcao ?? header.destIcao;
   return (
     <Pinned className="flex-row items-center gap-2 px-gutter pt-2">
       <IconButton icon="chevron-left" label="Back" onPress={goBack} />
@@ -29,7 +31,7 @@ export function DetailHeader(): ReactNode {
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="caption" tone="quiet">
-            {describeRoute(header)}
+            {describeRoute({ ...header, destIcao })}
           </AppText>
           <UtcClock />
         </View>

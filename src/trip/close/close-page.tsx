@@ -20,7 +20,7 @@ import { useOpenTrip } from '@/trip/use-open-trip';
 export function ClosePage(): ReactNode {
   const { entries, log, isClosed, isReassigned } = useOpenTrip();
   const [close] = entriesOfKind(entries, 'close');
-  const { flags } = useFlightReport();
+  const report = useFlightReport();
   if (isReassigned) {
     return (
       <ScrollBody>
@@ -48,10 +48,10 @@ export function ClosePage(): ReactNode {
         <UploadRow />
       </RowsCard>
       <LogTotals log={log} />
-      <FlagBanners flags={flags.filter(({ kind }) => kind === 'lowArrivalFuel' || kind === 'listedEntry')} />
+      <FlagBanners flags={report.flags} kinds={['lowArrivalFuel', 'listedEntry']} />
       <DifferenceCards />
       <ShareJourneyLogButton />
-      <JourneyRows />
+      <JourneyRows report={report} />
     </ScrollBody>
   );
 }

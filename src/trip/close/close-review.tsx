@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useOwnRole } from '@/briefing/sign-off/use-sign-off';
@@ -32,16 +31,14 @@ const SHOWN_FLAGS: ReportFlag['kind'][] = [...CONTRADICTIONS, 'upliftGap', 'lowA
 export function CloseReview(): ReactNode {
   const { runOrToast } = useToasts();
   const { checkFlight } = useSync();
-  const { flags, fuelOrder, logSignature } = useFlightReport();
+  const report = useFlightReport();
+  const { flags, fuelOrder, logSignature } = report;
   const { role } = useOwnRole();
   const { flight, header, offBlockPlan, revision, entries, log, record } = useOpenTrip();
   const { show } = useTripRoutes();
   const [isAsking, setIsAsking] = useState(false);
   const [isChecking, setIsChecking] = useState(false);
-  const [differences, otherFlags] = partition(
-    flags,
-    ({ kind }) => kind === 'disagreement' || kind === 'doubleDelay',
-  );
+  const differences = flags.filter(({ kind }) => kind === 'disagreement' || kind === 'doubleDelay');
   const undecided =
     differences.length > 0
       ? ` ${formatCount(differences.length, 'difference')} between the pilots will be listed.`
@@ -80,13 +77,13 @@ export function CloseReview(): ReactNode {
         ) : (
           <Banner icon="clock" message="Closing needs the on-block time" onPress={() => show('log')} />
         )}
-        <FlagBanners flags={otherFlags.filter(({ kind }) => SHOWN_FLAGS.includes(kind))} />
+        <FlagBanners flags={flags} kinds={SHOWN_FLAGS} />
         <DifferenceCards />
         <RowsCard>
           <SignatureRow />
         </RowsCard>
         <GapRows gaps={gaps} />
-        <JourneyRows />
+        <JourneyRows report={report} />
       </ScrollBody>
       <FootBar>
         {/* With no on-block time there is nothing to confirm: the attempt is refused, and says why. */}

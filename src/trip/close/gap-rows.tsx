@@ -15,8 +15,8 @@ export function GapRows({ gaps }: { gaps: LogGap[] }): ReactNode {
   if (gaps.length === 0) return <Banner tone="good" message="Nothing in the log is blank." />;
 
   function fill({ subject }: LogGap): void {
-    if (subject === 'uplift') openForm('fuel');
-    else if (subject === 'extraFuel') openForm('journey');
+    if (subject === 'uplift') openForm('fuel', 'upliftKg');
+    else if (subject === 'extraFuel') openForm('journey', 'extraFuelReason');
     else if (subject === 'delays') show('delays');
     else if (subject === 'navLog') show('navlog');
     else editPoint(subject, log[subject] ? 'fuel' : 'time');

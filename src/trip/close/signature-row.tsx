@@ -20,7 +20,7 @@ export function SignatureRow(): ReactNode {
   const isSigned = signature !== null && !signature.hasChangedSince;
   const maySign =
     !isSigned && !isReadOnly && log.onBlockUtc !== null && (role ?? COMMANDER_ROLE) === COMMANDER_ROLE;
-  const unsigned = isReadOnly ? 'Not signed' : 'The captain signs after on-block, or by closing.';
+  const unsigned = isReadOnly ? 'Not signed' : 'The captain signs here, or by closing.';
 
   return (
     <>

@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { FormFrame } from '@/components/form-frame';
 import { FormInput } from '@/components/form-input';
 import type { BodyOf } from '@/core/records/entries/entry-schema';
+import { delaySchema } from '@/core/records/entries/trip-bodies';
 import { delayCodeMeaning } from '@/core/records/trip/delay-codes';
 import { delayAccount, delayBodies, delaysOf } from '@/core/records/trip/delays';
 import { useServices } from '@/store/hooks/use-app';
@@ -94,7 +95,7 @@ export function DelayForm(): ReactNode {
         isFigure
         trailing={
           !opened &&
-          unexplainedMinutes > 0 && (
+          delaySchema.shape.minutes.safeParse(unexplainedMinutes).success && (
             <Button
               isCompact
               variant="text"

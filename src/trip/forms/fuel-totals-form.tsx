@@ -27,6 +27,7 @@ import {
 import { tankWarning, upliftWarning } from '@/trip/forms/fuel-warnings';
 import { useLastSector } from '@/trip/forms/use-last-sector';
 import { useTripAsOpened } from '@/trip/use-open-trip';
+import { useFocusedField } from '@/trip/use-trip-routes';
 
 function LastSectorOffer({ onUse }: { onUse: (kg: number) => void }): ReactNode {
   const sector = useLastSector();
@@ -52,6 +53,7 @@ function LastSectorOffer({ onUse }: { onUse: (kg: number) => void }): ReactNode 
 
 export function FuelTotalsForm(): ReactNode {
   const { header, log, offBlockPlan, record } = useTripAsOpened();
+  const focus = useFocusedField();
   const unit = useMassUnit();
   const form = useForm<TypedFuelTotals, unknown, FuelTotals>({
     resolver: (typed, ...rest) => zodResolver(fuelTotalsFormSchema(log, typed.measure, unit))(typed, ...rest),
@@ -91,6 +93,7 @@ export function FuelTotalsForm(): ReactNode {
       <FormInput
         control={control}
         name="fobBeforeUpliftKg"
+        autoFocus={focus === 'fobBeforeUpliftKg'}
         label={FUEL_LABELS.fobBeforeUpliftKg}
         unit={unit}
         isFigure
@@ -119,6 +122,7 @@ export function FuelTotalsForm(): ReactNode {
       <FormInput
         control={control}
         name="uplift"
+        autoFocus={focus === 'upliftKg'}
         label={FUEL_LABELS.upliftKg}
         hint={measure === 'mass' ? 'Enter 0 if no fuel was taken.' : undefined}
         unit={measure === 'mass' ? unit : VOLUME_UNITS[measure].symbol}
@@ -145,6 +149,7 @@ export function FuelTotalsForm(): ReactNode {
       <FormInput
         control={control}
         name="fuelUsedKg"
+        autoFocus={focus === 'fuelUsedKg'}
         label={FUEL_LABELS.fuelUsedKg}
         hint={`Leave blank to use off-block less on-block fuel${gaugeFigure}.`}
         unit={unit}

@@ -10,11 +10,13 @@ import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
 import { CREW_ROLES } from '@/core/records/flight/crew';
 import { journeyChanges, journeyFormSchema } from '@/trip/forms/log-forms';
 import { useTripAsOpened } from '@/trip/use-open-trip';
+import { useFocusedField } from '@/trip/use-trip-routes';
 
 const NATURES = ['Scheduled', 'Charter', 'Cargo', 'Positioning', 'Training', 'Test', 'Private'];
 
 export function JourneyForm(): ReactNode {
   const { flight, header, offBlockPlan, log, record } = useTripAsOpened();
+  const focus = useFocusedField();
   const roles = union(CREW_ROLES, Object.values(flight.crewRoles));
   const form = useForm({
     resolver: zodResolver(journeyFormSchema),
@@ -41,6 +43,7 @@ export function JourneyForm(): ReactNode {
       <FormInput
         control={form.control}
         name="arrivalIcao"
+        autoFocus={focus === 'arrivalIcao'}
         label={JOURNEY_LABELS.arrivalIcao}
         hint={`Its ICAO code, if you did not land at ${offBlockPlan.header.destIcao}.`}
         autoCapitalize="characters"
@@ -51,6 +54,7 @@ export function JourneyForm(): ReactNode {
       <FormInput
         control={form.control}
         name="personsOnBoard"
+        autoFocus={focus === 'personsOnBoard'}
         label={JOURNEY_LABELS.personsOnBoard}
         hint="Passengers, infants and crew."
         isFigure
@@ -59,14 +63,21 @@ export function JourneyForm(): ReactNode {
       <FormInput
         control={form.control}
         name="otherCrew"
+        autoFocus={focus === 'otherCrew'}
         label={JOURNEY_LABELS.otherCrew}
         hint="Cabin crew, and any pilot who does not use Chocks."
         autoCapitalize="words"
       />
-      <FormInput control={form.control} name="extraFuelReason" label={JOURNEY_LABELS.extraFuelReason} />
+      <FormInput
+        control={form.control}
+        name="extraFuelReason"
+        autoFocus={focus === 'extraFuelReason'}
+        label={JOURNEY_LABELS.extraFuelReason}
+      />
       <FormInput
         control={form.control}
         name="remarks"
+        autoFocus={focus === 'remarks'}
         label={JOURNEY_LABELS.remarks}
         hint="These go to the ground with the log."
         multiline

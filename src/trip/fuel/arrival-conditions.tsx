@@ -1,20 +1,42 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FindingRow } from '@/briefing/finding-row';
 import { useReview } from '@/briefing/use-review';
-import { WeatherBlock } from '@/briefing/weather/weather-block';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
+import { WeatherChip } from '@/components/weather-chip';
+import { ifGiven } from '@/core/aviation/figures';
 import { rankNotices } from '@/core/aviation/notices/rank-notices';
 import type { TimeWindow } from '@/core/aviation/time';
 import { formatAge } from '@/core/aviation/time-format';
 import { COLOUR_LABELS } from '@/core/aviation/weather/colour';
 import { forecastFor } from '@/core/aviation/weather/forecast';
 import { observedNow } from '@/core/aviation/weather/judgement';
+import type { Minima } from '@/core/aviation/weather/minima';
+import { checkTaf } from '@/core/aviation/weather/weather-check';
 import { noticeFindings } from '@/core/review/notice-findings';
+import type { AirfieldReview } from '@/core/review/review-types';
 import { describeWindow } from '@/core/review/review-wording';
+import { weatherFindings } from '@/core/review/weather-findings';
 import { useNow } from '@/store/hooks/use-app';
+
+function judgedFor(window: TimeWindow, briefed: AirfieldReview, minima: Minima[]): AirfieldReview {
+  const {
+    taf,
+    limits,
+    notices: { inForce, notInForce },
+  } = briefed;
+  const notices = [...inForce, ...notInForce].map(({ notice }) => notice);
+  return {
+    ...briefed,
+    window,
+    forecast: forecastFor(taf, window, minima),
+    tafCheck: checkTaf(taf, window, limits),
+    notices: rankNotices(notices, [window], compact([limits.runway?.name])),
+  };
+}
 
 // The briefing's own rules, for the time that the flight would now get there
 export function ArrivalConditions({ icao, window }: { icao: string; window: TimeWindow | null }): ReactNode {
@@ -25,36 +47,32 @@ export function ArrivalConditions({ icao, window }: { icao: string; window: Time
   if (!briefed)
     return <Banner tone="quiet" message={`The briefing has no weather or notices for ${icao}.`} />;
 
-  const when = window ?? briefed.window;
-  const observed = observedNow(briefed, now);
-  const notices = [...briefed.notices.inForce, ...briefed.notices.notInForce].map(({ notice }) => notice);
-  const closures = noticeFindings([{ ...briefed, window: when, notices: rankNotices(notices, [when]) }], []);
-  const { publishedUtc } = briefed.coverage.NOTAM;
+  const review = window ? judgedFor(window, briefed, minima) : briefed;
+  const { colour } = observedNow(review, now);
+  const closures = noticeFindings([review], []);
+  const { metar, taf, forecast, coverage } = review;
 
   return (
-    <View>
-      <WeatherBlock
-        title="METAR"
-        judgement={{ ...observed, label: COLOUR_LABELS[observed.colour] }}
-        ages={[]}
-      >
-        {null}
-      </WeatherBlock>
-      <WeatherBlock
-        title={`Forecast for ${describeWindow(when, now)}`}
-        judgement={forecastFor(briefed.taf, when, minima)}
-        ages={[]}
-      >
-        {null}
-      </WeatherBlock>
-      {closures.map((finding) => (
+    <View className="gap-1">
+      <WeatherChip
+        colour={colour}
+        label={
+          metar ? `METAR ${formatAge(metar.obsTimeUtc, now)}: ${COLOUR_LABELS[colour]}` : 'METAR not received'
+        }
+      />
+      <WeatherChip
+        colour={forecast.colour}
+        label={taf ? `TAF ${describeWindow(review.window, now)}: ${forecast.label}` : 'TAF not received'}
+      />
+      {[...weatherFindings([review], now), ...closures].map((finding) => (
         <FindingRow key={finding.key} finding={finding} />
       ))}
       {closures.length === 0 && (
         <AppText variant="small" tone="quiet">
-          {publishedUtc
-            ? `No closure in the NOTAMs of ${formatAge(publishedUtc, now)}`
-            : 'NOTAMs not received'}
+          {ifGiven(
+            coverage.NOTAM.publishedUtc,
+            (then) => `No closure in the NOTAMs published ${formatAge(then, now)}`,
+          ) ?? 'NOTAMs not received'}
         </AppText>
       )}
     </View>

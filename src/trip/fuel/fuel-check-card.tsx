@@ -28,13 +28,16 @@ function HoldingLink({ outlook }: { outlook: FuelOutlook }): ReactNode {
   const { plan } = useOpenFlight().revision;
   const options = useHoldingOptions(outlook);
   const option = options.find(({ alternate }) => !alternate || isFuelledAlternate(alternate, plan));
-  const minutes = option?.minutesLeft ?? -1;
+  const minutes = option?.minutesLeft ?? null;
+  const isUsedUp = minutes !== null && minutes < 0;
   const onward = option?.alternate ? `, then ${option.icao}` : '';
   return (
     <View className="flex-row items-center">
-      <AppText variant="caption" tone="action">
-        {option && (minutes < 0 ? 'Hold or divert' : `Hold ${minutes} min${onward}`)}
-      </AppText>
+      {minutes !== null && (
+        <AppText variant="caption" tone={isUsedUp ? 'caution' : 'action'}>
+          {isUsedUp ? 'No holding left' : `Hold ${minutes} min${onward}`}
+        </AppText>
+      )}
       <Icon name="chevron-right" tone="action" size={14} />
     </View>
   );
@@ -84,7 +87,7 @@ export function FuelCheckCard(): ReactNode {
       </View>
       {burns.length > 0 && (
         <AppText variant="caption">
-          {keepUnitsOnLine(`Burn ${burns.map((burn) => describeBurn(burn, unit)).join(', ')}`)}
+          {keepUnitsOnLine(`Overburn ${burns.map((burn) => describeBurn(burn, unit)).join(', ')}`)}
         </AppText>
       )}
       <FuelAlerts outlook={outlook} />

@@ -34,7 +34,7 @@ export function FuelPlotCard({ outlook }: { outlook: FuelOutlook }): ReactNode {
         {burns.map(({ since, overPlanKg, isHigh }) => (
           <FigureRow
             key={since}
-            label={`Burn since ${since}`}
+            label={`Overburn since ${since}`}
             detail={isHigh ? 'Well above plan' : undefined}
             value={formatMassDifference(overPlanKg, unit)}
             tone={isHigh ? 'caution' : 'plain'}

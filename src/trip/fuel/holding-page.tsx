@@ -84,14 +84,18 @@ export function HoldingPage(): ReactNode {
         <Button variant="outlined" label="Cancel the diversion" onPress={() => setArrival(null)} />
       )}
       {canDivert && (
-        <Button variant="text" label="Divert to another airport" onPress={() => openForm('journey')} />
+        <Button
+          variant="text"
+          label="Divert to another airport"
+          onPress={() => openForm('journey', 'arrivalIcao')}
+        />
       )}
       <SectionLabel>Fuel against plan</SectionLabel>
       <FuelPlotCard outlook={outlook} />
       {askedIcao && (
         <QuestionSheet
           title={`Divert to ${askedIcao}?`}
-          detail="It becomes the arrival airport for both pilots, and the NavLog follows the route there."
+          detail="It becomes the arrival airport for both pilots, and fuel is then checked for landing there."
           answers={[{ label: 'Divert', onPress: () => setArrival(askedIcao) }]}
           onClose={() => setAskedIcao(null)}
         />

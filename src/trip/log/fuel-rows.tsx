@@ -42,7 +42,7 @@ export function FuelRows(): ReactNode {
           title={FUEL_LABELS[field]}
           detail={detail}
           trailing={<AppText variant="figure">{formatLoggedMass(kg, unit)}</AppText>}
-          onPress={isReadOnly ? undefined : () => openForm('fuel')}
+          onPress={isReadOnly ? undefined : () => openForm('fuel', field)}
         >
           {field === 'upliftKg' && upliftGap(log) !== null && (
             <Pill tone="caution" icon="alert-triangle" label="Does not add up" />

@@ -8,17 +8,17 @@ import { BLANK } from '@/core/aviation/figures';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { standingEntries } from '@/core/records/entries/merge';
 import { JOURNEY_LABELS } from '@/core/records/entries/trip-bodies';
+import type { FlightReport } from '@/core/records/report/report-types';
 import { describeCrew, journeyTexts } from '@/core/records/report/trip-wording';
 import { JOURNEY_FIELDS } from '@/core/records/trip/trip-log';
-import { useFlightReport } from '@/store/hooks/use-flight-report';
 import { RecordedBy } from '@/trip/recorded-by';
 import { useOpenTrip } from '@/trip/use-open-trip';
 import { useTripRoutes } from '@/trip/use-trip-routes';
 
-export function JourneyRows(): ReactNode {
+export function JourneyRows({ report }: { report: FlightReport }): ReactNode {
   const { log, entries, isReadOnly } = useOpenTrip();
   const { openForm } = useTripRoutes();
-  const report = useFlightReport();
+
   const texts = journeyTexts(report);
   const standing = new Map<string, Entry>([
     ...standingEntries(entries, 'remark'),
@@ -42,7 +42,7 @@ export function JourneyRows(): ReactNode {
             title={JOURNEY_LABELS[field]}
             detail={shown[field] ?? undefined}
             trailing={!shown[field] && <AppText variant="figure">{BLANK}</AppText>}
-            onPress={isReadOnly ? undefined : () => openForm('journey')}
+            onPress={isReadOnly ? undefined : () => openForm('journey', field)}
           >
             {log[field] !== null && <RecordedBy entry={standing.get(field)} />}
           </ListRow>

@@ -5,10 +5,12 @@ import { Button } from '@/components/button';
 import { FootBar } from '@/components/foot-bar';
 import { useListPadding } from '@/components/scroll-body';
 import { SectionLabel } from '@/components/section-label';
+import type { ReportFlag } from '@/core/records/report/report-types';
 import { checkFuelAt, fuelTargets } from '@/core/records/trip/fuel-checks';
 import { isAirborne, isArrival, isLogPoint, tripPoints } from '@/core/records/trip/trip-points';
+import { useFlightReport } from '@/store/hooks/use-flight-report';
 import { DifferenceCards } from '@/trip/difference-cards';
-import { BannersOf, CONTRADICTIONS, FUELLING } from '@/trip/flag-banners';
+import { CONTRADICTIONS, FlagBanners } from '@/trip/flag-banners';
 import { FuelCheckCard } from '@/trip/fuel/fuel-check-card';
 import { FuelRows } from '@/trip/log/fuel-rows';
 import { JourneyRows } from '@/trip/log/journey-rows';
@@ -21,7 +23,10 @@ import { useTripRoutes } from '@/trip/use-trip-routes';
 // Enough of the card above stays in view to show that the page scrolls.
 const ROOM_ABOVE_DUE_CARD = 40;
 
+const FUELLING: ReportFlag['kind'][] = ['oldFuelOrder', 'belowOrder', 'upliftGap'];
+
 export function LogPage(): ReactNode {
+  const report = useFlightReport();
   const { offBlockPlan, revision, entries, log, isReadOnly } = useOpenTrip();
   const { openForm } = useTripRoutes();
   const padding = useListPadding();
@@ -49,7 +54,7 @@ export function LogPage(): ReactNode {
       <ScrollView ref={scroller} className="flex-1" contentContainerStyle={{ ...padding, gap: 12 }}>
         {points.map((point, index) => (
           <View key={point.key} className="gap-3" onLayout={(event) => showIfDue(index, event)}>
-            {point.id === 'takeoffUtc' && <BannersOf kinds={FUELLING} />}
+            {point.id === 'takeoffUtc' && <FlagBanners flags={report.flags} kinds={FUELLING} />}
             {isEnRoute && point.id === 'landingUtc' && <FuelCheckCard />}
             <TimeCard
               point={point}
@@ -60,12 +65,12 @@ export function LogPage(): ReactNode {
           </View>
         ))}
         <LogTotals log={log} />
-        <BannersOf kinds={CONTRADICTIONS} />
+        <FlagBanners flags={report.flags} kinds={CONTRADICTIONS} />
         <DifferenceCards kinds={['time', 'fuel', 'recalc', 'event', 'arrival', 'persons', 'remark']} />
         <RecordRows />
         <SectionLabel>Fuel</SectionLabel>
         <FuelRows />
-        <JourneyRows />
+        <JourneyRows report={report} />
       </ScrollView>
       {!isReadOnly && (
         <FootBar>

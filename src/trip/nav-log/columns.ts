@@ -1,4 +1,4 @@
-import { ifGiven, orBlank } from '@/core/aviation/figures';
+import { BLANK, ifGiven, orBlank } from '@/core/aviation/figures';
 import { formatBareMass, formatBareMassDifference, type MassUnit } from '@/core/aviation/mass';
 import type { RoutePoint } from '@/core/aviation/plan/detail-schemas';
 import { threeDigits } from '@/core/aviation/plan/leg-wording';
@@ -22,8 +22,15 @@ export type Cell = {
 // Its cells are stacked on a phone, and side by side where there is room.
 export type CellGroup = { titles: string[]; width: number; cells: Cell[] };
 
+// The planned leg's figures are not those of a direct.
 function legCell(title: string, name: string, { textOf }: LogColumn<RoutePoint>): Cell {
-  return { title, name, textOf: ({ waypoint }) => waypoint && textOf(waypoint), variant: 'mono', width: 36 };
+  return {
+    title,
+    name,
+    textOf: ({ waypoint, directFrom }) => (directFrom ? BLANK : waypoint && textOf(waypoint)),
+    variant: 'mono',
+    width: 36,
+  };
 }
 
 function legGroup(...cells: Cell[]): CellGroup {
@@ -51,7 +58,7 @@ const TIMES: CellGroup = {
       name: 'Difference',
       textOf: ({ differenceMinutes }) => ifGiven(differenceMinutes, formatLateness),
       variant: 'caption',
-      width: 62,
+      width: 76,
     },
     {
       title: 'Plan',

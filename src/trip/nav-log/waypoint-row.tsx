@@ -110,7 +110,7 @@ function Figure({ cell, row, isWide }: { cell: Cell; row: NavLogRow; isWide: boo
       aria-label={`${typeof name === 'string' ? name : name(row)} ${text}`}
       variant={variant}
       tone={variant === 'caption' || row.status === 'skipped' ? 'quiet' : 'plain'}
-      className={`text-right ${variant === 'mono' ? 'pt-0.5' : ''}`}
+      className={`text-right ${variant === 'mono' && !isWide ? 'relative top-0.5' : ''}`}
       style={isWide && { width }}
     >
       {prefix && !isWide ? `${prefix} ${text}` : text}

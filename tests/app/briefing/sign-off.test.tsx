@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { planXml } from '../../../dev/demo/plan-xml';
 import { press, see, type, updateData } from '../../support/app';
 import { openBriefing, openUpdatedBriefing, publishFineDay, signOff } from '../../support/briefed-flight';
-import { at } from '../../support/trip-entries';
 import { damageWeather, publishOpsNotice, publishPlan, storedDocuments } from '../../support/ground';
 import { CAPTAIN, FIRST_OFFICER } from '../../support/people';
+import { BRAKE_DEFECT, planWith } from '../../support/plan-details';
+import { at } from '../../support/trip-entries';
 
 const DE_ICING = { id: 'de-icing', title: 'De-icing', body: 'Use pad 2.' };
 const SIGNED = 'Signed 08:00Z as captain';
@@ -141,4 +142,15 @@ describe('once signed', () => {
 
     await see('Not signed by you · captain signed 08:00Z');
   });
+});
+
+test('the plan’s MEL items are among what is signed', async () => {
+  await publishPlan(
+    planWith({ '<FlightPlanHeader>': BRAKE_DEFECT }, { ofpNumber: '2', computedUtc: at('07:30') }),
+  );
+  await openBriefing(flightId);
+
+  await press('Sign off');
+
+  await see('MEL 32-42-1');
 });

@@ -34,7 +34,7 @@ test('an alternate shows its forecast and closures for when the flight would get
 
   await press(/^Expected at LPFR/);
 
-  await see(/^Red/);
+  await see(/^TAF 13:40Z.*Red$/);
   await see(/^LEZL runway 10\/28 closed/);
 });
 

@@ -142,3 +142,9 @@ describe('after a diversion', () => {
     });
   });
 });
+
+test('an alternate that is too far from the destination is not estimated by way of it', () => {
+  const distant = ofp(1, { alternates: ['LEZL', { icao: 'EGPF', kg: 7900 }] });
+
+  expect(fuelOutlook(distant, recorded({ kind: 'arrival', value: 'EGPF' })).landingKg).toBeNull();
+});

@@ -1,6 +1,8 @@
+import { readPlan } from '@/core/readers/plan/read-plan';
 import { flightReport } from '@/core/records/report/flight-report';
 import { describeFlag } from '@/core/records/report/report-wording';
 
+import { AT_END, criticalPosition, etopsSummary, planWith } from '../../support/plan-details';
 import {
   at,
   delay,
@@ -73,4 +75,26 @@ test('flags delays that add up to more than the lateness', () => {
 test('a cleared off-block takes the flight back to where it was', () => {
   const entries = recorded(time('offBlockUtc', at('10:00')), time('offBlockUtc', null));
   expect(flightReport({ ...published, entries }).state).toBe('assigned');
+});
+
+test('flags fuel below what an ETOPS position needs, once for takeoff and its row', () => {
+  const etops = {
+    ...ofp(1),
+    ...readPlan(planWith({ [AT_END]: etopsSummary(criticalPosition(7800, { LEST: 7100 })) })),
+  };
+
+  const { flags } = flightReport({
+    ...flightWith({ revision: etops }),
+    entries: recorded(fuel('fobTakeoffKg', 11_000)),
+  });
+
+  expect(flags.map((flag) => describeFlag(flag, 'kg'))).toEqual([
+    'Fuel check at takeoff: Below the fuel needed for ETP1 (11,100 kg)',
+  ]);
+});
+
+test('flags a burn that is well above plan', () => {
+  expect(flagsOfKind('highBurn', fuel('fobTakeoffKg', 12_400), fuelOver('ALDER', 9893))).toEqual([
+    'Fuel check at ALDER: Overburn +507 kg since takeoff',
+  ]);
 });

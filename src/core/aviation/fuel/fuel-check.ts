@@ -51,7 +51,7 @@ type FuelReading = { plannedKg: number | null; minimumKg: number | null; actualK
 
 function requirementLimit(requirement: FuelRequirement, plannedKg: number): FuelLimit {
   const { kg } = requirement;
-  if (requirement.kind === 'minimum') return { level: 'caution', name: 'the minimum fuel here', kg };
+  if (requirement.kind === 'minimum') return { level: 'caution', name: 'the waypoint’s minimum', kg };
   const { position } = requirement;
   const need = position.plannedFobKg === plannedKg ? 'the critical fuel at' : 'the fuel needed for';
   return { level: 'caution', name: `${need} ${positionName(position)}`, kg };

@@ -17,6 +17,7 @@ const ACTUALS: Column[] = [
   { title: 'Actual fuel', kind: 'blank' },
 ];
 const DELAY_ROWS = 3;
+const RECORD_ROWS = 4;
 
 // Each pair shares a cell, one above the other.
 const PAIRS: [LogColumn<Waypoint>, LogColumn<Waypoint>][] = [
@@ -116,6 +117,8 @@ function paperJourneyLog(document: PlanDocument): Markup {
     table([...figureColumns('', 'Planned time', 'Planned fuel'), ...ACTUALS], points),
     blanks(1, 'Uplift', 'Fuel used', 'Reason for extra fuel', 'Landed at'),
     blanks(DELAY_ROWS, 'Delay code', 'Minutes', 'Cause'),
+    blanks(1, 'Fuel before refuelling', 'Takeoff flown by', 'Landing flown by', 'Persons on board'),
+    blanks(RECORD_ROWS, 'Time', 'ATIS, clearance, check or event'),
     blanks(1, 'Remarks', 'Name and signature'),
   ]}</div>`;
 }

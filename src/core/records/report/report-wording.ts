@@ -69,7 +69,7 @@ export function describeFlag(flag: ReportFlag, unit: MassUnit): string {
     case 'upliftGap':
       return describeUpliftGap(flag.gapKg, unit);
     case 'highBurn':
-      return `Fuel check at ${flag.ident}: Burn against plan is ${describeBurn(flag.burn, unit)}`;
+      return `Fuel check at ${flag.ident}: Overburn ${describeBurn(flag.burn, unit)}`;
     case 'event':
       return describeEvent(flag.event);
     case 'diverted':

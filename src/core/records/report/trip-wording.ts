@@ -4,7 +4,7 @@ import { formatFigure, ifGiven } from '@/core/aviation/figures';
 import { formatMass, formatMassDifference, type MassUnit } from '@/core/aviation/mass';
 import { formatLevel } from '@/core/aviation/plan/leg-wording';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
-import type { ExtraReason } from '@/core/records/entries/briefing-bodies';
+import type { BodyOf } from '@/core/records/entries/entry-schema';
 import { EVENT_LABELS } from '@/core/records/entries/entry-wording';
 import type { CrewMember, LogSignature } from '@/core/records/flight/crew';
 import type { FuelOrder } from '@/core/records/flight/recalculations';
@@ -15,21 +15,21 @@ import type { FlightEvent } from '@/core/records/trip/events';
 import { JOURNEY_FIELDS, type JourneyNotes } from '@/core/records/trip/trip-log';
 import { densityUnit, VOLUME_UNITS } from '@/core/records/trip/uplift';
 
-// "+600 kg on the plan (weather)". Nothing for the plan's own block fuel.
+// "+600 kg on the plan (weather)". Null for the plan's own block fuel.
 export function describeExtra(
-  extraKg: number | null = null,
-  extraReason: ExtraReason | null = null,
+  { kg, reason }: NonNullable<BodyOf<'recalc'>['extra']>,
   unit: MassUnit,
-): string | undefined {
-  if (!extraKg) return undefined;
-  return `${formatMassDifference(extraKg, unit)} on the plan${extraReason ? ` (${extraReason.toLowerCase()})` : ''}`;
+): string | null {
+  return kg
+    ? `${formatMassDifference(kg, unit)} on the plan${reason ? ` (${reason.toLowerCase()})` : ''}`
+    : null;
 }
 
 // "8,200 kg, +600 kg on the plan (weather), by Ana Ruiz at 09:12Z"
 export function describeFuelOrder(order: FuelOrder, unit: MassUnit): string {
   return compact([
     formatMass(order.blockFuelKg, unit),
-    describeExtra(order.extraKg, order.extraReason, unit),
+    describeExtra({ kg: order.extraKg, reason: order.extraReason }, unit),
     `by ${order.pilotName} at ${formatTime(order.orderedUtc)}`,
   ]).join(', ');
 }

@@ -44,10 +44,13 @@ export function diversionOf(document: PlanDocument, entries: readonly Entry[]): 
   const icao = standingEntries(entries, 'arrival').get('arrivalIcao')?.value;
   if (!icao || icao === document.header.destIcao) return null;
 
-  const alternate = document.airfields.find(
-    (airfield) => airfield.icao === icao && isDestinationAlternate(airfield),
-  );
   const { landingUtc, fobLandingKg } = plannedLog(document);
+  // A crew that diverts to one too far from the destination is not going by way of it.
+  const alternate = document.airfields
+    .filter(isDestinationAlternate)
+    .find(
+      (airfield) => airfield.icao === icao && (airfield.diversionFuelKg ?? 0) <= (fobLandingKg ?? Infinity),
+    );
   return {
     icao,
     landingUtc: timeAfter(landingUtc, alternate?.diversionMinutes ?? null),

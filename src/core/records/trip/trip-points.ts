@@ -135,7 +135,9 @@ export function tripPoints(document: PlanDocument, entries: readonly Entry[]): T
     landing && diversion
       ? { ...landing, plannedUtc: diversion.landingUtc, plannedKg: diversion.landingKg }
       : landing;
-  return compact([offBlock, ...taxiOut, takeoff, ...airborne, ...onward, arrival, ...taxiIn, onBlock]);
+  // A plan has no time for the stand at an alternate.
+  const stand = onBlock && diversion ? { ...onBlock, plannedUtc: null } : onBlock;
+  return compact([offBlock, ...taxiOut, takeoff, ...airborne, ...onward, arrival, ...taxiIn, stand]);
 }
 
 // Waypoints with an actual that the plan no longer has, in the order that they were recorded

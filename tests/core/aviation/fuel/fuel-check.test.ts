@@ -123,7 +123,7 @@ describe('the plan’s own figures', () => {
 
   test('caution below the waypoint’s minimum', () => {
     expect(shortfalls(withMinimum, fuelOver('ALDER', 8499))).toEqual([
-      'Below the minimum fuel here (8,500 kg)',
+      'Below the waypoint’s minimum (8,500 kg)',
     ]);
   });
 
