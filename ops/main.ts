@@ -2,12 +2,15 @@ import { program } from 'commander';
 
 import { Refusal } from '@/core/aviation/refusal';
 
+import { addArchiveCommand } from './commands/archive';
 import { refuseEmptyValues } from './commands/arguments';
+import { addBoardCommand } from './commands/board';
 import { addChartCommands } from './commands/chart';
 import { addCheckCommand } from './commands/check';
 import { addFlightCommands } from './commands/flights';
 import { addMinimaCommands } from './commands/minima';
 import { addNoticeCommands } from './commands/notice';
+import { addPlaceCommand } from './commands/place';
 import { addPublishCommand } from './commands/publish';
 import { addReportCommand } from './commands/report';
 import { addRosterCommand } from './commands/roster';
@@ -31,8 +34,11 @@ program
 
 addPublishCommand(program);
 addCheckCommand(program);
+addBoardCommand(program);
 addStatusCommand(program);
+addPlaceCommand(program);
 addReportCommand(program);
+addArchiveCommand(program);
 addRosterCommand(program);
 addFlightCommands(program);
 addChartCommands(program);

@@ -11,6 +11,7 @@ import type { EmulatorAddresses } from '../emulators/addresses';
 import { startEmulators } from '../emulators/start';
 import { startMetro, type Metro } from '../metro';
 import { runScript } from '../run-script';
+import { tourBoard } from './board';
 import { tourBriefing, tourMinima } from './briefing';
 import { tourChartsAndPdf } from './charts-and-pdf';
 import { tourAfterFlight, tourBeforeFlight, tourImportAndSignOut } from './flights';
@@ -29,6 +30,7 @@ const STEPS: ((tour: Tour, emulators: EmulatorAddresses) => Promise<void>)[] = [
   tourAfterFlight,
   tourMinima,
   tourImportAndSignOut,
+  tourBoard,
 ];
 
 async function flyTour(address: string, emulators: EmulatorAddresses, screen: ViewportSize): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
-import { omit } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 
 import { planAsJson } from '@/core/api/json';
+import { titleSchema } from '@/core/api/ops-feed-calls';
 import type { FeedMessage } from '@/core/api/ops-messages';
 import { formatCount } from '@/core/aviation/figures';
 import { formatMass } from '@/core/aviation/mass';
@@ -22,7 +23,8 @@ import type { FileContent } from '@/core/readers/folder/file-content';
 import type { InputContent } from '../downloads/read-download';
 import { contentOf, inputFilesAt } from '../input-files';
 import { labelled, lines, printJson, printText } from '../output/terminal';
-import { describeMessage, feedMessagesOf } from '../publish/publish-feed';
+import { describeMessage, feedMessagesOf, refusalOf } from '../publish/publish-feed';
+import { NAMES_NO_FLIGHT } from '../publish/publish-flight';
 import { parseTime } from './arguments';
 import { examples, wantsJson } from './run';
 
@@ -91,6 +93,17 @@ function describeContent(file: string, content: InputContent, now: Instant): str
   return `${file}\n${(found || 'Nothing to publish').replace(/^/gm, '  ')}`;
 }
 
+// Adds what reads well and would still not be published, so that what passes here goes in there.
+function withRefusals(content: InputContent, now: Instant): InputContent {
+  const { charts, flightKey } = content;
+  const refusals = [
+    ...feedMessagesOf(content).map((message) => refusalOf(message, now)),
+    ...charts.map(({ title }) => title && titleSchema.safeParse(title).error?.issues[0]?.message),
+    charts.length > 0 && !flightKey && NAMES_NO_FLIGHT,
+  ];
+  return { ...content, problems: [...content.problems, ...compact(refusals)] };
+}
+
 export function addCheckCommand(program: Command): void {
   program
     .command('check')
@@ -100,7 +113,7 @@ export function addCheckCommand(program: Command): void {
     .addHelpText('after', examples('check plan.xml', 'check --json --now 2027-01-15T12:00Z feeds/'))
     .action(async (paths: string[], { now = new Date().toISOString() }: { now?: Instant }) => {
       for (const input of await inputFilesAt(paths)) {
-        const content = await contentOf(input, now);
+        const content = withRefusals(await contentOf(input, now), now);
         if (wantsJson(program)) printJson(contentAsJson(input.name, content));
         else printText(describeContent(input.name, content, now));
         if (content.problems.length > 0) process.exitCode = 1;

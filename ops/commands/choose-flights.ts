@@ -60,11 +60,12 @@ export async function readChosen<Row extends object>(
   ops: OpsSession,
   choice: FlightChoice,
   read: (flightIds: string[]) => Promise<Row[]>,
+  flightsPerCall: number = MAX_REPORTS_PER_CALL,
 ): Promise<Exclude<Row, UnreadableFlight>[]> {
   const onProgress = progressPrinter();
   const ids = await chosenIds(ops, choice);
   const rows: Row[] = [];
-  for (const flightIds of chunk(ids, MAX_REPORTS_PER_CALL)) {
+  for (const flightIds of chunk(ids, flightsPerCall)) {
     if (rows.length > 0) onProgress('Reading flights', rows.length, ids.length);
     rows.push(...(await read(flightIds)));
   }

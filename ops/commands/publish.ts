@@ -2,17 +2,20 @@ import { existsSync } from 'node:fs';
 
 import type { Command } from 'commander';
 
+import type { FlightHit } from '@/core/api/ops-day-calls';
 import { placeSchema } from '@/core/api/ops-messages';
 import { feedKindSchema, type FeedKind } from '@/core/aviation/briefing/briefing-schema';
 import { icaoSchema } from '@/core/aviation/codes';
 import { Refusal } from '@/core/aviation/refusal';
 
+import { describeHits } from '../day/day-wording';
 import { inputFilesAt, pathAsTyped } from '../input-files';
 import { progressPrinter } from '../output/progress';
 import { labelled, lines, printFailure, table } from '../output/terminal';
-import type { PublishOutcome } from '../publish/outcome';
+import { noteFailure, type PublishOutcome } from '../publish/outcome';
 import type { CompleteSet } from '../publish/publish-feed';
 import { publishFiles } from '../publish/publish-files';
+import type { OpsSession } from '../session';
 import { checkedBy, inCapitals, listOf } from './arguments';
 import { describeReceipt } from './flights';
 import { examples, runSignedIn } from './run';
@@ -38,6 +41,7 @@ function completeSetOf(
   { complete: kinds, for: places, confirmWithdrawals }: Options,
 ): CompleteSet | undefined {
   if (!kinds && !places) {
+    if (confirmWithdrawals) throw new Refusal('--confirm-withdrawals goes with --complete.');
     if (paths.length === 0) throw new Refusal('Name the files or folders to publish, before any option.');
     return undefined;
   }
@@ -59,7 +63,20 @@ async function refuseEmptyFolders(paths: string[]): Promise<void> {
   }
 }
 
-function describeOutcome({ plans, tallies, completed, warnings, skipped }: PublishOutcome): string {
+type Published = Omit<PublishOutcome, 'warningIds'> & { hits: FlightHit[] };
+
+async function withHits(
+  ops: OpsSession,
+  { warningIds: messageIds, ...outcome }: PublishOutcome,
+): Promise<Published> {
+  let hits: FlightHit[] = [];
+  await noteFailure(outcome, 'Published, but the flights that it hits are not known', async () => {
+    if (messageIds.length > 0) hits = await ops.call('findFlightsHit', { messageIds });
+  });
+  return { ...outcome, hits };
+}
+
+function describeOutcome({ plans, tallies, completed, warnings, skipped, hits }: Published): string {
   const rows = Object.entries(tallies).map(([kind, counts]) => [
     kind,
     counts.published,
@@ -71,7 +88,11 @@ function describeOutcome({ plans, tallies, completed, warnings, skipped }: Publi
     table(['Kind', 'Published', 'Unchanged', 'Withdrawn'], rows),
     labelled('Complete', completed),
   );
-  return lines(labelled('Skipped', skipped), labelled('Warning', warnings), done || 'Nothing was published.');
+  return lines(
+    labelled('Skipped', skipped),
+    labelled('Warning', [...warnings, ...describeHits(hits)]),
+    done || 'Nothing was published.',
+  );
 }
 
 export function addPublishCommand(program: Command): void {
@@ -105,7 +126,11 @@ export function addPublishCommand(program: Command): void {
       const now = new Date().toISOString();
       const { failures } = await runSignedIn(
         program,
-        (ops) => publishFiles(ops, inputs, { crew, firs, complete, now, onProgress: progressPrinter() }),
+        async (ops) =>
+          withHits(
+            ops,
+            await publishFiles(ops, inputs, { crew, firs, complete, now, onProgress: progressPrinter() }),
+          ),
         describeOutcome,
       );
       if (failures.length > 0) printFailure(labelled('Failed', failures));

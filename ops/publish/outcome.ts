@@ -9,13 +9,15 @@ export type PublishOutcome = {
   tallies: Record<string, Tally>;
   // "NOTAM for EGPH, LPFR"
   completed: string[];
+  // The new messages that could give a flight a warning
+  warningIds: string[];
   warnings: string[];
   skipped: string[];
   failures: string[];
 };
 
 export function emptyOutcome(): PublishOutcome {
-  return { plans: [], tallies: {}, completed: [], warnings: [], skipped: [], failures: [] };
+  return { plans: [], tallies: {}, completed: [], warningIds: [], warnings: [], skipped: [], failures: [] };
 }
 
 export function tally(outcome: PublishOutcome, kind: string, column: keyof Tally, count: number = 1): void {

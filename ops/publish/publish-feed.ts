@@ -1,10 +1,19 @@
 import { chunk, sortBy, zip } from 'es-toolkit';
 
 import { MAX_MESSAGES_PER_CALL, type MessageOutcome } from '@/core/api/ops-feed-calls';
-import { feedMessageSchema, filedKindOf, filingOf, type FeedMessage } from '@/core/api/ops-messages';
+import {
+  feedMessageSchema,
+  filedKindOf,
+  filingOf,
+  isPostdated,
+  type FeedMessage,
+} from '@/core/api/ops-messages';
 import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
+import { classifyNotice } from '@/core/aviation/notices/classify-notice';
+import type { Instant } from '@/core/aviation/time';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { FileContent } from '@/core/readers/folder/file-content';
+import { alertOfNotice } from '@/core/review/levels';
 
 import type { OnProgress } from '../output/progress';
 import type { OpsSession } from '../session';
@@ -42,21 +51,38 @@ export function describeMessage({ kind, item }: FeedMessage): string {
   }
 }
 
+const POSTDATED = 'its time is in the future';
+
+function mayWarn({ kind, item }: FeedMessage): boolean {
+  return kind === 'notice' ? alertOfNotice(classifyNotice(item)) !== null : kind !== 'withdrawal';
+}
+
 function note(outcome: PublishOutcome, { file, message }: FileMessage, result: MessageOutcome): void {
+  if (result === 'published' && mayWarn(message)) outcome.warningIds.push(filingOf(message).id);
   if (result === 'published' || result === 'unchanged') {
     tally(outcome, message.kind === 'withdrawal' ? 'Cancellation' : filingOf(message).filedKind, result);
   } else if (result === 'postdated') {
-    outcome.failures.push(`${file}: ${describeMessage(message)}: its time is in the future`);
+    outcome.failures.push(`${file}: ${describeMessage(message)}: ${POSTDATED}`);
   } else {
     outcome.skipped.push(`${file}: ${describeMessage(message)}: ${SKIP_REASONS[result]}`);
   }
 }
 
+function shapeError(message: FeedMessage): string | undefined {
+  return feedMessageSchema.safeParse(message).error?.issues[0]?.message;
+}
+
+// Why the ground would turn this message down, or null when it would take it
+export function refusalOf(message: FeedMessage, now: Instant): string | null {
+  const cause = shapeError(message) ?? (isPostdated(message, now) && POSTDATED);
+  return cause ? `${describeMessage(message)}: ${cause}` : null;
+}
+
 // Checked here, because the server would refuse a whole call for one message.
 function sendable(found: FileMessage[], outcome: PublishOutcome): FileMessage[] {
   return found.filter(({ file, message }) => {
-    const [error] = feedMessageSchema.safeParse(message).error?.issues ?? [];
-    if (error) outcome.failures.push(`${file}: ${describeMessage(message)}: ${error.message}`);
+    const error = shapeError(message);
+    if (error) outcome.failures.push(`${file}: ${describeMessage(message)}: ${error}`);
     return !error;
   });
 }

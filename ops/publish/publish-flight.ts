@@ -4,9 +4,12 @@ import type { FileContent } from '@/core/readers/folder/file-content';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
 import { opsFlightId } from '@/core/records/flight/flight-record';
 
+import { oneLine } from '../output/terminal';
 import type { OpsSession } from '../session';
 import type { PublishOutcome } from './outcome';
 import { publishFolderCharts, replaceFolderCharts } from './publish-chart';
+
+export const NAMES_NO_FLIGHT = 'It names no flight. Add charts and documents with `chart add`.';
 
 // What one file holds for a flight, besides its plan
 export type FlightDocuments = Pick<FileContent, 'flightKey' | 'airfields' | 'firs' | 'charts'> & {
@@ -32,6 +35,11 @@ export async function publishPlanFile(
       `${file}: ${flightId} differs from a live flight only in its destination, so crews have both. If it replaces that one: cancel ${otherId}`,
     );
   }
+  if (receipt.signedEarlier.length > 0) {
+    outcome.warnings.push(
+      `${file}: ${oneLine(receipt.signedEarlier.join(' and '))} had already signed the last plan of ${flightId}.`,
+    );
+  }
   for (const email of receipt.leftOff) {
     outcome.warnings.push(
       `${file}: ${email} was taken off this flight, and stays off. To put them back: assign ${flightId} ${email}`,
@@ -54,8 +62,7 @@ export async function publishLooseDocuments(
 ): Promise<void> {
   const { file, flightKey, airfields, firs, charts } = documents;
   if (!flightKey) {
-    if (charts.length > 0)
-      throw new Refusal('It names no flight. Add charts and documents with `chart add`.');
+    if (charts.length > 0) throw new Refusal(NAMES_NO_FLIGHT);
     return;
   }
   const flightId = opsFlightId(flightKey);

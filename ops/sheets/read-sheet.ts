@@ -20,7 +20,10 @@ export const EMAIL_HEADINGS = ['email', 'emailaddress', 'mail'];
 export const ROLE_HEADINGS = ['role', 'crewrole', 'position', 'rank'];
 
 export function withoutSigns(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
 }
 
 function linesOf(text: string, delimiter: string): Line[] {

@@ -4,6 +4,7 @@ import { MAX_LINES } from '@/core/readers/files/limits';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import { zipOf } from '../support/arinc-documents';
+import { ONE_PIXEL_PNG } from '../support/ground';
 import { opsWith, saveFile } from '../support/ground-cli';
 import { notam } from '../support/ground-trip';
 
@@ -76,4 +77,14 @@ test.each([
     saveFile('large', content()),
   );
   expect(JSON.parse(stdout).problems).not.toEqual([]);
+});
+
+test.each([
+  ['a report from the future', 'METAR EGPH 151150Z 24005KT CAVOK 05/04 Q1010', 'its time is in the future'],
+  ['a chart with no flight', ONE_PIXEL_PNG, 'It names no flight'],
+])('fails %s, as publish would', async (_, content, cause) => {
+  expect(await check(saveFile('refused', content))).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringContaining(cause),
+  });
 });

@@ -1,6 +1,6 @@
 import { planXml } from '../../dev/demo/plan-xml';
 import { publishPlan, resetGround } from '../support/ground';
-import { ops, opsJson } from '../support/ground-cli';
+import { ops, opsJson, readSaved } from '../support/ground-cli';
 import { closeAs, NOW } from '../support/ground-trip';
 import { CAPTAIN } from '../support/people';
 import { at, delay, fuel, time, timeOver } from '../support/trip-entries';
@@ -95,4 +95,31 @@ test('a date that does not exist is refused', async () => {
 
 test('a remark with a line break cannot pose as a line of the report', async () => {
   expect((await ops('report', '--flight', 'CK101')).stdout).toMatch(/Smooth.*Signed off: nobody/);
+});
+
+describe('--by', () => {
+  test('adds a table of totals for each group', async () => {
+    expect((await ops('report', '--by', 'route')).stdout).toMatch(
+      /EGPH-LPFR +│ 2 +│ 0% +│ 100% +│ 3 h 02 +│ 25 min/,
+    );
+  });
+
+  test('adds the groups to JSON', async () => {
+    expect((await opsJson('report', '--by', 'month')).groups).toMatchObject([
+      { name: '2027-01', totals: { flights: 2 } },
+    ]);
+  });
+
+  test('gives CSV a row for each group', async () => {
+    expect((await ops('report', '--by', 'registration', '--csv')).stdout).toMatch(
+      /registration,flights,closed,.*\nG-CHKA,2,1,.*,8200,7950,6300\n$/,
+    );
+  });
+});
+
+test('--html plots the delays by cause, and says which plot has nothing to show', async () => {
+  await ops('report', '--html', 'report.html');
+  expect(readSaved('report.html')).toMatch(
+    /Delay minutes by cause.*<text[^>]*>93 .*Burn against plan<\/h2><p class="quiet">Nothing is recorded/s,
+  );
 });

@@ -1,4 +1,7 @@
+import { POUND_KG } from '@/core/aviation/mass';
+import { readPlan } from '@/core/readers/plan/read-plan';
 import type { EntryBody } from '@/core/records/entries/entry-schema';
+import { recalcBody } from '@/core/records/flight/recalculations';
 
 import { planXml } from '../../dev/demo/plan-xml';
 import {
@@ -6,12 +9,13 @@ import {
   callAs,
   publishOpsNotice,
   publishPlan,
+  publishText,
   resetGround,
   setGroundTime,
   storeDocument,
 } from '../support/ground';
 import { ops } from '../support/ground-cli';
-import { closeAs, entryBy, importRequest, NOW, storedFlight, tripData } from '../support/ground-trip';
+import { closeAs, entryBy, importRequest, notam, NOW, storedFlight, tripData } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { at, fuelOver, time, timeOver } from '../support/trip-entries';
 
@@ -116,4 +120,37 @@ test('finds a flight by its id in lower case', async () => {
 test('names an imported flight, whose id says nothing', async () => {
   await callAs(CAPTAIN, 'importPlan', importRequest(CAPTAIN, 'imported', planXml({ flightNumber: 'CK555' })));
   expect((await ops('status')).stdout).toContain('CK555 EGPH-LPFR');
+});
+
+test('gives the exceptions first, and then a line for each flight by departure', async () => {
+  await publishPlan(planXml({ flightNumber: 'CK900', stdUtc: at('09:00') }), []);
+  const { stdout } = await ops('status');
+  expect(stdout).toMatch(/^Warning: No crew\n {2}CK900 09:00Z\n[^]*09:00Z.*CK900.*\n.*10:00Z.*CK101.*\n└/);
+});
+
+test('does not say "Signed off" when only one pilot has', async () => {
+  await captainSigns();
+  const { stdout } = await ops('status');
+  expect(stdout).toContain('Signed by 1 of 2');
+  expect(stdout).not.toContain('Signed off');
+});
+
+test("shows the crew's fuel order before departure, in the plan's unit", async () => {
+  const xml = planXml({ ofpNumber: '2', unit: 'lb' });
+  await publishPlan(xml);
+  const { revisionId } = (await storedFlight(flightId)).revisions[1];
+  const load = { zfwKg: 60_000, blockFuelKg: 28_000 * POUND_KG, taxiFuelKg: 200 };
+  await captainRecords(recalcBody(load, { revisionId, plan: readPlan(xml).plan }, 'Weather'));
+  expect((await ops('status')).stdout).toMatch(/Fuel order: 28,000 lb, \+1,54\d lb on the plan \(weather\)/);
+});
+
+test('says how long a briefing holds', async () => {
+  await publishText(notam().replace('2701010600', '2701151200'), {
+    kinds: ['NOTAM'],
+    places: ['EGPH', 'LPFR', 'LEZL'],
+  });
+  await publishText(
+    ['EGPH', 'LPFR', 'LEZL'].map((icao) => `TAF ${icao} 150500Z 1506/1606 24005KT CAVOK=`).join('\n'),
+  );
+  expect((await ops('status')).stdout).toContain('Off-block after 10:44Z: EGPH runway 06/24 closed');
 });

@@ -11,11 +11,15 @@ import type { Backend } from '../backend/backend';
 import { companyMinima, currentOpsNotices } from '../briefing/company-store';
 import { assign, reopen, setCancelled, unassign } from '../ops/crew';
 import { feedHandlers } from '../ops/feed-handlers';
+import { findChanges, readCompany } from '../ops/find-changes';
 import { findFlights } from '../ops/find-flights';
 import { expireFlightNotice, listFlightNotices, publishFlightNotice } from '../ops/flight-notices';
+import { findFlightsHit } from '../ops/flights-hit';
+import { listPlace, readHeldPlaces } from '../ops/held-places';
 import { setMinima } from '../ops/minima';
 import { expireOpsNotice, publishOpsNotice } from '../ops/ops-notices';
 import { addPlaces, publishPlan } from '../ops/publish-plan';
+import { readFlightRecord, readKeptChart, readKeptPlan, readSignedParts } from '../ops/read-archive';
 import { readReports } from '../ops/read-reports';
 import { readStatuses } from '../ops/read-statuses';
 import { setRoster } from '../ops/roster';
@@ -54,13 +58,22 @@ const HANDLERS: Handlers = {
   changeUser,
   listUsers,
   findFlights,
+  findChanges,
+  readCompany,
+  readHeldPlaces,
+  listPlace,
+  findFlightsHit,
+  readFlightRecord,
+  readSignedParts,
+  readKeptPlan,
+  readKeptChart,
   readStatuses,
   readReports,
 };
 
 const envelopeSchema = z.object({ action: z.object(opsRequestSchemas).keyof(), request: z.unknown() });
 
-function run<Action extends OpsAction>(
+export function runAction<Action extends OpsAction>(
   backend: Backend,
   action: Action,
   request: unknown,
@@ -90,6 +103,6 @@ export function runOpsAction(backend: Backend): Callable {
   return callableFor(backend, { roles: ['ops'], concurrency: 4, timeoutSeconds: 300 }, (data, callerId) => {
     const { action, request } = readRequest(envelopeSchema, data);
     logInfo('Ops action', { action, callerId });
-    return run(backend, action, request, callerId).catch(namePassingFailure);
+    return runAction(backend, action, request, callerId).catch(namePassingFailure);
   });
 }

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { MessageOutcome } from '@/core/api/ops-feed-calls';
-import { filingOf, type FeedMessage } from '@/core/api/ops-messages';
+import { filingOf, isPostdated, type FeedMessage } from '@/core/api/ops-messages';
 import { quotedIdOf } from '@/core/aviation/notices/ids';
 import { noticeSchema } from '@/core/aviation/notices/notice-schema';
 import { firmEndOf } from '@/core/aviation/notices/validity';
@@ -11,9 +11,6 @@ import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
 import { startsOnReceipt } from '@/core/readers/messages/notam-period';
 
 import { NEVER, type StoredMessage } from '../briefing/message-store';
-
-// A report from the future would beat every true one until its time came.
-const MAX_MINUTES_AHEAD = 60;
 
 // Less than the year after which the FAA uses a notice's number again.
 const KEPT_MINUTES = 180 * 24 * 60;
@@ -60,7 +57,7 @@ export function decideMessage(
   if (hasEnded) return { outcome: 'ended', replacement: existing && replacement };
 
   if (message.kind === 'weather') {
-    if (message.item.obsTimeUtc > minutesAfter(now, MAX_MINUTES_AHEAD)) return { outcome: 'postdated' };
+    if (isPostdated(message, now)) return { outcome: 'postdated' };
     const existingReport = weatherReportSchema.safeParse(existing?.item).data;
     if (existingReport && !supersedesWeather(message.item, existingReport)) return { outcome: 'superseded' };
   }

@@ -1,4 +1,4 @@
-import { difference, isEqual, zip } from 'es-toolkit';
+import { difference, isEqual, uniq, zip } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -8,8 +8,10 @@ import type { Airfield } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import { readPlan } from '@/core/readers/plan/read-plan';
 import type { PlanFile } from '@/core/readers/plan/read-plan-file';
+import { readableEntries } from '@/core/records/entries/entry-schema';
+import { countEntries } from '@/core/records/flight/counting';
 import { withCrew } from '@/core/records/flight/flight-changes';
-import { newFlight, opsFlightId, type Flight } from '@/core/records/flight/flight-record';
+import { flightIdsOf, newFlight, opsFlightId, type Flight } from '@/core/records/flight/flight-record';
 import {
   currentRevision,
   factsOf,
@@ -17,9 +19,12 @@ import {
   revisionsFor,
   withRevision,
 } from '@/core/records/flight/revisions';
+import { crewSignOffs } from '@/core/records/flight/sign-off';
 
 import type { Backend } from '../backend/backend';
+import { dataOf, whereIn } from '../backend/queries';
 import { faaCodeOf, placeReference } from '../briefing/place-store';
+import { uploadsIn } from '../entries/entry-store';
 import { flightsIn, readFlight, refuseIfClosed, requireFlight } from '../flights/flight-store';
 import { importsAmong, namesakesOf } from '../flights/join-imports';
 import {
@@ -86,6 +91,19 @@ async function applyPlan(
   return { flight: { ...existing, revisions }, revision, outcome, addedPlaces };
 }
 
+async function signersOfLastPlan(db: Firestore, flight: Flight): Promise<string[]> {
+  const uploads = await whereIn(
+    uploadsIn(db).where('kind', '==', 'signOff'),
+    'flightId',
+    flightIdsOf(flight),
+  );
+  const { counted } = countEntries(flight, readableEntries(dataOf(uploads)));
+  const signOffs = crewSignOffs(counted, revisionsFor(flight, null).at(-2)?.revisionId ?? '');
+  return uniq(
+    signOffs.filter(({ ownerId }) => flight.crewIds.includes(ownerId)).map(({ ownerName }) => ownerName),
+  );
+}
+
 export async function publishPlan(
   backend: Backend,
   { xml, crew, ...named }: OpsRequest<'publishPlan'>,
@@ -122,6 +140,7 @@ export async function publishPlan(
     addedPlaces,
     revisionId: currentRevision(flight, null).revisionId,
     importedCopies: await Promise.all(copies.map((copy) => receiptFor(auth, copy))),
+    signedEarlier: outcome === 'revised' ? await signersOfLastPlan(db, flight) : [],
     leftOff: zip(crew, pilotIds).flatMap(([email, id]) => (flight.crewIds.includes(id) ? [] : email)),
     otherDestinations: flight.isCancelled ? [] : elsewhere.map(({ id }) => id),
   };

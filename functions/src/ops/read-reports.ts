@@ -4,6 +4,7 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { isReadable, type OpsAnswers, type UnreadableFlight } from '@/core/api/ops-answers';
 import type { OpsRequest } from '@/core/api/ops-requests';
+import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { Refusal } from '@/core/aviation/refusal';
 import { readableEntries } from '@/core/records/entries/entry-schema';
 import { flightIdsOf, type Flight } from '@/core/records/flight/flight-record';
@@ -19,9 +20,17 @@ import { uploadsIn, withoutSignedItems } from '../entries/entry-store';
 import { flightsIn, requireFlight } from '../flights/flight-store';
 import { readRevisions, revisionKeysOf } from '../flights/plan-store';
 
-export type ReportedFlight = { flight: Flight; packages: PackageRecord[]; report: FlightReport };
+export type ReportedFlight = {
+  flight: Flight;
+  revisions: PlanRevision[];
+  uploads: DocumentData[];
+  packages: PackageRecord[];
+  report: FlightReport;
+};
 
-function byFlight<Data extends { flightId?: unknown }>(documents: Data[]): (flightId: string) => Data[] {
+export function byFlight<Data extends { flightId?: unknown }>(
+  documents: Data[],
+): (flightId: string) => Data[] {
   // Prefixed, because a pilot chooses an imported flight's id and could choose "constructor".
   const groups = groupBy(documents, ({ flightId }) => `:${flightId}`);
   return (flightId) => groups[`:${flightId}`] ?? [];
@@ -31,21 +40,25 @@ export function isForCurrentPlan(flight: Flight, { pilotId, revisionId }: Packag
   return currentRevision(flight, pilotId).revisionId === revisionId;
 }
 
+export function unreadable(flightId: string, error: unknown): UnreadableFlight {
+  logError(error);
+  return {
+    flightId,
+    failure: error instanceof Refusal ? error.message : 'Its record is damaged or past a limit.',
+  };
+}
+
 // One bad flight fails alone.
 function orUnreadable<Result>(flightId: string, read: () => Result): Result | UnreadableFlight {
   try {
     return read();
   } catch (error) {
-    logError(error);
-    return {
-      flightId,
-      failure: error instanceof Refusal ? error.message : 'Its record is damaged or past a limit.',
-    };
+    return unreadable(flightId, error);
   }
 }
 
 // All that a report needs of an upload. An invalid one is kept to be listed, without its long texts.
-function slimUpload(upload: DocumentData): DocumentData {
+export function slimUpload(upload: DocumentData): DocumentData {
   const [entry] = readableEntries([upload]);
   return entry ? withoutSignedItems(entry) : pickBy(upload, (value) => JSON.stringify(value).length < 2000);
 }
@@ -95,7 +108,7 @@ export async function readFlights(
       isBriefed,
       refusedEntries: flight.skippedAtClose,
     });
-    return { flight, packages, report };
+    return { flight, revisions: revisionsOf(flight.id), uploads: entries, packages, report };
   }
 
   return found.map((flight) =>

@@ -1,4 +1,4 @@
-import { difference, flatMapAsync, intersection, sortBy, union, unionBy, uniq } from 'es-toolkit';
+import { difference, intersection, isEqual, sortBy, union, unionBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CrewChange, RosteredPilot, RosterReceipt } from '@/core/api/ops-answers';
@@ -15,8 +15,6 @@ import { flightsIn, readableFlights } from '../flights/flight-store';
 import { updateFlight } from './crew';
 import { daysAfter } from './find-flights';
 import { matchRows, namesFlight, type Duty } from './roster-rows';
-
-const FLIGHTS_AT_ONCE = 10;
 
 type Rostered = { before: Flight; after: Flight; duties: Duty[] };
 type EmailOf = (pilotId: string) => string;
@@ -108,18 +106,21 @@ export async function setRoster(backend: Backend, request: OpsRequest<'setRoster
   }
 
   const refusedRows: BadRow[] = [];
-  async function crewFlight({ id }: Flight): Promise<Rostered[]> {
-    const duties = matched.duties.filter(({ flightId }) => flightId === id);
-    if (duties.length === 0) return [];
+  const rostered: Rostered[] = [];
+  // One at a time, since each transaction also queries the flights, and they would wait on each other's locks.
+  for (const flight of flights) {
+    const duties = matched.duties.filter(({ flightId }) => flightId === flight.id);
+    if (duties.length === 0) continue;
     try {
-      return [{ ...(await updateFlight(backend, id, (flight) => withDuties(flight, duties))), duties }];
+      const change = isEqual(withDuties(flight, duties), flight)
+        ? { before: flight, after: flight }
+        : await updateFlight(backend, flight.id, (stored) => withDuties(stored, duties));
+      rostered.push({ ...change, duties });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusedRows.push(...duties.map((duty) => ({ ...duty, cause: error.message })));
-      return [];
     }
   }
-  const rostered = await flatMapAsync(flights, crewFlight, { concurrency: FLIGHTS_AT_ONCE });
 
   const changes = rostered
     .map((flight) => crewChange(flight, emailOf))

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { FeedKind } from '@/core/aviation/briefing/briefing-schema';
 import { noticeSchema, sigmetSchema, withdrawalSchema } from '@/core/aviation/notices/notice-schema';
+import { minutesAfter, type Instant } from '@/core/aviation/time';
 import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
 
 // A full call of messages this long still fits Firestore's 10 MiB request.
@@ -46,4 +47,11 @@ export function filingOf({ kind, item }: FeedMessage): { id: string; place: stri
         filedKind: item.kind === 'sigmet' ? 'SIGMET' : 'NOTAM',
       };
   }
+}
+
+const MAX_MINUTES_AHEAD = 60;
+
+// A report from the future would beat every true one until its time came.
+export function isPostdated({ kind, item }: FeedMessage, now: Instant): boolean {
+  return kind === 'weather' && item.obsTimeUtc > minutesAfter(now, MAX_MINUTES_AHEAD);
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { archiveRequestSchemas } from '@/core/api/ops-archive-calls';
+import { dayRequestSchemas } from '@/core/api/ops-day-calls';
 import { feedRequestSchemas, titleSchema } from '@/core/api/ops-feed-calls';
 import { idSchema } from '@/core/aviation/codes';
 import { planDocumentSchema } from '@/core/aviation/plan/plan-schema';
@@ -87,6 +89,8 @@ export const opsRequestSchemas = {
     from: z.iso.date().optional(),
     to: z.iso.date().optional(),
   }),
+  ...dayRequestSchemas,
+  ...archiveRequestSchemas,
   readStatuses: flightIdsSchema,
   readReports: flightIdsSchema,
 };
