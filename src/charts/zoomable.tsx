@@ -67,7 +67,14 @@ export function Zoomable({
 
   const placement = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+    const growth = scale / drawnAt.scale;
+    return {
+      transform: [
+        { translateX: x - drawnAt.x * growth },
+        { translateY: y - drawnAt.y * growth },
+        { scale: growth },
+      ],
+    };
   });
 
   return (

@@ -7,16 +7,24 @@ import { FindingRow } from '@/briefing/finding-row';
 import { WhatIfButton } from '@/briefing/late/what-if-button';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useShownReview } from '@/briefing/use-review';
+import { AirfieldAlertLines } from '@/briefing/weather/alert-lines';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { RowsCard } from '@/components/card';
+import { Tappable } from '@/components/tappable';
 import { formatCount } from '@/core/aviation/figures';
+import { describeAlert } from '@/core/aviation/weather/weather-wording';
 import { NOTHING_FLAGGED } from '@/core/review/needs-attention';
+import type { AttentionItem, Review } from '@/core/review/review-types';
+import { keyAlertsOf, type AirfieldAlerts } from '@/core/review/weather-findings';
 
 const MOST_SHOWN = 3;
 
 export function AttentionCard(): ReactNode {
-  const items = useAttention(useShownReview());
+  const review = useShownReview();
+  const items = useAttention(review);
+  const shown = items.slice(0, MOST_SHOWN);
+  const otherWeather = weatherLeftOut(review, shown);
   const { openPage } = usePageOpener();
   const moreWarnings = items.slice(MOST_SHOWN).filter(({ level }) => level === 'warning').length;
   const seeAll = `See all ${items.length}`;
@@ -35,9 +43,17 @@ export function AttentionCard(): ReactNode {
             {NOTHING_FLAGGED}
           </AppText>
         )}
-        {items.slice(0, MOST_SHOWN).map((item) => (
+        {shown.map((item) => (
           <FindingRow key={item.key} finding={item} />
         ))}
+        {otherWeather.length > 0 && (
+          <Tappable
+            className="min-h-target justify-center gap-1 py-2 pl-1"
+            onPress={() => openPage('weather', { place: otherWeather[0]?.icao })}
+          >
+            <AirfieldAlertLines roles={otherWeather} />
+          </Tappable>
+        )}
         {items.length > MOST_SHOWN && (
           <Button
             isCompact
@@ -50,4 +66,17 @@ export function AttentionCard(): ReactNode {
       <HoldsUntilCard />
     </View>
   );
+}
+
+// So that a storm at the destination is on the first screen, however many warnings come before it
+function weatherLeftOut(review: Review, shown: AttentionItem[]): AirfieldAlerts[] {
+  return keyAlertsOf(review)
+    .map(({ icao, alerts }) => {
+      const titles = shown.filter(({ link }) => link.place === icao).map(({ title }) => title);
+      return {
+        icao,
+        alerts: alerts.filter((alert) => !titles.some((title) => title.includes(describeAlert(alert)))),
+      };
+    })
+    .filter(({ alerts }) => alerts.length > 0);
 }

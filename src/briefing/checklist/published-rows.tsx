@@ -12,6 +12,7 @@ import { WeatherChip } from '@/components/weather-chip';
 import { observedNow } from '@/core/aviation/weather/judgement';
 import { isKeyAirfield } from '@/core/review/airfield-use';
 import { countCoverage } from '@/core/review/coverage';
+import { keyAlertsOf } from '@/core/review/weather-findings';
 import { useNow } from '@/store/hooks/use-app';
 import { useBriefing } from '@/store/hooks/use-briefing';
 import { useOpsNotices } from '@/store/hooks/use-pilot';
@@ -20,7 +21,8 @@ import { keepUnitsOnLine } from '@/utils/line-breaks';
 export function WeatherRow(): ReactNode {
   const { openPage } = usePageOpener();
   const now = useNow();
-  const keyAirfields = useReview().airfields.filter(isKeyAirfield);
+  const briefing = useReview();
+  const keyAirfields = briefing.airfields.filter(isKeyAirfield);
   const chips = uniqBy(keyAirfields, ({ airfield }) => airfield.icao).map((review) => ({
     icao: review.airfield.icao,
     ...observedNow(review, now),
@@ -33,12 +35,7 @@ export function WeatherRow(): ReactNode {
           <WeatherChip key={icao} colour={colour} label={icao} />
         ))}
       </View>
-      <AirfieldAlertLines
-        roles={keyAirfields.map(({ airfield: { icao }, metarCheck, tafCheck }) => ({
-          icao,
-          alerts: [...metarCheck.alerts, ...tafCheck.alerts],
-        }))}
-      />
+      <AirfieldAlertLines roles={keyAlertsOf(briefing)} />
       <OwnMinimaNote chips={chips} />
     </PartRow>
   );

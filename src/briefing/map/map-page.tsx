@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { WhatIfBar } from '@/briefing/late/what-if-bar';
 import { MapPicture } from '@/briefing/map/map-picture';
 import { PageHead } from '@/briefing/page-head';
-import { PartBanners } from '@/briefing/parts/part-banners';
+import { usePartAges } from '@/briefing/parts/use-part-ages';
 import { usePageOpener } from '@/briefing/use-page-opener';
 import { useShownReview } from '@/briefing/use-review';
 import { Zoomable } from '@/charts/zoomable';
@@ -17,17 +17,17 @@ import { drawRouteMap, MAP_CREDIT, type MapScene } from '@/core/aviation/route/r
 import { mapSceneOf, NO_MAP } from '@/core/review/map-scene';
 import { useOpenFlight } from '@/store/hooks/use-open-flight';
 
-const PARTS = ['sigmets'] as const;
-
 export function MapPage(): ReactNode {
   const { header, revision, entries } = useOpenFlight();
   const scene = mapSceneOf(revision, useShownReview(), entries);
+  const [age] = usePartAges(['sigmets']).marks;
 
   return (
     <PageFrame isBare fillsScreen title="Route map" subtitle="Tap an airfield or a SIGMET">
       <PageHead>
         <WhatIfBar />
-        {scene ? <PartBanners names={PARTS} /> : <Banner tone="quiet" icon="map" message={NO_MAP} />}
+        {age && <Banner tone="caution" icon="clock" message={`SIGMET: ${age.toLowerCase()}`} />}
+        {!scene && <Banner tone="quiet" icon="map" message={NO_MAP} />}
       </PageHead>
       {scene && (
         <>

@@ -13,7 +13,7 @@ import {
   summariseAlerts,
 } from '@/core/aviation/weather/weather-wording';
 import type { Runway } from '@/core/aviation/weather/wind';
-import type { AirfieldAlerts } from '@/core/review/flight-card';
+import type { AirfieldAlerts } from '@/core/review/weather-findings';
 import { keepUnitsOnLine } from '@/utils/line-breaks';
 
 function AlertLine({ level, text }: { level: Alert; text: string }): ReactNode {

@@ -2,12 +2,7 @@ import { z } from 'zod';
 
 import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { instantSchema, type Instant } from '@/core/aviation/time';
-import {
-  airfieldLimitsSchema,
-  checkMetar,
-  checkTaf,
-  type WeatherAlert,
-} from '@/core/aviation/weather/weather-check';
+import { airfieldLimitsSchema, checkMetar, checkTaf } from '@/core/aviation/weather/weather-check';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 import type { Entry } from '@/core/records/entries/entry-schema';
 import { airfieldUses, isKeyAirfield } from '@/core/review/airfield-use';
@@ -19,6 +14,7 @@ import {
   shiftWindow,
   timingOf,
 } from '@/core/review/flight-times';
+import type { AirfieldAlerts } from '@/core/review/weather-findings';
 
 // The little of a plan that the flight list needs, since it opens none
 export const cardPlanSchema = z.object({
@@ -35,8 +31,6 @@ export const cardPlanSchema = z.object({
   ),
 });
 type CardPlan = z.infer<typeof cardPlanSchema>;
-
-export type AirfieldAlerts = { icao: string; alerts: WeatherAlert[] };
 
 export function cardPlanOf(revision: PlanRevision): CardPlan {
   return {

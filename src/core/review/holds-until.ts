@@ -54,7 +54,7 @@ export function holdsUntil({ times, minima, airfields, firs }: Review): HoldsUnt
     `${onset.delayMinutes > 0 ? `Off-block after ${formatTime(lastBefore(onset))}` : 'A delay can’t be judged'}: ${onset.describe()}`;
 
   if (warning && (!gap || warning.delayMinutes <= gap.delayMinutes)) {
-    const detail = `${warning.roleLabel} · the first new warning if we are late`;
+    const detail = `${warning.roleLabel} · first new warning`;
     return {
       kind: 'warning',
       offBlockUtc: lastBefore(warning),

@@ -103,7 +103,7 @@ function causeFinding(cause: string, hits: Hit[]): Finding[] {
       key: cause,
       level: alertOfNotice(worst) ?? 'caution',
       title: `${places} ${midSentence(heading)}`,
-      detail: compact([roles, runway && `planned runway ${runway}`, ...details]).join(' · '),
+      detail: compact([roles, runway && `affects planned runway ${runway}`, ...details]).join(' · '),
       link: { page: concerns === 'area' ? 'area' : 'airfield', place: code, itemId: notice.id },
       concerns,
     },

@@ -3,12 +3,12 @@ import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { Instant } from '@/core/aviation/time';
 import { formatAge, formatTime } from '@/core/aviation/time-format';
 import { isOldMetar, observedNow, type Judgement } from '@/core/aviation/weather/judgement';
-import type { WeatherCheck } from '@/core/aviation/weather/weather-check';
+import type { WeatherAlert, WeatherCheck } from '@/core/aviation/weather/weather-check';
 import type { WeatherReport } from '@/core/aviation/weather/weather-schema';
 import { describeAlert, describeSpell } from '@/core/aviation/weather/weather-wording';
 import { isKeyAirfield } from '@/core/review/airfield-use';
 import { alertOfWeather, CONCERN_ORDER, LEVEL_ORDER } from '@/core/review/levels';
-import type { AirfieldReview, Finding } from '@/core/review/review-types';
+import type { AirfieldReview, Finding, Review } from '@/core/review/review-types';
 import { describeOwnMinima } from '@/core/review/review-wording';
 
 // One thing to say of a report: "visibility", "visibility 300 m", "TEMPO 12:00–14:00Z"
@@ -21,6 +21,18 @@ type Summary = {
   details: string[];
   level: Finding['level'];
 };
+
+export type AirfieldAlerts = { icao: string; alerts: WeatherAlert[] };
+
+// For each role of the departure, the destination and the alternates
+export function keyAlertsOf({ airfields }: Review): AirfieldAlerts[] {
+  return airfields
+    .filter(isKeyAirfield)
+    .map(({ airfield: { icao }, metarCheck, tafCheck }) => ({
+      icao,
+      alerts: [...metarCheck.alerts, ...tafCheck.alerts],
+    }));
+}
 
 // One item for each report. An airfield with two roles, or a METAR and a TAF that agree, says it once.
 export function weatherFindings(airfields: AirfieldReview[], now: Instant): Finding[] {
@@ -78,7 +90,12 @@ function remarksOf(judgement: Judgement, time: string, { alerts }: WeatherCheck)
   const words = isByVisibility ? `visibility ${reason}` : reason;
   const isSaid = others.some((other) => other.words.startsWith(words));
   if (isSaid || (colour === 'green' && !ownMinima)) return others;
-  const deciding: Remark = { name: reason, words, time, level: alertOfWeather(judgement) ?? 'unknown' };
+  const deciding: Remark = {
+    name: isByVisibility ? 'visibility' : reason,
+    words,
+    time,
+    level: alertOfWeather(judgement) ?? 'unknown',
+  };
   return sortBy([deciding, ...others], [({ level }) => LEVEL_ORDER.indexOf(level)]);
 }
 

@@ -2,28 +2,30 @@ import type { Alert } from '@/core/aviation/alert';
 import { foldText } from '@/core/aviation/message-text';
 import type { Sigmet } from '@/core/aviation/notices/notice-schema';
 
-const WORST_HAZARDS: [RegExp, string][] = [
-  [/\bVA (?:ERUPTION|CLD|OBS|FCST|MT|\w+ PSN)\b|\b(?:FIR|UIR|CTA) VA\b|\bVOLCAN/, 'Volcanic ash'],
-  [/\bRDOACT\b/, 'Radioactive cloud'],
-  [/\bTC\b|\bCYCLONE/, 'Tropical cyclone'],
+type HazardRow = [words: RegExp, name: string, code: string];
+
+const WORST_HAZARDS: HazardRow[] = [
+  [/\bVA (?:ERUPTION|CLD|OBS|FCST|MT|\w+ PSN)\b|\b(?:FIR|UIR|CTA) VA\b|\bVOLCAN/, 'Volcanic ash', 'VA'],
+  [/\bRDOACT\b/, 'Radioactive cloud', 'RDOACT'],
+  [/\bTC\b|\bCYCLONE/, 'Tropical cyclone', 'TC'],
 ];
 
 // Worst first, since a cyclone's SIGMET also names its thunderstorms.
-const HAZARDS: [RegExp, string][] = [
+const HAZARDS: HazardRow[] = [
   ...WORST_HAZARDS,
-  [/\bTSGR\b/, 'Thunderstorms with hail'],
-  [/\bSQL ?TS\b/, 'Squall line'],
-  [/\bEMBD ?TS\b/, 'Embedded thunderstorms'],
-  [/\bFRQ ?TS\b/, 'Frequent thunderstorms'],
-  [/\bTS\b|\bTHUNDERSTORM/, 'Thunderstorms'],
-  [/\bSEV(?:ERE)? ?TURB/, 'Severe turbulence'],
-  [/\bSEV(?:ERE)? ?IC(?:E|ING)/, 'Severe icing'],
-  [/\bSEV(?:ERE)? ?MTW\b/, 'Severe mountain waves'],
-  [/\bTURB/, 'Turbulence'],
-  [/\bIC(?:E|ING)\b/, 'Icing'],
-  [/\bMTW\b/, 'Mountain waves'],
-  [/\bHVY DS\b/, 'Heavy duststorm'],
-  [/\bHVY SS\b/, 'Heavy sandstorm'],
+  [/\bTSGR\b/, 'Thunderstorms with hail', 'TSGR'],
+  [/\bSQL ?TS\b/, 'Squall line', 'TS'],
+  [/\bEMBD ?TS\b/, 'Embedded thunderstorms', 'TS'],
+  [/\bFRQ ?TS\b/, 'Frequent thunderstorms', 'TS'],
+  [/\bTS\b|\bTHUNDERSTORM/, 'Thunderstorms', 'TS'],
+  [/\bSEV(?:ERE)? ?TURB/, 'Severe turbulence', 'TURB'],
+  [/\bSEV(?:ERE)? ?IC(?:E|ING)/, 'Severe icing', 'ICE'],
+  [/\bSEV(?:ERE)? ?MTW\b/, 'Severe mountain waves', 'MTW'],
+  [/\bTURB/, 'Turbulence', 'TURB'],
+  [/\bIC(?:E|ING)\b/, 'Icing', 'ICE'],
+  [/\bMTW\b/, 'Mountain waves', 'MTW'],
+  [/\bHVY DS\b/, 'Heavy duststorm', 'DS'],
+  [/\bHVY SS\b/, 'Heavy sandstorm', 'SS'],
 ];
 
 export function hazardOf(text: string): string {
@@ -33,4 +35,9 @@ export function hazardOf(text: string): string {
 
 export function alertOfSigmet({ hazard }: Sigmet): Alert {
   return WORST_HAZARDS.some(([, name]) => name === hazard) ? 'warning' : 'caution';
+}
+
+// Short enough to stand by its area on a map
+export function hazardCodeOf({ hazard }: Sigmet): string {
+  return HAZARDS.find(([, name]) => name === hazard)?.[2] ?? 'SIGMET';
 }

@@ -1,10 +1,10 @@
 import {
-  geoStereographic,
   geoCentroid,
   geoCircle,
   geoContains,
   geoGraticule,
   geoPath,
+  geoStereographic,
   type GeoPermissibleObjects,
   type GeoProjection,
 } from 'd3-geo';
@@ -15,6 +15,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import outlines from 'world-atlas/land-110m.json';
 
 import type { Alert } from '@/core/aviation/alert';
+import { hazardCodeOf } from '@/core/aviation/notices/hazard';
 import type { Sigmet } from '@/core/aviation/notices/notice-schema';
 import {
   distanceBetween,
@@ -128,7 +129,7 @@ export function drawRouteMap(scene: MapScene, size: Size, zoom: Zoom = WHOLE_PIC
 
   function middleOf({ sigmet, area }: MappedSigmet): NamedPoint {
     const [x, y] = draw.centroid(area);
-    return { x, y, kind: 'mark', text: sigmet.hazard };
+    return { x, y, kind: 'mark', text: hazardCodeOf(sigmet) };
   }
 
   const shapes: MapShape[] = [
