@@ -9,7 +9,7 @@ import { setServerTime } from '../emulators/admin';
 import type { Tour } from './tour';
 
 // The NavLog moves on to the next waypoint by itself.
-const SCROLL_MS = 600;
+const SCROLL_MS = 1000;
 
 const RECONNECTED_LATE_MINUTES = 14;
 
@@ -37,10 +37,11 @@ async function flyTo({ page }: Tour, label: string, lateMinutes: number): Promis
   }
 }
 
-async function saveFuel({ press, type }: Tour, control: string, kg: string): Promise<void> {
+async function saveFuel({ page, press, type }: Tour, control: string, kg: string): Promise<void> {
   await press(new RegExp(`^${control}`));
   await type('Fuel on board', kg);
   await press('Save');
+  await page.waitForTimeout(SCROLL_MS);
 }
 
 async function logMoment(tour: Tour, label: string, lateMinutes: number, kg: string): Promise<void> {
@@ -108,7 +109,6 @@ async function cruise(tour: Tour): Promise<void> {
   await press('Save');
   await flyTo(tour, 'NORVI', 11);
   await saveFuel(tour, 'NORVI', gaugeAt('NORVI', 150));
-  await tour.page.waitForTimeout(SCROLL_MS);
   await shoot('trip-navlog');
 }
 

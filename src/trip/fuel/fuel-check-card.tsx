@@ -35,7 +35,7 @@ function HoldingLink({ outlook }: { outlook: FuelOutlook }): ReactNode {
     <View className="flex-row items-center">
       {minutes !== null && (
         <AppText variant="caption" tone={isUsedUp ? 'caution' : 'action'}>
-          {isUsedUp ? 'No holding left' : `Hold ${minutes} min${onward}`}
+          {isUsedUp ? `No holding left for ${option?.icao}` : `Hold ${minutes} min${onward}`}
         </AppText>
       )}
       <Icon name="chevron-right" tone="action" size={14} />

@@ -42,7 +42,7 @@ function describeDisagreement(entries: Disagreement, unit: MassUnit): string {
 }
 
 // "Fuel at landing 900 kg: Below final reserve (1,100 kg)"
-export function describeArrivalShortfall({ label, kg, limit }: ArrivalShortfall, unit: MassUnit): string {
+function describeArrivalShortfall({ label, kg, limit }: ArrivalShortfall, unit: MassUnit): string {
   return `${label} ${formatMass(kg, unit)}: ${describeShortfall(limit, unit)}`;
 }
 
