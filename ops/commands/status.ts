@@ -93,6 +93,7 @@ function flightInDetail(flight: JudgedFlight): string {
       flight.state !== 'closed' &&
       !flight.isCancelled &&
       `Estimated landing ${formatTime(estimates.landingUtc)}`,
+    ...flight.warnings.map(({ title, detail }) => `${title}: ${detail}`),
     flight.holdsUntil?.title,
     `Id ${flightId}`,
   ]);

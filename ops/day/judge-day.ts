@@ -1,7 +1,7 @@
-import { compact, once, sortBy, zipWith } from 'es-toolkit';
+import { attempt, compact, once, sortBy, zipWith } from 'es-toolkit';
 
 import { isReadable, type OpsAnswers } from '@/core/api/ops-answers';
-import type { DayAnswers, FetchedBriefing, FlightProgress } from '@/core/api/ops-day-calls';
+import type { DayAnswers, FetchedBriefing, FlightBasis, FlightProgress } from '@/core/api/ops-day-calls';
 import {
   briefingFrom,
   holdPlaces,
@@ -24,13 +24,15 @@ import type { OpsSession } from '../session';
 
 export type FlightWarning = AttentionItem & { fetchedByIds: string[] };
 
-export type JudgedFlight = Omit<FlightProgress, 'basis'> & {
+type Findings = {
   // What the phone would show in red, by company minima
   warnings: FlightWarning[];
   // For each pilot who has signed, worst first
   changesSinceSignOff: { pilotName: string; changes: Change[] }[];
   holdsUntil: HoldsUntil | null;
 };
+
+export type JudgedFlight = Omit<FlightProgress, 'basis'> & Findings;
 
 export type Day = {
   now: Instant;
@@ -60,8 +62,7 @@ function isNews({ kind, level, link }: Change): boolean {
   return kind !== 'ended' && !(link.page === 'weather' && level === 'info');
 }
 
-function judge({ basis, ...progress }: FlightProgress, ground: Ground): JudgedFlight {
-  if (!basis) return { ...progress, warnings: [], changesSinceSignOff: [], holdsUntil: null };
+function judge(basis: FlightBasis, ground: Ground): Findings {
   const { revision, entries } = basis;
   const { minima, readUtc: now } = ground;
   const briefing = { ...briefingFrom(revision, basis.places, ground.places, now), charts: basis.charts };
@@ -79,7 +80,6 @@ function judge({ basis, ...progress }: FlightProgress, ground: Ground): JudgedFl
   );
 
   return {
-    ...progress,
     warnings: warnings.map((warning) => ({
       ...warning,
       fetchedByIds: onPhones.filter(({ keys }) => keys.includes(warning.key)).map(({ pilotId }) => pilotId),
@@ -120,12 +120,20 @@ export function dayJudge(
       flights.flatMap(({ basis }) => basis?.places ?? []),
       read,
     );
+    // A flight that can't be judged still shows, and is named.
+    const unjudgedIds: string[] = [];
+    const judged = sortBy(flights, ['etdUtc', 'flightId']).map(({ basis, ...progress }): JudgedFlight => {
+      const [error, findings] = attempt(() => basis && judge(basis, { ...company, places }));
+      if (error) unjudgedIds.push(progress.flightId);
+      return { ...progress, warnings: [], changesSinceSignOff: [], holdsUntil: null, ...findings };
+    });
     return {
       now: company.readUtc,
-      flights: sortBy(flights, ['etdUtc', 'flightId']).map((flight) => judge(flight, { ...company, places })),
+      flights: judged,
       coverage: [...places.values()].flatMap((held) => held?.coverage ?? []),
       unreadable: [
         ...statuses.filter((status) => !isReadable(status)).map(({ flightId }) => flightId),
+        ...unjudgedIds,
         ...[...places.keys()].filter((key) => !places.get(key)),
       ],
     };

@@ -59,10 +59,13 @@ function folded(items: Markup[], shown: number, className: string = ''): Content
 function groupMarkup({ level, title, lines }: ExceptionGroup, now: Instant): Markup {
   const count = uniq(lines.flatMap(({ flights }) => flights)).length;
   const rows = lines.map(({ note, flights }) => {
-    const chips = flights.map(
-      (flight) =>
-        markup`<a class="chip" href="#${anchorOf(flight)}" title="${describeFlightKey(flight)}">${flightAndTime(flight, now)}</a>`,
-    );
+    const chips = flights.map((flight) => {
+      const tooltip = compact([
+        describeFlightKey(flight),
+        flight.warnings.find((warning) => warning.title === title)?.detail,
+      ]);
+      return markup`<a class="chip" href="#${anchorOf(flight)}" title="${tooltip.join(' · ')}">${flightAndTime(flight, now)}</a>`;
+    });
     return markup`<div class="line">
       ${note && markup`<span>${note}</span>`}
       ${chips.length > 0 && markup`<div class="chips" data-key="${title} ${note}">${folded(chips, FLIGHTS_SHOWN, 'chips')}</div>`}

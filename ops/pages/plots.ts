@@ -7,6 +7,7 @@ import type { Markup } from '@/core/documents/markup';
 import { oneLine } from '../output/terminal';
 
 const SIZE = { width: 620, height: 320 };
+const MARGINS = { left: 8, right: 48, top: 16, bottom: 8 };
 const MAX_BARS = 10;
 
 // The page's own colours, so that one drawing serves light and dark
@@ -27,7 +28,7 @@ function plot(option: EChartsOption): Markup {
     animation: false,
     color: ['var(--action)', 'var(--outline)'],
     textStyle: { fontFamily: 'Geist, sans-serif' },
-    grid: { left: 8, right: 48, top: 32, bottom: 8 },
+    grid: MARGINS,
     ...option,
   });
   const html = chart.renderToSVGString();
@@ -47,6 +48,7 @@ function barLabel(position: 'top' | 'right'): object {
 export function columnPlot(categories: string[], series: Record<string, number[]>, unit: string): Markup {
   return plot({
     legend: { top: 0, textStyle: QUIET },
+    grid: { ...MARGINS, top: 48 },
     xAxis: { ...AXIS, type: 'category', data: categories, axisLabel: { ...QUIET, interval: 0 } },
     yAxis: { ...AXIS, type: 'value', name: unit, minInterval: 1 },
     series: Object.entries(series).map(([name, data]) => ({

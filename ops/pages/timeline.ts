@@ -38,7 +38,7 @@ export const TIMELINE_STYLE = markup`
   .over { background: var(--well); color: var(--quiet); }
   .bar.warning { box-shadow: 0 0 0 2px var(--warning); }
   .bar.caution { outline: 2px dashed var(--caution); }
-  .legs { display: grid; gap: 4px; grid-template-columns: repeat(auto-fill, minmax(min(208px, 100%), 1fr)); margin-top: 4px; }
+  .legs { display: grid; gap: 4px; grid-template-columns: repeat(auto-fit, minmax(min(208px, 100%), 1fr)); margin-top: 4px; }
   .leg { border-radius: 10px; font-size: 13px; line-height: 18px; padding: 4px 8px; scroll-margin-top: 120px; }
   .leg:target { outline: 2px solid var(--action); }
   .leg .warning { color: var(--warning); }
@@ -98,7 +98,9 @@ function bar(flight: JudgedFlight, [worst]: DayException[], window: TimeWindow):
 
 // The cause is the tooltip, since a card has no room for it.
 function holdsLine({ kind, offBlockUtc, title }: HoldsUntil, now: Instant): Markup {
-  const opening = { warning: 'Holds until', noData: 'Data runs out', nothingFound: 'Nothing new by' }[kind];
+  const opening = { warning: 'Holds until', noData: 'Data runs out', nothingFound: 'No new warning by' }[
+    kind
+  ];
   return markup`<p title="${title}">${offBlockUtc ? `${opening} ${formatTimeFrom(offBlockUtc, now)}` : 'A delay can’t be judged'}</p>`;
 }
 
