@@ -13,6 +13,7 @@ import {
 import type { Briefing, Coverage } from '@/core/aviation/briefing/briefing-schema';
 import type { Notice, Sigmet } from '@/core/aviation/notices/notice-schema';
 import type { Instant } from '@/core/aviation/time';
+import { isNoticeInForce } from '@/core/records/entries/personal';
 import { holdsUntil, type HoldsUntil } from '@/core/review/holds-until';
 import { warningsAfterUpdate } from '@/core/review/judge-flight';
 import { loadChange } from '@/core/review/load-change';
@@ -75,9 +76,10 @@ function judge(basis: FlightBasis, ground: Ground): Findings {
       ({ key }) => key,
     ),
   }));
-  const snapshot = once(() =>
-    snapshotOf({ briefing, opsNotices: [...basis.opsNotices, ...ground.opsNotices], minima }),
+  const opsNotices = [...basis.opsNotices, ...ground.opsNotices].filter((notice) =>
+    isNoticeInForce(notice, now),
   );
+  const snapshot = once(() => snapshotOf({ briefing, opsNotices, minima }));
 
   return {
     warnings: warnings.map((warning) => ({

@@ -1,6 +1,7 @@
 import { planXml } from '../../dev/demo/plan-xml';
 import { exceptionsOf } from '../../ops/day/exceptions';
 import { followDay } from '../../ops/day/follow-day';
+import { loadFormat1Ground } from '../support/format-1-ground';
 import {
   asOps,
   damageWeather,
@@ -91,6 +92,13 @@ describe('crew and sign-off', () => {
     await signAs(CAPTAIN, flightId);
     await publishOpsNotice({ flightId, title: 'Stand', body: 'Stand 14.' });
     expect(await notes('Data changed')).toEqual([`${CAPTAIN.name} · New: Stand`]);
+  });
+
+  test("a flight's notice that has run out is no change", async () => {
+    await signAs(CAPTAIN, flightId);
+    await publishOpsNotice({ flightId, title: 'Stand', body: 'Stand 14.', expiresUtc: at('08:30') });
+    setGroundTime(at('08:31'));
+    expect(await notes('Data changed')).toEqual([]);
   });
 
   test('what was signed for, and a new METAR that is still green, are no change', async () => {
@@ -199,4 +207,13 @@ test("the page shows a pilot's name as text", async () => {
   await asOps('assign', { flightId, crew: ['x@chocks.test'] });
   await ops('board', '--once');
   expect(readSaved('board.html')).toContain(`${FIRST_OFFICER.name}, &lt;img src=x&gt;`);
+});
+
+test('format-1 flights are read, and their sign-offs do not show as changed', async () => {
+  await loadFormat1Ground();
+  refresh = followDay({ call });
+  expect(await notes(/Data changed|Could not be read/)).toEqual([]);
+  expect((await refresh()).flights).toContainEqual(
+    expect.objectContaining({ flightNumber: 'CK102', changesSinceSignOff: [expect.anything()] }),
+  );
 });
