@@ -37,7 +37,7 @@ export async function clearEmulators(addresses: EmulatorAddresses): Promise<void
   const { host, firestorePort, projectId } = addresses;
   const project = `emulator/v1/projects/${projectId}`;
   await Promise.all([
-rm(join(addresses.folder, 'files'), { recursive: true, force: true, maxRetries: 3 }),
+    rm(join(addresses.folder, 'files'), { recursive: true, force: true, maxRetries: 3 }),
     sendAsOwner('DELETE', `${authUrl(addresses)}/${project}/accounts`),
     sendAsOwner('DELETE', `http://${host}:${firestorePort}/${project}/databases/(default)/documents`),
   ]);
@@ -54,6 +54,7 @@ export function opsEnv(addresses: EmulatorAddresses, { email, password }: Login)
     CHOCKS_API_KEY: addresses.apiKey,
     CHOCKS_EMAIL: email,
     CHOCKS_PASSWORD: password,
+    CHOCKS_HOME: addresses.folder,
     CHOCKS_AUTH_URL: authUrl(addresses),
     CHOCKS_FUNCTIONS_URL: functionsUrl(addresses),
   };

@@ -23,10 +23,7 @@ export async function tourBoard({ page, see, shoot }: Tour, emulators: EmulatorA
     ['publish', closure],
     ['board', '--once', '--out', board],
   ]) {
-    const { exitCode, stderr } = await runOps(commandLine, {
-      ...opsEnv(emulators, DEMO_LOGINS.ops),
-      CHOCKS_HOME: emulators.folder,
-    });
+    const { exitCode, stderr } = await runOps(commandLine, opsEnv(emulators, DEMO_LOGINS.ops));
     if (exitCode !== 0) throw new Error(stderr);
   }
 

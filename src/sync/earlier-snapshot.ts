@@ -1,6 +1,6 @@
 import type { CrewUpdates } from '@/core/api/crew-calls';
 import { minimaInUse } from '@/core/records/entries/personal';
-import type { Flight } from '@/core/records/flight/flight-record';
+import { opsNoticesFor, type Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
 import { snapshotOf } from '@/core/review/snapshot';
 import type { PilotStores } from '@/store/pilot-stores';
@@ -15,7 +15,7 @@ export function keepEarlierSnapshot(stores: PilotStores, flight: Flight): void {
   if (!revision || isFirstUpdate || briefings.earlier.get(flight.id)?.isSeen === false) return;
   const itemsJson = snapshotOf({
     briefing: briefings.briefingOf(revision),
-    opsNotices: [...flight.opsNotices, ...company.opsNotices()],
+    opsNotices: opsNoticesFor(flight, company.opsNotices()),
     minima: minimaInUse(company.minima(), entries.of(pilot.id)),
   });
   briefings.earlier.save(flight.id, { itemsJson, isSeen: false });

@@ -6,7 +6,7 @@ import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import { minutesAfter, type Instant } from '@/core/aviation/time';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
 import { entriesOfKind } from '@/core/records/entries/merge';
-import { minimaInUse } from '@/core/records/entries/personal';
+import { isNoticeInForce, minimaInUse } from '@/core/records/entries/personal';
 import type { Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
 import { signOffBy } from '@/core/records/flight/sign-off';
@@ -46,7 +46,11 @@ async function fetchSigned(
       charts: await signed('charts', charts),
     },
     opsNotices: [
-      ...flight.opsNotices.filter(({ publishedUtc }) => publishedUtc <= signOff.madeUtc),
+      ...flight.opsNotices.filter(
+        (notice) =>
+          notice.publishedUtc <= signOff.madeUtc &&
+          [signOff.madeUtc, flight.lastUpdatedUtc].some((time) => isNoticeInForce(notice, time)),
+      ),
       ...(await signed('opsNotices')),
     ],
     minima: minimaInUse(await signed('minima'), []),

@@ -28,7 +28,7 @@ export function opsWith(env: Record<string, string>, ...commandLine: string[]) {
   return runOps(commandLine, {
     ...opsEnv(addressesFromEnv(), OPS),
     INIT_CWD: desk(),
-    CHOCKS_HOME: deskPath('home'),
+
     ...env,
   });
 }

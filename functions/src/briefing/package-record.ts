@@ -5,6 +5,7 @@ import type { PartName } from '@/core/aviation/briefing/parts';
 import type { Instant } from '@/core/aviation/time';
 
 import { flightsIn } from '../flights/flight-store';
+import { keepGathering } from '../flights/gatherings';
 import { versionOf, type Part } from './part-answer';
 
 type PackageHeader = { flightId: string; pilotId: string; revisionId: string; gatheredUtc: Instant };
@@ -35,5 +36,8 @@ export async function recordPackage(
   gathered: Record<PartName, Part<unknown> | null>,
 ): Promise<void> {
   const parts = mapValues(gathered, (part) => part && partRecord(part));
-  await packageReference(db, header.flightId, header.pilotId).set({ ...header, parts });
+  await Promise.all([
+    packageReference(db, header.flightId, header.pilotId).set({ ...header, parts }),
+    keepGathering(db, header, gathered),
+  ]);
 }
