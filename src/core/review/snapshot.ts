@@ -18,7 +18,7 @@ type Snapshot = { weather: WeatherReport[]; items: SnapshotItem[] };
 const rowSchema = z.tuple([
   z.string(),
   z.string(),
-  z.int().min(0).max(2),
+  z.number(),
   z.string(),
   z.uint32().nullable(),
   z.string(),

@@ -47,7 +47,9 @@ export function classifyNotice(notice: Notice): ClassifiedNotice {
   const known = classified.get(notice);
   if (known) return known;
   const body = notice.type === 'SNOWTAM' ? foldText(notice.text) : bodyOf(foldText(notice.text));
-  const classification = { ...classify(notice, body), namedEnds: runwaysNamedIn(body).flatMap(endsOf) };
+  const classification = Object.assign(classify(notice, body), {
+    namedEnds: runwaysNamedIn(body).flatMap(endsOf),
+  });
   classified.set(notice, classification);
   return classification;
 }

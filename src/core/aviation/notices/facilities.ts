@@ -27,9 +27,9 @@ export type Facility = {
   words: RegExp;
 };
 
-// Whole words, or their plurals
+// Whole words, or their plurals. Without the lookahead, Hermes also tries each of them where a word ends.
 function anyOf(...words: string[]): RegExp {
-  return new RegExp(`\\b(?:${words.join('|')})S?\\b`);
+  return new RegExp(`\\b(?=\\w)(?:${words.join('|')})S?\\b`);
 }
 
 const LIGHTS = '(?:LGT|LIGHT|LIGHTING)';

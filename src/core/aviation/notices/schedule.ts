@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { memoize } from 'es-toolkit';
 
 import { foldText } from '@/core/aviation/message-text';
 import type { TimeWindow } from '@/core/aviation/time';
@@ -23,15 +24,21 @@ const SPAN = new RegExp(
   'g',
 );
 
-// Item D, such as "MON-FRI 2200-0500". A schedule that can't be read counts as in force, and so does
-// one that goes by sunrise, sunset or holidays.
-export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
+// Null for one that can't be read, or that goes by sunrise, sunset or holidays. Each is asked about for many windows.
+const readSchedule = memoize((schedule: string): { rules: Rule[]; exceptedDays: DayTest[] } | null => {
   const [included = '', ...exceptions] = foldText(schedule).split(/\bEXC(?:EPT)?\b/);
   const rules = readRules(included);
   // An exception with hours of its own may add hours as well as take them away.
   if (!rules?.every(({ hours }) => hours.length > 0) || /\d{4}|H24|S[RS]\b/.test(exceptions.join()))
-    return true;
-  const exceptedDays = readExceptedDays(exceptions.join(' EXC '));
+    return null;
+  return { rules, exceptedDays: readExceptedDays(exceptions.join(' EXC ')) };
+});
+
+// Item D, such as "MON-FRI 2200-0500". A schedule that can't be read counts as in force.
+export function isScheduledIn(schedule: string, window: TimeWindow): boolean {
+  const read = readSchedule(schedule);
+  if (!read) return true;
+  const { rules, exceptedDays } = read;
 
   const [from, to] = [Date.parse(window.fromUtc), Date.parse(window.toUtc)];
   // From the day before, whose hours may run over midnight

@@ -8,7 +8,7 @@ import {
   type GeoPermissibleObjects,
   type GeoProjection,
 } from 'd3-geo';
-import { compact, minBy, once, partition } from 'es-toolkit';
+import { compact, minBy, partition } from 'es-toolkit';
 import type { MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -68,10 +68,7 @@ const MARGIN = 36;
 const MIN_RADIUS_DEG = 1;
 const TAP_RADIUS = 22;
 
-const land = once(() => {
-  const world = outlines as unknown as Topology<{ land: GeometryCollection }>;
-  return feature(world, world.objects.land);
-});
+const WORLD = outlines as unknown as Topology<{ land: GeometryCollection }>;
 
 // Centred on the route, so there is no seam at 180° or at a pole.
 function projectionFor(lines: Coordinates[][], { width, height }: Size, zoom: Zoom): GeoProjection {
@@ -133,7 +130,7 @@ export function drawRouteMap(scene: MapScene, size: Size, zoom: Zoom = WHOLE_PIC
   }
 
   const shapes: MapShape[] = [
-    { path: pathOf(land()), fill: 'land', stroke: 'coast', width: 0.5 },
+    { path: pathOf(feature(WORLD, WORLD.objects.land)), fill: 'land', stroke: 'coast', width: 0.5 },
     { path: pathOf(geoGraticule()()), stroke: 'coast', width: 0.25 },
     ...sigmets.map(({ area, level }): MapShape =>
       level
