@@ -2,7 +2,7 @@ export const WEATHER_CODES =
   'VC|MI|BC|PR|DR|BL|SH|TS|FZ|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS';
 
 const KNOWN_GROUPS = [
-  // Wind and wind shear. They decide no colour, so a mistyped one does no harm.
+  // Wind and wind shear. They decide no colour, so a mistyped one leaves it standing.
   /^(?:WS\d{3}\/|GRID)?(?:VRB|[\d/]{2,3})P?[\d/]{2,3}(?:GP?\d{2,3})?(?:KT|MPS|KMH)$|^\d{3}V\d{3}$|^WSCONDS$/,
   // Visibility
   /^(?:CAVOK|\d{4}|[MP]?(?:\d{1,2}|\d{1,2}\/(?:2|4|8|16))SM|\d{1,2}KM)$/,
