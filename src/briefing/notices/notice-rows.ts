@@ -32,7 +32,8 @@ export type ListedNotice = {
   whyNotInForce: string | null;
   // What it has to do with this flight: "Planned runway 19", "Clear: 412 NM from our route"
   relevance: string | null;
-  mark?: NoticeMark;
+  isAboutOurRunway?: boolean;
+ mark?: NoticeMark;
 };
 
 export type NoticeRow = { key: string } & (
@@ -51,7 +52,8 @@ function listNotice(ranked: RankedNotice, { marks }: NoticePlace): ListedNotice 
     alert: whyNotInForce ? null : alertOfNotice(ranked),
     whyNotInForce,
     relevance: plannedRunway && `Planned runway ${plannedRunway}`,
-    mark: marks?.get(notice.id),
+    isAboutOurRunway: plannedRunway !== null,
+ mark: marks?.get(notice.id),
   };
 }
 
@@ -76,7 +78,7 @@ function groupRows(place: NoticePlace, isInForce: boolean, query: string): Notic
   if (messages.length === 0) return [];
 
   const text = isInForce ? 'In force around our time' : 'Not in force around our time';
-  const worstFirst = sortBy(messages, [({ alert }) => WORST_FIRST.indexOf(alert)]);
+  const worstFirst = sortBy(messages, [({ alert }) => Number(alert !== 'warning'), ({ isAboutOurRunway }) => Number(!isAboutOurRunway), ({ alert }) => WORST_FIRST.indexOf(alert)]);
   return [
     { type: 'heading', key: `${place.icao} ${text}`, text },
     ...worstFirst.map((listed): NoticeRow => ({ type: 'message', key: listed.message.id, listed })),

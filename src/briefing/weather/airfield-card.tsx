@@ -68,7 +68,7 @@ export function AirfieldCard({ review, isHighlighted }: AirfieldCardProps): Reac
 
 function AirfieldLink({ review, onPress }: { review: AirfieldReview; onPress: () => void }): ReactNode {
   const { airfield, coverage, notices } = review;
-  const worst = notices.inForce[0];
+  const worst = notices.inForce.find((ranked) => alertOfNotice(ranked) === 'warning');
 
   return (
     <Tappable
@@ -86,7 +86,7 @@ function AirfieldLink({ review, onPress }: { review: AirfieldReview; onPress: ()
         <AppText variant="small" tone="action">
           {countCoverage([coverage.NOTAM, coverage.SNOWTAM])}
         </AppText>
-        {worst && alertOfNotice(worst) === 'warning' && (
+        {worst && (
           <Pill tone="warning" icon="alert-octagon" label={worst.label} />
         )}
       </View>

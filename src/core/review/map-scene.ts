@@ -23,7 +23,7 @@ const ETOPS_NAMES: Partial<Record<WaypointMark, string>> = {
 export const NO_MAP = 'The plan gives too few positions to draw the route.';
 
 // `leftOut` says what the map lacks, so that an empty sky is not taken for a clear one.
-export type DescribedScene = MapScene & { leftOut: string | null };
+type DescribedScene = MapScene & { leftOut: string | null };
 
 // Null when there is no leg to draw
 export function mapSceneOf(

@@ -41,6 +41,15 @@ test('Briefing says unasked which delay brings a closure', async () => {
   await see('Off-block after 10:44Z: LPFR runway 10/28 closed until 18:00Z');
 });
 
+test('a storm at the destination stays on the card behind three warnings', async () => {
+  const closures = ['EGPH', 'LPFR', 'LEZL'].map((place, index) => runwayClosure(index + 1, { place }));
+  await publish(metar('LPFR', '9999 +TSRA FEW030CB'), ...closures);
+  await openUpdatedBriefing(flightId);
+
+  // Under Needs attention, and on the Weather row
+  expect(screen.getAllByText('LPFR thunderstorm')).toHaveLength(2);
+});
+
 test('What changed lists an aircraft swap', async () => {
   await openUpdatedBriefing(flightId);
   await publishPlan(planXml({ ofpNumber: '2', registration: 'G-CHKB' }));

@@ -5,7 +5,7 @@ import type { Airfield, PlanDocument, Waypoint } from '@/core/aviation/plan/plan
 import type { Coordinates } from '@/core/aviation/route/sphere';
 
 type Positioned = Pick<RoutePoint, 'latitude' | 'longitude'>;
-export type PlacedWaypoint = Waypoint & { coordinates: Coordinates };
+type PlacedWaypoint = Waypoint & { coordinates: Coordinates };
 
 // Everywhere that the plan may take the flight
 export type Tracks = {
