@@ -118,6 +118,16 @@ function plainText(text: string): string {
     .replace(/([;\n][\s"]*)([=+\-@])/g, "$1'$2");
 }
 
+export function csvText(rows: unknown[][]): string {
+  return stringify(rows, {
+    // Without the byte order mark, Excel misreads names with accents.
+    bom: true,
+    escape_formulas: true,
+    eof: false,
+    cast: { boolean: String, string: plainText },
+  });
+}
+
 export function reportCsv(reports: FlightReport[], sheet: CsvSheet): string {
   const { headings, rowsOf } = CSV_SHEETS[sheet];
   const rows = reports
@@ -125,11 +135,5 @@ export function reportCsv(reports: FlightReport[], sheet: CsvSheet): string {
     .flatMap((report) =>
       rowsOf(report).map((cells) => [...FLIGHT_KEY.map((name) => report[name]), ...cells]),
     );
-  return stringify([[...FLIGHT_KEY, ...headings], ...rows], {
-    // Without the byte order mark, Excel misreads names with accents.
-    bom: true,
-    escape_formulas: true,
-    eof: false,
-    cast: { boolean: String, string: plainText },
-  });
+  return csvText([[...FLIGHT_KEY, ...headings], ...rows]);
 }

@@ -1,4 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
 import { sumBy, uniq, upperFirst } from 'es-toolkit';
 
 import { BLANK, formatFigure, orBlank } from '@/core/aviation/figures';
@@ -8,8 +7,8 @@ import { isUncountedCopy } from '@/core/records/report/copies';
 import type { FlightReport } from '@/core/records/report/report-types';
 import { reportTotals, type ReportTotals } from '@/core/records/report/totals';
 
-import { oneLine, printable, table } from '../output/terminal';
-import type { CsvSheet } from './csv';
+import { oneLine, table } from '../output/terminal';
+import { csvText, type CsvSheet } from './csv';
 
 export const GROUPINGS = {
   route: ({ depIcao, destIcao }) => `${depIcao}-${destIcao}`,
@@ -92,13 +91,4 @@ export function groupsCsv(groups: ReportGroup[], by: Grouping, sheet: CsvSheet):
     ...Object.values(CSV_COLUMNS).map((cellOf) => cellOf(totals)),
   ]);
   return csvText([[by, ...Object.keys(CSV_COLUMNS)], ...rows]);
-}
-
-// A registration is the only text from outside. Without semicolons and line breaks, no formula can start within it.
-function csvText(rows: unknown[][]): string {
-  const string = (text: string): string =>
-    printable(text)
-      .replace(/[;\s]+/g, ' ')
-      .trim();
-  return stringify(rows, { bom: true, escape_formulas: true, eof: false, cast: { string } });
 }

@@ -39,6 +39,12 @@ test('the roles go onto the flight', async () => {
   });
 });
 
+test('the report names a rostered pilot who has recorded nothing', async () => {
+  await roster(row(FIRST_OFFICER, 'F/O'));
+  const { stdout } = await ops('report', '--flight', flightId, '--csv');
+  expect(stdout).toContain(`${FIRST_OFFICER.name} (First officer)`);
+});
+
 test('the same roster again changes nothing', async () => {
   await roster(row(FIRST_OFFICER, 'FO'));
   const before = await storedFlight(flightId);

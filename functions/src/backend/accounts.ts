@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import type { Auth, UserRecord } from 'firebase-admin/auth';
+import type { Auth, UserIdentifier, UserRecord } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 
 import type { Account } from '@/core/api/ops-answers';
@@ -28,11 +28,16 @@ export async function accountByEmail(auth: Auth, email: string): Promise<Account
   return accountOf(user);
 }
 
-// An account that has been deleted is left out.
+// An account that does not exist is left out.
+export async function findAccounts(auth: Auth, identifiers: UserIdentifier[]): Promise<Account[]> {
+  const lookups = chunk(identifiers, MAX_USERS_PER_LOOKUP).map((group) => auth.getUsers(group));
+  return (await Promise.all(lookups)).flatMap(({ users }) => users.map(accountOf));
+}
+
 export async function accountsById(auth: Auth, ids: string[]): Promise<Map<string, Account>> {
-  const lookups = chunk(ids, MAX_USERS_PER_LOOKUP).map((group) =>
-    auth.getUsers(group.map((uid) => ({ uid }))),
+  const accounts = await findAccounts(
+    auth,
+    ids.map((uid) => ({ uid })),
   );
-  const users = (await Promise.all(lookups)).flatMap((found) => found.users);
-  return new Map(users.map((user) => [user.uid, accountOf(user)]));
+  return new Map(accounts.map((account) => [account.id, account]));
 }

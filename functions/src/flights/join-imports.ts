@@ -1,9 +1,10 @@
-import { differenceBy } from 'es-toolkit';
+import { difference, differenceBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { canJoin, withCloses, withJoined } from '@/core/records/flight/flight-changes';
 import { opsFlightId, type Flight } from '@/core/records/flight/flight-record';
 
+import { accountsById } from '../backend/accounts';
 import type { Backend } from '../backend/backend';
 import { closesOf } from '../entries/entry-store';
 import { flightsIn, readableFlights, saveFlight } from './flight-store';
@@ -28,6 +29,13 @@ export async function namesakesOf(
 // The same flight as pilots imported it for themselves
 export function importsAmong(namesakes: Flight[], flight: Flight): Flight[] {
   return namesakes.filter((other) => other.ownerId && opsFlightId(other) === flight.id);
+}
+
+// The journey log names a pilot who recorded nothing too.
+async function withCrewNames({ auth }: Backend, flight: Flight): Promise<Flight> {
+  const accounts = await accountsById(auth, difference(flight.crewIds, Object.keys(flight.crewNames)));
+  const names = Object.fromEntries([...accounts].map(([id, { name }]) => [id, name]));
+  return { ...flight, crewNames: { ...flight.crewNames, ...names } };
 }
 
 // Saves a flight whose crew may have grown: their imports of it join it, and a close of theirs now counts.
@@ -58,5 +66,6 @@ export async function saveWithCrew(
     }
     saveFlight(backend, transaction, { ...imported, joinedToId: flight.id });
   }
-  return saveFlight(backend, transaction, withCloses(joined, closes, backend.now()));
+  const named = await withCrewNames(backend, joined);
+  return saveFlight(backend, transaction, withCloses(named, closes, backend.now()));
 }

@@ -1,4 +1,4 @@
-import { chunk, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 
 import type { Account } from '@/core/api/ops-answers';
@@ -6,9 +6,7 @@ import type { BadRow, RosterRow } from '@/core/api/ops-requests';
 import { Refusal } from '@/core/aviation/refusal';
 import type { Flight } from '@/core/records/flight/flight-record';
 
-import { accountOf, isActiveCrew } from '../backend/accounts';
-
-const MAX_USERS_PER_LOOKUP = 100;
+import { findAccounts, isActiveCrew } from '../backend/accounts';
 
 export type Duty = RosterRow & { flightId: string; pilotId: string };
 
@@ -65,8 +63,7 @@ export async function matchRows(
   flights: Flight[],
 ): Promise<{ duties: Duty[]; badRows: BadRow[] }> {
   const emails = uniq(rows.map(({ email }) => email)).map((email) => ({ email }));
-  const found = await Promise.all(chunk(emails, MAX_USERS_PER_LOOKUP).map((group) => auth.getUsers(group)));
-  const accounts = found.flatMap(({ users }) => users.map(accountOf));
+  const accounts = await findAccounts(auth, emails);
 
   const duties = new Map<string, Duty>();
   const badRows: BadRow[] = [];

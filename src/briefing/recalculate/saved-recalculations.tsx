@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LoadAlerts } from '@/briefing/recalculate/load-alerts';
 import { useCurrentLoad } from '@/briefing/recalculate/use-current-load';
 import { useOwnSignOff } from '@/briefing/sign-off/use-sign-off';
 import { AppText } from '@/components/app-text';
-import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { SectionLabel } from '@/components/section-label';
-import { limitWarnings, loadCautions } from '@/core/aviation/fuel/fuel-wording';
 import { formatMass } from '@/core/aviation/mass';
 import { formatDayAndTime } from '@/core/aviation/time-format';
 import type { EntryOf } from '@/core/records/entries/entry-schema';
@@ -69,12 +68,7 @@ function SavedCard({ recalc }: { recalc: EntryOf<'recalc'> }): ReactNode {
       {recalc.extra?.reason && (
         <AppText variant="small" tone="quiet">{`Reason for extra fuel: ${recalc.extra.reason}`}</AppText>
       )}
-      {limitWarnings(recalc, plan).map((warning) => (
-        <Banner key={warning} tone="warning" message={warning} />
-      ))}
-      {loadCautions(recalc, plan).map((caution) => (
-        <Banner key={caution} tone="caution" message={caution} />
-      ))}
+      <LoadAlerts figures={recalc} plan={plan} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { PART_LABELS, type PartName } from '@/core/aviation/briefing/parts';
-import { limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { limitWarnings, loadCautions } from '@/core/aviation/fuel/fuel-wording';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass } from '@/core/aviation/mass';
 import { defectName, planHeadline, planName } from '@/core/aviation/plan/plan-wording';
@@ -72,6 +72,11 @@ export function BasisCard({ basis }: { basis: SignedBasis }): ReactNode {
         {limitWarnings(figures, plan).map((warning) => (
           <AppText key={warning} variant="label" tone="warning">
             {warning}
+          </AppText>
+        ))}
+        {loadCautions(figures, plan).map((caution) => (
+          <AppText key={caution} variant="label" tone="caution">
+            {caution}
           </AppText>
         ))}
       </ListRow>

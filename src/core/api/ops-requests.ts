@@ -22,7 +22,10 @@ const noticeIdSchema = z
   .string()
   .refine((id) => idSchema.safeParse(id).success, 'Use only letters, digits and dashes');
 const crewSchema = z.array(emailSchema).max(MAX_CREW, `A flight has at most ${MAX_CREW} pilots`);
-const placesSchema = planDocumentSchema.pick({ airfields: true, firs: true });
+const placesSchema = z.object({
+  airfields: planDocumentSchema.shape.airfields.max(500, 'A flight takes at most 500 airfields'),
+  firs: planDocumentSchema.shape.firs.max(200, 'A flight takes at most 200 FIRs'),
+});
 const crewChangeSchema = z.object({ flightId: idSchema, crew: crewSchema.min(1) });
 const flightIdsSchema = z.object({ flightIds: z.array(idSchema).max(MAX_REPORTS_PER_CALL) });
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { LoadAlerts } from '@/briefing/recalculate/load-alerts';
 import { AppText } from '@/components/app-text';
-import { Banner } from '@/components/banner';
 import { BLANK } from '@/core/aviation/figures';
-import { describeCorrection, limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { describeCorrection } from '@/core/aviation/fuel/fuel-wording';
 import { checkLimits, type LimitName } from '@/core/aviation/fuel/limits';
 import { plannedFigures, type LoadFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass } from '@/core/aviation/mass';
@@ -43,9 +43,7 @@ export function LoadTable(): ReactNode {
 
   return (
     <>
-      {limitWarnings(recalc ?? planned, plan).map((warning) => (
-        <Banner key={warning} tone="warning" message={warning} />
-      ))}
+      <LoadAlerts figures={recalc ?? planned} plan={plan} />
       <FigureTable
         title="Load"
         columns={[plan.isReroute ? 'At reroute' : 'Plan', 'Recalculated']}

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import { ifGiven } from '@/core/aviation/figures';
 import type { FuelLine } from '@/core/aviation/fuel/breakdown-wording';
-import { describeCorrection, limitWarnings } from '@/core/aviation/fuel/fuel-wording';
+import { describeCorrection, limitWarnings, loadCautions } from '@/core/aviation/fuel/fuel-wording';
 import { checkLimits, type LimitCheck } from '@/core/aviation/fuel/limits';
 import { plannedFigures } from '@/core/aviation/fuel/recalculate';
 import { formatMass, formatMassDifference, type MassUnit } from '@/core/aviation/mass';
@@ -123,6 +123,7 @@ function recalculationItem(recalc: EntryOf<'recalc'>, plan: FlightPlan): Markup 
     )}
     <p><small>${describeCorrection(recalc, plan)}</small></p>
     ${limitWarnings(recalc, plan).map(warning)}
+    ${loadCautions(recalc, plan).map(caution)}
   </div>`;
 }
 

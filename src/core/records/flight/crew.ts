@@ -14,7 +14,7 @@ export function roleOn(flight: Flight, entries: readonly Entry[], pilotId: strin
   return signOff?.crewRole ?? flight.crewRoles[pilotId] ?? null;
 }
 
-// The name is null for a pilot who has recorded nothing.
+// Format 1 kept no name for a pilot who recorded nothing.
 export type CrewMember = { pilotId: string; name: string | null; role: string | null };
 
 export function crewOf(flight: Flight, entries: readonly Entry[]): CrewMember[] {
@@ -23,7 +23,7 @@ export function crewOf(flight: Flight, entries: readonly Entry[]): CrewMember[] 
     const signedAs = own.some(({ kind }) => kind === 'logSignature') ? COMMANDER_ROLE : null;
     return {
       pilotId,
-      name: own.at(-1)?.ownerName ?? null,
+      name: own.at(-1)?.ownerName ?? flight.crewNames[pilotId] ?? null,
       role: roleOn(flight, entries, pilotId) ?? signedAs,
     };
   });

@@ -75,6 +75,7 @@ export function flightSeenBy(flight: Flight, pilotId: string): Flight | null {
     crewIds: [],
     everCrewIds: [pilotId],
     crewRoles: pick(flight.crewRoles, [pilotId]),
+    crewNames: {},
     removals: [removal],
     reopenings: [],
     opsNotices: [],

@@ -45,6 +45,8 @@ export const flightRecordSchema = flightHeaderSchema.extend({
   everCrewIds: z.array(idSchema),
   // By pilot, such as "Captain". A pilot whom ops gave no role is left out.
   crewRoles: z.record(idSchema, z.string()).default({}),
+  // As on each pilot's account when they were put on the flight
+  crewNames: z.record(idSchema, z.string()).default({}),
   // When each of the former crew was taken off
   removals: z.array(z.object({ pilotId: idSchema, removedUtc: instantSchema })),
   // Pilots' imports of this same flight, whose entries are now its own
@@ -80,6 +82,7 @@ export function newFlight(id: string, ownerId: string | null, first: RevisionSum
     crewIds,
     everCrewIds: crewIds,
     crewRoles: {},
+    crewNames: {},
     removals: [],
     joinedIds: [],
     joinedToId: null,
