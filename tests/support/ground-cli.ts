@@ -27,8 +27,7 @@ export function saveFile(path: string, content: string | Uint8Array) {
 export function opsWith(env: Record<string, string>, ...commandLine: string[]) {
   return runOps(commandLine, {
     ...opsEnv(addressesFromEnv(), OPS),
-    INIT_CWD: desk(),
-
+    INIT_CWD: deskPath('.'),
     ...env,
   });
 }
