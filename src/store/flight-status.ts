@@ -20,6 +20,7 @@ export type FlightStatus = {
   // Show this and not the flight's own fields, because the pilot may be flying a revision of their own.
   header: FlightHeader;
   revisionId: string;
+  registration: string | null;
   state: FlightState;
   // Ops have taken the pilot off the flight.
   isReassigned: boolean;
@@ -57,13 +58,14 @@ function stateOf(
 }
 
 export function statusFrom(inputs: StatusInputs, flight: Flight): FlightStatus {
-  const { header, revisionId } = currentRevision(flight, inputs.pilotId);
+  const { header, revisionId, facts } = currentRevision(flight, inputs.pilotId);
   const state = stateOf(flight, revisionId, inputs);
   const isReassigned = !flight.crewIds.includes(inputs.pilotId);
   return {
     flight,
     header,
     revisionId,
+    registration: facts?.registration ?? null,
     state,
     isReassigned,
     isReadOnly: isReassigned || state === 'closed',

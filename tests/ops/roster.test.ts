@@ -2,7 +2,7 @@ import { planXml } from '../../dev/demo/plan-xml';
 import { readRoster } from '../../ops/sheets/read-roster';
 import { asOps, callAs, publishContents, publishPlan, resetGround, setGroundTime } from '../support/ground';
 import { ops, opsJson, saveFile } from '../support/ground-cli';
-import { NOW, storedFlight } from '../support/ground-trip';
+import { importRequest, NOW, storedFlight } from '../support/ground-trip';
 import { CAPTAIN, FIRST_OFFICER, OPS, OTHER_PILOT } from '../support/people';
 import { at } from '../support/trip-entries';
 
@@ -81,6 +81,11 @@ test('a flight that overlaps one that the pilot already has gives a warning', as
   expect((await roster(row(CAPTAIN, '', 'CK103'))).warnings).toEqual([
     `${CAPTAIN.email} is on both ${flightId} and ${laterId}, which overlap.`,
   ]);
+});
+
+test('a pilot’s own import of the flight is no overlap', async () => {
+  await callAs(FIRST_OFFICER, 'importPlan', importRequest(FIRST_OFFICER, 'own-import', planXml()));
+  expect((await roster(row(FIRST_OFFICER, 'FO'))).warnings).toEqual([]);
 });
 
 describe('two legs with one number', () => {

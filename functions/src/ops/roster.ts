@@ -58,8 +58,10 @@ function overlapsOf(pilotId: string, flights: Flight[]): [Flight, Flight][] {
 }
 
 function overlapWarnings(rostered: Flight[], all: Flight[], emailOf: EmailOf): string[] {
+  // An import that has just joined one of them is no second flight.
+  const joinedIds = rostered.flatMap((flight) => flight.joinedIds);
   const flights = sortBy(
-    unionBy(rostered, all, ({ id }) => id),
+    unionBy(rostered, all, ({ id }) => id).filter(({ id }) => !joinedIds.includes(id)),
     ['etdUtc', 'id'],
   );
   return uniq(rostered.flatMap(({ crewIds }) => crewIds)).flatMap((pilotId) =>

@@ -19,7 +19,7 @@ import type { AirfieldAlerts } from '@/core/review/weather-findings';
 // The little of a plan that the flight list needs, since it opens none
 export const cardPlanSchema = z.object({
   revisionId: z.string(),
-  registration: z.string().nullable(),
+
   times: plannedTimesSchema,
   // One for each role of the departure, the destination and the alternates, at the planned times
   uses: z.array(
@@ -35,7 +35,7 @@ type CardPlan = z.infer<typeof cardPlanSchema>;
 export function cardPlanOf(revision: PlanRevision): CardPlan {
   return {
     revisionId: revision.revisionId,
-    registration: revision.plan.registration,
+
     times: plannedTimesOf(revision),
     uses: airfieldUses(revision, flightTimesOf(revision, {}))
       .filter(isKeyAirfield)

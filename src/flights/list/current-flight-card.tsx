@@ -18,7 +18,6 @@ import { useUpdateData } from '@/flights/use-update-data';
 import { describeTimeToGo } from '@/flights/wording';
 import type { FlightStatus } from '@/store/flight-status';
 import { useIsOnline, useNow } from '@/store/hooks/use-app';
-import { useBriefingStatus } from '@/store/hooks/use-briefing';
 
 export function CurrentFlightCard({ status }: { status: FlightStatus }): ReactNode {
   const { flight, header, state, upload } = status;
@@ -48,15 +47,8 @@ export function CurrentFlightCard({ status }: { status: FlightStatus }): ReactNo
   );
 }
 
-function RouteAndTimes({
-  status: { flight, header, state, revisionId },
-}: {
-  status: FlightStatus;
-}): ReactNode {
+function RouteAndTimes({ status: { header, state, registration } }: { status: FlightStatus }): ReactNode {
   const now = useNow();
-  const { cardPlan } = useBriefingStatus(flight.id);
-  // A new plan may be for another aircraft.
-  const registration = cardPlan?.revisionId === revisionId ? cardPlan.registration : null;
 
   return (
     <View className="gap-1">

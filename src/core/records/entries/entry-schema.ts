@@ -14,6 +14,7 @@ export const planFactsSchema = z.object({
   fingerprint: z.string().max(32),
   computedUtc: instantSchema.nullable(),
   isReroute: z.boolean(),
+  registration: z.string().max(200).nullable(),
   // Airfields and FIRs, to which ops can add
   placeCount: z.int(),
 });

@@ -28,6 +28,7 @@ export function factsOf({ fingerprint, plan, airfields, firs }: PlanRevision): P
     fingerprint,
     computedUtc: plan.computedUtc,
     isReroute: plan.isReroute,
+    registration: plan.registration,
     placeCount: airfields.length + firs.length,
   };
 }
