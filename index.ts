@@ -17,7 +17,10 @@ const firebaseSettings = z.object({ apiKey: setting, projectId: setting, functio
   functionsUrl: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
 });
 
-const services = phoneServices((tokens) => openFirebase(firebaseSettings, tokens), firebaseSettings.functionsUrl);
+const services = phoneServices(
+  (tokens) => openFirebase(firebaseSettings, tokens),
+  firebaseSettings.functionsUrl,
+);
 
 runInBackground(() => sendInBackground(services));
 registerRootComponent(() => createElement(Root, { services }));

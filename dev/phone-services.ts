@@ -11,8 +11,10 @@ import { emulatorSettings, onEmulators } from './emulators/app-settings';
 // The phone's real services, with the emulators for a server.
 export async function devServices(): Promise<Services> {
   const metro = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  const services = phoneServices((tokens) =>
-    onEmulators(openFirebase(emulatorSettings(metro), tokens), metro), metro.origin);
+  const services = phoneServices(
+    (tokens) => onEmulators(openFirebase(emulatorSettings(metro), tokens), metro),
+    metro.origin,
+  );
   runInBackground(() => sendInBackground(services));
   return services;
 }

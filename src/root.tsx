@@ -41,7 +41,15 @@ export function Root({ services }: { services: Services }): ReactNode {
 
   if (!canDraw) return null;
   if ('failure' in opened) {
-    return <KeyboardProvider preload={false}><StorageFailure reason={opened.failure} lostStorage={services.lostStorage} onRetry={() => setOpened(openRuntime(services))} /></KeyboardProvider>;
+    return (
+      <KeyboardProvider preload={false}>
+        <StorageFailure
+          reason={opened.failure}
+          lostStorage={services.lostStorage}
+          onRetry={() => setOpened(openRuntime(services))}
+        />
+      </KeyboardProvider>
+    );
   }
   return (
     <GestureHandlerRootView style={LEFT_TO_RIGHT}>

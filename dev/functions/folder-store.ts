@@ -12,9 +12,11 @@ export function folderStore(folder: () => string): FileStore {
       const file = join(folder(), 'files', path);
       await mkdir(dirname(file), { recursive: true });
       // As in a bucket, a reader gets a whole file or none.
-const draft = `${file}.${randomUUID()}`; await writeFile(draft, bytes); await rename(draft, file);
+      const draft = `${file}.${randomUUID()}`;
+      await writeFile(draft, bytes);
+      await rename(draft, file);
     },
     has: async (path) => existsSync(join(folder(), 'files', path)),
-read: (path) => readFile(join(folder(), 'files', path)),
+    read: (path) => readFile(join(folder(), 'files', path)),
   };
 }

@@ -14,7 +14,6 @@
       body {
         height: 100%;
         overflow: hidden;
-        
       }
 
       /* The transform keeps fixed elements inside it. */
@@ -22,7 +21,7 @@
       [aria-modal='true'] {
         display: flex;
         height: 100%;
-        
+
         transform: translateZ(0);
       }
 

@@ -8,7 +8,8 @@ import { TitleBar, type TitleBarProps } from '@/components/title-bar';
 
 type PageFrameProps = TitleBarProps & {
   // For content that scrolls by itself or does not scroll
-  isBare?: boolean; fillsScreen?: boolean;
+  isBare?: boolean;
+  fillsScreen?: boolean;
   children: ReactNode;
 };
 

@@ -22,5 +22,9 @@ export function openedFile(uri: string): PickedFile {
   const file = new File(uri);
   // iOS puts a copy in the app's Inbox. Android lends the other app's own file.
   const isOurCopy = uri.startsWith('file:') && uri.includes('Inbox/');
-  return { name: file.name, sizeBytes: file.size, read: () => file.bytes().finally(() => isOurCopy && file.delete()) };
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    read: () => file.bytes().finally(() => isOurCopy && file.delete()),
+  };
 }

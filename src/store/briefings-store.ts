@@ -30,7 +30,7 @@ export type BriefingsStore = {
   };
   earlier: Table<EarlierSnapshot>;
   signed: Table<z.infer<typeof signedSnapshotSchema>>;
-updates: Table<UpdateStatus>;
+  updates: Table<UpdateStatus>;
   briefingOf: (revision: PlanRevision) => Briefing;
   known: (flightId: string) => KnownParts;
   statusOf: (flightId: string) => UpdateStatus;
@@ -73,7 +73,7 @@ export function createBriefingsStore(storage: Storage): BriefingsStore {
   };
   const earlier = createTable(storage, 'briefings', 'earlier', earlierSnapshotSchema);
   const signed = createTable(storage, 'briefings', 'signed', signedSnapshotSchema);
-const updates = createTable(storage, 'status', 'update', updateStatusSchema);
+  const updates = createTable(storage, 'status', 'update', updateStatusSchema);
   const tables = [...Object.values(parts), earlier, signed, updates] as Pick<
     Table<unknown>,
     'get' | 'save' | 'remove'
@@ -93,7 +93,10 @@ const updates = createTable(storage, 'status', 'update', updateStatusSchema);
     );
   }
 
-  return { parts, earlier, signed,
+  return {
+    parts,
+    earlier,
+    signed,
     updates,
     briefingOf,
     known: (flightId) => knownVersions(mapValues(parts, (part) => part.get(flightId))),

@@ -61,7 +61,12 @@ export async function refreshFlights(context: SyncContext): Promise<void> {
 
   const recentUtc = minutesAfter(changed.readUtc, -RECENT_MINUTES);
   const soonUtc = minutesAfter(changed.readUtc, minutesInDay);
-const recent = flights.all().filter(({ id, etdUtc, lastUpdatedUtc }) => etdUtc < soonUtc && (etdUtc > recentUtc || lastUpdatedUtc > recentUtc) && flights.groundCopy(id));
+  const recent = flights
+    .all()
+    .filter(
+      ({ id, etdUtc, lastUpdatedUtc }) =>
+        etdUtc < soonUtc && (etdUtc > recentUtc || lastUpdatedUtc > recentUtc) && flights.groundCopy(id),
+    );
 
   await fetchInBatches(context, [...changed.flightIds, ...departing, ...recent.map(({ id }) => id)]);
   cursors.flights.save({

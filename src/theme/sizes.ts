@@ -5,6 +5,6 @@ export const SIZES = {
   target: 44,
   // Buttons, inputs, and anything pressed in flight
   control: 52,
-// The widest that a screen's content grows
-readable: 800,
+  // The widest that a screen's content grows
+  readable: 800,
 };

@@ -83,7 +83,7 @@ export function memoryDevice(now = '2027-01-07T09:00:00.000Z') {
     newId: () => randomUUID() as string,
     openStore,
     lostStorage: { isLost: () => false, erase: () => {} },
-freeBytes: () => device.freeBytes,
+    freeBytes: () => device.freeBytes,
     log: createLog(openStore, () => device.now),
     network: { isOnline: () => device.isOnline, onChange: network.add },
     onForeground: foreground.add,

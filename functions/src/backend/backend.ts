@@ -8,7 +8,7 @@ import type { Instant } from '@/core/aviation/time';
 export type FileStore = {
   save: (path: string, bytes: Buffer) => Promise<void>;
   read: (path: string) => Promise<Buffer>;
-has: (path: string) => Promise<boolean>;
+  has: (path: string) => Promise<boolean>;
 };
 
 export type Clock = () => Instant;

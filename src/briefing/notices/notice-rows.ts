@@ -33,7 +33,7 @@ export type ListedNotice = {
   // What it has to do with this flight: "Planned runway 19", "Clear: 412 NM from our route"
   relevance: string | null;
   isAboutOurRunway?: boolean;
- mark?: NoticeMark;
+  mark?: NoticeMark;
 };
 
 export type NoticeRow = { key: string } & (
@@ -53,7 +53,7 @@ function listNotice(ranked: RankedNotice, { marks }: NoticePlace): ListedNotice 
     whyNotInForce,
     relevance: plannedRunway && `Planned runway ${plannedRunway}`,
     isAboutOurRunway: plannedRunway !== null,
- mark: marks?.get(notice.id),
+    mark: marks?.get(notice.id),
   };
 }
 
@@ -78,7 +78,11 @@ function groupRows(place: NoticePlace, isInForce: boolean, query: string): Notic
   if (messages.length === 0) return [];
 
   const text = isInForce ? 'In force around our time' : 'Not in force around our time';
-  const worstFirst = sortBy(messages, [({ alert }) => Number(alert !== 'warning'), ({ isAboutOurRunway }) => Number(!isAboutOurRunway), ({ alert }) => WORST_FIRST.indexOf(alert)]);
+  const worstFirst = sortBy(messages, [
+    ({ alert }) => Number(alert !== 'warning'),
+    ({ isAboutOurRunway }) => Number(!isAboutOurRunway),
+    ({ alert }) => WORST_FIRST.indexOf(alert),
+  ]);
   return [
     { type: 'heading', key: `${place.icao} ${text}`, text },
     ...worstFirst.map((listed): NoticeRow => ({ type: 'message', key: listed.message.id, listed })),

@@ -86,9 +86,7 @@ function AirfieldLink({ review, onPress }: { review: AirfieldReview; onPress: ()
         <AppText variant="small" tone="action">
           {countCoverage([coverage.NOTAM, coverage.SNOWTAM])}
         </AppText>
-        {worst && (
-          <Pill tone="warning" icon="alert-octagon" label={worst.label} />
-        )}
+        {worst && <Pill tone="warning" icon="alert-octagon" label={worst.label} />}
       </View>
       <Icon name="chevron-right" tone="quiet" />
     </Tappable>

@@ -134,7 +134,9 @@ export type CrewUpdates = z.infer<typeof crewUpdatesSchema>;
 export const importRequestSchema = z.object({ entry: z.unknown(), packedXml: z.base64() });
 
 // A plan shrinks to about a tenth, which brings it within one call's time on a slow link.
-export function packXml(xml: string): string { return toBase64(gzipSync(strToU8(xml), { mtime: 0 })); }
+export function packXml(xml: string): string {
+  return toBase64(gzipSync(strToU8(xml), { mtime: 0 }));
+}
 
 // The answer to an import or a close
 export const flightAnswerSchema = z.object({ flight: flightRecordSchema });

@@ -26,12 +26,10 @@ export type AirfieldAlerts = { icao: string; alerts: WeatherAlert[] };
 
 // For each role of the departure, the destination and the alternates
 export function keyAlertsOf({ airfields }: Review): AirfieldAlerts[] {
-  return airfields
-    .filter(isKeyAirfield)
-    .map(({ airfield: { icao }, metarCheck, tafCheck }) => ({
-      icao,
-      alerts: [...metarCheck.alerts, ...tafCheck.alerts],
-    }));
+  return airfields.filter(isKeyAirfield).map(({ airfield: { icao }, metarCheck, tafCheck }) => ({
+    icao,
+    alerts: [...metarCheck.alerts, ...tafCheck.alerts],
+  }));
 }
 
 // One item for each report. An airfield with two roles, or a METAR and a TAF that agree, says it once.
