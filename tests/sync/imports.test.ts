@@ -3,11 +3,10 @@ import { flagCopies } from '@/core/records/report/copies';
 import { reportTotals } from '@/core/records/report/totals';
 import { tripLogOf } from '@/core/records/trip/trip-log';
 
-import { at } from '../support/trip-entries';
+import { at, fuel } from '../support/trip-entries';
 import { memoryGround } from '../support/memory-ground';
 import { CAPTAIN, FIRST_OFFICER } from '../support/people';
 import { FLIGHT_ID, PLAN, planFile, REVISED_PLAN, signedInApp, twoPilots } from '../support/test-app';
-import { fuel } from '../support/trip-entries';
 
 const OPS_ID = opsFlightId(PLAN.document.header);
 

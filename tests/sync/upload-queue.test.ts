@@ -1,9 +1,8 @@
 import { CallFailure } from '@/core/api/call-failure';
 import { sendInBackground } from '@/sync/app-runtime';
 
-import { at } from '../support/trip-entries';
+import { at, fuelOver, timeOver } from '../support/trip-entries';
 import { deadLink, FLIGHT_ID, PLAN, signedInApp, workingLink } from '../support/test-app';
-import { fuelOver, timeOver } from '../support/trip-entries';
 
 async function failAttempts(app, count) {
   app.link = deadLink;
