@@ -17,7 +17,7 @@ export const GROUPINGS = {
 } satisfies Record<string, (report: FlightReport) => string>;
 
 export type Grouping = keyof typeof GROUPINGS;
-export type ReportGroup = { name: string; totals: ReportTotals };
+type ReportGroup = { name: string; totals: ReportTotals };
 
 export function reportGroups(reports: FlightReport[], by: Grouping): ReportGroup[] {
   const nameOf = GROUPINGS[by];

@@ -17,7 +17,7 @@ const HEADINGS = {
   role: ROLE_HEADINGS,
 };
 
-export type UserRow = SheetRow<keyof typeof HEADINGS>;
+type UserRow = SheetRow<keyof typeof HEADINGS>;
 export type AddedUsers = { added: (Account & { password: string })[]; skipped: string[]; failures: string[] };
 
 export function readUsers(text: string): UserRow[] {

@@ -16,7 +16,7 @@ import type { PdfMerger } from '@/pdf/pdf-merger';
 import type { Services, SharedFile } from '@/services/types';
 
 // The PDF library is large, so none of it runs until a pilot asks for a PDF.
-export async function loadPdfMerger(): Promise<PdfMerger> {
+async function loadPdfMerger(): Promise<PdfMerger> {
   const { createPdfMerger } = await import('@/pdf/pdf-merger');
   return createPdfMerger();
 }

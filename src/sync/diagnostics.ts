@@ -1,7 +1,7 @@
 import type { SyncJob } from '@/store/outbox-store';
 import type { SyncContext } from '@/sync/sync-context';
 
-export type DiagnosticsSender = {
+type DiagnosticsSender = {
   countFailedAttempt: () => void;
   // Sends what has been counted. It never rejects: the counts wait for the next time.
   send: (jobs: SyncJob[]) => Promise<void>;

@@ -14,7 +14,7 @@ export const MAX_ATTEMPTS = 10;
 const FIRST_WAIT_MS = 5000;
 
 // Zero when the job is due.
-export function msUntilDue({ attempts, lastAttemptUtc }: SyncJob, now: Instant): number {
+function msUntilDue({ attempts, lastAttemptUtc }: SyncJob, now: Instant): number {
   if (!lastAttemptUtc) return 0;
   const waitedMs = Date.parse(now) - Date.parse(lastAttemptUtc);
   // A clock that was set back must not hold the job until it catches up.

@@ -5,7 +5,7 @@ import type { CachedMessage } from './message-cache';
 import { icaosByCode, type RoutePlace } from './place-store';
 
 // The kinds that a part shows. The first takes in any other kind found at its places.
-export type NoticeKinds = [Notice['type'], Notice['type']];
+type NoticeKinds = [Notice['type'], Notice['type']];
 
 export const AIRFIELD_NOTICE_KINDS: NoticeKinds = ['NOTAM', 'SNOWTAM'];
 export const AREA_NOTICE_KINDS: NoticeKinds = ['FIR_NOTAM', 'ASHTAM'];

@@ -83,7 +83,6 @@ export const tripDataSchema = z.object({
 export type TripData = z.infer<typeof tripDataSchema>;
 
 export const listCursorSchema = z.object({ time: instantSchema, id: z.string().max(128) });
-export type ListCursor = z.infer<typeof listCursorSchema>;
 
 // The flights that a pilot is or was on, latest first by one of their times, down to `from`
 export const flightListRequestSchema = z.object({

@@ -9,7 +9,7 @@ import { weatherReportSchema } from '@/core/aviation/weather/weather-schema';
 
 // A long list comes in pages, each within one call's time, and only where it differs from the phone's copy.
 
-export const PART_ITEM_SCHEMAS = {
+const PART_ITEM_SCHEMAS = {
   weather: weatherReportSchema,
   notices: noticeSchema,
   area: noticeSchema,

@@ -24,7 +24,7 @@ export type TableOfContents = {
 };
 
 // A member that the pilot does not get, or gets only part of
-export type LeftOut = { name: string; isDamaged: boolean };
+type LeftOut = { name: string; isDamaged: boolean };
 
 function fileNameOf(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);

@@ -13,7 +13,7 @@ const VALID_HOURS = { SNOWTAM: 8, ASHTAM: 24 };
 type Stated = Pick<Notice, 'location' | 'number' | 'text' | 'validFrom'> & { type: keyof typeof VALID_HOURS };
 
 // A SNOWTAM or ASHTAM has no Q-line and states no end: it lasts a fixed time.
-export function shortLivedNotice(stated: Stated): Notice {
+function shortLivedNotice(stated: Stated): Notice {
   return {
     id: noticeId(stated),
     ...stated,
@@ -67,7 +67,7 @@ const CODES_BY_NAME = {
 };
 
 // Item A is "WAAF WIIF", "UJUNG PANDANG FIR (WAAF)" or "ROMA FIR", whose ROMA only looks like a code.
-export function firsInItemA(itemA: string): string[] {
+function firsInItemA(itemA: string): string[] {
   const named = Object.entries(CODES_BY_NAME).filter(([name]) => itemA.includes(name));
   if (named.length > 0) return named.map(([, code]) => code);
   const words = (/\((\w+)\)/.exec(itemA)?.[1] ?? itemA).split(/[ ,/]+/);

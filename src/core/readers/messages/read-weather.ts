@@ -40,7 +40,7 @@ export function readWeather(text: string, now: Instant, isAmongForecasts: boolea
 }
 
 // For a TAF, the visibility and ceiling are those that it opens with.
-export function weatherReportOf(
+function weatherReportOf(
   { icao, type, raw, obsTimeUtc }: Pick<WeatherReport, 'icao' | 'type' | 'raw' | 'obsTimeUtc'>,
   { keywords, groups }: Pick<WeatherParts, 'keywords' | 'groups'>,
 ): WeatherReport {

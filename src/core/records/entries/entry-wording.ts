@@ -16,7 +16,7 @@ import {
 } from '@/core/records/entries/trip-bodies';
 
 // "Takeoff" and "7 Jan 10:15Z". An entry with no value to show has only its subject.
-export type EntryWords = { subject: string; text?: string };
+type EntryWords = { subject: string; text?: string };
 
 function orCleared<Value>(value: Value | null, format: (value: Value) => string = String): string {
   return value === null ? 'cleared' : format(value);

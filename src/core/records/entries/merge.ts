@@ -33,7 +33,7 @@ export function entryValue(body: EntryBody): unknown {
 }
 
 // One field or record, with every entry that has set it
-export type Field<Of extends Entry = Entry> = {
+type Field<Of extends Entry = Entry> = {
   // Oldest first
   entries: Of[];
   standing: Of;

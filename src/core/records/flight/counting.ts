@@ -19,7 +19,7 @@ export type ListedEntry = {
 };
 
 // The log, the state and the report all follow from `counted`.
-export type CountedEntries = { counted: Entry[]; listed: ListedEntry[] };
+type CountedEntries = { counted: Entry[]; listed: ListedEntry[] };
 
 function isExempt(flight: Flight, entry: Entry): boolean {
   return !isSharedKind(entry.kind) || (flight.beganInFormat1 && isFormat1(entry));

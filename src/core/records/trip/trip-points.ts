@@ -149,13 +149,13 @@ export function unmatchedPoints(document: PlanDocument, entries: readonly Entry[
   return differenceBy(recorded, tripPoints(document, entries), ({ key }) => key);
 }
 
-export function waypointRecords(entries: readonly Entry[]): EntryOf<'waypointTime' | 'waypointFuel'>[] {
+function waypointRecords(entries: readonly Entry[]): EntryOf<'waypointTime' | 'waypointFuel'>[] {
   return [...entriesOfKind(entries, 'waypointTime'), ...entriesOfKind(entries, 'waypointFuel')];
 }
 
 // A reroute counts each ident from 1 again, although a turn back passes waypoints that are already recorded.
 // Counting on from those keeps the fuel of the way out from being read as fuel on the way back.
-export function waypointsAsFlown({ plan, waypoints }: PlanDocument, entries: readonly Entry[]): Waypoint[] {
+function waypointsAsFlown({ plan, waypoints }: PlanDocument, entries: readonly Entry[]): Waypoint[] {
   const [start] = waypoints;
   const startUtc = start?.etoUtc;
   if (!plan.isReroute || !startUtc) return waypoints;
