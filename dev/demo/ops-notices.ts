@@ -20,7 +20,7 @@ export function demoOpsNotices(now: Instant): OpsRequest<'publishOpsNotice'>[] {
     {
       id: 'fuel-receipts',
       title: 'Fuel receipts at Edinburgh are now in litres',
-      body: 'The new supplier states litres and density. Convert to kilograms before you record the uplift.',
+      body: 'The new supplier states litres and density. Record both with the uplift, and the receipt number too.',
       expiresUtc: null,
     },
   ];

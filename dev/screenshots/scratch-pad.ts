@@ -36,7 +36,7 @@ export async function tourScratchPad(tour: Tour): Promise<void> {
   await press('Scratch Pad');
   await shoot('scratch-pad-empty');
   await press('Write');
-  await type('Note', 'ATIS K 24 in use, wet. QNH 1004\nCleared ENGM via FIFAN, 6000 ft, squawk 4712');
+  await type('Note', 'Handling at Oslo on 131.9\nStand 46, crew bus from door 3');
   await shoot('note');
   await press('Save note');
   await press('Draw');

@@ -39,9 +39,7 @@ function rosterRow({ line, flight, date, from, email, role }: SheetRow<keyof typ
 
 export function readRoster(text: string): OpsRequest<'setRoster'> {
   const roster: OpsRequest<'setRoster'> = { rows: [], badRows: [] };
-  const sheet = readSheet(text, HEADINGS, ['flight', 'date', 'email']);
-  if (sheet.length === 0) throw new Refusal('The file has no rows under its header.');
-  for (const row of sheet) {
+  for (const row of readSheet(text, HEADINGS, ['flight', 'date', 'email'])) {
     try {
       roster.rows.push(rosterRow(row));
     } catch (error) {

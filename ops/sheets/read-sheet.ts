@@ -70,15 +70,14 @@ export function readSheet<Column extends string>(
   const missing = required.filter((column) => positions[column] < 0).map((column) => headings[column][0]);
   if (missing.length > 0) throw new Refusal(`The file has no column headed ${missing.join(', ')}.`);
   try {
-    return (
-      linesOf(lines.slice(header.line).join('\n'), header.delimiter)
-        // A printed export repeats its header on each page.
-        .filter(({ cells }) => !isEqual(cells.map(withoutSigns), header.names))
-        .map(({ line, cells }) => ({
-          ...mapValues(positions, (position) => cells[position] ?? ''),
-          line: header.line + line,
-        }))
-    );
+    const rows = linesOf(lines.slice(header.line).join('\n'), header.delimiter)
+      // A printed export repeats its header on each page.
+      .filter(({ cells }) => !isEqual(cells.map(withoutSigns), header.names));
+    if (rows.length === 0) throw new Refusal('The file has no rows under its header.');
+    return rows.map(({ line, cells }) => ({
+      ...mapValues(positions, (position) => cells[position] ?? ''),
+      line: header.line + line,
+    }));
   } catch (error) {
     throw error instanceof CsvError ? new Refusal(`The CSV is damaged or cut short (${error.code}).`) : error;
   }

@@ -26,7 +26,7 @@ export function WhatIfBar(): ReactNode {
   if (times.basis !== 'delay') return null;
 
   return (
-    <View className="flex-row items-center gap-3 rounded-button bg-action pl-3">
+    <View className="mt-1 flex-row items-center gap-3 rounded-button bg-action pl-3">
       <Icon name="clock" tone="inverse" />
       <View className="flex-1 py-1.5">
         <AppText variant="label" tone="inverse">

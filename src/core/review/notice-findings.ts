@@ -4,6 +4,8 @@ import { foldText } from '@/core/aviation/message-text';
 import type { Loss } from '@/core/aviation/notices/facilities';
 import { volcanoOf } from '@/core/aviation/notices/notice-text';
 import { isInForce, type RankedNotice } from '@/core/aviation/notices/rank-notices';
+import { describeRunwayCodes, runwayCodesOf } from '@/core/aviation/notices/runway-codes';
+import { otherEndOf } from '@/core/aviation/notices/runway-names';
 import { describeValidity } from '@/core/aviation/notices/validity';
 import { formatPeriod } from '@/core/aviation/time-format';
 import { closuresOfAllRunways } from '@/core/review/closed-runways';
@@ -96,18 +98,26 @@ function causeFinding(cause: string, hits: Hit[]): Finding[] {
     (hit) => hit.concerns !== 'enroute' || hit === hits.find((first) => first.code === hit.code),
   );
   const roles = uniq(keyHits.map(({ roleLabel }) => roleLabel)).join(', ');
-  const runway = hits.find(({ plannedRunway }) => plannedRunway)?.plannedRunway;
+  const ofOurRunway = hits.find(({ plannedRunway }) => plannedRunway);
   const { heading, details } = describeCause(worst, hits);
   return [
     {
       key: cause,
       level: alertOfNotice(worst) ?? 'caution',
       title: `${places} ${midSentence(heading)}`,
-      detail: compact([roles, runway && `affects planned runway ${runway}`, ...details]).join(' · '),
+      detail: compact([roles, ofOurRunway && describePlannedRunway(ofOurRunway), ...details]).join(' · '),
       link: { page: concerns === 'area' ? 'area' : 'airfield', place: code, itemId: notice.id },
       concerns,
     },
   ];
+}
+
+// A report's heading gives its worst runway, whose codes must not pass for ours.
+function describePlannedRunway({ notice, plannedRunway }: Hit): string {
+  const ours = runwayCodesOf(notice).find(({ runway }) =>
+    [runway, otherEndOf(runway)].includes(plannedRunway ?? ''),
+  );
+  return ours ? `planned runway: ${describeRunwayCodes(ours)}` : `affects planned runway ${plannedRunway}`;
 }
 
 function describeCause(

@@ -103,6 +103,18 @@ describe('with runway 28 planned', () => {
     ]);
   });
 
+  test('its codes are given when another runway’s are worse', () => {
+    const snowtam = `SWLP0148 LPFR 01150730
+(SNOWTAM 0148
+LPFR
+01150730 10 3/3/2 100/100/100 06/06/04 DRY SNOW/DRY SNOW/SLUSH
+01150730 02 2/1/1 100/100/100 05/NR/NR SLUSH/ICE/ICE)`;
+    expect(attentionFor(plan, snowtam)[0]).toMatchObject({
+      title: 'LPFR runway 02 codes 2/1/1',
+      detail: expect.stringContaining('planned runway: 10 codes 3/3/2'),
+    });
+  });
+
   test('Needs attention says that it is ours', () => {
     expect(attentionFor(plan, notam({ place: 'LPFR', text: 'ILS RWY 28 U/S' }))[0].detail).toContain(
       'planned runway 28',

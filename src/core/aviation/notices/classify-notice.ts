@@ -6,7 +6,12 @@ import { bodyOf, quote } from '@/core/aviation/notices/notice-body';
 import type { Notice } from '@/core/aviation/notices/notice-schema';
 import { letteredItems } from '@/core/aviation/notices/notice-text';
 import { outagesOf } from '@/core/aviation/notices/outages';
-import { runwayCodeColour, runwayCodesOf, type RunwayCodes } from '@/core/aviation/notices/runway-codes';
+import {
+  describeRunwayCodes,
+  runwayCodeColour,
+  runwayCodesOf,
+  type RunwayCodes,
+} from '@/core/aviation/notices/runway-codes';
 import { endsOf, runwaysNamedIn } from '@/core/aviation/notices/runway-names';
 import { subjectOf, SUBJECTS, type Subject } from '@/core/aviation/notices/subjects';
 
@@ -142,7 +147,7 @@ function byRunwayCodes(notice: Notice): Classification | null {
   const worst = minBy(reported, lowestCode);
   if (!worst) return null;
   const runwayCode = lowestCode(worst);
-  const label = `Runway ${worst.runway} codes ${worst.codes.map((code) => code ?? 'NR').join('/')}`;
+  const label = `Runway ${describeRunwayCodes(worst)}`;
   return {
     ...(runwayCodeColour(runwayCode) === 'none' ? plain(3, label) : plain(2, label, 'braking')),
     runwayCode,

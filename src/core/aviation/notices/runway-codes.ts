@@ -34,6 +34,11 @@ export function runwayCodesOf({ type, text }: Notice): RunwayCodes[] {
   }));
 }
 
+// "09L codes 5/NR/2"
+export function describeRunwayCodes({ runway, codes }: RunwayCodes): string {
+  return `${runway} codes ${codes.map((code) => code ?? 'NR').join('/')}`;
+}
+
 export function runwayCodeColour(code: number | null): Colour {
   if (code === null || code > 3) return 'none';
   return code > 1 ? 'amber' : 'red';
