@@ -66,7 +66,7 @@ async function signOff({ page, shoot, press, see }: Tour): Promise<void> {
   await press('Back');
 
   await press('Sign off');
-  await see('as captain');
+  await see('Briefing signed off');
   await press(/^Sign off/);
   await shoot('signed');
   await press('Back');

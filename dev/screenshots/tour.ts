@@ -76,13 +76,16 @@ export async function openTour({ address, folder, screen = SCREENS.phone }: Tour
         await page.screenshot({ path: path.join(folder, file) });
       }
     },
-    press: (name) =>
-      (['button', 'tab', 'radio', 'checkbox', 'switch'] as const)
+    press: async (name) => {
+      // Keeps two presses from being a double tap. Holding the press instead would miss a control that a toast moves.
+      await page.waitForTimeout(DOUBLE_TAP_MS);
+      await (['button', 'tab', 'radio', 'checkbox', 'switch'] as const)
         .map((role) => page.getByRole(role, { name, exact: true }))
         .reduce((either, other) => either.or(other))
-        // A sheet comes after the screen that it covers. The delay keeps two presses from being a double tap.
+        // A sheet comes after the screen that it covers.
         .last()
-        .click({ delay: DOUBLE_TAP_MS }),
+        .click();
+    },
     type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     signIn: async ({ email, password }) => {
