@@ -13,6 +13,8 @@ export async function tourBeforeFlight({ shoot, press, see, signIn }: Tour): Pro
   await see('Flight briefing and trip log');
   await shoot('sign-in');
   await signIn(DEMO_LOGINS.captain);
+  // Flights arrive in any order, and until this one does, a later one has the card.
+  await see('CK211');
   await press('Update data');
   await see('Review and sign');
   await shoot('flights');
