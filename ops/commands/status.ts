@@ -8,7 +8,7 @@ import { planName } from '@/core/aviation/plan/plan-wording';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { opsFlightId } from '@/core/records/flight/flight-record';
 import { describeFuelOrder, describeOldOrder } from '@/core/records/report/trip-wording';
-import { hasLanded } from '@/core/review/judge-flight';
+import { hasLanded } from '@/core/records/trip/trip-log';
 
 import { describeProgress, flightAndTime, orderedFuel, recordedTimes } from '../day/day-wording';
 import { exceptionsOf, groupExceptions } from '../day/exceptions';

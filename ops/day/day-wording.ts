@@ -8,7 +8,7 @@ import type { Instant } from '@/core/aviation/time';
 import { formatDayAndTime, formatTime } from '@/core/aviation/time-format';
 import { TIME_FIELDS, TIME_LABELS } from '@/core/records/entries/trip-bodies';
 import { describeState } from '@/core/records/report/report-wording';
-import { hasLanded, isOnStand } from '@/core/review/judge-flight';
+import { hasLanded, isOnStand } from '@/core/records/trip/trip-log';
 import { formatTimeFrom } from '@/core/review/review-wording';
 
 import { oneLine } from '../output/terminal';

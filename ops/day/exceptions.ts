@@ -7,8 +7,8 @@ import { formatCount } from '@/core/aviation/figures';
 import { minutesAfter, type Instant } from '@/core/aviation/time';
 import { formatAge } from '@/core/aviation/time-format';
 import { describeFlag } from '@/core/records/report/report-wording';
+import { hasLanded, isOnStand } from '@/core/records/trip/trip-log';
 import { feedName } from '@/core/review/coverage';
-import { hasLanded, isOnStand } from '@/core/review/judge-flight';
 import { formatTimeFrom } from '@/core/review/review-wording';
 
 import type { Day, FlightWarning, JudgedFlight } from './judge-day';

@@ -7,8 +7,8 @@ import { minutesAfter, minutesBetween, touches, type Instant, type TimeWindow } 
 import { formatTime } from '@/core/aviation/time-format';
 import { section } from '@/core/documents/blocks';
 import { markup, type Markup } from '@/core/documents/markup';
+import { isOnStand } from '@/core/records/trip/trip-log';
 import type { HoldsUntil } from '@/core/review/holds-until';
-import { isOnStand } from '@/core/review/judge-flight';
 import { formatTimeFrom } from '@/core/review/review-wording';
 
 import { describeProgress, orderedFuel } from '../day/day-wording';

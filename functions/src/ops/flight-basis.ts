@@ -12,8 +12,7 @@ import { countEntries } from '@/core/records/flight/counting';
 import { opsNoticesFor, type Flight } from '@/core/records/flight/flight-record';
 import { signOffBy } from '@/core/records/flight/sign-off';
 import { readUploads } from '@/core/records/report/uploaded-entries';
-import { tripLogOf } from '@/core/records/trip/trip-log';
-import { isOnStand } from '@/core/review/judge-flight';
+import { isOnStand, tripLogOf } from '@/core/records/trip/trip-log';
 import { snapshotOf } from '@/core/review/snapshot';
 
 import type { Backend } from '../backend/backend';

@@ -10,8 +10,8 @@ import { countEntries } from '@/core/records/flight/counting';
 import { flightIdsOf, type Flight } from '@/core/records/flight/flight-record';
 import { currentRevision } from '@/core/records/flight/revisions';
 import { crewSignOffs } from '@/core/records/flight/sign-off';
-import { tripLogOf } from '@/core/records/trip/trip-log';
-import { hasLanded, isOnStand, warningsAfterUpdate } from '@/core/review/judge-flight';
+import { hasLanded, isOnStand, tripLogOf } from '@/core/records/trip/trip-log';
+import { warningsAfterUpdate } from '@/core/review/judge-flight';
 
 import type { Backend } from '../backend/backend';
 import { streamWhereIn } from '../backend/queries';

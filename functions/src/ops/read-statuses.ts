@@ -12,9 +12,8 @@ import { entrySchema, type Entry } from '@/core/records/entries/entry-schema';
 import { opsNoticesInForce } from '@/core/records/entries/personal';
 import { opsNoticesFor } from '@/core/records/flight/flight-record';
 import type { ReportedWaypoint } from '@/core/records/report/reported-waypoints';
-import type { LogTimes } from '@/core/records/trip/trip-log';
+import { hasLanded, type LogTimes } from '@/core/records/trip/trip-log';
 import { flightTimesOf } from '@/core/review/flight-times';
-import { hasLanded } from '@/core/review/judge-flight';
 
 import { accountsById, isActiveCrew } from '../backend/accounts';
 import type { Backend } from '../backend/backend';

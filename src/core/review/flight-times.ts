@@ -9,7 +9,7 @@ import {
   type TimeWindow,
 } from '@/core/aviation/time';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { tripLogOf } from '@/core/records/trip/trip-log';
+import { isOnStand, tripLogOf } from '@/core/records/trip/trip-log';
 import type { FlightTimes, Timing } from '@/core/review/review-types';
 
 const MARGIN_MINUTES = 60;
@@ -34,11 +34,7 @@ export function plannedTimesOf({ plan, header, waypoints }: PlanDocument): Plann
 }
 
 // How late a flight that is still on its stand must be by now, rounded up
-export function minutesOverdue(revision: PlanDocument, now: Instant): number {
-  return overdueBy(plannedTimesOf(revision), now);
-}
-
-function overdueBy({ offBlockUtc, isReroute }: PlannedTimes, now: Instant): number {
+function minutesOverdue({ offBlockUtc, isReroute }: PlannedTimes, now: Instant): number {
   const minutes = isReroute ? 0 : Math.max(0, minutesBetween(offBlockUtc, now));
   return Math.ceil(minutes / OVERDUE_STEP_MINUTES) * OVERDUE_STEP_MINUTES;
 }
@@ -48,9 +44,9 @@ export function timingOf(
   entries: readonly Entry[],
   now: Instant,
 ): Required<Omit<Timing, 'delayMinutes'>> {
-  const { offBlockUtc, takeoffUtc, landingUtc, onBlockUtc } = tripLogOf(entries);
-  const hasLeft = [offBlockUtc, takeoffUtc, landingUtc, onBlockUtc].some(Boolean);
-  return { offBlockUtc, takeoffUtc, overdueMinutes: hasLeft ? 0 : overdueBy(planned, now) };
+  const log = tripLogOf(entries);
+  const overdueMinutes = isOnStand(log) ? minutesOverdue(planned, now) : 0;
+  return { offBlockUtc: log.offBlockUtc, takeoffUtc: log.takeoffUtc, overdueMinutes };
 }
 
 export function shiftOf(planned: PlannedTimes, timing: Timing): Pick<FlightTimes, 'basis' | 'shiftMinutes'> {

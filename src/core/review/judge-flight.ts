@@ -13,10 +13,8 @@ import type { PlanRevision } from '@/core/aviation/plan/plan-schema';
 import type { Instant } from '@/core/aviation/time';
 import type { Minima } from '@/core/aviation/weather/minima';
 import type { Entry } from '@/core/records/entries/entry-schema';
-import { TIME_FIELDS } from '@/core/records/entries/trip-bodies';
 import { savedRecalcs } from '@/core/records/flight/recalculations';
-import { tripLogOf, type LogTimes } from '@/core/records/trip/trip-log';
-import { minutesOverdue } from '@/core/review/flight-times';
+import { plannedTimesOf, timingOf } from '@/core/review/flight-times';
 import { needsAttention } from '@/core/review/needs-attention';
 import { reviewBriefing } from '@/core/review/review-briefing';
 import type { AttentionItem, Review } from '@/core/review/review-types';
@@ -35,9 +33,7 @@ export function judgeFlight(
   now: Instant,
   orderCautions: string[] = [],
 ): { review: Review; attention: AttentionItem[] } {
-  const log = tripLogOf(entries);
-  const overdueMinutes = isOnStand(log) ? minutesOverdue(revision, now) : 0;
-  const timing = { offBlockUtc: log.offBlockUtc, takeoffUtc: log.takeoffUtc, overdueMinutes };
+  const timing = timingOf(plannedTimesOf(revision), entries, now);
   const review = reviewBriefing({ revision, briefing, minima, timing });
   const load = savedRecalcs(entries, revision.revisionId)[0] ?? plannedFigures(revision.plan);
   const exceededLimits = limitWarnings(load, revision.plan);
@@ -63,12 +59,4 @@ export function warningsAfterUpdate(
     now,
   );
   return { review, warnings: attention.filter(({ level }) => level === 'warning') };
-}
-
-export function isOnStand(times: LogTimes): boolean {
-  return TIME_FIELDS.every((field) => times[field] === null);
-}
-
-export function hasLanded({ landingUtc, onBlockUtc }: LogTimes): boolean {
-  return landingUtc !== null || onBlockUtc !== null;
 }

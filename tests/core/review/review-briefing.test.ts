@@ -1,5 +1,5 @@
 import { describeCoverage } from '@/core/review/coverage';
-import { minutesOverdue } from '@/core/review/flight-times';
+import { plannedTimesOf, timingOf } from '@/core/review/flight-times';
 import { describeWindow } from '@/core/review/review-wording';
 
 import { at, between, notam } from '../readers/messages/messages';
@@ -96,7 +96,7 @@ test.each([
   ['15 10:01', 5],
   ['15 12:20', 140],
 ])('at %s a flight still on its stand is %d minutes overdue', (now, minutes) => {
-  expect(minutesOverdue(revision, at(now))).toBe(minutes);
+  expect(timingOf(plannedTimesOf(revision), [], at(now)).overdueMinutes).toBe(minutes);
 });
 
 test.each([

@@ -63,6 +63,10 @@ export function tripLogOf(entries: readonly Entry[]): TripLog {
   };
 }
 
+export function isOnStand(times: LogTimes): boolean {
+  return TIME_FIELDS.every((field) => times[field] === null);
+}
+
 export function hasLanded({ landingUtc, onBlockUtc }: LogTimes): boolean {
   return landingUtc !== null || onBlockUtc !== null;
 }
